@@ -1,0 +1,3 @@
+<resources>
+    <color name="accent">#A9B0FF</color>
+</resources>
