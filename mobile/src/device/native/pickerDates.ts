@@ -1,0 +1,22 @@
+/**
+ * The system's pickers deal in instants. Showing them in UTC keeps a date the same on every phone,
+ * even in a zone whose clocks skipped that day.
+ */
+export const pickerTimeZone = 'UTC';
+
+export function toPickerInstant(date: string): Date {
+  return new Date(`${date}T12:00:00Z`);
+}
+
+export function toCalendarDate(instant: Date): string {
+  return instant.toISOString().slice(0, 'YYYY-MM-DD'.length);
+}
+
+export function spellOutDate(date: string, language: string): string {
+  return toPickerInstant(date).toLocaleDateString(language, {
+    day: 'numeric',
+    month: 'long',
+    year: 'numeric',
+    timeZone: pickerTimeZone,
+  });
+}
