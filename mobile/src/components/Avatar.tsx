@@ -1,0 +1,72 @@
+import { useState, type ReactElement } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+import { makeStyles } from '../theme/makeStyles';
+import type { AvatarSize } from '../theme/tokens';
+import { useTheme } from '../theme/useTheme';
+import { initialsOf } from './initials';
+import { Text } from './Text';
+
+const INITIALS_SCALE = 0.4;
+
+interface Props {
+  name: string;
+  url?: string | null;
+  size?: AvatarSize | number;
+  /** The mint ring that marks a Digital Self. */
+  ring?: boolean;
+}
+
+/** Hidden from screen readers, since the name is always written beside it. */
+export function Avatar({ name, url, size = 'md', ring }: Props): ReactElement {
+  const styles = useStyles();
+  const { colors, sizes } = useTheme();
+  const [failedUrl, setFailedUrl] = useState<string>();
+  const diameter = typeof size === 'number' ? size : sizes.avatar[size];
+
+  return (
+    <View aria-hidden style={[{ width: diameter, height: diameter }, ring && styles.ring]}>
+      <View style={[styles.face, { backgroundColor: tintFor(name, colors.avatarTints) }]}>
+        {url && url !== failedUrl ? (
+          <Image
+            source={{ uri: url }}
+            onError={() => setFailedUrl(url)}
+            style={StyleSheet.absoluteFill}
+          />
+        ) : (
+          <Text
+            variant="heading"
+            allowFontScaling={false}
+            style={[
+              styles.initials,
+              { fontSize: diameter * INITIALS_SCALE, lineHeight: diameter * INITIALS_SCALE * 1.4 },
+            ]}
+          >
+            {initialsOf(name)}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+function tintFor(name: string, tints: string[]): string | undefined {
+  const sum = Array.from(name).reduce((total, letter) => total + letter.charCodeAt(0), 0);
+  return tints[sum % tints.length];
+}
+
+const useStyles = makeStyles(({ colors, radius, spacing }) => ({
+  ring: {
+    padding: spacing.xxs,
+    borderWidth: spacing.xxs,
+    borderRadius: radius.pill,
+    borderColor: colors.self,
+  },
+  face: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    overflow: 'hidden',
+  },
+  initials: { color: colors.onAvatar },
+}));

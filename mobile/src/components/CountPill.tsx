@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { makeStyles } from '../theme/makeStyles';
+import { FIXED_SHAPE_FONT_SCALE } from '../theme/tokens';
+import { Text } from './Text';
+
+const LARGEST_SHOWN = 99;
+const DIAMETER = 22;
+
+/** Draws nothing for zero. */
+export function CountPill({ count }: { count: number }): ReactElement | null {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  if (!count) return null;
+  return (
+    <View style={styles.pill}>
+      <Text variant="tag" tone="onAccent" maxFontSizeMultiplier={FIXED_SHAPE_FONT_SCALE}>
+        {count > LARGEST_SHOWN ? t('common.countOverflow', { limit: LARGEST_SHOWN }) : count}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, spacing }) => ({
+  pill: {
+    minWidth: DIAMETER,
+    minHeight: DIAMETER,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs + spacing.xxs,
+    borderRadius: radius.pill,
+    backgroundColor: colors.accent,
+  },
+}));

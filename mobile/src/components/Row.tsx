@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Stack, type StackProps } from './Stack';
+
+interface Props extends StackProps {
+  wrap?: boolean;
+}
+
+export function Row({ align = 'center', wrap, style, ...rest }: Props): ReactElement {
+  return <Stack {...rest} align={align} style={[styles.row, wrap && styles.wrap, style]} />;
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  wrap: { flexWrap: 'wrap' },
+});
