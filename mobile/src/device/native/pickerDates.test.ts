@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
-import { pickerTimeZone, spellOutDate, toCalendarDate, toPickerInstant } from './pickerDates';
+import { pickerOptions, spellOutDate, toCalendarDate } from './pickerDates';
 
 const dates = fc
   .date({ min: new Date('1900-01-01'), max: new Date('2030-12-31'), noInvalidDate: true })
@@ -23,10 +23,10 @@ describe.each([
   afterEach(() => vi.unstubAllEnvs());
 
   it('shows and returns the day that it was given', () => {
-    const picker = new Intl.DateTimeFormat('sv', { timeZone: pickerTimeZone });
     const keepsTheDay = fc.property(dates, (date) => {
-      expect(picker.format(toPickerInstant(date))).toBe(date);
-      expect(toCalendarDate(toPickerInstant(date))).toBe(date);
+      const { value, timeZoneName } = pickerOptions(date, '2030-12-31');
+      expect(value.toLocaleDateString('sv', { timeZone: timeZoneName })).toBe(date);
+      expect(toCalendarDate(value)).toBe(date);
     });
     fc.assert(keepsTheDay, { seed: 29, examples });
   });

@@ -2,9 +2,9 @@
  * The system's pickers deal in instants. Showing them in UTC keeps a date the same on every phone,
  * even in a zone whose clocks skipped that day.
  */
-export const pickerTimeZone = 'UTC';
+const pickerTimeZone = 'UTC';
 
-export function toPickerInstant(date: string): Date {
+function toPickerInstant(date: string): Date {
   return new Date(`${date}T12:00:00Z`);
 }
 
@@ -19,4 +19,20 @@ export function spellOutDate(date: string, language: string): string {
     year: 'numeric',
     timeZone: pickerTimeZone,
   });
+}
+
+interface PickerOptions {
+  value: Date;
+  minimumDate: Date;
+  maximumDate: Date;
+  timeZoneName: string;
+}
+
+export function pickerOptions(date: string, latest: string): PickerOptions {
+  return {
+    value: toPickerInstant(date),
+    minimumDate: toPickerInstant('1900-01-01'),
+    maximumDate: toPickerInstant(latest),
+    timeZoneName: pickerTimeZone,
+  };
 }

@@ -1,9 +1,19 @@
 import { refusalMessages } from '@meanwhile/contract';
 import { chat } from './chat';
 import { common } from './common';
+import { device } from './device';
 import { onboarding } from './onboarding';
 import { people } from './people';
 import { self } from './self';
 import { studio } from './studio';
 
-export const en = { chat, common, onboarding, people, self, studio, refusals: refusalMessages };
+export const en = {
+  chat,
+  common,
+  device,
+  onboarding,
+  people,
+  self,
+  studio,
+  refusals: refusalMessages,
+};
