@@ -1,0 +1,85 @@
+import { z } from 'zod';
+import { id, instant } from './inputs';
+import { knowledgeItem } from './knowledge';
+import { person } from './people';
+import { pageOf, paging, type Routes } from './route';
+
+/** Why a wait ended without a reply. */
+export const silence = z.enum([
+  'owner_answered',
+  'paused',
+  'switched_off',
+  'taken_over',
+  'blocked',
+  'not_in_audience',
+  'suspended',
+  'account_closed',
+  'withdrawn',
+  'nothing_to_add',
+  'hourly_limit',
+  'model_unavailable',
+]);
+export type Silence = z.infer<typeof silence>;
+
+export const source = knowledgeItem.pick({ id: true, kind: true, title: true });
+export type Source = z.infer<typeof source>;
+
+export const agentAction = z.object({
+  id,
+  agentId: id,
+  trigger: z.enum(['dm']),
+  /** The conversation that it happened in. */
+  threadId: id,
+  /** The first message that it answered, or would have. */
+  sourceId: id,
+  outputMessageId: id.nullable(),
+  person,
+  /** What the person wrote, a line for each message. Empty if they deleted it. */
+  question: z.string(),
+  /** Null for a silence, and once the reply is deleted. */
+  reply: z.string().nullable(),
+  silence: silence.nullable(),
+  sources: z.array(source),
+  /** True until the owner writes in the thread or dismisses it. */
+  needsYou: z.boolean(),
+  takenOver: z.boolean(),
+  createdAt: instant,
+});
+export type AgentAction = z.infer<typeof agentAction>;
+
+const awaySummary = z.object({
+  /** Replies since the owner last looked. */
+  answered: z.int(),
+  repliesToday: z.int(),
+  threadsNeedingYou: z.int(),
+  /** The latest open entry of each such thread, newest first, up to a page of them. */
+  needsYou: z.array(agentAction),
+});
+export type AwaySummary = z.infer<typeof awaySummary>;
+
+export const activityRoutes = {
+  listActivity: {
+    method: 'GET',
+    path: '/me/agent/activity',
+    summary: 'All that your Digital Self did or left undone, newest first.',
+    query: paging,
+    answer: pageOf(agentAction),
+  },
+  dismissNeedsYou: {
+    method: 'DELETE',
+    path: '/me/agent/activity/:id/needs-you',
+    summary: 'Clears Needs you on this entry’s thread without writing there.',
+    params: byId,
+  },
+  getAwaySummary: {
+    method: 'GET',
+    path: '/me/agent/summary',
+    summary: 'While you were away.',
+    answer: awaySummary,
+  },
+  markSummarySeen: {
+    method: 'POST',
+    path: '/me/agent/summary/seen',
+    summary: 'Starts the count of replies afresh.',
+  },
+} as const satisfies Routes;

@@ -1,0 +1,39 @@
+import { z } from 'zod';
+import { isRefusalCode, Refusal, type RefusalCode } from './refusals';
+
+/** Gives a check its reason, so that a form and the server refuse in the same words. */
+export function because(code: RefusalCode): { error: RefusalCode } {
+  return { error: code };
+}
+
+export function parseOrRefuse<Schema extends z.ZodType>(
+  schema: Schema,
+  input: unknown,
+): z.output<Schema> {
+  const result = schema.safeParse(input);
+  if (result.success) return result.data;
+
+  const { path, message } = result.error.issues[0] ?? { path: [], message: 'invalid_value' };
+  const field = path.join('.') || undefined;
+  if (isRefusalCode(message)) throw new Refusal(message, { field });
+  throw new Refusal('invalid_value', { field, message: field ? `${field}: ${message}` : message });
+}
+
+// PostgreSQL can store neither NUL nor half of a surrogate pair.
+const unstorable = /[\0\ud800-\udfff]/gu;
+
+export function storable(text: string): string {
+  return text.replace(unstorable, '');
+}
+
+/** Text as a person types or pastes it. */
+export function typedText(maxLength: number, tooLong: RefusalCode = 'text_too_long'): z.ZodString {
+  return z.string().overwrite(storable).trim().max(maxLength, because(tooLong));
+}
+
+export const id = z.guid().toLowerCase();
+export const instant = z.iso.datetime();
+
+/** From widest to narrowest. Also says how close one person is to another. */
+export const audience = z.enum(['public', 'followers', 'close_friends']);
+export type Audience = z.infer<typeof audience>;

@@ -1,0 +1,32 @@
+const megabyte = 1024 * 1024;
+
+export const limits = {
+  minimumAge: 13,
+  adultAge: 18,
+  codeLength: 6,
+  handleLength: { min: 3, max: 30 },
+  displayNameLength: 50,
+  searchLength: 100,
+  messageLength: 4000,
+  agentNameLength: 60,
+  personaLength: 1000,
+  toneSamples: { min: 3, max: 10 },
+  toneSampleLength: 500,
+  noteTitleLength: 120,
+  noteLength: 20_000,
+  knowledgeItems: 200,
+  knowledgeBytes: 20 * megabyte,
+  uploadBytes: 100 * megabyte,
+  requestBytes: 256 * 1024,
+  pageSize: 20,
+  messagePageSize: 50,
+} as const;
+
+export const timings = {
+  /** How long the owner has to answer before their Digital Self does. */
+  replyWaitMs: 120_000,
+  /** Someone who keeps typing says so this often... */
+  typingRepeatMs: 3000,
+  /** ...and counts as typing for this long afterwards. */
+  typingLastsMs: 6000,
+} as const;

@@ -1,0 +1,80 @@
+/** Every reason that the server gives for saying no, with its HTTP status and English text. */
+const refusals = {
+  signed_out: [401, 'Please sign in again.'],
+
+  account_banned: [403, 'This account has been banned.'],
+  agent_suspended: [403, 'A moderator has suspended this Digital Self.'],
+  blocked: [403, 'You can’t reach this person.'],
+  not_yours: [403, 'Only its author can do that.'],
+
+  not_found: [404, 'We couldn’t find that. It may have been removed.'],
+
+  handle_taken: [409, 'Someone already has that handle.'],
+
+  request_too_large: [413, 'That is more than we can take at once.'],
+  upload_too_large: [413, 'Files can be up to 100 MB.'],
+
+  invalid_value: [422, 'Something in the request isn’t valid.'],
+  address_invalid: [422, 'Enter an email address, or a phone number with its country code.'],
+  code_invalid: [422, 'That code isn’t right. Check it and try again.'],
+  code_expired: [422, 'That code no longer works. Ask for a new one.'],
+  birth_date_invalid: [422, 'Enter your real date of birth.'],
+  under_age: [422, 'You must be 13 or older to use Meanwhile.'],
+  adults_only: [422, 'You must be 18 or older for this.'],
+  handle_invalid: [422, 'Use 3 to 30 letters, numbers or underscores.'],
+  name_missing: [422, 'Enter a name.'],
+  text_missing: [422, 'Write something first.'],
+  text_too_long: [422, 'That is too long. Please shorten it.'],
+  message_too_long: [422, 'Messages can be up to 4,000 characters.'],
+  not_yourself: [422, 'You can’t do that with your own account.'],
+  tone_samples_missing: [422, 'Write at least three sample replies.'],
+  tone_samples_too_many: [422, 'Ten sample replies are the most it can hold.'],
+  agent_not_set_up: [422, 'Finish setting up your Digital Self first.'],
+  note_too_long: [422, 'Notes can be up to 20,000 characters.'],
+  knowledge_full: [
+    422,
+    'Your Digital Self holds up to 200 items or 20 MB. Remove something first.',
+  ],
+  photo_unreadable: [422, 'We couldn’t read that file as a photo.'],
+
+  rate_limited: [429, 'That was a lot at once. Wait a little and try again.'],
+
+  server_error: [500, 'Something went wrong on our side. Please try again.'],
+
+  code_not_sent: [502, 'We couldn’t send a code to that address. Try again, or use another.'],
+  model_unavailable: [502, 'The Digital Self can’t answer right now. Try again soon.'],
+} as const satisfies Record<string, readonly [status: number, message: string]>;
+
+export type RefusalCode = keyof typeof refusals;
+
+/** What travels as `{error}`. `field` names the input that the reason belongs beside. */
+export interface RefusalBody {
+  code: RefusalCode;
+  message: string;
+  field?: string;
+}
+
+export const refusalMessages = Object.fromEntries(
+  Object.entries(refusals).map(([code, [, message]]) => [code, message]),
+) as Record<RefusalCode, string>;
+
+export function isRefusalCode(text: string): text is RefusalCode {
+  return Object.hasOwn(refusals, text);
+}
+
+export class Refusal extends Error {
+  readonly code: RefusalCode;
+  readonly status: number;
+  readonly field?: string;
+
+  constructor(code: RefusalCode, details: { field?: string; message?: string } = {}) {
+    super(details.message ?? refusalMessages[code]);
+    this.code = code;
+    this.status = refusals[code][0];
+    this.field = details.field;
+  }
+
+  toJSON(): RefusalBody {
+    return { code: this.code, message: this.message, field: this.field };
+  }
+}

@@ -1,0 +1,47 @@
+import type { z } from 'zod';
+import { accountRoutes } from './accounts';
+import { activityRoutes } from './activity';
+import { agentRoutes } from './agents';
+import { knowledgeRoutes } from './knowledge';
+import { messageRoutes } from './messages';
+import { peopleRoutes } from './people';
+import { threadRoutes } from './threads';
+import { uploadRoutes } from './uploads';
+
+export const routes = {
+  ...accountRoutes,
+  ...peopleRoutes,
+  ...uploadRoutes,
+  ...messageRoutes,
+  ...agentRoutes,
+  ...knowledgeRoutes,
+  ...threadRoutes,
+  ...activityRoutes,
+};
+
+export type RouteName = keyof typeof routes;
+type RouteOf<Name extends RouteName> = (typeof routes)[Name];
+type PartsOf<Name extends RouteName> = keyof RouteOf<Name> & ('params' | 'query' | 'body');
+
+/** What a caller sends. */
+export type RouteInput<Name extends RouteName> = {
+  [Part in PartsOf<Name>]: z.input<RouteOf<Name>[Part]>;
+};
+
+/** The same once it is checked and tidied. */
+export type RouteRequest<Name extends RouteName> = {
+  [Part in PartsOf<Name>]: z.output<RouteOf<Name>[Part]>;
+};
+
+export type RouteAnswer<Name extends RouteName> =
+  RouteOf<Name> extends { answer: infer Answer } ? z.output<Answer> : void;
+
+export type PublicRouteName = {
+  [Name in RouteName]: RouteOf<Name> extends { isPublic: true } ? Name : never;
+}[RouteName];
+
+export function pathTo(name: RouteName, params: Record<string, string> = {}): string {
+  return routes[name].path.replace(/:(\w+)/g, (_, key: string) =>
+    encodeURIComponent(params[key] ?? ''),
+  );
+}
