@@ -1,0 +1,23 @@
+export interface ChatMessage {
+  role: 'system' | 'user' | 'assistant';
+  content: string;
+}
+
+export interface ChatRequest {
+  messages: ChatMessage[];
+  maxTokens: number;
+  /** The JSON that the answer should be. A host may ignore it. */
+  format?: { name: string; schema: Record<string, unknown> };
+  signal?: AbortSignal;
+}
+
+export interface ChatModel {
+  /** How many tokens a prompt and its answer may take together. */
+  contextTokens: number;
+  /** The whole answer. Rejects if the host fails, times out or cuts the answer short. */
+  complete(request: ChatRequest): Promise<string>;
+}
+
+export interface Models {
+  chat: ChatModel;
+}

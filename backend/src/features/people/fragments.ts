@@ -1,0 +1,40 @@
+import type { Person } from '@meanwhile/contract';
+import { raw, sql, type Sql } from '../../db/database';
+import type { Context } from '../../server/context';
+import { mediaLink } from '../uploads/links';
+
+/** A user's id: a value, or a column such as sql`member.user_id`. */
+export type UserRef = string | Sql;
+
+export function eitherBlocks(one: UserRef, other: UserRef): Sql {
+  return sql`(
+    EXISTS (SELECT FROM blocks WHERE blocker_id = ${one} AND blocked_id = ${other})
+    OR EXISTS (SELECT FROM blocks WHERE blocker_id = ${other} AND blocked_id = ${one}))`;
+}
+
+/** The narrowest of the owner's audiences that the person is in. */
+export function closeness(owner: UserRef, person: UserRef): Sql {
+  return sql`(CASE
+    WHEN EXISTS (SELECT FROM close_friends cf WHERE cf.owner_id = ${owner} AND cf.friend_id = ${person})
+      THEN 'close_friends'::audience
+    WHEN EXISTS (SELECT FROM follows WHERE follower_id = ${person} AND followee_id = ${owner})
+      THEN 'followers'
+    ELSE 'public' END)`;
+}
+
+export type StoredPerson = Omit<Person, 'avatarUrl'> & { avatarKey: string | null };
+
+/** A `StoredPerson` from the `users` row with this alias. */
+export function storedPerson(alias: string): Sql {
+  const user = raw(alias);
+  return sql`json_build_object(
+    'id', ${user}.id, 'handle', ${user}.handle,
+    'displayName', ${user}.display_name, 'avatarKey', ${user}.avatar_key)`;
+}
+
+export function presentPerson(
+  ctx: Context,
+  { id, handle, displayName, avatarKey }: StoredPerson,
+): Person {
+  return { id, handle, displayName, avatarUrl: avatarKey && mediaLink(ctx, avatarKey) };
+}

@@ -1,0 +1,94 @@
+import {
+  limits,
+  parseOrRefuse,
+  Refusal,
+  routes,
+  type Route,
+  type RouteName,
+} from '@meanwhile/contract';
+import express, {
+  type ErrorRequestHandler,
+  type Express,
+  type Request,
+  type RequestHandler,
+  type Router,
+} from 'express';
+import helmet from 'helmet';
+import { sql } from '../db/database';
+import { authenticate } from '../features/accounts/sessions';
+import { mediaRouter } from '../features/uploads/mediaRouter';
+import type { Context } from './context';
+import { routeHandlers } from './features';
+import { toRefusal } from './toRefusal';
+
+type AnyHandler = (ctx: Context, call: object) => Promise<unknown>;
+
+const requestsPerPerson = { name: 'requests', times: 1200, seconds: 60 };
+
+function bearerToken(request: Request): string {
+  return /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
+}
+
+function readParams(route: Route, request: Request): unknown {
+  const params = route.params?.safeParse(request.params);
+  if (params?.error) throw new Refusal('not_found');
+  return params?.data;
+}
+
+function serve(ctx: Context, route: Route, handler: AnyHandler): RequestHandler {
+  return async (request, response) => {
+    const caller = route.isPublic ? undefined : await authenticate(ctx, bearerToken(request));
+    await ctx.rateLimiter.spend(requestsPerPerson, caller?.userId ?? String(request.ip));
+    const answer = await handler(ctx, {
+      ...caller,
+      request,
+      params: readParams(route, request),
+      query: route.query && parseOrRefuse(route.query, request.query),
+      body: route.body && parseOrRefuse(route.body, request.body),
+    });
+    if (route.answer) response.json(answer);
+    else response.status(204).end();
+  };
+}
+
+/** Express and its body parser mark the faults of a request with a 4xx status. */
+function malformedRequest(error: Error & { statusCode?: number }): Refusal | undefined {
+  if (error.statusCode === 413) return new Refusal('request_too_large');
+  if (error instanceof URIError) return new Refusal('not_found');
+  if (error.statusCode === 400 || error.statusCode === 415) {
+    return new Refusal('invalid_value', { message: 'The body is not JSON in UTF-8.' });
+  }
+  return undefined;
+}
+
+function answerFailure(ctx: Context): ErrorRequestHandler {
+  return (error, _request, response, _next) => {
+    const refusal = toRefusal(malformedRequest(error) ?? error, ctx.log);
+    if (response.headersSent) response.destroy();
+    else response.status(refusal.status).json({ error: refusal });
+  };
+}
+
+export function mountRoutes(app: Express, ctx: Context, ahead?: Router): void {
+  app.set('trust proxy', ctx.settings.trustedProxies).set('etag', false);
+  if (ahead) app.use(ahead);
+  app.use(helmet());
+
+  app.get('/health', async (_request, response) => {
+    await ctx.db.run(sql`SELECT 1`);
+    response.json({ status: 'ready' });
+  });
+  app.use('/media', mediaRouter(ctx));
+
+  const json = express.json({ limit: limits.requestBytes });
+  for (const [name, route] of Object.entries<Route>(routes)) {
+    const method = route.method.toLowerCase() as Lowercase<Route['method']>;
+    const handler = routeHandlers[name as RouteName] as AnyHandler;
+    app[method](route.path, route.body ? [json] : [], serve(ctx, route, handler));
+  }
+
+  app.use(() => {
+    throw new Refusal('not_found');
+  });
+  app.use(answerFailure(ctx));
+}

@@ -1,0 +1,28 @@
+import type { ServerEventName, ServerEvents } from '@meanwhile/contract';
+import type { Server } from 'socket.io';
+
+export interface LiveEvents {
+  /** Reaches every connected phone of these people, on any server. Call it after the commit. */
+  tell<Name extends ServerEventName>(
+    userIds: string[],
+    name: Name,
+    payload: ServerEvents[Name],
+    exceptSocketId?: string,
+  ): void;
+  /** Closes the sockets of a person or of one session. */
+  disconnect(userOrSessionId: string): void;
+}
+
+/** Each socket is in two rooms, named by its user's id and its session's. */
+export function createLiveEvents(io: Server): LiveEvents {
+  return {
+    tell(userIds, name, payload, exceptSocketId) {
+      // To Socket.IO, no room means everyone.
+      if (userIds.length > 0)
+        io.to(userIds)
+          .except(exceptSocketId ?? [])
+          .emit(name, payload);
+    },
+    disconnect: (id) => io.in(id).disconnectSockets(true),
+  };
+}
