@@ -1,6 +1,7 @@
 import { refusalMessages } from '@meanwhile/contract';
 import { chat } from './chat';
 import { common } from './common';
+import { dates } from './dates';
 import { device } from './device';
 import { onboarding } from './onboarding';
 import { people } from './people';
@@ -10,6 +11,7 @@ import { studio } from './studio';
 export const en = {
   chat,
   common,
+  dates,
   device,
   onboarding,
   people,
