@@ -1,0 +1,69 @@
+import { storable } from '@meanwhile/contract';
+import { estimateTokens } from '../../../adapters/model/tokens';
+import type { Briefing, Turn } from './types';
+
+export type SceneLine = Pick<
+  Briefing,
+  'agentName' | 'ownerName' | 'personName' | 'personLanguage' | 'today'
+> & { weekday: string };
+
+export interface NoteLine {
+  note: number;
+  title: string;
+  text: string;
+}
+
+export interface MessageLine {
+  from: Turn['author'];
+  new?: true;
+  text: string;
+}
+
+/** All that people wrote enters a prompt as one of these, on a line of its own. */
+export type Line =
+  | SceneLine
+  | NoteLine
+  | MessageLine
+  | { persona: string }
+  | { toneSample: string }
+  | { reply: string };
+
+// Hosts read the likes of <|im_start|> and [INST] as the start of a turn, even inside a message.
+const markup = /<(?=[a-zA-Z|｜/<])|\[(?=\/?[A-Z_]{3,}\])|[\u0085\u2028\u2029]/g;
+
+// A line may open a turn, which a chat template wraps in tokens of its own.
+const tokensAroundLine = 6;
+
+export function quote(line: Line): string {
+  return JSON.stringify(line).replace(
+    markup,
+    (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`,
+  );
+}
+
+export function tokensOf(lines: Line[]): number {
+  return lines.reduce((sum, line) => sum + estimateTokens(quote(line)) + tokensAroundLine, 0);
+}
+
+/** As many of the first lines as fit. */
+export function firstThatFit<Kind extends Line>(lines: Kind[], room: number): Kind[] {
+  let used = 0;
+  const firstOver = lines.findIndex((line) => (used += tokensOf([line])) > room);
+  return firstOver < 0 ? lines : lines.slice(0, firstOver);
+}
+
+/** A line for the text, with as much of its middle left out as it takes to fit. None if it cannot. */
+export function shortenToFit<Kind extends Line>(
+  text: string,
+  toLine: (text: string) => Kind,
+  room: number,
+): Kind[] {
+  let line = toLine(text);
+  let kept = Math.min(text.length / 2, room * 3);
+  while (tokensOf([line]) > room) {
+    kept = Math.floor(kept * 0.9);
+    if (kept < 1) return [];
+    line = toLine(storable(`${text.slice(0, kept)} … ${text.slice(-kept)}`));
+  }
+  return [line];
+}

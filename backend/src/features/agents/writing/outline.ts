@@ -1,0 +1,97 @@
+import { ModelFailure } from '../../../adapters/model/modelFailure';
+import { estimateTokens } from '../../../adapters/model/tokens';
+import { instructions, silenceAllowed } from './instructions';
+import {
+  firstThatFit,
+  shortenToFit,
+  tokensOf,
+  type Line,
+  type MessageLine,
+  type SceneLine,
+} from './lines';
+import { mayStaySilent } from './silence';
+import type { Briefing, ReplyRequest, Turn } from './types';
+
+/** A prompt before its notes are chosen. Sizes are in tokens. */
+export interface Outline {
+  rules: string;
+  about: Line[];
+  history: Turn[];
+  unanswered: MessageLine[];
+  /** The model will see only a part of what it is to answer. */
+  isShortened: boolean;
+  roomForNotes: number;
+  roomForNotesAndHistory: number;
+  roomForAnswer: number;
+}
+
+const longestAnswer = 2048;
+// Some chat templates add a preamble of their own.
+const templateTokens = 64;
+// The most that each part takes of the room left by those before it. The notes get the rest.
+const shares = { answer: 0.2, unanswered: 0.6, voice: 0.4, history: 0.3 };
+
+const weekdays = new Intl.DateTimeFormat('en', { weekday: 'long', timeZone: 'UTC' });
+
+function sceneOf({ agentName, ownerName, personName, personLanguage, today }: Briefing): SceneLine {
+  const weekday = weekdays.format(new Date(today));
+  return { agentName, ownerName, personName, personLanguage, today, weekday };
+}
+
+function voiceOf({ persona, toneSamples }: Briefing, room: number): Line[] {
+  const samples = toneSamples.map((toneSample) => ({ toneSample }));
+  const personaRoom = Math.max(room / 2, room - tokensOf(samples));
+  const lines: Line[] = persona
+    ? shortenToFit(persona, (text) => ({ persona: text }), personaRoom)
+    : [];
+  for (const sample of toneSamples) {
+    lines.push(...shortenToFit(sample, (text) => ({ toneSample: text }), room - tokensOf(lines)));
+  }
+  return lines;
+}
+
+function newMessage(text: string): MessageLine {
+  return { from: 'person', new: true, text };
+}
+
+/** The latest turns that fit, oldest first. */
+export function recentLines(history: Turn[], room: number): MessageLine[] {
+  const newestFirst = history.map(({ author, text }) => ({ from: author, text })).reverse();
+  const whole = firstThatFit(newestFirst, room);
+  const [newest] = newestFirst;
+  if (!newest || whole.length > 0) return whole.reverse();
+  return shortenToFit(newest.text, (text) => ({ ...newest, text }), room);
+}
+
+export function outlinePrompt(request: ReplyRequest, contextTokens: number): Outline {
+  const { briefing, history } = request;
+  const rules = mayStaySilent(request) ? `${instructions}\n${silenceAllowed}` : instructions;
+  const scene = sceneOf(briefing);
+  const roomForAnswer = Math.min(Math.floor(contextTokens * shares.answer), longestAnswer);
+  let room = contextTokens - roomForAnswer - templateTokens;
+  room -= estimateTokens(rules) + tokensOf([scene]);
+
+  const texts = request.unanswered.map((turn) => turn.text);
+  const isShortened = tokensOf(texts.map(newMessage)) > room * shares.unanswered;
+  const unanswered = isShortened
+    ? shortenToFit(texts.join('\n'), newMessage, room * shares.unanswered)
+    : texts.map(newMessage);
+  if (unanswered.length === 0) {
+    throw new ModelFailure(`No message to answer fits a context of ${contextTokens} tokens.`);
+  }
+  room -= tokensOf(unanswered);
+
+  const voice = voiceOf(briefing, room * shares.voice);
+  room -= tokensOf(voice);
+
+  return {
+    rules,
+    about: [scene, ...voice],
+    history,
+    unanswered,
+    isShortened,
+    roomForNotes: room - tokensOf(recentLines(history, room * shares.history)),
+    roomForNotesAndHistory: room,
+    roomForAnswer,
+  };
+}

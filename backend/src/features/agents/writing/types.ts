@@ -1,0 +1,35 @@
+import type { Audience } from '@meanwhile/contract';
+
+/** Who speaks, for whom and to whom. */
+export interface Briefing {
+  agentId: string;
+  revision: number;
+  agentName: string;
+  persona: string;
+  toneSamples: string[];
+  ownerName: string;
+  personName: string;
+  personLanguage: string;
+  closeness: Audience;
+  /** `YYYY-MM-DD`, where the owner is. */
+  today: string;
+}
+
+export interface Turn {
+  author: 'person' | 'owner' | 'agent';
+  text: string;
+}
+
+export interface ReplyRequest {
+  briefing: Briefing;
+  /** Oldest first. */
+  history: Turn[];
+  unanswered: Turn[];
+}
+
+export interface Draft {
+  /** Null leaves the messages unanswered. */
+  text: string | null;
+  knowledgeIds: string[];
+  needsOwner: boolean;
+}

@@ -1,0 +1,26 @@
+import type { Context } from '../../../server/context';
+import { recall } from '../../knowledge/recall';
+import { checkOutput } from './checkOutput';
+import { outlinePrompt } from './outline';
+import { buildPrompt, notesThatFit } from './prompt';
+import type { Draft, ReplyRequest } from './types';
+
+/** Rejects if the model fails or its output is unusable. Never call it inside a transaction. */
+export async function writeReply(
+  ctx: Context,
+  request: ReplyRequest,
+  signal?: AbortSignal,
+): Promise<Draft> {
+  const model = ctx.models.chat;
+  const outline = outlinePrompt(request, model.contextTokens);
+  const passages = await recall(ctx, {
+    agentId: request.briefing.agentId,
+    closeness: request.briefing.closeness,
+    question: request.unanswered.map((turn) => turn.text).join('\n'),
+    fits: (items) => notesThatFit(outline, items).length === items.length,
+  });
+  const { chat, notes } = buildPrompt(outline, passages);
+
+  const draft = checkOutput(await model.complete({ ...chat, signal }), request, notes);
+  return { ...draft, needsOwner: draft.needsOwner || outline.isShortened };
+}

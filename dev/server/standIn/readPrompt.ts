@@ -1,0 +1,35 @@
+import type { ChatRequest } from '@meanwhile/backend/src/adapters/model/model';
+import {
+  instructions,
+  silenceAllowed,
+} from '@meanwhile/backend/src/features/agents/writing/instructions';
+import type {
+  Line,
+  NoteLine,
+  SceneLine,
+} from '@meanwhile/backend/src/features/agents/writing/lines';
+
+export interface Situation {
+  scene: SceneLine;
+  notes: NoteLine[];
+  /** What the person wrote last before the new messages. */
+  askedBefore: string;
+  asked: string;
+  mayStaySilent: boolean;
+}
+
+export function readPrompt({ messages }: ChatRequest): Situation {
+  const rows = messages.flatMap(({ content }) => content.replace(instructions, '').split('\n'));
+  const lines = rows.filter((row) => row.startsWith('{')).map((row): Line => JSON.parse(row));
+  const scene = lines.find((line) => 'ownerName' in line);
+  if (!scene) throw new Error('The stand-in model only writes a Digital Self’s replies.');
+
+  const written = lines.filter((line) => 'from' in line).filter((line) => line.from === 'person');
+  return {
+    scene,
+    notes: lines.filter((line) => 'note' in line),
+    askedBefore: written.findLast((line) => !line.new)?.text ?? '',
+    asked: written.flatMap((line) => (line.new ? line.text : [])).join('\n'),
+    mayStaySilent: rows.includes(silenceAllowed),
+  };
+}
