@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { id, instant } from './inputs';
 import { knowledgeItem } from './knowledge';
 import { person } from './people';
-import { pageOf, paging, type Routes } from './route';
+import { byId, pageOf, paging, type Routes } from './route';
 
 /** Why a wait ended without a reply. */
 export const silence = z.enum([

@@ -1,0 +1,81 @@
+import { limits, type AgentAction, type AwaySummary } from '@meanwhile/contract';
+import { empty, sql, type Queries, type Sql } from '../../../db/database';
+import { fromMessagesOf } from '../../messages/fragments';
+import { storedPerson, type StoredPerson } from '../../people/fragments';
+import { isTakenOver } from '../replies/threadState';
+import { fromUnansweredMessages } from '../replies/waitRepository';
+
+export type StoredAction = Omit<AgentAction, 'person'> & { person: StoredPerson; position: number };
+
+const questionLines = 10;
+
+/** An action is an ended wait, and takes that alias to share its SQL. */
+function fromActionsOf(ownerId: string): Sql {
+  return sql`
+    FROM agent_actions wait JOIN users person ON person.id = wait.person_id AND person.status = 'active'
+    WHERE wait.owner_id = ${ownerId}`;
+}
+
+function selectActions(ownerId: string): Sql {
+  return sql`
+    SELECT wait.id, position, trigger, thread_id, source_id, output_message_id, silence, needs_you,
+      wait.created_at, ${storedPerson('person')} AS person,
+      (SELECT id FROM agents WHERE owner_id = ${ownerId}) AS agent_id,
+      ${isTakenOver(sql`wait.owner_id`, sql`wait.thread_id`)} AS taken_over,
+      array_to_string(ARRAY(
+        SELECT body ${fromUnansweredMessages} ORDER BY seq LIMIT ${questionLines}
+      ), ${'\n'}) AS question,
+      (SELECT body ${fromMessagesOf(sql`wait.thread_id`)} AND message.id = output_message_id) AS reply,
+      ARRAY(
+        SELECT json_build_object('id', item.id, 'kind', item.kind, 'title', item.title)
+        FROM knowledge_items item WHERE item.id = ANY (knowledge_ids)
+        ORDER BY array_position(knowledge_ids, item.id)
+      ) AS sources
+    ${fromActionsOf(ownerId)}`;
+}
+
+export function findActions(
+  db: Queries,
+  ownerId: string,
+  before?: number,
+): Promise<StoredAction[]> {
+  return db.rows(sql`
+    ${selectActions(ownerId)} ${before === undefined ? empty : sql`AND position < ${before}`}
+    ORDER BY position DESC LIMIT ${limits.pageSize + 1}`);
+}
+
+export function findActionsNeedingOwner(db: Queries, ownerId: string): Promise<StoredAction[]> {
+  return db.rows(sql`
+    ${selectActions(ownerId)} AND position = ANY (ARRAY(
+      SELECT max(position) ${fromActionsOf(ownerId)} AND needs_you
+      GROUP BY thread_id ORDER BY 1 DESC LIMIT ${limits.pageSize}))
+    ORDER BY position DESC`);
+}
+
+export function findThreadOfAction(
+  db: Queries,
+  ownerId: string,
+  id: string,
+): Promise<{ threadId: string } | undefined> {
+  return db.first(sql`SELECT thread_id ${fromActionsOf(ownerId)} AND wait.id = ${id}`);
+}
+
+export function countActions(
+  db: Queries,
+  ownerId: string,
+  now: Date,
+): Promise<Omit<AwaySummary, 'needsYou'>> {
+  const replies = sql`SELECT count(*) FROM agent_actions WHERE owner_id = owner.id AND silence IS NULL`;
+  return db.one(sql`
+    SELECT (${replies} AND position > agent.seen_position) AS answered,
+      (${replies} AND created_at >= date_trunc('day', ${now}::timestamptz, owner.time_zone)) AS replies_today,
+      (SELECT count(DISTINCT thread_id) ${fromActionsOf(ownerId)} AND needs_you) AS threads_needing_you
+    FROM users owner JOIN agents agent ON agent.owner_id = owner.id WHERE owner.id = ${ownerId}`);
+}
+
+export function markActionsSeen(db: Queries, ownerId: string): Promise<void> {
+  return db.run(sql`
+    UPDATE agents SET seen_position = (
+      SELECT coalesce(max(position), 0) FROM agent_actions WHERE owner_id = ${ownerId})
+    WHERE owner_id = ${ownerId}`);
+}

@@ -1,0 +1,53 @@
+import type { Silence } from '@meanwhile/contract';
+import { sql, type Sql, type Transaction } from '../../../db/database';
+import { cancelTimers } from '../../../jobs/timers';
+import type { Context } from '../../../server/context';
+import { lastSeqOf } from '../../messages/fragments';
+import { reasonNotToAnswer } from './permission';
+import { announceActivity, type Thread } from './threadState';
+import { replyTimerKind } from './waitRepository';
+
+/** Either a reply or a silence. */
+export interface Ending {
+  outputMessageId?: string;
+  silence?: Silence | Sql;
+  knowledgeIds?: string[];
+  needsYou?: boolean;
+}
+
+/** The only way that a wait ends: one statement removes it and its timer, and writes its line in Activity. */
+export async function endWaits(
+  ctx: Context,
+  tx: Transaction,
+  which: Sql,
+  ending: Ending,
+): Promise<void> {
+  const { outputMessageId, silence, knowledgeIds = [], needsYou = false } = ending;
+  const threads = await tx.rows<Thread>(sql`
+    WITH ended AS (DELETE FROM agent_waits wait WHERE ${which} RETURNING wait.*),
+      cancelled AS (${cancelTimers(replyTimerKind, sql`SELECT id FROM ended`)})
+    INSERT INTO agent_actions (
+      id, owner_id, person_id, trigger, thread_id, source_id, first_seq, last_seq,
+      output_message_id, silence, knowledge_ids, needs_you, created_at)
+    SELECT id, owner_id, person_id, trigger, thread_id, source_id, first_seq,
+      coalesce(last_seq, ${lastSeqOf(sql`wait.thread_id`)}),
+      ${outputMessageId}::uuid, ${silence}::text, ${knowledgeIds}::uuid[], ${needsYou}::boolean,
+      ${ctx.clock.now()}::timestamptz
+    FROM ended wait ORDER BY due_at, first_seq
+    RETURNING owner_id, thread_id`);
+  await announceActivity(ctx, tx, threads);
+}
+
+export function endWait(ctx: Context, tx: Transaction, id: string, ending: Ending): Promise<void> {
+  return endWaits(ctx, tx, sql`wait.id = ${id}`, ending);
+}
+
+/** Call it after any change that may forbid a reply, holding the agent's lock to `change`. */
+export function cancelForbiddenWaits(
+  ctx: Context,
+  tx: Transaction,
+  ownerId: string,
+): Promise<void> {
+  const forbidden = sql`wait.owner_id = ${ownerId} AND ${reasonNotToAnswer} IS NOT NULL`;
+  return endWaits(ctx, tx, forbidden, { silence: reasonNotToAnswer });
+}

@@ -1,0 +1,85 @@
+import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
+import { minute, second, shifted } from '../../../adapters/clock';
+import type { Transaction } from '../../../db/database';
+import type { Job } from '../../../jobs/worker';
+import type { Context } from '../../../server/context';
+import { appendMessages } from '../../messages/append';
+import type { Briefing, Draft, ReplyRequest } from '../writing/types';
+import { writeReply } from '../writing/writeReply';
+import { findBriefing, findReplyRequest } from './briefing';
+import { checkpoint } from './checkpoint';
+import { endWait } from './endWaits';
+import { closeWait, markFailing, replyTimerKind, type Wait } from './waitRepository';
+
+const retries = { firstGapMs: 5 * second, longestGapMs: minute, giveUpAfterMs: 10 * minute };
+
+/** What happens when the two minutes are up. The model writes between two transactions, never in one. */
+export const replyJob: Job = {
+  kind: replyTimerKind,
+  concurrency: (ctx) => ctx.settings.modelConcurrency,
+
+  async run(ctx, timer, signal) {
+    const request = await checkpoint(ctx, timer, (tx, wait) => begin(ctx, tx, wait));
+    if (!request || request instanceof Date) return request;
+
+    let draft: Draft;
+    try {
+      draft = await writeReply(ctx, request, signal);
+    } catch (err) {
+      signal.throwIfAborted();
+      ctx.log.warn({ err }, 'the model gave no reply');
+      return checkpoint(ctx, timer, (tx, wait) => retryOrGiveUp(ctx, tx, wait));
+    }
+    return checkpoint(ctx, timer, (tx, wait) => deliver(ctx, tx, wait, request.briefing, draft));
+  },
+};
+
+async function begin(ctx: Context, tx: Transaction, wait: Wait): Promise<ReplyRequest> {
+  const [, request] = await Promise.all([
+    closeWait(tx, wait.id),
+    findReplyRequest(tx, wait, ctx.clock.now()),
+  ]);
+  return request;
+}
+
+async function deliver(
+  ctx: Context,
+  tx: Transaction,
+  wait: Wait,
+  writtenFrom: Briefing,
+  draft: Draft,
+): Promise<Date | void> {
+  const now = ctx.clock.now();
+  // A note may have been deleted or narrowed while the model wrote, so write it again.
+  if (!isDeepStrictEqual(writtenFrom, await findBriefing(tx, wait, now))) return now;
+  if (draft.text === null) return endWait(ctx, tx, wait.id, { silence: 'nothing_to_add' });
+
+  const { outcomes, deliveries } = await appendMessages(ctx, tx, [
+    {
+      clientId: randomUUID(),
+      conversationId: wait.threadId,
+      senderId: wait.ownerId,
+      byAgent: true,
+      kind: 'text',
+      body: draft.text,
+    },
+  ]);
+  if (!deliveries[0]) throw outcomes[0];
+  return endWait(ctx, tx, wait.id, {
+    outputMessageId: deliveries[0].message.id,
+    knowledgeIds: draft.knowledgeIds,
+    needsYou: draft.needsOwner,
+  });
+}
+
+async function retryOrGiveUp(ctx: Context, tx: Transaction, wait: Wait): Promise<Date | void> {
+  const now = ctx.clock.now();
+  const failingForMs = wait.failingSince ? now.getTime() - Date.parse(wait.failingSince) : 0;
+  if (failingForMs >= retries.giveUpAfterMs) {
+    return endWait(ctx, tx, wait.id, { silence: 'model_unavailable', needsYou: true });
+  }
+  if (!wait.failingSince) await markFailing(tx, wait.id, now);
+  // Waiting as long again as it has been failing doubles each gap.
+  return shifted(now, Math.min(Math.max(failingForMs, retries.firstGapMs), retries.longestGapMs));
+}

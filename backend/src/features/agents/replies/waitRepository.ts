@@ -1,0 +1,101 @@
+import type { Silence } from '@meanwhile/contract';
+import { sql, type Queries, type Transaction } from '../../../db/database';
+import { setTimers } from '../../../jobs/timers';
+import { fromMessagesOf, lastSeqOf } from '../../messages/fragments';
+import { reasonNotToAnswer } from './permission';
+import type { Thread } from './threadState';
+
+export const replyTimerKind = 'agent_reply';
+
+export interface NewWait extends Thread {
+  personId: string;
+  sourceId: string;
+  firstSeq: number;
+}
+
+export interface Wait extends NewWait {
+  id: string;
+  dueAt: string;
+  ownerTypesUntil: string | null;
+  failingSince: string | null;
+  forbiddenBecause: Silence | null;
+  isBehindAnother: boolean;
+  repliesInLastHour: number;
+}
+
+/** `FROM` and `WHERE` for what the row aliased `wait` is to answer. */
+export const fromUnansweredMessages = sql`
+  ${fromMessagesOf(sql`wait.thread_id`)}
+  AND message.sender_id = wait.person_id AND NOT message.by_agent
+  AND message.seq BETWEEN wait.first_seq AND coalesce(wait.last_seq, ${lastSeqOf(sql`wait.thread_id`)})`;
+
+const inSameThread = sql`owner_id = wait.owner_id AND thread_id = wait.thread_id`;
+
+/** Starts those that are allowed and have no open wait to join. */
+export function insertWaits(tx: Transaction, waits: NewWait[], dueAt: Date): Promise<Thread[]> {
+  return tx.rows(sql`
+    WITH started AS (
+      INSERT INTO agent_waits (owner_id, thread_id, person_id, source_id, first_seq, trigger, due_at)
+      SELECT wait.*, 'dm', ${dueAt} FROM unnest(
+        ${waits.map((wait) => wait.ownerId)}::uuid[],
+        ${waits.map((wait) => wait.threadId)}::uuid[],
+        ${waits.map((wait) => wait.personId)}::uuid[],
+        ${waits.map((wait) => wait.sourceId)}::uuid[],
+        ${waits.map((wait) => wait.firstSeq)}::int[]
+      ) AS wait (owner_id, thread_id, person_id, source_id, first_seq)
+      WHERE CASE
+        WHEN (SELECT true FROM agent_waits WHERE ${inSameThread} AND last_seq IS NULL) THEN false
+        ELSE ${reasonNotToAnswer} IS NULL END
+      RETURNING *
+    ), timed AS (${setTimers(replyTimerKind, sql`SELECT id, due_at FROM started`)})
+    SELECT owner_id, thread_id FROM started`);
+}
+
+export function findThreadOfWait(db: Queries, id: string): Promise<Thread | undefined> {
+  return db.first(sql`SELECT owner_id, thread_id FROM agent_waits WHERE id = ${id}`);
+}
+
+export function findWait(tx: Transaction, id: string, now: Date): Promise<Wait | undefined> {
+  return tx.first(sql`
+    SELECT id, owner_id, thread_id, person_id, source_id, first_seq, due_at, owner_types_until, failing_since,
+      ${reasonNotToAnswer} AS forbidden_because,
+      EXISTS (SELECT FROM agent_waits WHERE ${inSameThread} AND first_seq < wait.first_seq) AS is_behind_another,
+      (SELECT count(*) FROM agent_actions WHERE ${inSameThread} AND silence IS NULL
+        AND created_at > ${now}::timestamptz - interval '1 hour') AS replies_in_last_hour
+    FROM agent_waits wait WHERE id = ${id}`);
+}
+
+/** From here on, a new message starts a wait of its own. */
+export function closeWait(tx: Transaction, id: string): Promise<void> {
+  return tx.run(sql`
+    UPDATE agent_waits wait SET last_seq = ${lastSeqOf(sql`wait.thread_id`)}
+    WHERE id = ${id} AND last_seq IS NULL`);
+}
+
+export function markFailing(tx: Transaction, id: string, since: Date): Promise<void> {
+  return tx.run(sql`UPDATE agent_waits SET failing_since = ${since} WHERE id = ${id}`);
+}
+
+export function markOwnerTyping(
+  db: Queries,
+  { ownerId, threadId }: Thread,
+  until: Date,
+): Promise<void> {
+  return db.run(sql`
+    UPDATE agent_waits SET owner_types_until = ${until}
+    WHERE owner_id = ${ownerId} AND thread_id = ${threadId}`);
+}
+
+export function bringWaitsForward(
+  tx: Transaction,
+  { ownerId, threadId }: Thread,
+  now: Date,
+): Promise<void> {
+  return tx.run(sql`
+    WITH hurried AS (
+      UPDATE agent_waits SET due_at = least(due_at, ${now}), owner_types_until = NULL
+      WHERE owner_id = ${ownerId} AND thread_id = ${threadId}
+      RETURNING id, due_at
+    )
+    ${setTimers(replyTimerKind, sql`TABLE hurried`)}`);
+}

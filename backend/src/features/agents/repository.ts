@@ -1,0 +1,23 @@
+import type { Agent } from '@meanwhile/contract';
+import { sql, type Queries } from '../../db/database';
+
+export function findAgent(db: Queries, ownerId: string): Promise<Agent> {
+  return db.one(sql`
+    SELECT id, owner_id, name, persona, tone_samples, auto_dm, answers, auto_comment, greeter,
+      open_to_chat, state, created_at
+    FROM agents WHERE owner_id = ${ownerId}`);
+}
+
+export function insertAgent(db: Queries, ownerId: string, name: string, now: Date): Promise<void> {
+  return db.run(
+    sql`INSERT INTO agents (owner_id, name, created_at) VALUES (${ownerId}, ${name}, ${now})`,
+  );
+}
+
+export function saveAgent(db: Queries, agent: Agent): Promise<void> {
+  return db.run(sql`
+    UPDATE agents SET name = ${agent.name}, persona = ${agent.persona}, tone_samples = ${agent.toneSamples},
+      auto_dm = ${agent.autoDm}, answers = ${agent.answers}, auto_comment = ${agent.autoComment},
+      greeter = ${agent.greeter}, open_to_chat = ${agent.openToChat}, state = ${agent.state}
+    WHERE id = ${agent.id}`);
+}

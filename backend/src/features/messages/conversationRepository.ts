@@ -1,0 +1,130 @@
+import { limits, type Conversation } from '@meanwhile/contract';
+import { empty, sql, type Queries, type Sql, type Transaction } from '../../db/database';
+import { threadStateColumns } from '../agents/replies/threadState';
+import { eitherBlocks, nameMatches, storedPerson, type StoredPerson } from '../people/fragments';
+import { fromMessagesOf, lastSeqOf, messageJson } from './fragments';
+
+export type StoredConversation = Omit<Conversation, 'peer'> & { peer: StoredPerson };
+export type ListPosition = [lastMessageAt: string, id: string];
+
+export interface Membership {
+  peerId: string;
+  isBlocked: boolean;
+}
+
+const membersWithActivePeers = sql`
+  conversation_members member JOIN users peer ON peer.id = member.peer_id AND peer.status = 'active'`;
+
+function conversationsOf(userId: string): Sql {
+  const conversationId = sql`member.conversation_id`;
+  return sql`
+    SELECT conversation.id, conversation.kind, conversation.member_ids, ${storedPerson('peer')} AS peer,
+      member.last_message_at, member.unread_count, member.read_seq,
+      (SELECT ${messageJson} ${fromMessagesOf(conversationId)} ORDER BY seq DESC LIMIT 1) AS last_message,
+      (SELECT read_seq FROM conversation_members
+        WHERE conversation_id = ${conversationId} AND user_id = peer.id) AS peer_read_seq,
+      EXISTS (SELECT FROM blocks WHERE blocker_id = member.user_id AND blocked_id = peer.id) AS blocked_by_you,
+      ${threadStateColumns(sql`member.user_id`, conversationId)}
+    FROM ${membersWithActivePeers}
+    JOIN conversations conversation ON conversation.id = ${conversationId}
+    WHERE member.user_id = ${userId}`;
+}
+
+export function findConversation(
+  db: Queries,
+  userId: string,
+  id: string,
+): Promise<StoredConversation | undefined> {
+  return db.first(sql`${conversationsOf(userId)} AND member.conversation_id = ${id}`);
+}
+
+export function findConversations(
+  db: Queries,
+  userId: string,
+  search: string,
+  after?: ListPosition,
+): Promise<StoredConversation[]> {
+  return db.rows(sql`
+    ${conversationsOf(userId)} AND member.last_message_at IS NOT NULL
+    ${search ? sql`AND ${nameMatches('peer', search)}` : empty}
+    ${after ? sql`AND (member.last_message_at, member.conversation_id) < (${after[0]}, ${after[1]})` : empty}
+    ORDER BY member.last_message_at DESC, member.conversation_id DESC
+    LIMIT ${limits.pageSize + 1}`);
+}
+
+export async function ensureConversation(
+  db: Queries,
+  userId: string,
+  peerId: string,
+): Promise<string> {
+  // The idle update makes the statement answer with the row that was already there.
+  const { id } = await db.one<{ id: string }>(sql`
+    WITH conversation AS (
+      INSERT INTO conversations (kind, member_ids) VALUES ('dm', ${[userId, peerId].sort()})
+      ON CONFLICT (kind, member_ids) DO UPDATE SET last_seq = conversations.last_seq
+      RETURNING id, member_ids
+    ), members AS (
+      INSERT INTO conversation_members (conversation_id, user_id, peer_id)
+      SELECT id, member_ids[side], member_ids[3 - side] FROM conversation, generate_series(1, 2) side
+      ON CONFLICT DO NOTHING
+    )
+    SELECT id FROM conversation`);
+  return id;
+}
+
+export function findReachability(
+  db: Queries,
+  userId: string,
+  peerId: string,
+): Promise<{ isBlocked: boolean } | undefined> {
+  return db.first(sql`
+    SELECT ${eitherBlocks(userId, peerId)} AS is_blocked
+    FROM users WHERE id = ${peerId} AND status = 'active'`);
+}
+
+export function findMembership(
+  db: Queries,
+  userId: string,
+  conversationId: string,
+): Promise<Membership | undefined> {
+  return db.first(sql`
+    SELECT peer_id, ${eitherBlocks(userId, sql`peer_id`)} AS is_blocked
+    FROM ${membersWithActivePeers}
+    WHERE conversation_id = ${conversationId} AND user_id = ${userId}`);
+}
+
+/** Whatever numbers, counts or deletes messages takes this lock first. */
+export async function lockConversations(
+  tx: Transaction,
+  ids: string[],
+): Promise<Map<string, number>> {
+  const rows = await tx.rows<{ id: string; lastSeq: number }>(sql`
+    SELECT id, last_seq FROM conversations WHERE id = ANY (${ids}) ORDER BY id FOR NO KEY UPDATE`);
+  return new Map(rows.map(({ id, lastSeq }) => [id, lastSeq]));
+}
+
+/** Undefined if the mark was already there or further on. */
+export function advanceReadMark(
+  tx: Transaction,
+  userId: string,
+  conversationId: string,
+  seq?: number,
+): Promise<{ seq: number; unreadCount: number } | undefined> {
+  return tx.first(sql`
+    UPDATE conversation_members member
+    SET read_seq = mark.seq, unread_count = (
+      SELECT count(*) ${fromMessagesOf(conversationId)}
+      AND message.seq > mark.seq AND message.sender_id = member.peer_id)
+    FROM (SELECT least(${seq}::int, ${lastSeqOf(conversationId)}) AS seq) mark
+    WHERE conversation_id = ${conversationId} AND user_id = ${userId} AND read_seq < mark.seq
+    RETURNING mark.seq, unread_count`);
+}
+
+export function countUnreadConversations(
+  db: Queries,
+  userId: string,
+): Promise<{ conversations: number }> {
+  return db.one(sql`
+    SELECT count(*) AS conversations FROM ${membersWithActivePeers}
+    WHERE user_id = ${userId} AND last_message_at IS NOT NULL AND unread_count > 0`);
+}

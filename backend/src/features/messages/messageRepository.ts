@@ -1,0 +1,104 @@
+import { limits, type Message } from '@meanwhile/contract';
+import { empty, sql, type Queries, type Transaction } from '../../db/database';
+import { eitherBlocks } from '../people/fragments';
+import { fromMessagesOf, lastSeqOf, messageJson } from './fragments';
+
+export type NewMessage = Omit<Message, 'id' | 'seq' | 'createdAt'>;
+
+export interface Admission {
+  /** Null if the sender is no member, or the other person is gone. */
+  recipientId: string | null;
+  isBlocked: boolean;
+  /** What was stored the first time that this client id was sent. */
+  earlier: Message | null;
+}
+
+export function findAdmissions(tx: Transaction, messages: NewMessage[]): Promise<Admission[]> {
+  return tx.rows(sql`
+    SELECT peer.id AS recipient_id, ${eitherBlocks(sql`sent.sender_id`, sql`peer.id`)} AS is_blocked,
+      (SELECT ${messageJson} FROM messages message
+        WHERE client_id = sent.client_id AND sender_id = sent.sender_id) AS earlier
+    FROM unnest(
+      ${messages.map((message) => message.conversationId)}::uuid[],
+      ${messages.map((message) => message.senderId)}::uuid[],
+      ${messages.map((message) => message.clientId)}::uuid[]
+    ) WITH ORDINALITY AS sent (conversation_id, sender_id, client_id, place)
+    LEFT JOIN LATERAL (
+      SELECT id FROM users WHERE status = 'active' AND id = (
+        SELECT peer_id FROM conversation_members
+        WHERE conversation_id = sent.conversation_id AND user_id = sent.sender_id)
+      LIMIT 1
+    ) peer ON true
+    ORDER BY sent.place`);
+}
+
+/** Stores numbered messages, and brings their conversations and unread counts up to date. */
+export function insertMessages(tx: Transaction, messages: Message[]): Promise<void> {
+  const conversationIds = sql`ARRAY(SELECT conversation_id FROM latest)`;
+  return tx.run(sql`
+    WITH stored AS (
+      INSERT INTO messages (id, client_id, conversation_id, seq, sender_id, by_agent, kind, body, created_at)
+      SELECT * FROM json_to_recordset(${JSON.stringify(messages)}) AS sent (
+        id uuid, "clientId" uuid, "conversationId" uuid, seq int, "senderId" uuid,
+        "byAgent" boolean, kind text, body text, "createdAt" timestamptz)
+      RETURNING conversation_id, seq, sender_id, created_at
+    ), latest AS (
+      SELECT conversation_id, max(seq) AS seq, max(created_at) AS at, array_agg(sender_id) AS senders
+      FROM stored GROUP BY conversation_id
+    ), numbered AS (
+      UPDATE conversations SET last_seq = latest.seq
+      FROM latest WHERE id = latest.conversation_id AND id = ANY (${conversationIds})
+    )
+    UPDATE conversation_members member
+    SET last_message_at = latest.at,
+      unread_count = unread_count + cardinality(array_positions(latest.senders, member.peer_id))
+    FROM latest
+    WHERE member.conversation_id = latest.conversation_id
+      AND member.conversation_id = ANY (${conversationIds})`);
+}
+
+export type Direction = 'older' | 'newer';
+
+/** Nearest to `seq` first. */
+export async function findMessages(
+  db: Queries,
+  conversationId: string,
+  direction: Direction,
+  seq?: number,
+): Promise<Message[]> {
+  const [beyond, order] = direction === 'older' ? [sql`<`, sql`DESC`] : [sql`>`, sql`ASC`];
+  const rows = await db.rows<{ message: Message }>(sql`
+    SELECT ${messageJson} AS message ${fromMessagesOf(conversationId)}
+    ${seq === undefined ? empty : sql`AND seq ${beyond} ${seq}`}
+    ORDER BY seq ${order} LIMIT ${limits.messagePageSize + 1}`);
+  return rows.map((row) => row.message);
+}
+
+export type MessagePlace = Pick<Message, 'id' | 'conversationId' | 'senderId' | 'seq'>;
+
+/** Finds a deleted message too. */
+export function findMessagePlace(db: Queries, id: string): Promise<MessagePlace | undefined> {
+  return db.first(sql`SELECT id, conversation_id, sender_id, seq FROM messages WHERE id = ${id}`);
+}
+
+export async function findDeletedSince(
+  db: Queries,
+  { conversationId, seq }: MessagePlace,
+): Promise<string[]> {
+  const rows = await db.rows<{ id: string }>(sql`
+    SELECT id FROM messages
+    WHERE conversation_id = ${conversationId} AND deleted_at_seq >= ${seq}`);
+  return rows.map((row) => row.id);
+}
+
+export function eraseMessage(tx: Transaction, { id, conversationId }: MessagePlace): Promise<void> {
+  return tx.run(sql`
+    WITH erased AS (
+      UPDATE messages SET body = '', deleted_at_seq = ${lastSeqOf(conversationId)}
+      WHERE id = ${id} AND deleted_at_seq IS NULL
+      RETURNING sender_id, seq
+    )
+    UPDATE conversation_members SET unread_count = unread_count - 1
+    FROM erased
+    WHERE conversation_id = ${conversationId} AND peer_id = erased.sender_id AND read_seq < erased.seq`);
+}
