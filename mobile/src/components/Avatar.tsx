@@ -1,12 +1,13 @@
+import UserRound from 'lucide-react-native/icons/user-round';
 import { useState, type ReactElement } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, Text, View } from 'react-native';
 import { makeStyles } from '../theme/makeStyles';
 import type { AvatarSize } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 import { initialsOf } from './initials';
-import { Text } from './Text';
 
-const INITIALS_SCALE = 0.4;
+const INITIALS_SCALE = 0.35;
+const SMALLEST_INITIALS = 11;
 
 interface Props {
   name: string;
@@ -22,6 +23,8 @@ export function Avatar({ name, url, size = 'md', ring }: Props): ReactElement {
   const { colors, sizes } = useTheme();
   const [failedUrl, setFailedUrl] = useState<string>();
   const diameter = typeof size === 'number' ? size : sizes.avatar[size];
+  const initials = initialsOf(name);
+  const fontSize = Math.max(diameter * INITIALS_SCALE, SMALLEST_INITIALS);
 
   return (
     <View aria-hidden style={[{ width: diameter, height: diameter }, ring && styles.ring]}>
@@ -32,17 +35,12 @@ export function Avatar({ name, url, size = 'md', ring }: Props): ReactElement {
             onError={() => setFailedUrl(url)}
             style={StyleSheet.absoluteFill}
           />
-        ) : (
-          <Text
-            variant="heading"
-            allowFontScaling={false}
-            style={[
-              styles.initials,
-              { fontSize: diameter * INITIALS_SCALE, lineHeight: diameter * INITIALS_SCALE * 1.4 },
-            ]}
-          >
-            {initialsOf(name)}
+        ) : initials ? (
+          <Text allowFontScaling={false} style={[styles.initials, { fontSize }]}>
+            {initials}
           </Text>
+        ) : (
+          <UserRound size={diameter / 2} color={colors.onAvatar} strokeWidth={sizes.iconStroke} />
         )}
       </View>
     </View>
@@ -54,7 +52,7 @@ function tintFor(name: string, tints: string[]): string | undefined {
   return tints[sum % tints.length];
 }
 
-const useStyles = makeStyles(({ colors, radius, spacing }) => ({
+const useStyles = makeStyles(({ colors, fonts, radius, spacing }) => ({
   ring: {
     padding: spacing.xxs,
     borderWidth: spacing.xxs,
@@ -68,5 +66,5 @@ const useStyles = makeStyles(({ colors, radius, spacing }) => ({
     borderRadius: radius.pill,
     overflow: 'hidden',
   },
-  initials: { color: colors.onAvatar },
+  initials: { color: colors.onAvatar, fontFamily: fonts.extraBold },
 }));

@@ -4,6 +4,7 @@ import { makeStyles } from '../theme/makeStyles';
 import { FIXED_SHAPE_FONT_SCALE } from '../theme/tokens';
 import { FieldBox } from './FieldBox';
 import { FieldFrame } from './FieldFrame';
+import { readCode } from './readCode';
 import { Row } from './Row';
 import { Text } from './Text';
 
@@ -35,7 +36,7 @@ export function CodeBoxes({
   const cursor = Math.min(value.length, length - 1);
 
   function keepDigits(text: string): void {
-    const code = text.replace(/\D/g, '').slice(0, length);
+    const code = readCode(text, value, length);
     if (code === value) return;
     onChangeText(code);
     if (code.length === length) onComplete?.(code);

@@ -14,13 +14,15 @@ export function GlowingMark({ size = 84 }: { size?: number }): ReactElement {
   );
 }
 
-const useStyles = makeStyles(({ colors, radius }) => ({
+const useStyles = makeStyles(({ colors, radius, spacing }) => ({
   disc: {
     alignSelf: 'center',
+    // Room for the halo, which the top of a scroll view would cut off.
+    marginTop: spacing.sm,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,
     backgroundColor: colors.floating,
-    boxShadow: `0px 0px 32px ${colors.halo}`,
+    boxShadow: `0px 0px 28px ${colors.halo}`,
   },
 }));

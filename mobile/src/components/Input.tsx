@@ -57,6 +57,7 @@ const useStyles = makeStyles(({ colors }) => ({
   text: { ...typography.body, paddingHorizontal: 0, paddingTop: PADDING, paddingBottom: PADDING },
   copy: { opacity: 0, overflow: 'hidden' },
   input: { color: colors.text, outlineStyle: 'solid', outlineWidth: 0 },
-  oneLine: { flex: 1, minWidth: 0, alignSelf: 'stretch' },
+  // With a line height, iOS sets a single line of input too low.
+  oneLine: { lineHeight: undefined, flex: 1, minWidth: 0, alignSelf: 'stretch' },
   multiline: { position: 'absolute', width: '100%', height: '100%', verticalAlign: 'top' },
 }));

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { makeStyles } from '../theme/makeStyles';
+import { sizes } from '../theme/tokens';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
@@ -19,6 +20,7 @@ export function Segmented<Value extends string | number>({
   onChange,
 }: Props<Value>): ReactElement {
   const styles = useStyles();
+  const isNarrow = useWindowDimensions().width < sizes.narrowScreen;
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option) => {
@@ -33,7 +35,11 @@ export function Segmented<Value extends string | number>({
             style={styles.segment}
           >
             <View style={[styles.pill, selected && styles.selected]}>
-              <Text variant="label" tone={selected ? 'default' : 'muted'} align="center">
+              <Text
+                variant={isNarrow ? 'tag' : 'label'}
+                tone={selected ? 'default' : 'muted'}
+                align="center"
+              >
                 {option.label}
               </Text>
             </View>
@@ -44,9 +50,10 @@ export function Segmented<Value extends string | number>({
   );
 }
 
-const useStyles = makeStyles(({ colors, radius, sizes, spacing }) => ({
+const useStyles = makeStyles(({ colors, radius, spacing }) => ({
   group: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     borderRadius: radius.card,
     borderWidth: sizes.hairline,
     borderColor: colors.border,
@@ -56,7 +63,7 @@ const useStyles = makeStyles(({ colors, radius, sizes, spacing }) => ({
   pill: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: spacing.xxs,
+    paddingHorizontal: spacing.xs,
     borderRadius: radius.card - spacing.xs,
   },
   selected: { backgroundColor: colors.accentFill },

@@ -104,5 +104,5 @@ const useStyles = makeStyles(({ colors, radius, sizes, spacing }) => ({
     backgroundColor: colors.track,
   },
   content: { gap: spacing.sm, padding: spacing.gutter, paddingTop: spacing.xs },
-  footer: { paddingBottom: spacing.lg },
+  footer: { paddingTop: spacing.sm, paddingBottom: spacing.lg },
 }));

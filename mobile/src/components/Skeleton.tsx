@@ -40,7 +40,7 @@ export function Skeleton({
     width,
     height,
     borderRadius: theme.radius[radius],
-    backgroundColor: theme.colors.raised,
+    backgroundColor: theme.colors.border,
   };
   return <Animated.View aria-hidden style={[shape, style, pulse]} />;
 }

@@ -41,7 +41,9 @@ export function TabBarItem({ name, options, focused, onPress }: Props): ReactEle
         })}
         {waiting > 0 && (
           <View style={styles.badge}>
-            <CountPill count={waiting} />
+            <View style={styles.badgeRim}>
+              <CountPill count={waiting} />
+            </View>
           </View>
         )}
       </View>
@@ -57,7 +59,7 @@ export function TabBarItem({ name, options, focused, onPress }: Props): ReactEle
   );
 }
 
-const useStyles = makeStyles(({ colors, radius, spacing }) => ({
+const useStyles = makeStyles(({ colors, radius, sizes, spacing }) => ({
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xxs },
   pill: {
     width: 52,
@@ -70,7 +72,11 @@ const useStyles = makeStyles(({ colors, radius, spacing }) => ({
   badge: {
     position: 'absolute',
     top: -spacing.sm,
-    right: -spacing.md,
+    width: sizes.touch,
+    alignItems: 'flex-start',
+  },
+  badgeRim: {
+    left: '70%',
     padding: spacing.xxs,
     borderRadius: radius.pill,
     backgroundColor: colors.floating,

@@ -38,14 +38,13 @@ export function Toast({ message, tone }: ToastProps): ReactElement {
 const useStyles = makeStyles(({ colors, floatingShadow, radius, sizes, spacing }) => ({
   lane: {
     position: 'absolute',
-    left: spacing.gutter,
-    right: spacing.gutter,
-    alignItems: 'center',
-    paddingTop: spacing.sm,
+    left: spacing.md,
+    right: spacing.md,
+    paddingTop: spacing.xs,
     pointerEvents: 'none',
   },
   toast: {
-    maxWidth: '100%',
+    minHeight: sizes.field,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radius.card,

@@ -1,6 +1,8 @@
 // Whatever text sits on is opaque, so that its contrast does not depend on what lies beneath.
 const dark = {
   background: '#060918',
+  /** The background at no opacity, for a fade that does not pass through grey. */
+  clear: '#06091800',
   card: '#0E1228',
   raised: '#171C3A',
   floating: '#121738',
@@ -28,6 +30,7 @@ const dark = {
   dangerFill: '#341E35',
 
   border: 'rgba(123, 134, 255, 0.18)',
+  faintBorder: 'rgba(123, 134, 255, 0.1)',
   track: '#2E3560',
   scrim: 'rgba(2, 3, 12, 0.7)',
   shadow: 'rgba(0, 0, 0, 0.4)',
@@ -40,10 +43,11 @@ export type Palette = typeof dark;
 
 const light: Palette = {
   background: '#F1F3FA',
+  clear: '#F1F3FA00',
   card: '#FFFFFF',
   raised: '#E6E9F6',
   floating: '#FFFFFF',
-  glow: '#DDE0FB',
+  glow: '#E1E4FC',
   halo: 'rgba(70, 80, 207, 0.3)',
 
   text: '#141833',
@@ -67,6 +71,7 @@ const light: Palette = {
   dangerFill: '#FDE8EC',
 
   border: 'rgba(70, 80, 207, 0.16)',
+  faintBorder: 'rgba(70, 80, 207, 0.1)',
   track: '#C3C8E2',
   scrim: 'rgba(20, 24, 51, 0.42)',
   shadow: 'rgba(35, 42, 110, 0.14)',
