@@ -1,5 +1,8 @@
 -- Up Migration
 
+CREATE EXTENSION IF NOT EXISTS pg_trgm;
+CREATE EXTENSION IF NOT EXISTS unaccent;
+
 -- The spelling of an instant that the API uses, for values nested in JSON.
 CREATE FUNCTION iso(instant timestamptz) RETURNS text LANGUAGE sql STABLE
   RETURN to_char(instant AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"');
@@ -12,6 +15,8 @@ CREATE TABLE users (
   address text UNIQUE,
   handle text NOT NULL UNIQUE,
   display_name text NOT NULL,
+  -- The display name without case or accents, for search.
+  folded_name text NOT NULL DEFAULT '',
   avatar_key text,
   birth_date date NOT NULL,
   is_adult_confirmed boolean NOT NULL DEFAULT false,
@@ -21,6 +26,7 @@ CREATE TABLE users (
   status text NOT NULL DEFAULT 'active' CHECK (status IN ('active', 'banned', 'deleted')),
   created_at timestamptz NOT NULL
 );
+CREATE INDEX users_search ON users USING gin ((folded_name || ' @' || handle) gin_trgm_ops);
 
 CREATE TABLE follows (
   follower_id uuid NOT NULL REFERENCES users,

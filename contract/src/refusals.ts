@@ -16,6 +16,7 @@ const refusals = {
 
   invalid_value: [422, 'Something in the request isn’t valid.'],
   address_invalid: [422, 'Enter an email address, or a phone number with its country code.'],
+  country_code_missing: [422, 'Start the number with its country code, such as +1 or +44.'],
   code_invalid: [422, 'That code isn’t right. Check it and try again.'],
   code_expired: [422, 'That code no longer works. Ask for a new one.'],
   birth_date_invalid: [422, 'Enter your real date of birth.'],

@@ -22,6 +22,29 @@ export function closeness(owner: UserRef, person: UserRef): Sql {
     ELSE 'public' END)`;
 }
 
+// Case is folded here because PostgreSQL's `lower` depends on the database's locale.
+function withoutCaseOrMarks(text: string): string {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/\p{Mn}/gu, '')
+    .replaceAll('ς', 'σ');
+}
+
+/** Text as search compares it. `unaccent` knows the letters that have no mark to drop: ø, ł, ß. */
+export function folded(text: string): Sql {
+  return sql`unaccent(${withoutCaseOrMarks(text)})`;
+}
+
+/** Whether the words of a query appear, in order, in "Name @handle" of the `users` row with this alias. */
+export function nameMatches(alias: string, query: string): Sql {
+  const user = raw(alias);
+  const words = withoutCaseOrMarks(query)
+    .replace(/[\\%_]/g, '\\$&')
+    .split(/\s+/);
+  return sql`(${user}.folded_name || ' @' || ${user}.handle) LIKE ${folded(`%${words.join('%')}%`)}`;
+}
+
 export type StoredPerson = Omit<Person, 'avatarUrl'> & { avatarKey: string | null };
 
 /** A `StoredPerson` from the `users` row with this alias. */

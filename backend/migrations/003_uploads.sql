@@ -1,0 +1,14 @@
+-- Up Migration
+
+CREATE TABLE uploads (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  owner_id uuid NOT NULL REFERENCES users,
+  kind text NOT NULL,
+  key text NOT NULL,
+  -- A small square picture, for the kinds that have one.
+  thumbnail_key text,
+  width integer,
+  height integer,
+  created_at timestamptz NOT NULL
+);
+CREATE INDEX ON uploads (owner_id);

@@ -1,0 +1,35 @@
+import { Refusal } from '@meanwhile/contract';
+import { parseDigits, parsePhoneNumberFromString } from 'libphonenumber-js';
+import { z } from 'zod';
+
+// Contacts apps wrap what they copy in invisible direction marks.
+const invisible = /\p{Cf}/gu;
+const phoneLike = /^[(\s]*\+?[\p{Nd}\p{Dash}\s()./]+$/u;
+const shortestNationalNumber = 6;
+const email = z.email({ pattern: z.regexes.html5Email }).regex(/@.+\.[^.]{2,}$/);
+
+function refuse(code: 'address_invalid' | 'country_code_missing'): never {
+  throw new Refusal(code, { field: 'address' });
+}
+
+function normalisePhone(typed: string): string {
+  const digits = parseDigits(typed);
+  if (!typed.includes('+') && !digits.startsWith('00')) {
+    refuse(digits.length < shortestNationalNumber ? 'address_invalid' : 'country_code_missing');
+  }
+  const phone = parsePhoneNumberFromString(`+${digits.replace(/^00/, '')}`);
+  // Length alone is checked: new ranges of numbers open faster than the library learns of them.
+  return phone?.isPossible() ? phone.number : refuse('address_invalid');
+}
+
+/** The one spelling of an address: an email address in lower case, or a phone number in E.164. */
+export function normaliseAddress(typed: string): string {
+  const text = typed.normalize('NFKC').replace(invisible, '').trim().toLowerCase();
+  if (phoneLike.test(text)) return normalisePhone(text);
+  // Keyboards add a space after a full stop or a suggested word.
+  return email.safeParse(text.replace(/ *([@.]) */g, '$1')).data ?? refuse('address_invalid');
+}
+
+export function isEmail(address: string): boolean {
+  return address.includes('@');
+}
