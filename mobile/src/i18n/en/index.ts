@@ -3,19 +3,23 @@ import { chat } from './chat';
 import { common } from './common';
 import { dates } from './dates';
 import { device } from './device';
+import { failures } from './failures';
 import { onboarding } from './onboarding';
 import { people } from './people';
 import { self } from './self';
 import { studio } from './studio';
+import { tabs } from './tabs';
 
 export const en = {
   chat,
   common,
   dates,
   device,
+  failures,
   onboarding,
   people,
   self,
   studio,
+  tabs,
   refusals: refusalMessages,
 };

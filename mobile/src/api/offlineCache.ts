@@ -1,0 +1,52 @@
+import { QueryStatus } from '@reduxjs/toolkit/query';
+import { createTransform, type PersistConfig } from 'redux-persist';
+import { z } from 'zod';
+import type { api } from './api';
+
+/** Raise this when the shape of a cached answer changes. Older caches are then dropped. */
+const VERSION = 1;
+
+export const cacheBounds = { queries: 60, pages: 2, characters: 600_000 };
+
+type ApiState = ReturnType<typeof api.reducer>;
+type Queries = ApiState['queries'];
+
+const pagedData = z.object({ pages: z.array(z.unknown()), pageParams: z.array(z.unknown()) });
+
+function firstPagesOf(data: unknown): unknown {
+  const { data: paged } = pagedData.safeParse(data);
+  if (!paged) return data;
+  return {
+    pages: paged.pages.slice(0, cacheBounds.pages),
+    pageParams: paged.pageParams.slice(0, cacheBounds.pages),
+  };
+}
+
+/** The latest answers that fit. One whose refetch is failing or under way keeps its last data. */
+function worthKeeping(queries: Queries): Record<string, unknown> {
+  const latestFirst = Object.entries(queries)
+    .filter(([, query]) => query?.data !== undefined)
+    .sort(([, a], [, b]) => (b?.fulfilledTimeStamp ?? 0) - (a?.fulfilledTimeStamp ?? 0))
+    .slice(0, cacheBounds.queries);
+
+  const kept: Record<string, unknown> = {};
+  let room = cacheBounds.characters;
+  for (const [key, query] of latestFirst) {
+    const data = firstPagesOf(query?.data);
+    const entry = { ...query, data, status: QueryStatus.fulfilled, error: undefined };
+    const size = key.length + JSON.stringify(entry).length;
+    if (size > room) continue;
+    room -= size;
+    kept[key] = entry;
+  }
+  return kept;
+}
+
+export const offlineCache: Omit<PersistConfig<ApiState>, 'storage'> = {
+  key: 'cache',
+  version: VERSION,
+  whitelist: ['queries'],
+  throttle: 500,
+  transforms: [createTransform(worthKeeping, null, { whitelist: ['queries'] })],
+  migrate: async (saved) => (saved?._persist.version === VERSION ? saved : undefined),
+};

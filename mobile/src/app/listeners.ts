@@ -1,0 +1,6 @@
+import { connectionListeners } from '../api/connectionListeners';
+import { sessionListeners } from '../features/session/sessionListeners';
+import type { Listen } from './storeTypes';
+
+/** How each feature reacts to the server's events and to reconnecting. */
+export const listeners: ((listen: Listen) => void)[] = [connectionListeners, sessionListeners];

@@ -1,0 +1,38 @@
+import { combineReducers, type Reducer, type StateFromReducersMapObject } from '@reduxjs/toolkit';
+import { persistReducer } from 'redux-persist';
+import { api } from '../api/api';
+import { connectionSlice } from '../api/connectionSlice';
+import { offlineCache } from '../api/offlineCache';
+import type { KeyValueStorage } from '../device/storage';
+import { accountWiped } from '../features/session/sessionSlice';
+import { preferencesSlice } from './preferencesSlice';
+import { passingSlices, savedSlices } from './slices';
+
+const slices = {
+  ...savedSlices,
+  ...passingSlices,
+  api: api.reducer,
+  connection: connectionSlice.reducer,
+  preferences: preferencesSlice.reducer,
+};
+
+export type RootState = StateFromReducersMapObject<typeof slices>;
+
+export function createReducer(storage: KeyValueStorage): Reducer<RootState> {
+  // With a timeout, a slow disk would count as an empty one and be overwritten.
+  const disk = { storage, timeout: 0 };
+  const combined = combineReducers({
+    ...slices,
+    api: persistReducer({ ...disk, ...offlineCache }, api.reducer),
+  });
+
+  const wipeable: typeof combined = (state, action) => {
+    if (!state || !accountWiped.match(action)) return combined(state, action);
+    const { connection, preferences } = state;
+    // RTK Query empties its own slice, on `resetApiState`.
+    return combined({ api: state.api, connection, preferences }, action);
+  };
+
+  const whitelist = [...Object.keys(savedSlices), preferencesSlice.name];
+  return persistReducer({ ...disk, key: 'saved', version: 1, whitelist }, wipeable) as Reducer;
+}

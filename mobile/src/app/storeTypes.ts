@@ -1,0 +1,13 @@
+import type {
+  ThunkAction,
+  ThunkDispatch,
+  TypedStartListening,
+  UnknownAction,
+} from '@reduxjs/toolkit';
+import type { Services } from '../api/services';
+import type { RootState } from './reducer';
+
+export type { RootState };
+export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
+export type AppThunk<Result = void> = ThunkAction<Result, RootState, Services, UnknownAction>;
+export type Listen = TypedStartListening<RootState, AppDispatch, Services>;

@@ -1,0 +1,6 @@
+export const failures = {
+  unreachable: 'We can’t reach Meanwhile. Check your connection and try again.',
+  unexpected: 'That didn’t work. Please try again.',
+  crashTitle: 'Something went wrong',
+  crashMessage: 'Meanwhile couldn’t show this screen. Your messages are safe.',
+};

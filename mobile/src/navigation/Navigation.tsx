@@ -1,0 +1,32 @@
+import { NavigationContainer } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useAppDispatch, useAppSelector } from '../app/hooks';
+import { selectMyId, selectWelcomeStep, welcomeMovedTo } from '../features/session/sessionSlice';
+import { LaunchScreen } from '../screens/LaunchScreen';
+import { MainStack } from './MainStack';
+import type { StackRoutes } from './routes';
+import { useNavigationTheme } from './useNavigationTheme';
+
+const setupOverTabs: { routes: { name: keyof StackRoutes }[] } = {
+  routes: [{ name: 'Tabs' }, { name: 'AgentSetup' }],
+};
+
+export function Navigation(): ReactElement {
+  const dispatch = useAppDispatch();
+  const myId = useAppSelector(selectMyId);
+  const welcomeStep = useAppSelector(selectWelcomeStep);
+  const shared = { theme: useNavigationTheme(), documentTitle: { enabled: false } };
+
+  if (!myId) return <LaunchScreen />;
+
+  return (
+    <NavigationContainer
+      key={myId}
+      {...shared}
+      initialState={welcomeStep === 'agentSetup' ? setupOverTabs : undefined}
+      onReady={() => dispatch(welcomeMovedTo(null))}
+    >
+      <MainStack />
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,39 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Glyph, GlyphProps } from '../components/Icon';
+import { MarkIcon } from '../components/MarkIcon';
+import { TabBar } from '../components/TabBar';
+import { LaunchScreen } from '../screens/LaunchScreen';
+import { sizes } from '../theme/tokens';
+import type { TabRoutes } from './routes';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+function tabIcon(Shape: Glyph): (props: GlyphProps) => ReactElement {
+  return ({ color, size }) => <Shape color={color} size={size} strokeWidth={sizes.iconStroke} />;
+}
+
+export function Tabs(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Tab.Navigator
+      initialRouteName="Messages"
+      backBehavior="initialRoute"
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false }}
+    >
+      <Tab.Screen
+        name="Self"
+        component={LaunchScreen}
+        options={{ title: t('tabs.self'), tabBarIcon: tabIcon(MarkIcon) }}
+      />
+      <Tab.Screen
+        name="Messages"
+        component={LaunchScreen}
+        options={{ title: t('tabs.messages'), tabBarIcon: tabIcon(MessageCircle) }}
+      />
+    </Tab.Navigator>
+  );
+}

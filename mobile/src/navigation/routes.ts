@@ -1,0 +1,31 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabRoutes = {
+  Self: undefined;
+  Messages: undefined;
+};
+
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Chat: { conversationId: string };
+  NewConversation: undefined;
+  AgentSetup: undefined;
+  AgentStudio: undefined;
+};
+
+export type OnboardingRoutes = {
+  Address: undefined;
+  /** `isRenewal` when the sign-up token ran out before the last step. */
+  Code: { isRenewal: boolean };
+  BirthDate: undefined;
+  Name: undefined;
+  TooYoung: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+
+export type OnboardingProps<Name extends keyof OnboardingRoutes> = NativeStackScreenProps<
+  OnboardingRoutes,
+  Name
+>;
