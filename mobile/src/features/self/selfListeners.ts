@@ -1,0 +1,28 @@
+import { serverEvent } from '../../api/serverEvents';
+import type { Listen } from '../../app/storeTypes';
+import { forgetReply, showTakeover } from './activity/changeEntries';
+import { activityApi } from './activityApi';
+import { agentConfirmed } from './agentApi';
+
+export function selfListeners(listen: Listen): void {
+  listen({
+    actionCreator: serverEvent('agent:changed'),
+    effect: ({ payload }, { dispatch }) => void dispatch(agentConfirmed(payload)),
+  });
+
+  listen({
+    actionCreator: serverEvent('activity:changed'),
+    effect: (_, { dispatch }) => void dispatch(activityApi.util.invalidateTags(['Activity'])),
+  });
+
+  listen({
+    actionCreator: serverEvent('thread:changed'),
+    effect: ({ payload }, { dispatch }) =>
+      dispatch(showTakeover(payload.threadId, payload.takenOver)),
+  });
+
+  listen({
+    actionCreator: serverEvent('message:deleted'),
+    effect: ({ payload }, { dispatch }) => dispatch(forgetReply(payload.messageId)),
+  });
+}

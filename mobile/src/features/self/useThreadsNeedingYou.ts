@@ -1,0 +1,5 @@
+import { useGetAwaySummaryQuery } from './activityApi';
+
+export function useThreadsNeedingYou(): number {
+  return useGetAwaySummaryQuery().data?.threadsNeedingYou ?? 0;
+}
