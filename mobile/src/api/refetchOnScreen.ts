@@ -22,7 +22,7 @@ export function refetchOnScreen(): AppThunk<Promise<void>> {
       const watchers = Object.values(subscriptions[key] ?? {});
       const isWanted = watchers.length
         ? watchers.some((watcher) => watcher.refetchOnReconnect !== false)
-        : query.startedTimeStamp > recently;
+        : (query.startedTimeStamp ?? 0) > recently;
       const endpoint = (api.endpoints as Endpoints)[query.endpointName];
       if (isWanted && endpoint) {
         dispatch(endpoint.initiate(query.originalArgs, { subscribe: false, forceRefetch: true }));

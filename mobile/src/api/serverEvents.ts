@@ -4,6 +4,6 @@ import { createAction, type ActionCreatorWithPayload } from '@reduxjs/toolkit';
 /** The action for one of the server's events: `actionCreator: serverEvent('message:new')`. */
 export function serverEvent<Name extends ServerEventName>(
   name: Name,
-): ActionCreatorWithPayload<ServerEvents[Name]> {
+): NoInfer<ActionCreatorWithPayload<ServerEvents[Name]>> {
   return createAction(`server/${name}`, (payload: ServerEvents[Name]) => ({ payload }));
 }

@@ -2,8 +2,9 @@ import { NavigationContainer } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useAppDispatch, useAppSelector } from '../app/hooks';
 import { selectMyId, selectWelcomeStep, welcomeMovedTo } from '../features/session/sessionSlice';
-import { LaunchScreen } from '../screens/LaunchScreen';
+import { PhotoScreen } from '../screens/onboarding/PhotoScreen';
 import { MainStack } from './MainStack';
+import { OnboardingStack } from './OnboardingStack';
 import type { StackRoutes } from './routes';
 import { useNavigationTheme } from './useNavigationTheme';
 
@@ -17,7 +18,15 @@ export function Navigation(): ReactElement {
   const welcomeStep = useAppSelector(selectWelcomeStep);
   const shared = { theme: useNavigationTheme(), documentTitle: { enabled: false } };
 
-  if (!myId) return <LaunchScreen />;
+  if (!myId) {
+    return (
+      <NavigationContainer {...shared}>
+        <OnboardingStack />
+      </NavigationContainer>
+    );
+  }
+
+  if (welcomeStep === 'photo') return <PhotoScreen />;
 
   return (
     <NavigationContainer

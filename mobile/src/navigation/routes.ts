@@ -14,12 +14,17 @@ export type StackRoutes = {
   AgentStudio: undefined;
 };
 
+export interface ProvenAddress {
+  address: string;
+  signUpToken: string;
+}
+
 export type OnboardingRoutes = {
   Address: undefined;
   /** `isRenewal` when the sign-up token ran out before the last step. */
-  Code: { isRenewal: boolean };
-  BirthDate: undefined;
-  Name: undefined;
+  Code: { address: string; isRenewal?: boolean };
+  BirthDate: ProvenAddress;
+  Name: ProvenAddress;
   TooYoung: undefined;
 };
 

@@ -2,6 +2,7 @@ import type { RouteInput, SignedIn, User } from '@meanwhile/contract';
 import { api, outcomeOf } from '../../api/api';
 import { reachChanged, selectHasNetwork } from '../../api/connectionSlice';
 import type { AppThunk } from '../../app/storeTypes';
+import type { LocalFile } from '../../device/files';
 import {
   accountWiped,
   selectMyId,
@@ -42,6 +43,16 @@ export function reloadMe(): AppThunk<Promise<void>> {
 export function updateMe(body: RouteInput<'updateMe'>['body']): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { http }) => {
     dispatch(becomeUser(await http.call('updateMe', { body })));
+  };
+}
+
+export function changeAvatar(
+  file: LocalFile,
+  onProgress: (fraction: number) => void,
+): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { http }) => {
+    const { id } = await http.upload({ file, onProgress });
+    await dispatch(updateMe({ avatarUploadId: id }));
   };
 }
 

@@ -1,0 +1,44 @@
+import { useState, useTransition, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useNow } from '../../api/useNow';
+import { useAppDispatch } from '../../app/hooks';
+import { Button } from '../../components/Button';
+import { useToast } from '../../components/useToast';
+import { requestCode } from './onboardingThunks';
+
+/** Long enough for the first code to arrive before a second one replaces it. */
+const WAIT_MS = 20_000;
+
+interface Props {
+  address: string;
+  onSent(): void;
+  onFailed(error: unknown): void;
+}
+
+export function ResendButton({ address, onSent, onFailed }: Props): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const toast = useToast();
+  const now = useNow(1000);
+  const [sentAt, setSentAt] = useState(now);
+  const [isSending, startSending] = useTransition();
+  const seconds = Math.round((sentAt + WAIT_MS - now) / 1000);
+
+  async function resend(): Promise<void> {
+    await dispatch(requestCode(address));
+    setSentAt(now);
+    toast.show(t('onboarding.code.resent'));
+    onSent();
+  }
+
+  return (
+    <Button
+      label={seconds > 0 ? t('onboarding.code.resendIn', { seconds }) : t('onboarding.code.resend')}
+      variant="ghost"
+      compact
+      disabled={seconds > 0}
+      loading={isSending}
+      onPress={() => startSending(() => resend().catch(onFailed))}
+    />
+  );
+}

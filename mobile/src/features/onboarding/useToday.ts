@@ -1,0 +1,7 @@
+import dayjs from 'dayjs';
+import { useNow } from '../../api/useNow';
+
+/** The date where the phone is, as `YYYY-MM-DD`. */
+export function useToday(): string {
+  return dayjs(useNow(60_000)).format('YYYY-MM-DD');
+}

@@ -1,0 +1,38 @@
+import { useState } from 'react';
+import { useReason } from '../../api/useReason';
+import { useAppDispatch } from '../../app/hooks';
+import type { LocalFile } from '../../device/files';
+import type { PermissionGate } from '../permissions/usePermission';
+import { changeAvatar } from './sessionThunks';
+
+export interface AvatarUpload {
+  /** From 0 to 1 while a photo is on its way, and otherwise null. */
+  progress: number | null;
+  reason: string | null;
+  start(gate: PermissionGate, pick: () => Promise<LocalFile | null>): Promise<void>;
+}
+
+export function useAvatarUpload(): AvatarUpload {
+  const dispatch = useAppDispatch();
+  const reasonFor = useReason();
+  const [progress, setProgress] = useState<number | null>(null);
+  const [reason, setReason] = useState<string | null>(null);
+
+  return {
+    progress,
+    reason,
+    async start(gate, pick) {
+      try {
+        const file = (await gate.ask()) && (await pick());
+        if (!file) return;
+        setReason(null);
+        setProgress(0);
+        await dispatch(changeAvatar(file, setProgress));
+      } catch (error) {
+        setReason(reasonFor(error));
+      } finally {
+        setProgress(null);
+      }
+    },
+  };
+}
