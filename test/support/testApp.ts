@@ -88,6 +88,17 @@ export class TestApp {
     }
   }
 
+  /** Stops the server and starts another at the same address. Sockets stay disconnected. */
+  async restart(whileStopped?: () => Promise<void>): Promise<void> {
+    const settings = { ...this.ctx.settings, port: Number(new URL(this.url).port) };
+    await this.server.stop();
+    try {
+      await whileStopped?.();
+    } finally {
+      this.server = await startServer({ ...this.ctx, settings });
+    }
+  }
+
   /** Calls a route as someone who is not signed in. */
   call: Caller['call'] = (name, input) => this.withToken(undefined).call(name, input);
 
