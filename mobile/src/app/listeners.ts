@@ -1,6 +1,11 @@
 import { connectionListeners } from '../api/connectionListeners';
+import { chatListeners } from '../features/chat/chatListeners';
 import { sessionListeners } from '../features/session/sessionListeners';
 import type { Listen } from './storeTypes';
 
 /** How each feature reacts to the server's events and to reconnecting. */
-export const listeners: ((listen: Listen) => void)[] = [connectionListeners, sessionListeners];
+export const listeners: ((listen: Listen) => void)[] = [
+  connectionListeners,
+  chatListeners,
+  sessionListeners,
+];

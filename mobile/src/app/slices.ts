@@ -1,9 +1,14 @@
+import { drafts } from '../features/chat/state/drafts';
+import { outbox } from '../features/chat/state/outbox';
+import { typing } from '../features/chat/state/typing';
 import { sessionSlice } from '../features/session/sessionSlice';
 
 /** Saved on the phone whole, never trimmed, and wiped at sign-out. */
 export const savedSlices = {
   session: sessionSlice.reducer,
+  outbox: outbox.reducer,
+  drafts: drafts.reducer,
 };
 
 /** Held in memory only, and wiped at sign-out. */
-export const passingSlices = {};
+export const passingSlices = { typing: typing.reducer };

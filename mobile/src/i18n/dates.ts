@@ -4,6 +4,8 @@ import { i18n } from './i18n';
 /** An ISO instant, or milliseconds since the epoch. */
 type Moment = string | number;
 
+export const MINUTE_MS = 60_000;
+
 const daysBetween = (moment: Moment, now: Moment): number =>
   dayjs(now).startOf('day').diff(dayjs(moment).startOf('day'), 'day');
 

@@ -5,7 +5,9 @@ import { useTranslation } from 'react-i18next';
 import type { Glyph, GlyphProps } from '../components/Icon';
 import { MarkIcon } from '../components/MarkIcon';
 import { TabBar } from '../components/TabBar';
+import { useUnreadConversations } from '../features/chat/useUnreadConversations';
 import { LaunchScreen } from '../screens/LaunchScreen';
+import { MessagesScreen } from '../screens/MessagesScreen';
 import { sizes } from '../theme/tokens';
 import type { TabRoutes } from './routes';
 
@@ -17,6 +19,7 @@ function tabIcon(Shape: Glyph): (props: GlyphProps) => ReactElement {
 
 export function Tabs(): ReactElement {
   const { t } = useTranslation();
+  const unread = useUnreadConversations();
   return (
     <Tab.Navigator
       initialRouteName="Messages"
@@ -31,8 +34,12 @@ export function Tabs(): ReactElement {
       />
       <Tab.Screen
         name="Messages"
-        component={LaunchScreen}
-        options={{ title: t('tabs.messages'), tabBarIcon: tabIcon(MessageCircle) }}
+        component={MessagesScreen}
+        options={{
+          title: t('tabs.messages'),
+          tabBarIcon: tabIcon(MessageCircle),
+          tabBarBadge: unread,
+        }}
       />
     </Tab.Navigator>
   );

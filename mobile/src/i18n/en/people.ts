@@ -1,1 +1,25 @@
-export const people = {};
+export const people = {
+  search: 'Search people',
+  searchHint: 'Name or @handle',
+  suggested: 'Suggested',
+  handle: '@{{handle}}',
+  followsYou: 'They follow you',
+  message: 'Message {{name}}',
+  noMatchTitle: 'Nobody found',
+  noMatch: 'No name or handle matches “{{query}}”. Check the spelling.',
+  nobodyTitle: 'Nobody to suggest yet',
+  nobody: 'Search for a friend by their name or handle.',
+  follow: 'Follow',
+  following: 'Following',
+  unfollow: 'Unfollow',
+  followName: 'Follow {{name}}',
+  followingName: 'Following {{name}}',
+  addCloseFriend: 'Add to close friends',
+  removeCloseFriend: 'Remove from close friends',
+  closeFriendHint: 'They won’t be told',
+  block: 'Block',
+  blockTitle: 'Block {{name}}?',
+  blockMessage:
+    'You won’t be able to message or find each other, and your Digital Self won’t answer them. Any follows between you end.',
+  unblock: 'Unblock',
+};

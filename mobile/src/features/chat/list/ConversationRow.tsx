@@ -1,0 +1,74 @@
+import type { Conversation } from '@meanwhile/contract';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useNow } from '../../../api/useNow';
+import { Avatar } from '../../../components/Avatar';
+import { Card } from '../../../components/Card';
+import { CountPill } from '../../../components/CountPill';
+import { Row } from '../../../components/Row';
+import { Stack } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import { formatStamp, MINUTE_MS } from '../../../i18n/dates';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { makeStyles } from '../../../theme/makeStyles';
+import { Preview } from './Preview';
+
+interface Props {
+  conversation: Conversation;
+}
+
+/** It has no label of its own, so a screen reader reads all that it shows, the badge included. */
+export const ConversationRow = memo(function ConversationRow({
+  conversation,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const now = useNow(MINUTE_MS);
+  const { id, peer, lastMessageAt, unreadCount } = conversation;
+
+  return (
+    <Card
+      compact
+      onPress={() => navigation.navigate('Chat', { conversationId: id })}
+      style={styles.card}
+    >
+      <Avatar name={peer.displayName} url={peer.avatarUrl} size="lg" />
+      <Stack grow>
+        <Row gap="sm" justify="space-between">
+          <Text variant="strong" numberOfLines={1}>
+            {peer.displayName}
+          </Text>
+          {lastMessageAt && (
+            <Text variant="caption" tone="muted" style={styles.stamp}>
+              {formatStamp(lastMessageAt, now)}
+            </Text>
+          )}
+        </Row>
+        <Row gap="sm" style={styles.summary}>
+          <Row gap="xs" grow>
+            <Preview conversation={conversation} />
+          </Row>
+          {unreadCount > 0 && (
+            <View role="img" aria-label={t('chat.list.unread', { count: unreadCount })}>
+              <CountPill count={unreadCount} />
+            </View>
+          )}
+        </Row>
+      </Stack>
+    </Card>
+  );
+});
+
+const useStyles = makeStyles(({ sizes, spacing }) => ({
+  card: {
+    minHeight: sizes.conversationRow,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  stamp: { flexShrink: 0 },
+  summary: { minHeight: spacing.xl },
+}));

@@ -1,0 +1,44 @@
+import type { Conversation } from '@meanwhile/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Row } from '../../../components/Row';
+import { Stack } from '../../../components/Stack';
+import { Tag } from '../../../components/Tag';
+import { Text } from '../../../components/Text';
+import { makeStyles } from '../../../theme/makeStyles';
+import { BlockedBar } from './BlockedBar';
+import { Composer } from './Composer';
+import { CountdownCard } from './CountdownCard';
+import { TakeoverBar } from './TakeoverBar';
+
+/** Under the messages: where the Digital Self stands in this thread, then the composer. */
+export function ChatDock({ conversation }: { conversation: Conversation }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { id, blockedByYou, needsYou, replyDueAt, takenOver } = conversation;
+  return (
+    <Stack gap="sm" style={styles.dock}>
+      {blockedByYou ? (
+        <BlockedBar conversation={conversation} />
+      ) : (
+        <>
+          {needsYou && (
+            <Row role="status" gap="sm" justify="center">
+              <Tag tone="warning" label={t('common.needsYou')} />
+              <Text variant="caption" tone="muted">
+                {t('chat.needsYou')}
+              </Text>
+            </Row>
+          )}
+          {replyDueAt && <CountdownCard threadId={id} replyDueAt={replyDueAt} />}
+          {takenOver && <TakeoverBar threadId={id} />}
+          <Composer conversationId={id} />
+        </>
+      )}
+    </Stack>
+  );
+}
+
+const useStyles = makeStyles(({ spacing }) => ({
+  dock: { paddingHorizontal: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+}));

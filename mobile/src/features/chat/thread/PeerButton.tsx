@@ -1,0 +1,37 @@
+import type { Conversation } from '@meanwhile/contract';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconDisc } from '../../../components/IconDisc';
+import { Stack } from '../../../components/Stack';
+import { Tappable } from '../../../components/Tappable';
+import { makeStyles } from '../../../theme/makeStyles';
+import { PersonSummary } from '../../people/PersonSummary';
+import { PersonSheet } from './PersonSheet';
+
+/** Who the chat is with, in its header. */
+export function PeerButton({ conversation }: { conversation: Conversation }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [isOpen, setIsOpen] = useState(false);
+  const { peer } = conversation;
+  return (
+    <>
+      <Tappable
+        aria-label={t('chat.aboutPerson', { name: peer.displayName })}
+        onPress={() => setIsOpen(true)}
+        style={styles.button}
+      >
+        <Stack grow>
+          <PersonSummary person={peer} size="md" />
+        </Stack>
+        <IconDisc icon={Ellipsis} />
+      </Tappable>
+      {isOpen && <PersonSheet conversation={conversation} onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}
+
+const useStyles = makeStyles(({ sizes, spacing }) => ({
+  button: { minHeight: sizes.touch, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+}));

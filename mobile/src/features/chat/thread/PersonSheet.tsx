@@ -1,0 +1,75 @@
+import type { Conversation } from '@meanwhile/contract';
+import Ban from 'lucide-react-native/icons/ban';
+import Hand from 'lucide-react-native/icons/hand';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmSheet } from '../../../components/ConfirmSheet';
+import { MarkIcon } from '../../../components/MarkIcon';
+import { Notice } from '../../../components/Notice';
+import { Sheet } from '../../../components/Sheet';
+import { SheetRow } from '../../../components/SheetRow';
+import { RelationRows } from '../../people/RelationRows';
+import { useTakeover } from '../useTakeover';
+import { useBlock } from './useBlock';
+
+interface Props {
+  conversation: Conversation;
+  onClose(): void;
+}
+
+export function PersonSheet({ conversation, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { id, blockedByYou, peer, takenOver } = conversation;
+  const [failure, setFailure] = useState<string>();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const { takeOver, handBack, isPending } = useTakeover(id, setFailure);
+  const block = useBlock(conversation);
+  const problem = block.failure ?? failure;
+
+  async function closeOnceDone(request: Promise<boolean>): Promise<void> {
+    if (await request) onClose();
+  }
+
+  return (
+    <Sheet visible title={peer.displayName} onClose={onClose}>
+      {problem && <Notice tone="danger" message={problem} />}
+      {blockedByYou ? (
+        <SheetRow
+          icon={Ban}
+          title={t('people.unblock')}
+          disabled={block.isPending}
+          onPress={() => closeOnceDone(block.setBlocked(false))}
+        />
+      ) : (
+        <>
+          <RelationRows userId={peer.id} onFailure={setFailure} />
+          <SheetRow
+            icon={takenOver ? MarkIcon : Hand}
+            tone={takenOver ? 'self' : undefined}
+            title={t(takenOver ? 'chat.takeover.handBack' : 'chat.takeover.takeOver')}
+            subtitle={t(takenOver ? 'chat.takeover.handBackHint' : 'chat.takeover.takeOverHint')}
+            disabled={isPending}
+            onPress={() => closeOnceDone(takenOver ? handBack() : takeOver())}
+          />
+          <SheetRow
+            icon={Ban}
+            tone="danger"
+            title={t('people.block')}
+            onPress={() => setIsConfirming(true)}
+          />
+        </>
+      )}
+      <ConfirmSheet
+        visible={isConfirming}
+        danger
+        title={t('people.blockTitle', { name: peer.displayName })}
+        message={t('people.blockMessage')}
+        confirmLabel={t('people.block')}
+        loading={block.isPending}
+        error={block.failure}
+        onConfirm={() => closeOnceDone(block.setBlocked(true))}
+        onClose={() => setIsConfirming(false)}
+      />
+    </Sheet>
+  );
+}

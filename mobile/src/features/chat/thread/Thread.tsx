@@ -1,0 +1,24 @@
+import type { Conversation } from '@meanwhile/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { OfflineNotice } from '../../../api/OfflineNotice';
+import { ChatDock } from './ChatDock';
+import { ChatPattern } from './ChatPattern';
+import { noticeMargins } from './noticeMargins';
+import { Transcript } from './Transcript';
+
+export function Thread({ conversation }: { conversation: Conversation }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <ChatPattern />
+      <OfflineNotice message={t('chat.offline')} style={noticeMargins} />
+      <Transcript conversation={conversation} />
+      <ChatDock conversation={conversation} />
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import { useIsOnline } from '../../api/useIsOnline';
+import { useReason } from '../../api/useReason';
+import { useAppDispatch } from '../../app/hooks';
+import { useToast } from '../../components/useToast';
+import { conversationChanged } from './state/cache';
+import { chatApi } from './state/chatApi';
+
+/** Each action resolves with whether the server confirmed it, and says why if it did not. */
+export interface Takeover {
+  takeOver(): Promise<boolean>;
+  handBack(): Promise<boolean>;
+  isPending: boolean;
+}
+
+/** A failure goes to a toast, unless a sheet that would cover it passes `onFailure`. */
+export function useTakeover(threadId: string, onFailure?: (message: string) => void): Takeover {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const toast = useToast();
+  const reasonFor = useReason();
+  const isOnline = useIsOnline();
+  const [requestTakeOver, takingOver] = chatApi.useTakeOverMutation();
+  const [requestHandBack, handingBack] = chatApi.useHandBackMutation();
+  const say = onFailure ?? toast.error;
+
+  return {
+    isPending: takingOver.isLoading || handingBack.isLoading,
+
+    async takeOver() {
+      const { error } = await requestTakeOver(threadId);
+      if (!error)
+        dispatch(conversationChanged({ id: threadId, takenOver: true, replyDueAt: null }));
+      else if (isOnline) say(t('chat.takeover.notStopped', { reason: reasonFor(error) }));
+      else say(t('chat.takeover.stillRunning'));
+      return !error;
+    },
+
+    async handBack() {
+      const { error } = await requestHandBack(threadId);
+      if (error) say(reasonFor(error));
+      else dispatch(conversationChanged({ id: threadId, takenOver: false }));
+      return !error;
+    },
+  };
+}

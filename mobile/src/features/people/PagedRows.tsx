@@ -1,0 +1,77 @@
+import { LegendList } from '@legendapp/list/react-native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useIsOnline } from '../../api/useIsOnline';
+import { useReason } from '../../api/useReason';
+import { ErrorState } from '../../components/ErrorState';
+import { Notice } from '../../components/Notice';
+import { sizes, spacing } from '../../theme/tokens';
+import { PeopleSkeleton } from './PeopleSkeleton';
+
+interface Props<Item> {
+  /** What an infinite query's hook returns. */
+  list: {
+    currentData?: unknown;
+    error?: unknown;
+    isFetching: boolean;
+    isFetchingNextPage: boolean;
+    hasNextPage: boolean;
+    fetchNextPage(): unknown;
+    refetch(): unknown;
+  };
+  rows: Item[];
+  renderRow(item: Item): ReactElement;
+  empty: ReactElement;
+  bottomInset: number;
+}
+
+/** Rows of people or conversations, with their loading, empty and error states. */
+export function PagedRows<Item extends { id: string }>({
+  list,
+  rows,
+  renderRow,
+  empty,
+  bottomInset,
+}: Props<Item>): ReactElement {
+  const { t } = useTranslation();
+  const reasonFor = useReason();
+  const isOnline = useIsOnline();
+  const { currentData, error, hasNextPage, isFetching, refetch } = list;
+
+  if (error && !currentData) {
+    return <ErrorState reason={reasonFor(error)} retrying={isFetching} onRetry={refetch} />;
+  }
+  if (!rows.length) return currentData ? empty : <PeopleSkeleton />;
+
+  return (
+    <>
+      {error && isOnline ? (
+        <Notice
+          tone="danger"
+          message={reasonFor(error)}
+          action={{ label: t('common.tryAgain'), onPress: refetch }}
+          style={styles.row}
+        />
+      ) : null}
+      <LegendList
+        data={rows}
+        keyExtractor={(item) => item.id}
+        renderItem={({ item }) => <View style={styles.row}>{renderRow(item)}</View>}
+        estimatedItemSize={sizes.conversationRow + spacing.sm}
+        recycleItems={false}
+        onEndReached={() => hasNextPage && list.fetchNextPage()}
+        ListFooterComponent={list.isFetchingNextPage ? <PeopleSkeleton rows={1} /> : null}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        style={styles.list}
+        contentContainerStyle={{ paddingBottom: bottomInset }}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  row: { marginHorizontal: spacing.gutter, marginBottom: spacing.sm },
+});

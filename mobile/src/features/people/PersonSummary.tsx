@@ -1,0 +1,31 @@
+import type { Person } from '@meanwhile/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Avatar } from '../../components/Avatar';
+import { Row } from '../../components/Row';
+import { Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import type { AvatarSize } from '../../theme/tokens';
+
+interface Props {
+  person: Person;
+  size?: AvatarSize;
+}
+
+export function PersonSummary({ person, size = 'lg' }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { avatarUrl, displayName, handle } = person;
+  return (
+    <Row gap="md">
+      <Avatar name={displayName} url={avatarUrl} size={size} />
+      <Stack grow align="flex-start">
+        <Text variant="strong" numberOfLines={1}>
+          {displayName}
+        </Text>
+        <Text variant="small" tone="muted" numberOfLines={1}>
+          {t('people.handle', { handle })}
+        </Text>
+      </Stack>
+    </Row>
+  );
+}
