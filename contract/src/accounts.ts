@@ -18,20 +18,35 @@ export type User = z.infer<typeof user>;
 
 const { min, max } = limits.handleLength;
 
+const digit = /\p{Nd}/gu;
+
+/** Keypads type the digits of the phone's own script. Unicode keeps each script's ten in a row. */
+export function latinDigits(text: string): string {
+  return text.replace(digit, (typed) => {
+    const codePoint = Number(typed.codePointAt(0));
+    let value = 0;
+    while (String.fromCodePoint(codePoint - value - 1).match(digit)) value++;
+    return String(value % 10);
+  });
+}
+
 export const accountFields = {
   address: typedText(254, 'address_invalid').min(1, because('address_invalid')),
   code: z
     .string()
-    .overwrite((code) => code.replace(/[\s-]/g, ''))
+    .overwrite((code) => latinDigits(code).replace(/[\s-]/g, ''))
     .regex(new RegExp(`^\\d{${limits.codeLength}}$`), because('code_invalid')),
   birthDate: z.iso.date(because('birth_date_invalid')),
   handle: z
     .string()
     .overwrite((handle) => handle.trim().replace(/^@/, '').toLowerCase())
     .regex(new RegExp(`^[a-z0-9_]{${min},${max}}$`), because('handle_invalid')),
-  displayName: typedText(limits.displayNameLength).min(1, because('name_missing')),
+  displayName: typedText(limits.displayNameLength)
+    .overwrite((name) => name.replace(/\s+/g, ' '))
+    .regex(/[^\s\p{Cc}\p{Default_Ignorable_Code_Point}]/u, because('name_missing')),
   language: z.string().regex(/^[a-z]{2,3}(-[a-z0-9]{2,8}){0,3}$/i),
-  timeZone: z.string().regex(/^[\w/+-]{1,64}$/),
+  /** The phone sends it unasked, so one that the server does not know is ignored, not refused. */
+  timeZone: z.string(),
 };
 
 const { address, code, birthDate, handle, displayName, language, timeZone } = accountFields;

@@ -59,9 +59,10 @@ export function updateUser(db: Queries, id: string, changes: UserChanges): Promi
   return db.one<StoredUser>(update).catch(refuseTakenHandle);
 }
 
+/** Leaves out names such as CET, which `AT TIME ZONE` takes for a fixed offset. */
 export async function listTimeZones(db: Queries): Promise<string[]> {
   const zones = await db.rows<{ name: string }>(
-    sql`SELECT name FROM pg_timezone_names ORDER BY name`,
+    sql`SELECT name FROM pg_timezone_names WHERE name LIKE '%/%' ORDER BY name`,
   );
   return zones.map((zone) => zone.name);
 }

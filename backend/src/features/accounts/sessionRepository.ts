@@ -78,5 +78,5 @@ export function sweepSessions(db: Queries, now: Date): Promise<void> {
   return db.run(sql`
     DELETE FROM sessions WHERE id = ANY (ARRAY(
       SELECT id FROM sessions WHERE expires_at <= ${now}
-      ORDER BY expires_at LIMIT 10 FOR UPDATE SKIP LOCKED))`);
+      ORDER BY expires_at LIMIT 100 FOR UPDATE SKIP LOCKED))`);
 }
