@@ -1,0 +1,39 @@
+import type { Device } from '@meanwhile/mobile/src/device/device';
+import type { Permission } from '@meanwhile/mobile/src/device/permissions';
+import { DatePicker } from './DatePicker';
+import { Gradient } from './Gradient';
+import { mediaPicker } from './mediaPicker';
+import { network } from './network';
+import { thisPhone } from './thisPhone';
+import { uploader } from './uploader';
+
+async function isGranted(permission: Permission): Promise<boolean> {
+  return !thisPhone.isOn(`deny-${permission}`);
+}
+
+export const browserDevice: Device = {
+  keystore: {
+    read: async () => thisPhone.read('refreshToken'),
+    write: async (refreshToken) => thisPhone.write('refreshToken', refreshToken),
+    async clear() {
+      thisPhone.write('refreshToken', null);
+      thisPhone.write('testLogin', null);
+    },
+  },
+  storage: {
+    getItem: async (key) => thisPhone.read(`app/${key}`),
+    setItem: async (key, value) => thisPhone.write(`app/${key}`, value),
+    removeItem: async (key) => thisPhone.write(`app/${key}`, null),
+  },
+  permissions: {
+    request: isGranted,
+    isGranted,
+    // The panel is this phone's Settings app.
+    openSettings: async () => parent.postMessage('open-settings', location.origin),
+  },
+  network,
+  mediaPicker,
+  uploader,
+  Gradient,
+  DatePicker,
+};

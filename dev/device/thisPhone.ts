@@ -1,0 +1,3 @@
+import { phoneMemory } from './phoneMemory';
+
+export const thisPhone = phoneMemory(new URLSearchParams(location.search).get('phone') ?? 'owner');

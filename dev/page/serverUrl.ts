@@ -1,0 +1,1 @@
+export const serverUrl: string = await (await fetch('/server.json')).json();

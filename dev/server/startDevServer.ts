@@ -1,0 +1,91 @@
+import type { Models } from '@meanwhile/backend/src/adapters/model/model';
+import { folderStorage } from '@meanwhile/backend/src/adapters/storage/folderStorage';
+import { openDatabase, sql } from '@meanwhile/backend/src/db/database';
+import { migrate } from '@meanwhile/backend/src/db/migrate';
+import type { Dependencies } from '@meanwhile/backend/src/server/context';
+import { createRateLimiter } from '@meanwhile/backend/src/server/rateLimiter';
+import { startServer, type RunningServer } from '@meanwhile/backend/src/server/startServer';
+import cors from 'cors';
+import { Router } from 'express';
+import { seedIfEmpty } from '../seed/seed';
+import type { SeedDependencies } from '../seed/stage';
+import { devRoutes } from './devRoutes';
+import { createInbox } from './inbox';
+import { loopback, originsOf, refuseOtherSites } from './loopback';
+import { loadClock, type MovableClock } from './movableClock';
+import { standInModel } from './standInModel';
+import { switchableModel } from './switchableModel';
+
+export interface DevServerOptions {
+  port: number;
+  pagePort: number;
+  databaseUrl: string;
+  redisUrl?: string;
+  hasRateLimits: boolean;
+  mediaFolder: string;
+  log: Dependencies['log'];
+  realModel?: { name: string; models: Models };
+}
+
+export type DevServer = RunningServer;
+
+/** The seed is one transaction, so an interrupted start leaves nothing behind. */
+async function prepareDatabase(dependencies: SeedDependencies): Promise<MovableClock> {
+  const { settings, log } = dependencies;
+  await migrate(settings.databaseUrl, log);
+  const db = openDatabase(settings.databaseUrl, 1, log);
+  try {
+    return await db.transaction(async (tx) => {
+      await tx.run(sql`SELECT pg_advisory_xact_lock(hashtext('dev seed'))`);
+      await seedIfEmpty(dependencies, { ...tx, pool: db.pool, transaction: (work) => work(tx) });
+      return loadClock(tx);
+    });
+  } finally {
+    await db.pool.end();
+  }
+}
+
+/** The real server with stand-ins handed in. It listens only once the seed is in. */
+export async function startDevServer(options: DevServerOptions): Promise<DevServer> {
+  const { port, databaseUrl, redisUrl, log, realModel } = options;
+  const inbox = createInbox();
+  const basics: SeedDependencies = {
+    settings: {
+      host: loopback,
+      port,
+      databaseUrl,
+      databasePoolSize: 10,
+      redisUrl,
+      secret: 'known to all, and so only for a server on loopback',
+      trustedProxies: 0,
+      modelConcurrency: 64,
+    },
+    log,
+    storage: folderStorage(options.mediaFolder),
+    mail: inbox,
+    sms: inbox,
+    rateLimiter: { spend: () => Promise.resolve() },
+  };
+  const clock = await prepareDatabase(basics);
+  const model = switchableModel(realModel?.models.chat ?? standInModel());
+
+  const pageOrigins = originsOf(options.pagePort);
+  const ownRoutes = Router().use(cors({ origin: pageOrigins, maxAge: 3600 }));
+  const server = await startServer(
+    {
+      ...basics,
+      clock,
+      models: { ...realModel?.models, chat: model },
+      rateLimiter: options.hasRateLimits ? createRateLimiter() : basics.rateLimiter,
+    },
+    ownRoutes,
+  );
+  ownRoutes.use(
+    '/dev',
+    refuseOtherSites(pageOrigins),
+    devRoutes(server, { clock, inbox, model, modelName: realModel?.name ?? null }),
+  );
+
+  let stopping: Promise<void> | undefined;
+  return { ...server, stop: () => (stopping ??= server.stop()) };
+}
