@@ -1,0 +1,35 @@
+import { defineConfig } from '@playwright/test';
+import { findChromium } from './test/browser/support/chromium';
+
+// Workers inherit this, so runs that share the folder keep out of each other's way.
+const run = (process.env.BROWSER_RUN ??= String(process.pid));
+
+export default defineConfig({
+  tsconfig: 'test/browser/tsconfig.json',
+  globalSetup: './test/browser/support/prepareRun.ts',
+  outputDir: `test-results/${run}`,
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  use: {
+    launchOptions: { executablePath: findChromium() },
+    actionTimeout: 20_000,
+    viewport: { width: 390, height: 844 },
+    colorScheme: 'dark',
+    locale: 'en-GB',
+    screenshot: 'only-on-failure',
+  },
+  projects: [
+    { name: 'journeys', testDir: 'test/browser/journeys' },
+    {
+      name: 'screens',
+      testDir: 'test/browser/screens',
+      use: {
+        viewport: { width: Number(process.env.SCREENS_WIDTH || 390), height: 844 },
+        deviceScaleFactor: 2,
+      },
+    },
+  ],
+});

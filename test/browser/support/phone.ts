@@ -1,0 +1,47 @@
+import { startSession } from '@meanwhile/backend/src/features/accounts/sessions';
+import { storageKey, type PhoneSwitch } from '@meanwhile/dev/device/phoneMemory';
+import type { Permission } from '@meanwhile/mobile/src/device/permissions';
+import type { Page } from '@playwright/test';
+import type { Someone, World } from './world';
+
+/** A page that holds the app alone. */
+export interface Phone extends Page {
+  goOffline(): Promise<void>;
+  goOnline(): Promise<void>;
+  deny(permission: Permission): Promise<void>;
+  allow(permission: Permission): Promise<void>;
+}
+
+const name = 'test';
+
+// Following the system lets a test change the theme without leaving the screen.
+const savedState = JSON.stringify({ preferences: JSON.stringify({ appearance: 'system' }) });
+
+export async function phoneStorage(world: World, who?: Someone) {
+  const { ctx, pageUrl } = world.site;
+  const localStorage = [{ name: storageKey(name, 'app/persist:saved'), value: savedState }];
+  if (who) {
+    const { refreshToken } = await startSession(ctx, ctx.db, (await world.person(who)).id);
+    localStorage.push({ name: storageKey(name, 'refreshToken'), value: refreshToken });
+  }
+  return { cookies: [], origins: [{ origin: pageUrl, localStorage }] };
+}
+
+export async function launchApp(page: Page): Promise<Phone> {
+  const turn = (phoneSwitch: PhoneSwitch, isOn: boolean) =>
+    page.evaluate(
+      ({ key, value }) => {
+        localStorage.setItem(key, value);
+        dispatchEvent(new StorageEvent('storage'));
+      },
+      { key: storageKey(name, phoneSwitch), value: String(isOn) },
+    );
+
+  await page.goto(`/phone.html?phone=${name}`);
+  return Object.assign(page, {
+    goOffline: () => turn('offline', true),
+    goOnline: () => turn('offline', false),
+    deny: (permission: Permission) => turn(`deny-${permission}`, true),
+    allow: (permission: Permission) => turn(`deny-${permission}`, false),
+  });
+}

@@ -1,0 +1,37 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { pageConfig } from '@meanwhile/dev/pageConfig';
+import { build } from 'vite';
+import { createTestDatabase } from '../../support/database';
+import { serveSite } from './site';
+
+/** A development build, so that React's warnings reach the console. */
+async function buildPage(outDir: string): Promise<void> {
+  process.env.NODE_ENV = 'development';
+  const config = pageConfig();
+  const input = ['index.html', 'phone.html'].map((page) => `${config.root}/${page}`);
+  await build({
+    ...config,
+    logLevel: 'error',
+    build: { outDir, minify: false, reportCompressedSize: false, rolldownOptions: { input } },
+  });
+}
+
+/** Builds the page and seeds a database once. Each test then serves its own copy. */
+export default async function prepareRun() {
+  const seeded = await createTestDatabase();
+  const folder = await mkdtemp(path.join(tmpdir(), 'meanwhile-browser-'));
+  const cleanUp = () => Promise.all([seeded.drop(), rm(folder, { recursive: true })]);
+  process.env.BROWSER_RUN_FOLDER = folder;
+  process.env.BROWSER_RUN_DATABASE = seeded.url;
+
+  const outcomes = await Promise.allSettled([
+    buildPage(path.join(folder, 'page')),
+    serveSite(seeded.url).then((site) => site.stop()),
+  ]);
+  const failure = outcomes.find((outcome) => outcome.status === 'rejected');
+  if (!failure) return cleanUp;
+  await cleanUp();
+  throw failure.reason;
+}
