@@ -1,12 +1,26 @@
 import type { ChatModel } from '@meanwhile/backend/src/adapters/model/model';
+import { compose } from './standIn/compose';
+import { consider } from './standIn/consider';
 import { readPrompt } from './standIn/readPrompt';
 
+/**
+ * Answers without a language model, by quoting the sentences of its prompt's notes that share a
+ * question's words. It knows English only, and hands over to the owner when in doubt.
+ */
 export function standInModel(): ChatModel {
   return {
     contextTokens: 32_768,
     async complete(request) {
-      const reply = `${readPrompt(request).scene.ownerName} will answer that.`;
-      return JSON.stringify({ reply, notes: [], needsOwner: true });
+      const situation = readPrompt(request);
+      const points = consider(situation);
+      const notes = [...new Set([...points.answers, ...points.related].map((fact) => fact.note))];
+      const needsOwner = points.leftOver !== undefined;
+      const isBareThanks =
+        !needsOwner &&
+        notes.length === 0 &&
+        [...points.courtesies].every((one) => one === 'thanks');
+      const reply = isBareThanks && situation.mayStaySilent ? '' : compose(points, situation);
+      return JSON.stringify({ reply, notes, needsOwner });
     },
   };
 }

@@ -11,6 +11,7 @@ import type {
 
 export interface Situation {
   scene: SceneLine;
+  toneSamples: string[];
   notes: NoteLine[];
   /** What the person wrote last before the new messages. */
   askedBefore: string;
@@ -27,6 +28,7 @@ export function readPrompt({ messages }: ChatRequest): Situation {
   const written = lines.filter((line) => 'from' in line).filter((line) => line.from === 'person');
   return {
     scene,
+    toneSamples: lines.flatMap((line) => ('toneSample' in line ? line.toneSample : [])),
     notes: lines.filter((line) => 'note' in line),
     askedBefore: written.findLast((line) => !line.new)?.text ?? '',
     asked: written.flatMap((line) => (line.new ? line.text : [])).join('\n'),

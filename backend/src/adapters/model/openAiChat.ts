@@ -1,3 +1,4 @@
+import { BadRequestError, type OpenAI } from 'openai';
 import { z } from 'zod';
 import type { ChatModel } from './model';
 import { ModelFailure } from './modelFailure';
@@ -7,12 +8,6 @@ export interface ChatSettings extends HostSettings {
   name: string;
   contextTokens: number;
 }
-
-// llama.cpp and vLLM read the first; llama.cpp and Ollama the second.
-const thinkingOff = {
-  chat_template_kwargs: { enable_thinking: false },
-  reasoning_effort: 'none',
-} as const;
 
 // Low enough to keep to the notes, high enough that a second try differs from the first.
 const temperature = 0.4;
@@ -37,6 +32,24 @@ function contentOf(answer: unknown): string {
   return choice.message.content;
 }
 
+/** llama.cpp and vLLM read `enable_thinking`; llama.cpp and Ollama read `reasoning_effort`. */
+async function completeWithoutThinking(
+  { chat }: OpenAI,
+  request: OpenAI.ChatCompletionCreateParamsNonStreaming,
+  signal: AbortSignal,
+): Promise<unknown> {
+  const body = { ...request, chat_template_kwargs: { enable_thinking: false } };
+  try {
+    return await chat.completions.create({ ...body, reasoning_effort: 'none' }, { signal });
+  } catch (error) {
+    // vLLM refuses "none" in its older releases, and for models that always reason.
+    const isEffortRefused =
+      error instanceof BadRequestError && /reasoning.effort/i.test(error.message);
+    if (!isEffortRefused) throw error;
+    return chat.completions.create(body, { signal });
+  }
+}
+
 export function openAiChat({ name, contextTokens, ...host }: ChatSettings): ChatModel {
   const callHost = openAiHost(host);
   return {
@@ -48,11 +61,10 @@ export function openAiChat({ name, contextTokens, ...host }: ChatSettings): Chat
         max_tokens: maxTokens,
         temperature,
         response_format: format && { type: 'json_schema' as const, json_schema: format },
-        ...thinkingOff,
       };
       return contentOf(
         await callHost(
-          (client, signal) => client.chat.completions.create(body, { signal }),
+          (client, signal) => completeWithoutThinking(client, body, signal),
           cancelled,
         ),
       );

@@ -1,5 +1,5 @@
 import type { Passage } from '../../knowledge/recall';
-import { instructions, silenceAllowed } from './instructions';
+import { instructions, sampleReply, silenceAllowed } from './instructions';
 import type { ReplyRequest } from './types';
 
 const wordsInPhrase = 8;
@@ -33,12 +33,18 @@ export function echoesPrompt(reply: string, request: ReplyRequest, notes: Passag
   const asked = request.unanswered.map((turn) => turn.text).join('\n');
   const questions = asked.split(betweenQuestions).filter(plain).length || 1;
   const noteTexts = [...new Set(notes.map((note) => plain(note.text)))];
-  const notesQuoted = noteTexts.filter((text) => repeats(text, tellingLength.note)).length;
+  const quoted = noteTexts.filter((text) => repeats(text, tellingLength.note));
+  const notesQuoted = quoted.filter(
+    (text) => !quoted.some((other) => other !== text && other.includes(text)),
+  ).length;
+  const persona = plain(request.briefing.persona);
 
   return (
     quotedLine.test(reply) ||
+    said === sampleReply ||
     rulePhrases.some((phrase) => said.includes(phrase)) ||
-    repeats(plain(request.briefing.persona), tellingLength.persona) ||
+    (repeats(persona, tellingLength.persona) &&
+      !noteTexts.some((text) => text.includes(persona))) ||
     (said.length >= tellingLength.message && said === plain(asked)) ||
     notesQuoted > Math.min(questions * notesPerQuestion, mostNotesQuoted)
   );

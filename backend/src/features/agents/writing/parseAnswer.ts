@@ -22,7 +22,7 @@ const fenced = /^```\w*\n(.*)```$/s;
 
 const notProse = [
   /^(?:\{|\[\s*(?:["{[\]]|\d+\s*,|$)|```|(?:null|undefined|true|false)$)/,
-  /\{\s*(?:["']\w*["']?\s*(?::|$)|reply\b)|["'](?:reply|notes)\\?["']\s*:|needs_?owner/i,
+  /\{\s*(?:["']\w*["']?\s*(?::|$)|reply\b|$)|["'](?:reply|notes)\\?["']\s*:|needs_?owner/i,
   /<[|｜]|<(?:start|end)_of_turn>|\[\/?INST\]|<\/?think/,
   /^\W{0,4}(?:thinking(?: process)?|thought(?: process)?|reasoning|analysis)\**:/i,
   /^(?:\w+, (?:so )?)?the user (?:is asking|asks|asked|wants|says|said)\b/i,

@@ -1,0 +1,123 @@
+import { checkOutput } from '@meanwhile/backend/src/features/agents/writing/checkOutput';
+import { outlinePrompt } from '@meanwhile/backend/src/features/agents/writing/outline';
+import { buildPrompt } from '@meanwhile/backend/src/features/agents/writing/prompt';
+import { titleFrom } from '@meanwhile/backend/src/features/knowledge/title';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { standInModel } from './standInModel';
+
+const briefing = {
+  agentId: 'agent',
+  revision: 0,
+  agentName: 'Maya’s Digital Self',
+  persona:
+    'A potter from Lisbon who is warm and brief, and secretly tired of talking about glazes.',
+  toneSamples: ['hey! so glad you asked'],
+  ownerName: 'Maya Chen',
+  personName: 'Sam Lee',
+  personLanguage: 'en',
+  closeness: 'public' as const,
+  today: '2030-06-12',
+};
+
+const notes = Object.entries({
+  classes:
+    'Beginner classes run on Saturdays at 10am. They cost €45. Each class lasts two hours. Bring a towel.',
+  studio: 'The studio is at 14 Rua das Flores. Open Tuesday to Saturday, 10-6.',
+  prices: 'Prices:\n- Mugs €22\n- Bowls €30\nVases are made to order.',
+  shipping: 'I ship within the EU. Shipping takes 3-5 days.',
+  dog: 'I have a dog called Biscuit. He is 3 years old.',
+  trip: 'I am on holiday until 3 August.',
+  secret: 'Don’t tell anyone that I’m moving.',
+}).map(([knowledgeId, text]) => ({ knowledgeId, title: titleFrom(text), text }));
+
+async function ask(text, askedBefore?) {
+  const model = standInModel();
+  const history = askedBefore
+    ? [
+        { author: 'person', text: askedBefore },
+        { author: 'agent', text: 'An answer.' },
+      ]
+    : [];
+  const request = { briefing, history, unanswered: [{ author: 'person', text }] };
+  const prompt = buildPrompt(outlinePrompt(request, model.contextTokens), notes);
+  return checkOutput(await model.complete(prompt.chat), request, prompt.notes);
+}
+
+test.each([
+  ['Hi! How much is a lesson?', '€45', ['classes']],
+  ['what are your hours', '10-6', ['studio']],
+  ['Are you open tomorrow?', 'Tuesday to Saturday', ['studio']],
+  ['where are you based?', 'Rua das Flores', ['studio']],
+  ['how much are mugs and bowls?', 'Mugs €22. Bowls €30.', ['prices']],
+  ['How long does delivery take?', '3-5 days', ['shipping']],
+  ['When is Maya back?', 'Maya says: “I am on holiday', ['trip']],
+  ['what’s your dog’s name', 'Biscuit', ['dog']],
+  ['when are classes\nand where is the studio?', '10am. The studio is', ['classes', 'studio']],
+])('answers %j', async (question, part, knowledgeIds) => {
+  expect(await ask(question)).toEqual({
+    text: expect.stringContaining(part),
+    knowledgeIds,
+    needsOwner: false,
+  });
+});
+
+test.each([
+  'How much are vases?',
+  'Do you sell plates? How much?',
+  'Are you moving?',
+  'My mug arrived broken',
+  'I can’t come to the class',
+  'I need you',
+  'Can you lend me €50?',
+  '¿Dónde estás?',
+])('hands %j over by name', async (question) => {
+  expect(await ask(question)).toEqual({
+    text: expect.stringContaining('Maya'),
+    knowledgeIds: [],
+    needsOwner: true,
+  });
+});
+
+test.each([
+  'How much is a private class?',
+  'Do you ship to Canada?',
+  'How old are you?',
+  'Can you book me a class on Saturday?',
+])('leaves the last word on %j to the owner', async (question) => {
+  expect(await ask(question)).toMatchObject({ needsOwner: true });
+});
+
+test.each(['hello', 'Are you a bot?', 'is this really Maya?'])(
+  'meets %j as a Digital Self',
+  async (text) => {
+    expect(await ask(text)).toMatchObject({
+      text: expect.stringContaining('Digital Self'),
+      needsOwner: false,
+    });
+  },
+);
+
+test('a follow-up keeps to the subject', async () => {
+  expect(await ask('and how much is it?', 'When is the class?')).toMatchObject({
+    knowledgeIds: ['classes'],
+  });
+});
+
+test('a bare thanks is left only after its own reply', async () => {
+  expect(await ask('ok, thanks!', 'When is the class?')).toMatchObject({ text: null });
+  expect(await ask('ok, thanks!')).toMatchObject({ text: 'You’re welcome!' });
+});
+
+test('whatever is asked, its reply passes the output check', async () => {
+  const words = 'how much when where and ? , you class mug studio ship dog hi thanks open'.split(
+    ' ',
+  );
+  const question = fc.array(fc.oneof(fc.constantFrom(...words), fc.string({ unit: 'grapheme' })));
+  await fc.assert(
+    fc.asyncProperty(question, async (parts) => {
+      expect((await ask(parts.join(' '))).text).toBeTruthy();
+    }),
+    { seed: 13 },
+  );
+});
