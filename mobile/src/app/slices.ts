@@ -2,12 +2,14 @@ import { drafts } from '../features/chat/state/drafts';
 import { outbox } from '../features/chat/state/outbox';
 import { typing } from '../features/chat/state/typing';
 import { sessionSlice } from '../features/session/sessionSlice';
+import { setupSlice } from '../features/studio/setup/setupSlice';
 
 /** Saved on the phone whole, never trimmed, and wiped at sign-out. */
 export const savedSlices = {
   session: sessionSlice.reducer,
   outbox: outbox.reducer,
   drafts: drafts.reducer,
+  agentSetup: setupSlice.reducer,
 };
 
 /** Held in memory only, and wiped at sign-out. */

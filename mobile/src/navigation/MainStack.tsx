@@ -1,7 +1,12 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { AgentSetupScreen } from '../screens/AgentSetupScreen';
+import { AgentStudioScreen } from '../screens/AgentStudioScreen';
 import { ChatScreen } from '../screens/ChatScreen';
 import { NewConversationScreen } from '../screens/NewConversationScreen';
+import { StudioIdentityScreen } from '../screens/StudioIdentityScreen';
+import { StudioKnowledgeScreen } from '../screens/StudioKnowledgeScreen';
+import { StudioToneScreen } from '../screens/StudioToneScreen';
 import type { StackRoutes } from './routes';
 import { Tabs } from './Tabs';
 
@@ -13,6 +18,11 @@ export function MainStack(): ReactElement {
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="Chat" component={ChatScreen} />
       <Stack.Screen name="NewConversation" component={NewConversationScreen} />
+      <Stack.Screen name="AgentSetup" component={AgentSetupScreen} />
+      <Stack.Screen name="AgentStudio" component={AgentStudioScreen} />
+      <Stack.Screen name="StudioIdentity" component={StudioIdentityScreen} />
+      <Stack.Screen name="StudioTone" component={StudioToneScreen} />
+      <Stack.Screen name="StudioKnowledge" component={StudioKnowledgeScreen} />
     </Stack.Navigator>
   );
 }

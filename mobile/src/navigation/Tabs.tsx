@@ -6,8 +6,9 @@ import type { Glyph, GlyphProps } from '../components/Icon';
 import { MarkIcon } from '../components/MarkIcon';
 import { TabBar } from '../components/TabBar';
 import { useUnreadConversations } from '../features/chat/useUnreadConversations';
-import { LaunchScreen } from '../screens/LaunchScreen';
+import { useThreadsNeedingYou } from '../features/self/useThreadsNeedingYou';
 import { MessagesScreen } from '../screens/MessagesScreen';
+import { SelfScreen } from '../screens/SelfScreen';
 import { sizes } from '../theme/tokens';
 import type { TabRoutes } from './routes';
 
@@ -19,6 +20,7 @@ function tabIcon(Shape: Glyph): (props: GlyphProps) => ReactElement {
 
 export function Tabs(): ReactElement {
   const { t } = useTranslation();
+  const needingYou = useThreadsNeedingYou();
   const unread = useUnreadConversations();
   return (
     <Tab.Navigator
@@ -29,8 +31,8 @@ export function Tabs(): ReactElement {
     >
       <Tab.Screen
         name="Self"
-        component={LaunchScreen}
-        options={{ title: t('tabs.self'), tabBarIcon: tabIcon(MarkIcon) }}
+        component={SelfScreen}
+        options={{ title: t('tabs.self'), tabBarIcon: tabIcon(MarkIcon), tabBarBadge: needingYou }}
       />
       <Tab.Screen
         name="Messages"

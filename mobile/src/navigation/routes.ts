@@ -12,6 +12,9 @@ export type StackRoutes = {
   NewConversation: undefined;
   AgentSetup: undefined;
   AgentStudio: undefined;
+  StudioIdentity: undefined;
+  StudioTone: undefined;
+  StudioKnowledge: undefined;
 };
 
 export interface ProvenAddress {

@@ -1,5 +1,6 @@
 import { serverEvent } from '../../api/serverEvents';
 import type { Listen } from '../../app/storeTypes';
+import { conversationChanged } from '../chat/state/cache';
 import { forgetReply, showTakeover } from './activity/changeEntries';
 import { activityApi } from './activityApi';
 import { agentConfirmed } from './agentApi';
@@ -19,6 +20,13 @@ export function selfListeners(listen: Listen): void {
     actionCreator: serverEvent('thread:changed'),
     effect: ({ payload }, { dispatch }) =>
       dispatch(showTakeover(payload.threadId, payload.takenOver)),
+  });
+
+  listen({
+    actionCreator: conversationChanged,
+    effect({ payload: { id, takenOver } }, { dispatch }) {
+      if (takenOver !== undefined) dispatch(showTakeover(id, takenOver));
+    },
   });
 
   listen({

@@ -22,4 +22,10 @@ export const common = {
   counter: '{{length}} / {{limit}}',
   countOverflow: '{{limit}}+',
   tabWithBadge: '{{label}}, {{waiting}} new',
+  discard: {
+    title: 'Discard your changes?',
+    message: 'What you wrote here hasn’t been saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
 };

@@ -52,12 +52,12 @@ export const self = {
     draft: 'Your Digital Self answers messages in your tone, and only from what you teach it.',
     setUp: 'Set up my Digital Self',
     when: { dm: 'Message · {{ago}}' },
-    openThread: 'Open your conversation with {{name}}',
+    openThread: '{{name}}, {{ago}}. Open the conversation',
     options: 'Options for the reply to {{name}}',
     questionDeleted: 'They deleted their message.',
     replyDeleted: 'You deleted this reply.',
     replyLabel: 'Your Digital Self: {{reply}}',
-    sourceLabel: 'Drew on the note {{title}}',
+    sources: 'Notes it drew on',
   },
   silence: {
     owner_answered: 'You answered {{name}} first',
@@ -90,7 +90,6 @@ export const self = {
     asked: '{{name}} asked',
     answer: 'The right answer',
     placeholder: 'What should it say next time?',
-    save: 'Save as a note',
     saved: 'Saved. It will know next time.',
   },
 };

@@ -1,0 +1,103 @@
+import type { AgentAction } from '@meanwhile/contract';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { Avatar } from '../../../components/Avatar';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { IconButton } from '../../../components/IconButton';
+import { Row } from '../../../components/Row';
+import { Stack } from '../../../components/Stack';
+import { Tag } from '../../../components/Tag';
+import { Tappable } from '../../../components/Tappable';
+import { Text } from '../../../components/Text';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { makeStyles } from '../../../theme/makeStyles';
+import { sizes } from '../../../theme/tokens';
+import { EntryOutcome } from './EntryOutcome';
+import { TakeoverButton } from './TakeoverButton';
+import { useAgo } from './useAgo';
+
+const QUESTION_LINES = 5;
+
+interface Props {
+  entry: AgentAction;
+  onOptions(): void;
+  onTeach(): void;
+}
+
+export function EntryCard({ entry, onOptions, onTeach }: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const isNarrow = useWindowDimensions().width < sizes.narrowScreen;
+  const ago = useAgo(entry.createdAt);
+  const { displayName: name, avatarUrl } = entry.person;
+  const flag = entry.needsYou ? (
+    <Tag tone="warning" label={t('common.needsYou')} />
+  ) : (
+    entry.takenOver && <Tag tone="accent" label={t('chat.list.takenOver')} />
+  );
+
+  return (
+    <Card role="article" gap="sm">
+      <Row>
+        <Tappable
+          aria-label={t('self.activity.openThread', { name, ago })}
+          onPress={() => navigation.navigate('Chat', { conversationId: entry.threadId })}
+          style={styles.person}
+        >
+          <Avatar name={name} url={avatarUrl} size="sm" />
+          <Stack grow>
+            <Text variant="strong" numberOfLines={1}>
+              {name}
+            </Text>
+            <Text variant="caption" tone="muted" numberOfLines={1}>
+              {t(`self.activity.when.${entry.trigger}`, { ago })}
+            </Text>
+          </Stack>
+        </Tappable>
+        {!isNarrow && flag}
+        <IconButton
+          icon={Ellipsis}
+          variant="ghost"
+          label={t('self.activity.options', { name })}
+          onPress={onOptions}
+          style={styles.options}
+        />
+      </Row>
+      {isNarrow && flag}
+      <Text tone={entry.question ? 'default' : 'muted'} numberOfLines={QUESTION_LINES}>
+        {entry.question || t('self.activity.questionDeleted')}
+      </Text>
+      <EntryOutcome entry={entry} />
+      {entry.needsYou && (
+        <Row gap="sm" style={styles.actions}>
+          <TakeoverButton entry={entry} />
+          <Button
+            grow
+            compact
+            variant="secondary"
+            icon={GraduationCap}
+            label={t('self.entry.teach')}
+            onPress={onTeach}
+          />
+        </Row>
+      )}
+    </Card>
+  );
+}
+
+const useStyles = makeStyles(({ spacing }) => ({
+  person: {
+    flex: 1,
+    minHeight: sizes.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  options: { marginRight: -spacing.md },
+  actions: { marginTop: spacing.xs },
+}));

@@ -1,0 +1,73 @@
+import type { AgentChanges } from '@meanwhile/contract';
+import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useFormState, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { OfflineNotice } from '../../api/OfflineNotice';
+import { Button } from '../../components/Button';
+import { DiscardSheet } from '../../components/DiscardSheet';
+import { FormScreen } from '../../components/FormScreen';
+import { Header } from '../../components/Header';
+import { Notice } from '../../components/Notice';
+import { useToast } from '../../components/useToast';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useSaveAgent, type AgentForm } from './useSaveAgent';
+
+interface Props<Values extends FieldValues, Changes extends AgentChanges> {
+  title: string;
+  form: AgentForm<Values, Changes>;
+  children: ReactNode;
+}
+
+/** One of Studio's editors with Save. Leaving with unsaved changes asks first. */
+export function StudioForm<Values extends FieldValues, Changes extends AgentChanges>({
+  title,
+  form,
+  children,
+}: Props<Values, Changes>): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const toast = useToast();
+  const { isDirty } = useFormState({ control: form.control });
+  const [leaving, setLeaving] = useState<NavigationAction>();
+  const isSaved = useRef(false);
+
+  const { save, isSaving, failure } = useSaveAgent(form, () => {
+    isSaved.current = true;
+    toast.show(t('studio.saved'));
+    if (navigation.isFocused()) navigation.goBack();
+  });
+
+  usePreventRemove(isDirty, ({ data: { action } }) => {
+    if (isSaved.current) navigation.dispatch(action);
+    else setLeaving(action);
+  });
+
+  function discard(): void {
+    setLeaving(undefined);
+    if (leaving) navigation.dispatch(leaving);
+  }
+
+  return (
+    <FormScreen
+      header={<Header title={title} onBack={navigation.goBack} />}
+      footer={
+        <>
+          {failure ? (
+            <Notice tone="danger" message={failure} />
+          ) : (
+            <OfflineNotice message={t('studio.offline')} />
+          )}
+          <Button label={t('common.save')} loading={isSaving} onPress={save} />
+        </>
+      }
+    >
+      {children}
+      <DiscardSheet
+        visible={leaving !== undefined}
+        onDiscard={discard}
+        onKeep={() => setLeaving(undefined)}
+      />
+    </FormScreen>
+  );
+}

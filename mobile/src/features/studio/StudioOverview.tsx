@@ -1,0 +1,51 @@
+import type { Agent } from '@meanwhile/contract';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Quote from 'lucide-react-native/icons/quote';
+import Smile from 'lucide-react-native/icons/smile';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { OfflineNotice } from '../../api/OfflineNotice';
+import { FormScreen } from '../../components/FormScreen';
+import { Header } from '../../components/Header';
+import { NavRow } from '../../components/NavRow';
+import { SectionTitle } from '../../components/SectionTitle';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useKnowledgeSummary } from '../knowledge/useKnowledgeSummary';
+import { SelfStatusCard } from '../self/SelfStatusCard';
+import { AutonomyEditor } from './AutonomyEditor';
+import { useAutonomy } from './useAutonomy';
+
+export function StudioOverview({ agent }: { agent: Agent }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const autonomy = useAutonomy(agent);
+  const knowledge = useKnowledgeSummary();
+
+  return (
+    <FormScreen gap="sm" header={<Header title={t('studio.title')} onBack={navigation.goBack} />}>
+      <OfflineNotice message={t('studio.offline')} />
+      <SelfStatusCard agent={agent} />
+      <SectionTitle title={t('studio.sections.character')} />
+      <NavRow
+        icon={Smile}
+        title={t('studio.identity.title')}
+        subtitle={agent.name}
+        onPress={() => navigation.navigate('StudioIdentity')}
+      />
+      <NavRow
+        icon={Quote}
+        title={t('studio.tone.title')}
+        subtitle={t('studio.tone.count', { count: agent.toneSamples.length })}
+        onPress={() => navigation.navigate('StudioTone')}
+      />
+      <NavRow
+        icon={BookOpen}
+        title={t('studio.knowledge.title')}
+        subtitle={knowledge}
+        onPress={() => navigation.navigate('StudioKnowledge')}
+      />
+      <SectionTitle title={t('studio.sections.autonomy')} />
+      <AutonomyEditor autonomy={autonomy} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,32 @@
+import { agentSettings, limits } from '@meanwhile/contract';
+import { z } from 'zod';
+
+export const identityForm = agentSettings.pick({ name: true, persona: true });
+export type IdentityValues = z.input<typeof identityForm>;
+
+/** `slot` picks the incoming message that prompts a sample, and stays when others are removed. */
+const sample = z.object({ slot: z.int(), isPrompted: z.boolean(), text: z.string() });
+export type Sample = z.infer<typeof sample>;
+
+export const toneForm = z.object({
+  toneSamples: z
+    .array(sample)
+    .transform((samples) => samples.map(({ text }) => text))
+    .pipe(agentSettings.shape.toneSamples),
+});
+export type ToneValues = z.input<typeof toneForm>;
+export type ToneChanges = z.output<typeof toneForm>;
+
+export function withAnotherSample(samples: Sample[]): Sample[] {
+  const taken = new Set(samples.map(({ slot }) => slot));
+  let slot = 0;
+  while (taken.has(slot)) slot++;
+  return [...samples, { slot, isPrompted: true, text: '' }];
+}
+
+/** The server keeps replies alone, so a saved sample shows no incoming message. */
+export function toneValuesOf(saved: string[]): ToneValues {
+  let toneSamples = saved.map((text, slot) => ({ slot, isPrompted: false, text }));
+  while (toneSamples.length < limits.toneSamples.min) toneSamples = withAnotherSample(toneSamples);
+  return { toneSamples };
+}

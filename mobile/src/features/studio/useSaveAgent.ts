@@ -1,0 +1,30 @@
+import type { AgentChanges } from '@meanwhile/contract';
+import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { useUpdateMyAgentMutation } from '../self/agentApi';
+
+export type AgentForm<Values extends FieldValues, Changes extends AgentChanges> = UseFormReturn<
+  Values,
+  unknown,
+  Changes
+>;
+
+interface Saving {
+  save(): Promise<void>;
+  isSaving: boolean;
+  /** A reason that belongs beside no field. */
+  failure?: string;
+}
+
+export function useSaveAgent<Values extends FieldValues, Changes extends AgentChanges>(
+  form: AgentForm<Values, Changes>,
+  onSaved: () => void,
+): Saving {
+  const [update] = useUpdateMyAgentMutation();
+  const showRefusal = useFormRefusal<Values>(form);
+  const { isSubmitting, errors } = useFormState({ control: form.control });
+  return {
+    save: form.handleSubmit((changes) => update(changes).unwrap().then(onSaved, showRefusal)),
+    isSaving: isSubmitting,
+    failure: errors.root?.message,
+  };
+}
