@@ -1,5 +1,6 @@
 import type { AgentChanges } from '@meanwhile/contract';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { useFormRefusal } from '../../api/useFormRefusal';
 import { useUpdateMyAgentMutation } from '../self/agentApi';
 
 export type AgentForm<Values extends FieldValues, Changes extends AgentChanges> = UseFormReturn<
