@@ -26,7 +26,8 @@ CREATE TABLE users (
   status text NOT NULL DEFAULT 'active' CHECK (status IN ('active', 'banned', 'deleted')),
   created_at timestamptz NOT NULL
 );
-CREATE INDEX users_search ON users USING gin ((folded_name || ' @' || handle) gin_trgm_ops);
+CREATE INDEX users_search ON users
+  USING gin ((' ' || folded_name || ' ' || handle || ' @' || handle) gin_trgm_ops);
 
 CREATE TABLE follows (
   follower_id uuid NOT NULL REFERENCES users,

@@ -36,13 +36,19 @@ export function folded(text: string): Sql {
   return sql`unaccent(${withoutCaseOrMarks(text)})`;
 }
 
-/** Whether the words of a query appear, in order, in "Name @handle" of the `users` row with this alias. */
+/**
+ * Whether the words of a query appear, in order, in the name or handle of the `users` row with this
+ * alias. One or two letters must start a word: inside one, the `users_search` index cannot find them.
+ */
 export function nameMatches(alias: string, query: string): Sql {
   const user = raw(alias);
   const words = withoutCaseOrMarks(query)
     .replace(/[\\%_]/g, '\\$&')
-    .split(/\s+/);
-  return sql`(${user}.folded_name || ' @' || ${user}.handle) LIKE ${folded(`%${words.join('%')}%`)}`;
+    .replace(/\s+/g, '%');
+  const pattern = /^[a-z]{1,2}$/.test(words) ? `% ${words}%` : `%${words}%`;
+  return sql`
+    (' ' || ${user}.folded_name || ' ' || ${user}.handle || ' @' || ${user}.handle)
+    LIKE ${folded(pattern)}`;
 }
 
 export type StoredPerson = Omit<Person, 'avatarUrl'> & { avatarKey: string | null };
