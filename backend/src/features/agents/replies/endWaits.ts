@@ -2,7 +2,7 @@ import type { Silence } from '@meanwhile/contract';
 import { sql, type Sql, type Transaction } from '../../../db/database';
 import { cancelTimers } from '../../../jobs/timers';
 import type { Context } from '../../../server/context';
-import { lastSeqOf } from '../../messages/fragments';
+import { fromMessagesOf, lastSeqOf } from '../../messages/fragments';
 import { reasonNotToAnswer } from './permission';
 import { announceActivity, type Thread } from './threadState';
 import { replyTimerKind } from './waitRepository';
@@ -14,6 +14,10 @@ export interface Ending {
   knowledgeIds?: string[];
   needsYou?: boolean;
 }
+
+const seqOfOwnersAnswer = sql`(
+  SELECT min(seq) ${fromMessagesOf(sql`wait.thread_id`)}
+  AND seq > wait.first_seq AND sender_id = wait.owner_id AND NOT by_agent)`;
 
 /** The only way that a wait ends: one statement removes it and its timer, and writes its line in Activity. */
 export async function endWaits(
@@ -30,7 +34,7 @@ export async function endWaits(
       id, owner_id, person_id, trigger, thread_id, source_id, first_seq, last_seq,
       output_message_id, silence, knowledge_ids, needs_you, created_at)
     SELECT id, owner_id, person_id, trigger, thread_id, source_id, first_seq,
-      coalesce(last_seq, ${lastSeqOf(sql`wait.thread_id`)}),
+      coalesce(last_seq, ${seqOfOwnersAnswer}, ${lastSeqOf(sql`wait.thread_id`)}),
       ${outputMessageId}::uuid, ${silence}::text, ${knowledgeIds}::uuid[], ${needsYou}::boolean,
       ${ctx.clock.now()}::timestamptz
     FROM ended wait ORDER BY due_at, first_seq

@@ -5,9 +5,9 @@ import type { Transaction } from '../../../db/database';
 import type { Job } from '../../../jobs/worker';
 import type { Context } from '../../../server/context';
 import { appendMessages } from '../../messages/append';
-import type { Briefing, Draft, ReplyRequest } from '../writing/types';
+import type { Draft, ReplyRequest } from '../writing/types';
 import { writeReply } from '../writing/writeReply';
-import { findBriefing, findReplyRequest } from './briefing';
+import { findReplyRequest } from './briefing';
 import { checkpoint } from './checkpoint';
 import { endWait } from './endWaits';
 import { closeWait, markFailing, replyTimerKind, type Wait } from './waitRepository';
@@ -31,7 +31,7 @@ export const replyJob: Job = {
       ctx.log.warn({ err }, 'the model gave no reply');
       return checkpoint(ctx, timer, (tx, wait) => retryOrGiveUp(ctx, tx, wait));
     }
-    return checkpoint(ctx, timer, (tx, wait) => deliver(ctx, tx, wait, request.briefing, draft));
+    return checkpoint(ctx, timer, (tx, wait) => deliver(ctx, tx, wait, request, draft));
   },
 };
 
@@ -47,12 +47,12 @@ async function deliver(
   ctx: Context,
   tx: Transaction,
   wait: Wait,
-  writtenFrom: Briefing,
+  writtenFrom: ReplyRequest,
   draft: Draft,
 ): Promise<Date | void> {
   const now = ctx.clock.now();
-  // A note may have been deleted or narrowed while the model wrote, so write it again.
-  if (!isDeepStrictEqual(writtenFrom, await findBriefing(tx, wait, now))) return now;
+  // A note or a message may have been taken back while the model wrote, so write it again.
+  if (!isDeepStrictEqual(writtenFrom, await findReplyRequest(tx, wait, now))) return now;
   if (draft.text === null) return endWait(ctx, tx, wait.id, { silence: 'nothing_to_add' });
 
   const { outcomes, deliveries } = await appendMessages(ctx, tx, [

@@ -51,12 +51,13 @@ export async function onMessagesSent(
   );
   const dueAt = shifted(ctx.clock.now(), timings.replyWaitMs);
 
-  const [, started] = await Promise.all([
+  // Old waits end first: a message that follows the owner's in the same batch needs a new one.
+  const [, , started] = await Promise.all([
     lockAgents(tx, memberIds, 'act'),
-    insertWaits(tx, firstUnanswered(deliveries), dueAt),
     endWaits(ctx, tx, sql`(wait.owner_id, wait.thread_id) IN (${answered})`, {
       silence: 'owner_answered',
     }),
+    insertWaits(tx, firstUnanswered(deliveries), dueAt),
     clearNeedsYou(ctx, tx, answered),
   ]);
   await announceThreads(ctx, tx, started);
