@@ -21,8 +21,10 @@ function conversationsOf(userId: string): Sql {
     SELECT conversation.id, conversation.kind, conversation.member_ids, ${storedPerson('peer')} AS peer,
       member.last_message_at, member.unread_count, member.read_seq,
       (SELECT ${messageJson} ${fromMessagesOf(conversationId)} ORDER BY seq DESC LIMIT 1) AS last_message,
-      (SELECT read_seq FROM conversation_members
-        WHERE conversation_id = ${conversationId} AND user_id = peer.id) AS peer_read_seq,
+      CASE WHEN ${eitherBlocks(sql`member.user_id`, sql`peer.id`)} THEN 0 ELSE (
+        SELECT read_seq FROM conversation_members
+        WHERE conversation_id = ${conversationId} AND user_id = peer.id
+      ) END AS peer_read_seq,
       EXISTS (SELECT FROM blocks WHERE blocker_id = member.user_id AND blocked_id = peer.id) AS blocked_by_you,
       ${threadStateColumns(sql`member.user_id`, conversationId)}
     FROM ${membersWithActivePeers}

@@ -49,8 +49,7 @@ export async function openConversation(
 ): Promise<Conversation> {
   if (peerId === userId) throw new Refusal('not_yourself');
   const peer = await repository.findReachability(ctx.db, userId, peerId);
-  if (!peer) throw new Refusal('not_found');
-  if (peer.isBlocked) throw new Refusal('blocked');
+  if (!peer || peer.isBlocked) throw new Refusal('not_found');
   return getConversation(ctx, userId, await repository.ensureConversation(ctx.db, userId, peerId));
 }
 
