@@ -17,11 +17,11 @@ function urlOf(database: string): string {
   return url.href;
 }
 
-async function administer(statement: string): Promise<void> {
+async function administer(...statements: string[]): Promise<void> {
   const client = new pg.Client(connectionOptions(urlOf('postgres')));
   try {
     await client.connect();
-    await client.query(statement);
+    for (const statement of statements) await client.query(statement);
   } catch (cause) {
     const { message, code } = cause as NodeJS.ErrnoException;
     throw new Error(
@@ -38,8 +38,11 @@ async function administer(statement: string): Promise<void> {
 export async function createTestDatabase(templateUrl = urlOf('template0')): Promise<TestDatabase> {
   const name = `meanwhile_test_${randomBytes(8).toString('hex')}`;
   await administer(`CREATE DATABASE ${name} TEMPLATE ${new URL(templateUrl).pathname.slice(1)}`);
+  // WITH (FORCE) would fail for an ordinary role whenever autovacuum happens to be at work.
+  const disconnect = `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+    WHERE datname = '${name}' AND usename = current_user`;
   return {
     url: urlOf(name),
-    drop: () => administer(`DROP DATABASE IF EXISTS ${name} WITH (FORCE)`),
+    drop: () => administer(disconnect, `DROP DATABASE IF EXISTS ${name}`),
   };
 }
