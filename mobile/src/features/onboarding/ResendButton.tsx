@@ -3,7 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { useNow } from '../../api/useNow';
 import { useAppDispatch } from '../../app/hooks';
 import { Button } from '../../components/Button';
+import { Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
 import { useToast } from '../../components/useToast';
+import { sizes } from '../../theme/tokens';
 import { requestCode } from './onboardingThunks';
 
 /** Long enough for the first code to arrive before a second one replaces it. */
@@ -31,12 +34,17 @@ export function ResendButton({ address, onSent, onFailed }: Props): ReactElement
     onSent();
   }
 
-  return (
+  return seconds > 0 ? (
+    <Stack justify="center" style={{ minHeight: sizes.touch }}>
+      <Text variant="small" tone="muted" align="center">
+        {t('onboarding.code.resendIn', { seconds })}
+      </Text>
+    </Stack>
+  ) : (
     <Button
-      label={seconds > 0 ? t('onboarding.code.resendIn', { seconds }) : t('onboarding.code.resend')}
+      label={t('onboarding.code.resend')}
       variant="ghost"
       compact
-      disabled={seconds > 0}
       loading={isSending}
       onPress={() => startSending(() => resend().catch(onFailed))}
     />

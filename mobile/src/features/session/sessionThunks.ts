@@ -94,7 +94,9 @@ export function endSession(): AppThunk<Promise<void>> {
 
 /** Works offline too: the server's side then expires, since nobody holds its token. */
 export function signOut(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { http }) => {
+  return async (dispatch, _getState, { http, realtime }) => {
+    // Closed first, so that the server's own closing is not taken for a fault.
+    realtime.disconnect();
     await outcomeOf(http.call('signOut', {}));
     await dispatch(endSession());
   };

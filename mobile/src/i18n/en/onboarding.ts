@@ -23,7 +23,7 @@ export const onboarding = {
   },
   birthDate: {
     title: 'When were you born?',
-    lead: 'Nobody else sees this, and it can’t be changed later.',
+    lead: 'Nobody else sees your date of birth. Check it well, because it can’t be changed later.',
     label: 'Date of birth',
   },
   tooYoung: {
@@ -42,7 +42,7 @@ export const onboarding = {
   },
   photo: {
     title: 'Add a photo',
-    lead: 'It helps friends spot you. You can also do this later.',
+    lead: 'It helps friends spot you.',
     skip: 'Continue without a photo',
     adultTitle: 'Show age-restricted content',
     adultSubtitle: 'I confirm I’m 18 or older',

@@ -1,0 +1,75 @@
+import { expect, shoot, test } from '../support/fixtures';
+import { birthDateAtAge, newAddress, onboarding, portrait } from '../support/onboarding';
+
+test('onboarding: address, code and birth date', async ({ openPhone, world }) => {
+  const phone = await openPhone();
+  const app = onboarding(phone, world);
+  await expect(app.heading('Sign in or join')).toBeVisible();
+  await shoot(phone, 'onboarding-address');
+
+  await phone.goOffline();
+  await shoot(phone, 'onboarding-offline');
+  await phone.goOnline();
+
+  await app.giveAddress('noor@');
+  await expect(app.alert).toBeVisible();
+  await shoot(phone, 'onboarding-address-refused');
+
+  await app.giveAddress(newAddress);
+  await expect(app.heading('Enter your code')).toBeVisible();
+  await shoot(phone, 'onboarding-code');
+
+  await app.giveWrongCode();
+  await expect(app.alert).toBeVisible();
+  await shoot(phone, 'onboarding-code-wrong');
+
+  await app.giveCode();
+  await expect(app.heading('When were you born?')).toBeVisible();
+  await shoot(phone, 'onboarding-birth-date');
+
+  await app.giveBirthDate(birthDateAtAge(12));
+  await expect(app.heading('Not just yet')).toBeVisible();
+  await shoot(phone, 'onboarding-too-young');
+});
+
+test('onboarding: handle and avatar', async ({ openPhone, world }) => {
+  const phone = await openPhone();
+  const app = onboarding(phone, world);
+  await app.startAtAge(30);
+  await expect(app.field('Handle')).toBeVisible();
+  await shoot(phone, 'onboarding-handle');
+
+  await app.giveName('maya');
+  await expect(app.alert).toBeVisible();
+  await shoot(phone, 'onboarding-handle-taken');
+
+  await app.giveName();
+  await expect(app.heading('Add a photo')).toBeVisible();
+  await shoot(phone, 'onboarding-avatar');
+
+  await app.choosePhoto(Buffer.from('not a picture'));
+  await expect(app.alert).toBeVisible();
+  await shoot(phone, 'onboarding-avatar-refused');
+
+  await app.choosePhoto(await portrait());
+  await app.adultToggle.click();
+  await expect(app.button('Continue')).toBeEnabled();
+  await shoot(phone, 'onboarding-avatar-chosen');
+
+  await phone.deny('camera');
+  await app.button('Take photo').click();
+  await expect(app.heading('Allow the camera')).toBeVisible();
+  await shoot(phone, 'onboarding-camera-denied');
+});
+
+test('the account sheet', async ({ openPhone, world }) => {
+  const phone = await openPhone('maya');
+  const app = onboarding(phone, world);
+  await app.button('Your account').click();
+  await expect(app.heading('Your account')).toBeVisible();
+  await shoot(phone, 'account');
+
+  await app.button('Sign out').click();
+  await expect(app.heading('Sign out?')).toBeVisible();
+  await shoot(phone, 'account-sign-out');
+});
