@@ -27,6 +27,7 @@ const notes = Object.entries({
   prices: 'Prices:\n- Mugs €22\n- Bowls €30\nVases are made to order.',
   shipping: 'I ship within the EU. Shipping takes 3-5 days.',
   dog: 'I have a dog called Biscuit. He is 3 years old.',
+  plant: 'Water the fern once a day. In winter, water the fern once a week.',
   trip: 'I am on holiday until 3 August.',
   secret: 'Don’t tell anyone that I’m moving.',
 }).map(([knowledgeId, text]) => ({ knowledgeId, title: titleFrom(text), text }));
@@ -51,6 +52,8 @@ test.each([
   ['where are you based?', 'Rua das Flores', ['studio']],
   ['how much are mugs and bowls?', 'Mugs €22. Bowls €30.', ['prices']],
   ['How long does delivery take?', '3-5 days', ['shipping']],
+  ['How often do I water the fern?', 'once a day', ['plant']],
+  ['When will you be back?', '3 August', ['trip']],
   ['When is Maya back?', 'Maya says: “I am on holiday', ['trip']],
   ['what’s your dog’s name', 'Biscuit', ['dog']],
   ['when are classes\nand where is the studio?', '10am. The studio is', ['classes', 'studio']],

@@ -48,7 +48,7 @@ const date: Detail = {
     anyOf(`jan(?:uary)?, feb(?:ruary)?, march, apr(?:il)?, (?:in|of|until|\\d+) may, may \\d+\\w*, june?,
       july?, aug(?:ust)?, sept?(?:ember)?, oct(?:ober)?, nov(?:ember)?, dec(?:ember)?, spring, summer,
       autumn, winter, mornings?, afternoons?, evenings?, tomorrow, tonight, the \\d+(?:st|nd|rd|th)(?! floor),
-      (?:next|this|every|each|once a|twice a) (?:week|month|year), weekly, monthly, \\d+/\\d+, (?:in|since) \\d{4}`),
+      (?:next|this|every|each|once a|twice a) (?:day|week|month|year), weekly, monthly, \\d+/\\d+, (?:in|since) \\d{4}`),
   ],
 };
 

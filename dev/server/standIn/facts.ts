@@ -10,6 +10,7 @@ export interface Fact {
   /** The earlier sentence without which this one's "it" or "yes" would be unclear. */
   leadIn?: string;
   terms: string[];
+  titleTerms: string[];
   /** From the title, a heading, or the sentence that this one goes on from. */
   impliedTerms: string[];
   details: Detail[];
@@ -56,7 +57,7 @@ function statementsOf(line: string): string[] {
   return statements;
 }
 
-function toFact(note: number, text: string, impliedTerms: string[]): Fact {
+function toFact(note: number, text: string, impliedTerms: string[]): Omit<Fact, 'titleTerms'> {
   const simple = simplify(text);
   const unspoken = unspokenWords.flatMap(([sign, words]) => (sign.test(simple) ? words : []));
   return {
@@ -85,7 +86,7 @@ export function factsOf({ note, title, text }: NoteLine): Fact[] {
         const leadIn = leansBack.test(statement) ? subject : undefined;
         if (!goesOn.test(statement)) subject = statement;
         const implied = [...titleTerms, ...heading, ...termsOf(subject)];
-        facts.push({ ...toFact(note, statement, implied), leadIn });
+        facts.push({ ...toFact(note, statement, implied), titleTerms, leadIn });
       }
     }
   }

@@ -68,6 +68,7 @@ function search(facts: Fact[], question: Remark, topic: string[]): Finding {
     (fact) => coverage(fact, terms),
     (fact) => Number(namesDay(fact)),
     (fact) => terms.filter((term) => fact.terms.includes(term)).length,
+    (fact) => Number(terms.some((term) => fact.titleTerms.includes(term))),
     (fact) => Number(terms.length === 0 && isPlain(fact)),
     (fact) => coverage(fact, topic),
   ]);

@@ -12,7 +12,7 @@ const fillers = new Set(
   still such sure take tell than that thats the their them then there these they thing things think
   this those though to too type types u up ur us use usual usually very wanna want wanted was way we
   well were what whats when whens where wheres which who whos why will with wonder wondering would
-  yet you your youre yours yourself available allowed allow accept details detail option options far stuff`.split(
+  yet you your youre yours yourself available allowed allow accept details detail option options far stuff put`.split(
     /\s+/,
   ),
 );
