@@ -1,6 +1,6 @@
-import { chatApi } from './state/chatApi';
+import { unreadApi } from './state/unreadApi';
 
 /** For the Messages tab's badge, which is left out at zero. */
 export function useUnreadConversations(): number | undefined {
-  return chatApi.useCountUnreadQuery().data?.conversations || undefined;
+  return unreadApi.useCountUnreadQuery().data?.conversations || undefined;
 }

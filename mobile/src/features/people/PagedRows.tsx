@@ -1,7 +1,7 @@
 import { LegendList } from '@legendapp/list/react-native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useIsOnline } from '../../api/useIsOnline';
 import { useReason } from '../../api/useReason';
 import { ErrorState } from '../../components/ErrorState';
@@ -38,11 +38,21 @@ export function PagedRows<Item extends { id: string }>({
   const reasonFor = useReason();
   const isOnline = useIsOnline();
   const { currentData, error, hasNextPage, isFetching, refetch } = list;
+  const hasFailed = Boolean(error) && !currentData;
 
-  if (error && !currentData) {
-    return <ErrorState reason={reasonFor(error)} retrying={isFetching} onRetry={refetch} />;
+  if (hasFailed || !rows.length) {
+    return (
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.state, { paddingBottom: bottomInset }]}
+      >
+        {hasFailed && (
+          <ErrorState reason={reasonFor(error)} retrying={isFetching} onRetry={refetch} />
+        )}
+        {!hasFailed && (currentData ? empty : <PeopleSkeleton />)}
+      </ScrollView>
+    );
   }
-  if (!rows.length) return currentData ? empty : <PeopleSkeleton />;
 
   return (
     <>
@@ -62,8 +72,6 @@ export function PagedRows<Item extends { id: string }>({
         recycleItems={false}
         onEndReached={() => hasNextPage && list.fetchNextPage()}
         ListFooterComponent={list.isFetchingNextPage ? <PeopleSkeleton rows={1} /> : null}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
         style={styles.list}
         contentContainerStyle={{ paddingBottom: bottomInset }}
       />
@@ -73,5 +81,6 @@ export function PagedRows<Item extends { id: string }>({
 
 const styles = StyleSheet.create({
   list: { flex: 1 },
+  state: { flexGrow: 1 },
   row: { marginHorizontal: spacing.gutter, marginBottom: spacing.sm },
 });

@@ -8,6 +8,7 @@ import { Card } from '../../../components/Card';
 import { CountPill } from '../../../components/CountPill';
 import { Row } from '../../../components/Row';
 import { Stack } from '../../../components/Stack';
+import { Tag } from '../../../components/Tag';
 import { Text } from '../../../components/Text';
 import { formatStamp, MINUTE_MS } from '../../../i18n/dates';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
@@ -25,8 +26,7 @@ export const ConversationRow = memo(function ConversationRow({
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const now = useNow(MINUTE_MS);
-  const { id, peer, lastMessageAt, unreadCount } = conversation;
+  const { id, peer, unreadCount } = conversation;
 
   return (
     <Card
@@ -40,11 +40,7 @@ export const ConversationRow = memo(function ConversationRow({
           <Text variant="strong" numberOfLines={1}>
             {peer.displayName}
           </Text>
-          {lastMessageAt && (
-            <Text variant="caption" tone="muted" style={styles.stamp}>
-              {formatStamp(lastMessageAt, now)}
-            </Text>
-          )}
+          <Corner conversation={conversation} />
         </Row>
         <Row gap="sm" style={styles.summary}>
           <Row gap="xs" grow>
@@ -60,6 +56,19 @@ export const ConversationRow = memo(function ConversationRow({
     </Card>
   );
 });
+
+function Corner({ conversation: { lastMessageAt, needsYou, takenOver } }: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const now = useNow(MINUTE_MS);
+  if (needsYou) return <Tag tone="warning" label={t('common.needsYou')} />;
+  if (takenOver) return <Tag tone="accent" label={t('chat.list.takenOver')} />;
+  return (
+    <Text variant="caption" tone="muted" style={styles.stamp}>
+      {lastMessageAt && formatStamp(lastMessageAt, now)}
+    </Text>
+  );
+}
 
 const useStyles = makeStyles(({ sizes, spacing }) => ({
   card: {

@@ -18,17 +18,11 @@ import { useTimeLeft } from '../useTimeLeft';
 /** The second line of a row: whatever matters most about the conversation now. */
 export function Preview({ conversation }: { conversation: Conversation }): ReactElement {
   const { t } = useTranslation();
-  const { id, blockedByYou, needsYou, replyDueAt, takenOver } = conversation;
+  const { blockedByYou, replyDueAt } = conversation;
 
   if (blockedByYou) return <Excerpt text={t('chat.list.blocked')} />;
   if (replyDueAt) return <Countdown replyDueAt={replyDueAt} />;
-  return (
-    <>
-      {needsYou && <Lead tone="warning" label={t('common.needsYou')} />}
-      {takenOver && !needsYou && <Lead tone="accent" label={t('chat.list.takenOver')} />}
-      <Latest conversation={conversation} />
-    </>
-  );
+  return <Latest conversation={conversation} />;
 }
 
 function Latest({ conversation }: { conversation: Conversation }): ReactElement {

@@ -13,6 +13,7 @@ import {
 import { chatApi, selectConversation, selectHistory } from './chatApi';
 import { withMessage, withoutMessage, withReadMark } from './conversationChanges';
 import { leavesGap } from './history';
+import { unreadApi } from './unreadApi';
 
 const RECOUNT_AFTER_MS = 150;
 
@@ -85,7 +86,7 @@ export function cacheListeners(listen: Listen): void {
       unsubscribe();
       await delay(RECOUNT_AFTER_MS);
       subscribe();
-      dispatch(chatApi.util.invalidateTags(['Unread']));
+      dispatch(unreadApi.util.invalidateTags(['Unread']));
     },
   });
 

@@ -8,7 +8,7 @@ import { mergeHistory, type History } from './history';
 
 const byId = (id: string): { params: { id: string } } => ({ params: { id } });
 
-export const chatApi = api.enhanceEndpoints({ addTagTypes: ['Unread'] }).injectEndpoints({
+export const chatApi = api.injectEndpoints({
   endpoints: (build) => ({
     /** The one copy of each conversation. Rows read it without subscribing, so it never expires. */
     getConversation: build.query({
@@ -46,7 +46,6 @@ export const chatApi = api.enhanceEndpoints({ addTagTypes: ['Unread'] }).injectE
       })),
     ),
 
-    countUnread: build.query({ ...fromRoute('countUnread'), providesTags: ['Unread'] }),
     openConversation: build.mutation(
       fromRoute('openConversation', (userId: string) => ({ body: { userId } })),
     ),

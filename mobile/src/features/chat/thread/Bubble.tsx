@@ -57,13 +57,7 @@ export function Bubble({ entry, peerName, onOpenMenu }: Props): ReactElement {
   );
 
   return onOpenMenu ? (
-    <Tappable
-      aria-label={label}
-      accessibilityActions={[{ name: 'activate', label: t('chat.menu.title') }]}
-      onAccessibilityAction={onOpenMenu}
-      onLongPress={onOpenMenu}
-      style={frame}
-    >
+    <Tappable aria-label={label} onPress={onOpenMenu} onLongPress={onOpenMenu} style={frame}>
       {content}
     </Tappable>
   ) : (

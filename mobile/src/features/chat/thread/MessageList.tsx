@@ -54,8 +54,6 @@ export function MessageList({
         maintainVisibleContentPosition
         onStartReached={older.load}
         ListFooterComponent={<TypingBubble conversationId={conversationId} peerName={peerName} />}
-        keyboardDismissMode="interactive"
-        keyboardShouldPersistTaps="handled"
         style={styles.fill}
       />
       <View style={styles.overTop}>

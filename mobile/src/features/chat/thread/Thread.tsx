@@ -12,7 +12,7 @@ import { Transcript } from './Transcript';
 export function Thread({ conversation }: { conversation: Conversation }): ReactElement {
   const { t } = useTranslation();
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+    <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.fill}>
       <ChatPattern />
       <OfflineNotice message={t('chat.offline')} style={noticeMargins} />
       <Transcript conversation={conversation} />
