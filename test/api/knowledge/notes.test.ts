@@ -79,7 +79,13 @@ test('parallel adds stop at the item limit, and all are listed, newest first', a
   const owner = await app.signUp();
   const clientId = randomUUID();
   const oldest = await add(owner, { clientId });
-  const refusals = await refusalsOf(limits.knowledgeItems + 4, () => add(owner));
+  await app.ctx.db.run(sql`
+    INSERT INTO knowledge_items
+      (agent_id, kind, title, is_title_from_text, text, audience, tokens, created_at)
+    SELECT agent_id, kind, title, is_title_from_text, text, audience, tokens, created_at
+    FROM knowledge_items, generate_series(1, ${limits.knowledgeItems - 4}) WHERE id = ${oldest.id}`);
+
+  const refusals = await refusalsOf(8, () => add(owner));
   expect(refusals).toEqual(Array(5).fill('knowledge_full'));
   expect(await add(owner, { clientId })).toEqual(oldest);
 
