@@ -13,8 +13,10 @@ export const lessons = { title: 'Guitar lessons', text: 'A guitar lesson costs 3
 
 export const button = (within: Page | Locator, name: string | RegExp) =>
   within.getByRole('button', { name, exact: true });
-export const field = (phone: Page, name: string) => phone.getByRole('textbox', { name, exact: true });
-export const entry = (phone: Page, hasText: string) => phone.getByRole('article').filter({ hasText });
+export const field = (phone: Page, name: string) =>
+  phone.getByRole('textbox', { name, exact: true });
+export const entry = (phone: Page, hasText: string) =>
+  phone.getByRole('article').filter({ hasText });
 export const selfTab = (phone: Page) => phone.getByRole('tab', { name: /^Self/ });
 
 export async function chooseFor(phone: Page, question: string, option: RegExp): Promise<void> {
@@ -28,7 +30,8 @@ export async function openStudio(phone: Page): Promise<void> {
 }
 
 export async function writeSamples(phone: Page, samples = toneSamples): Promise<void> {
-  for (const [index, text] of samples.entries()) await field(phone, `Sample reply ${index + 1}`).fill(text);
+  for (const [index, text] of samples.entries())
+    await field(phone, `Sample reply ${index + 1}`).fill(text);
 }
 
 /** Someone new whose Digital Self is on, with one note and no activity. */
@@ -40,7 +43,12 @@ export async function newOwner(world: World): Promise<TestPerson> {
 }
 
 /** Writes to the owner, and lets the wait run out. */
-export async function ask(world: World, from: Someone, owner: TestPerson, text: string): Promise<void> {
+export async function ask(
+  world: World,
+  from: Someone,
+  owner: TestPerson,
+  text: string,
+): Promise<void> {
   const { id } = await world.send(from, owner, text);
   await world.skip(timings.replyWaitMs);
   await expect.poll(async () => (await owner.activity())[0]?.sourceId).toBe(id);

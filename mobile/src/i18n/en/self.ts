@@ -49,7 +49,7 @@ export const self = {
     empty: 'Each reply your Digital Self writes shows up here, with the notes it drew on.',
     teachMore: 'Add to what it knows',
     draftTitle: 'Be there while you’re away',
-    draft: 'Your Digital Self answers messages in your tone, and only from what you teach it.',
+    draft: 'It answers your messages in your tone, and only from what you teach it.',
     setUp: 'Set up my Digital Self',
     when: { dm: 'Message · {{ago}}' },
     openThread: '{{name}}, {{ago}}. Open the conversation',

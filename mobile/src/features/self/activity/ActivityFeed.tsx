@@ -108,7 +108,7 @@ export function ActivityFeed({ agent }: { agent: Agent }): ReactElement {
         recycleItems={false}
         onEndReached={() => activity.hasNextPage && activity.fetchNextPage()}
         ListFooterComponent={
-          <Stack gutter style={[styles.row, { paddingBottom }]}>
+          <Stack gutter style={{ paddingBottom }}>
             {renderEnd()}
           </Stack>
         }
@@ -129,6 +129,6 @@ export function ActivityFeed({ agent }: { agent: Agent }): ReactElement {
 }
 
 const useStyles = makeStyles(({ spacing }) => ({
-  list: { flex: 1 },
-  row: { paddingTop: spacing.sm },
+  list: { flex: 1, marginTop: spacing.sm },
+  row: { paddingBottom: spacing.sm },
 }));

@@ -97,6 +97,7 @@ const useStyles = makeStyles(({ spacing }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
+    marginRight: spacing.sm,
   },
   options: { marginRight: -spacing.md },
   actions: { marginTop: spacing.xs },
