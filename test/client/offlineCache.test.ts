@@ -1,6 +1,7 @@
 import { api, byCursor, fromRoute } from '@meanwhile/mobile/src/api/api';
 import { cacheBounds } from '@meanwhile/mobile/src/api/offlineCache';
 import { appearanceChosen } from '@meanwhile/mobile/src/app/preferencesSlice';
+import { drafts } from '@meanwhile/mobile/src/features/chat/state/drafts';
 import { signOut } from '@meanwhile/mobile/src/features/session/sessionThunks';
 import { expect, it, onTestFinished, vi } from 'vitest';
 import { aUser, eventually, launch, signedInClient } from './client';
@@ -156,4 +157,16 @@ it('on reconnecting, refetches what is on screen and keeps the rest', async () =
   await search('last');
   expect(asked).toEqual(['shown', 'last']);
   expect(sample.select('left')(state()).data).toBeDefined();
+});
+
+it('never trims what the person typed, and wipes it at sign-out', async () => {
+  const { device, dispatch, relaunch } = await clientThatFinds();
+  const text = 'unsent '.repeat(cacheBounds.characters / 4);
+  dispatch(drafts.actions.changed({ conversationId: 'one', text }));
+
+  const next = await relaunch();
+  expect(next.state().drafts.one).toHaveLength(text.length);
+
+  await next.dispatch(signOut());
+  expect(device.diskText().includes('unsent')).toBe(false);
 });

@@ -73,6 +73,8 @@ export function createSocketRealtime({
 
     disconnect() {
       clearTimeout(comeback);
+      // Dropping the line first spares a goodbye over a network that may be gone.
+      socket.io.engine?.close();
       socket.disconnect();
     },
 
