@@ -22,6 +22,7 @@ export function ToneEditor({ control }: Props): ReactElement {
   const {
     field: { ref, value: samples, onChange },
     fieldState: { error },
+    formState: { errors },
   } = useController({ control, name: 'toneSamples' });
   const prompts = t('studio.tone.prompts', { returnObjects: true });
   // A reason about the whole list stands beside the first sample that is still to be written.
@@ -49,7 +50,7 @@ export function ToneEditor({ control }: Props): ReactElement {
               placeholder={t('studio.tone.placeholder')}
               value={text}
               error={
-                get(error, `${index}.message`) ??
+                get(errors, `toneSamples.${index}.message`) ??
                 (index === firstBlank ? error?.message : undefined)
               }
               onChangeText={(typed) => write(slot, typed)}
