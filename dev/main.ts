@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import path from 'node:path';
 import {
   readEnvironment,
@@ -6,27 +7,13 @@ import {
 } from '@meanwhile/backend/src/config/environment';
 import { createLogger } from '@meanwhile/backend/src/config/logger';
 import { modelsFromEnvironment } from '@meanwhile/backend/src/config/models';
-import { createServer } from 'vite';
-import { pageConfig } from './pageConfig';
 import { ensureDatabase } from './server/ensureDatabase';
 import { ensurePortIsFree, loopback } from './server/loopback';
-import { serverAddress } from './server/serverAddress';
+import { servePage } from './server/servePage';
 import { devSettings } from './server/settings';
-import { startDevServer, type DevServer } from './server/startDevServer';
+import { startDevServer } from './server/startDevServer';
 
-async function servePage(port: number, server: Promise<DevServer>): Promise<void> {
-  const page = await createServer({
-    ...pageConfig({
-      name: 'server-address',
-      configureServer: ({ middlewares }) => void middlewares.use(serverAddress(server)),
-      // Vite ends the process on SIGTERM, once its plugins have closed.
-      closeBundle: async () => (await server).stop(),
-    }),
-    server: { host: loopback, port, strictPort: true, warmup: { clientFiles: ['./*.html'] } },
-  });
-  await page.listen();
-  process.once('SIGINT', () => void page.close().finally(() => process.exit()));
-}
+const mediaFolder = path.join(import.meta.dirname, '../.data/media');
 
 async function main(): Promise<void> {
   const env = readEnvironment();
@@ -45,11 +32,12 @@ async function main(): Promise<void> {
     databaseUrl: settings.DATABASE_URL,
     redisUrl: settings.REDIS_URL,
     hasRateLimits: settings.RATE_LIMITS === 'on',
-    mediaFolder: path.join(import.meta.dirname, '../.data/media'),
+    mediaFolder,
     log: createLogger(settings.LOG_LEVEL),
     realModel,
   });
   const [server] = await Promise.all([starting, servePage(settings.APP_PORT, starting)]);
+  process.once('SIGINT', () => void server.stop().finally(() => process.exit()));
 
   console.log(`
   Meanwhile is ready. Open http://${loopback}:${settings.APP_PORT}
@@ -57,6 +45,11 @@ async function main(): Promise<void> {
   Server  ${server.url}
   Model   ${realModel?.name ?? 'a stand-in that answers from notes (set MODEL_URL for a real one)'}
 `);
+  if (!existsSync(mediaFolder)) {
+    console.log(
+      '  This database’s pictures are not in .data/media. Drop it to be seeded afresh.\n',
+    );
+  }
 }
 
 await main().catch((error: Error) => {

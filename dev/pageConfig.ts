@@ -3,6 +3,9 @@ import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
 import type { InlineConfig, Plugin } from 'vite';
 
+const root = path.join(import.meta.dirname, 'page');
+const input = ['index.html', 'phone.html'].map((page) => path.join(root, page));
+
 const plainExtensions = ['.tsx', '.ts', '.mjs', '.js', '.jsx'];
 const extensions = [...plainExtensions.map((end) => `.web${end}`), ...plainExtensions, '.json'];
 
@@ -33,14 +36,18 @@ const worklets: Plugin = {
 export function pageConfig(...plugins: Plugin[]): InlineConfig {
   return {
     configFile: false,
-    root: path.join(import.meta.dirname, 'page'),
+    root,
     mode: 'development',
-    appType: 'mpa',
     logLevel: 'warn',
     clearScreen: false,
     plugins: [worklets, react(), ...plugins],
     define: { __DEV__: 'true', global: 'globalThis' },
     resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
-    optimizeDeps: { rolldownOptions: { resolve: { extensions } } },
+    build: {
+      minify: false,
+      reportCompressedSize: false,
+      chunkSizeWarningLimit: Infinity,
+      rolldownOptions: { input },
+    },
   };
 }

@@ -24,18 +24,27 @@ globalThis.XMLHttpRequest = class extends XMLHttpRequest {
   }
 };
 
-function refusedSocket(): object {
-  const socket: { close(): void; onerror?(event: Event): void } = { close: () => undefined };
-  setTimeout(() => socket.onerror?.(new Event('error')));
-  return socket;
+class RefusedSocket extends EventTarget {
+  onerror?: (event: Event) => void;
+
+  constructor() {
+    super();
+    this.addEventListener('error', (event) => this.onerror?.(event));
+    setTimeout(() => this.dispatchEvent(new Event('error')));
+  }
+
+  close(): void {
+    this.onerror = undefined;
+  }
 }
 
 globalThis.WebSocket = new Proxy(WebSocket, {
   construct(RealSocket, [url, protocols]) {
-    if (!isOnline()) return refusedSocket();
+    if (!isOnline()) return new RefusedSocket();
     const socket = new RealSocket(url, protocols);
     cutWhenOffline(socket, 'close', () => {
-      // Closing a socket that is still connecting would put a warning in the console.
+      // The console would complain of a send after closing, and of closing while connecting.
+      socket.send = () => undefined;
       if (socket.readyState === socket.CONNECTING) socket.onopen = () => socket.close();
       else socket.close();
     });

@@ -81,7 +81,7 @@ iframe {
 
   .screen {
     border: 6px solid black;
-    border-radius: 38px;
+    border-radius: 34px;
     box-shadow:
       0 0 0 1px var(--track),
       0 24px 60px var(--shadow);
@@ -89,7 +89,7 @@ iframe {
 
   .panel {
     flex: 0 0 352px;
-    height: min(100% - 36px, 856px);
+    max-height: calc(100% - 36px);
     margin-top: 36px;
     border: 1px solid var(--border);
     border-radius: 30px;

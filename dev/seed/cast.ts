@@ -1,12 +1,12 @@
 export const cast = {
-  maya: { displayName: 'Maya Rao', age: 32, about: 'Potter. Her Self is on' },
-  theo: { displayName: 'Theo Marsh', age: 28, about: 'Pupil. No Self yet' },
-  ines: { displayName: 'Inês Duarte', age: 37, about: 'Café owner. Her Self is paused' },
-  kofi: { displayName: 'Kofi Mensah', age: 41, about: 'Baker. His Self is on' },
-  yuna: { displayName: 'Yuna Park', age: 30, about: 'Hiking guide. Her Self is on' },
-  omar: { displayName: 'Omar Haddad', age: 45, about: 'His Self answers followers' },
-  greta: { displayName: 'Greta Lindqvist', age: 67, about: 'Gardener. No Self yet' },
-  sami: { displayName: 'Sami Torres', age: 15, about: 'Aged 15. No Self yet' },
+  maya: { displayName: 'Maya Rao', age: 32, about: 'Potter, with a Digital Self' },
+  theo: { displayName: 'Theo Marsh', age: 28, about: 'Takes Maya’s class' },
+  ines: { displayName: 'Inês Duarte', age: 37, about: 'Runs a café' },
+  kofi: { displayName: 'Kofi Mensah', age: 41, about: 'Baker, with a Digital Self' },
+  yuna: { displayName: 'Yuna Park', age: 30, about: 'Guide, with a Digital Self' },
+  omar: { displayName: 'Omar Haddad', age: 45, about: 'Teaches the oud' },
+  greta: { displayName: 'Greta Lindqvist', age: 67, about: 'Doesn’t follow Maya' },
+  sami: { displayName: 'Sami Torres', age: 15, about: 'A teenager' },
 };
 
 export type Handle = keyof typeof cast;

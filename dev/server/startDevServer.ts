@@ -27,8 +27,6 @@ export interface DevServerOptions {
   realModel?: { name: string; models: Models };
 }
 
-export type DevServer = RunningServer;
-
 /** The seed is one transaction, so an interrupted start leaves nothing behind. */
 async function prepareDatabase(dependencies: SeedDependencies): Promise<MovableClock> {
   const { settings, log } = dependencies;
@@ -46,7 +44,7 @@ async function prepareDatabase(dependencies: SeedDependencies): Promise<MovableC
 }
 
 /** The real server with stand-ins handed in. It listens only once the seed is in. */
-export async function startDevServer(options: DevServerOptions): Promise<DevServer> {
+export async function startDevServer(options: DevServerOptions): Promise<RunningServer> {
   const { port, databaseUrl, redisUrl, log, realModel } = options;
   const inbox = createInbox();
   const basics: SeedDependencies = {
@@ -85,7 +83,5 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     refuseOtherSites(pageOrigins),
     devRoutes(server, { clock, inbox, model, modelName: realModel?.name ?? null }),
   );
-
-  let stopping: Promise<void> | undefined;
-  return { ...server, stop: () => (stopping ??= server.stop()) };
+  return server;
 }

@@ -103,9 +103,9 @@ select {
 
 .hint {
   padding: 10px 12px;
-  border: 1px solid var(--selfBorder);
+  border: 1px solid var(--accentBorder);
   border-radius: 16px;
-  background: var(--selfWash);
+  background: var(--accentWash);
 
   &.warning {
     border-color: transparent;

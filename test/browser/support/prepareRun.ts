@@ -10,11 +10,10 @@ import { serveSite } from './site';
 async function buildPage(outDir: string): Promise<void> {
   process.env.NODE_ENV = 'development';
   const config = pageConfig();
-  const input = ['index.html', 'phone.html'].map((page) => `${config.root}/${page}`);
   await build({
     ...config,
     logLevel: 'error',
-    build: { outDir, minify: false, reportCompressedSize: false, rolldownOptions: { input } },
+    build: { ...config.build, outDir },
   });
 }
 
