@@ -18,7 +18,7 @@ export const self = {
     detail: {
       active: 'After 2 quiet minutes',
       quiet: 'Not answering messages',
-      paused: 'Answering no one',
+      paused: 'Not answering',
       draft: 'Ready in 3 minutes',
       suspended: 'Stopped by a moderator',
     },
