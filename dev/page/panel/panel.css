@@ -103,12 +103,10 @@ select {
 
 .hint {
   padding: 10px 12px;
-  border: 1px solid var(--accentBorder);
   border-radius: 16px;
-  background: var(--accentWash);
+  background: var(--accentFill);
 
   &.warning {
-    border-color: transparent;
     background: var(--warningFill);
     color: var(--warning);
   }
