@@ -22,10 +22,10 @@ test('typing shows, and a message is read only while its chat is open', async ({
   await openChat(maya, 'Robin Ellis');
   await expect(bubble(robin, `read: ${question}`)).toBeVisible();
 
-  await composer(maya).fill('An apron');
+  await composer(maya).fill('It is');
   await expect(robin.getByLabel('Maya Rao is typing')).toBeVisible();
   await button(maya, 'Send').click();
-  await expect(bubble(robin, /^Maya Rao, .*: An apron$/)).toBeVisible();
+  await expect(bubble(robin, /^Maya Rao, .*: It is$/)).toBeVisible();
   await expect(robin.getByLabel('Maya Rao is typing')).toBeHidden();
 
   await button(maya, 'Back').click();

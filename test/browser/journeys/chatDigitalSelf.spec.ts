@@ -20,7 +20,9 @@ test('acceptance check 6: an unanswered message gets a badged reply, logged in A
   await expect(countdown(robin)).toBeHidden();
 
   await world.skip(timings.replyWaitMs);
-  await expect(bubble(robin, /^Maya Rao’s Digital Self, /)).toContainText(/^Digital Self.*apron/s);
+  await expect(bubble(robin, /^Maya Rao’s Digital Self, /)).toContainText(
+    /^Digital Self.*Dock Street/s,
+  );
   await expect(bubble(robin, `sent: ${question}`)).toBeVisible();
   await expect(row(maya, 'Robin Ellis')).toHaveAccessibleName(/Digital Self.*1 unread/);
 
@@ -28,7 +30,7 @@ test('acceptance check 6: an unanswered message gets a badged reply, logged in A
   await expect(
     maya.getByRole('button', { name: /^Robin Ellis, .*Open the conversation/ }),
   ).toBeVisible();
-  await expect(maya.getByText(question)).toBeVisible();
+  await expect(maya.getByText(question, { exact: true })).toBeVisible();
 });
 
 test('acceptance check 7: a paused Digital Self does not reply, even once resumed', async ({
@@ -105,11 +107,11 @@ test('Reply now answers at once, and deleting the reply removes it for both', as
   await openChat(maya, 'Robin Ellis');
   await button(maya, 'Reply now').click();
   const reply = bubble(maya, /^Your Digital Self, /);
-  await expect(reply).toContainText('apron');
+  await expect(reply).toContainText('Dock Street');
   await expect(countdown(maya)).toBeHidden();
-  await expect(row(robin, 'Maya Rao')).toContainText('apron');
+  await expect(row(robin, 'Maya Rao')).toContainText('Dock Street');
   const savedOnPhone = () => robin.evaluate(() => JSON.stringify(localStorage));
-  await expect.poll(savedOnPhone).toContain('apron');
+  await expect.poll(savedOnPhone).toContain('Dock Street');
 
   await reply.hover();
   await maya.mouse.down();
@@ -118,7 +120,7 @@ test('Reply now answers at once, and deleting the reply removes it for both', as
   await maya.getByRole('button', { name: 'Delete message' }).click();
   await expect(reply).toBeHidden();
   await expect(row(robin, 'Maya Rao')).toContainText(`You: ${question}`);
-  await expect.poll(savedOnPhone).not.toContain('apron');
+  await expect.poll(savedOnPhone).not.toContain('Dock Street');
 });
 
 test('what it cannot answer needs the owner, until she writes', async ({ world, openPhone }) => {

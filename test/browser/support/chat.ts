@@ -1,6 +1,6 @@
 import { expect, type Phone, type World } from './fixtures';
 
-export const question = 'What should I bring to the Saturday class?';
+export const question = 'Is the Saturday class still on?';
 
 export const button = (phone: Phone, name: string) =>
   phone.getByRole('button', { name, exact: true });

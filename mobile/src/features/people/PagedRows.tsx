@@ -1,7 +1,7 @@
 import { LegendList } from '@legendapp/list/react-native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useIsOnline } from '../../api/useIsOnline';
 import { useReason } from '../../api/useReason';
 import { ErrorState } from '../../components/ErrorState';
@@ -72,11 +72,17 @@ export function PagedRows<Item extends { id: string }>({
         recycleItems={false}
         onEndReached={() => hasNextPage && list.fetchNextPage()}
         ListFooterComponent={list.isFetchingNextPage ? <PeopleSkeleton rows={1} /> : null}
+        renderScrollComponent={renderScroller}
         style={styles.list}
         contentContainerStyle={{ paddingBottom: bottomInset }}
       />
     </>
   );
+}
+
+// With the keyboard up for a search, the first tap on a result must open it.
+function renderScroller(props: ScrollViewProps): ReactElement<ScrollViewProps> {
+  return <ScrollView {...props} keyboardShouldPersistTaps="handled" />;
 }
 
 const styles = StyleSheet.create({

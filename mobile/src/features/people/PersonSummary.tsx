@@ -5,19 +5,14 @@ import { Avatar } from '../../components/Avatar';
 import { Row } from '../../components/Row';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import type { AvatarSize } from '../../theme/tokens';
+import { sizes } from '../../theme/tokens';
 
-interface Props {
-  person: Person;
-  size?: AvatarSize;
-}
-
-export function PersonSummary({ person, size = 'lg' }: Props): ReactElement {
+export function PersonSummary({ person }: { person: Person }): ReactElement {
   const { t } = useTranslation();
   const { avatarUrl, displayName, handle } = person;
   return (
-    <Row gap="md">
-      <Avatar name={displayName} url={avatarUrl} size={size} />
+    <Row gap="md" style={{ minHeight: sizes.touch }}>
+      <Avatar name={displayName} url={avatarUrl} />
       <Stack grow align="flex-start">
         <Text variant="strong" numberOfLines={1}>
           {displayName}

@@ -35,7 +35,7 @@ export const ConversationRow = memo(function ConversationRow({
       style={styles.card}
     >
       <Avatar name={peer.displayName} url={peer.avatarUrl} size="lg" />
-      <Stack grow>
+      <Stack grow gap="xs">
         <Row gap="sm" justify="space-between">
           <Text variant="strong" numberOfLines={1}>
             {peer.displayName}

@@ -6,7 +6,7 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { ProgressRing } from '../../../components/ProgressRing';
 import { Row } from '../../../components/Row';
-import { RowSummary } from '../../../components/RowSummary';
+import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { useToast } from '../../../components/useToast';
 import { formatDuration } from '../../../i18n/dates';
@@ -51,10 +51,12 @@ export function CountdownCard({ threadId, replyDueAt }: Props): ReactElement {
             </Text>
           )}
         </ProgressRing>
-        <RowSummary
-          title={t(isWriting ? 'chat.wait.writing' : 'chat.wait.title')}
-          subtitle={t('chat.wait.private')}
-        />
+        <Stack grow aria-live="polite">
+          <Text variant="label">{t(isWriting ? 'chat.wait.writing' : 'chat.wait.title')}</Text>
+          <Text variant="small" tone="muted">
+            {t('chat.wait.private')}
+          </Text>
+        </Stack>
       </Row>
       <Row gap="sm">
         {!isWriting && (

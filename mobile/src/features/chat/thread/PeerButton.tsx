@@ -23,7 +23,7 @@ export function PeerButton({ conversation }: { conversation: Conversation }): Re
         style={styles.button}
       >
         <Stack grow>
-          <PersonSummary person={peer} size="md" />
+          <PersonSummary person={peer} />
         </Stack>
         <IconDisc icon={Ellipsis} />
       </Tappable>
@@ -32,6 +32,6 @@ export function PeerButton({ conversation }: { conversation: Conversation }): Re
   );
 }
 
-const useStyles = makeStyles(({ sizes, spacing }) => ({
-  button: { minHeight: sizes.touch, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+const useStyles = makeStyles(({ spacing }) => ({
+  button: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 }));
