@@ -16,7 +16,7 @@ export const self = {
       suspended: 'Suspended',
     },
     detail: {
-      active: 'After 2 quiet minutes',
+      active: 'Replies after 2 minutes',
       quiet: 'Not answering messages',
       paused: 'Not answering',
       draft: 'Ready in 3 minutes',
