@@ -6,6 +6,7 @@ CREATE TABLE agents (
   name text NOT NULL,
   persona text NOT NULL DEFAULT '',
   tone_samples text[] NOT NULL DEFAULT '{}',
+  avoid_topics text[] NOT NULL DEFAULT '{}',
   auto_dm boolean NOT NULL DEFAULT true,
   answers audience NOT NULL DEFAULT 'public',
   auto_comment boolean NOT NULL DEFAULT false,

@@ -11,6 +11,10 @@ export const agentSettings = z.object({
     .overwrite((samples) => samples.filter(Boolean))
     .min(limits.toneSamples.min, because('tone_samples_missing'))
     .max(limits.toneSamples.max, because('tone_samples_too_many')),
+  avoidTopics: z
+    .array(typedText(limits.avoidTopicLength))
+    .overwrite((topics) => [...new Set(topics.filter(Boolean))])
+    .max(limits.avoidTopics, because('topics_too_many')),
   autoDm: z.boolean(),
   /** Whose direct messages it answers. */
   answers: audience,

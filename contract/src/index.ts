@@ -9,6 +9,7 @@ export * from './limits';
 export * from './messages';
 export * from './people';
 export * from './refusals';
+export * from './rehearsal';
 export * from './route';
 export * from './routes';
 export * from './threads';

@@ -12,6 +12,8 @@ export const limits = {
   personaLength: 1000,
   toneSamples: { min: 3, max: 10 },
   toneSampleLength: 500,
+  avoidTopics: 20,
+  avoidTopicLength: 60,
   noteTitleLength: 120,
   noteLength: 20_000,
   knowledgeItems: 200,

@@ -30,6 +30,7 @@ const refusals = {
   not_yourself: [422, 'You can’t do that with your own account.'],
   tone_samples_missing: [422, 'Write at least three sample replies.'],
   tone_samples_too_many: [422, 'Ten sample replies are the most it can hold.'],
+  topics_too_many: [422, 'Twenty topics are the most it can hold.'],
   agent_not_set_up: [422, 'Finish setting up your Digital Self first.'],
   note_too_long: [422, 'Notes can be up to 20,000 characters.'],
   knowledge_full: [

@@ -5,6 +5,7 @@ import { agentRoutes } from './agents';
 import { knowledgeRoutes } from './knowledge';
 import { messageRoutes } from './messages';
 import { peopleRoutes } from './people';
+import { rehearsalRoutes } from './rehearsal';
 import { threadRoutes } from './threads';
 import { uploadRoutes } from './uploads';
 
@@ -17,6 +18,7 @@ export const routes = {
   ...knowledgeRoutes,
   ...threadRoutes,
   ...activityRoutes,
+  ...rehearsalRoutes,
 };
 
 export type RouteName = keyof typeof routes;

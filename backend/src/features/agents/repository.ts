@@ -3,8 +3,8 @@ import { sql, type Queries } from '../../db/database';
 
 export function findAgent(db: Queries, ownerId: string): Promise<Agent> {
   return db.one(sql`
-    SELECT id, owner_id, name, persona, tone_samples, auto_dm, answers, auto_comment, greeter,
-      open_to_chat, state, created_at
+    SELECT id, owner_id, name, persona, tone_samples, avoid_topics, auto_dm, answers, auto_comment,
+      greeter, open_to_chat, state, created_at
     FROM agents WHERE owner_id = ${ownerId}`);
 }
 
@@ -17,6 +17,7 @@ export function insertAgent(db: Queries, ownerId: string, name: string, now: Dat
 export function saveAgent(db: Queries, agent: Agent): Promise<void> {
   return db.run(sql`
     UPDATE agents SET name = ${agent.name}, persona = ${agent.persona}, tone_samples = ${agent.toneSamples},
+      avoid_topics = ${agent.avoidTopics},
       auto_dm = ${agent.autoDm}, answers = ${agent.answers}, auto_comment = ${agent.autoComment},
       greeter = ${agent.greeter}, open_to_chat = ${agent.openToChat}, state = ${agent.state}
     WHERE id = ${agent.id}`);

@@ -1,4 +1,4 @@
-import { limits, type AgentAction, type AwaySummary } from '@meanwhile/contract';
+import { limits, type AgentAction, type AwaySummary, type Source } from '@meanwhile/contract';
 import { empty, sql, type Queries, type Sql } from '../../../db/database';
 import { fromMessagesOf } from '../../messages/fragments';
 import { storedPerson, type StoredPerson } from '../../people/fragments';
@@ -16,6 +16,20 @@ function fromActionsOf(ownerId: string): Sql {
     WHERE wait.owner_id = ${ownerId}`;
 }
 
+function sourcesOf(knowledgeIds: Sql): Sql {
+  return sql`ARRAY(
+    SELECT json_build_object('id', item.id, 'kind', item.kind, 'title', item.title)
+    FROM knowledge_items item WHERE item.id = ANY (${knowledgeIds})
+    ORDER BY array_position(${knowledgeIds}, item.id))`;
+}
+
+export async function findSources(db: Queries, knowledgeIds: string[]): Promise<Source[]> {
+  const { sources } = await db.one<{ sources: Source[] }>(
+    sql`SELECT ${sourcesOf(sql`${knowledgeIds}::uuid[]`)} AS sources`,
+  );
+  return sources;
+}
+
 function selectActions(ownerId: string): Sql {
   return sql`
     SELECT wait.id, position, trigger, thread_id, source_id, output_message_id, silence, needs_you,
@@ -26,11 +40,7 @@ function selectActions(ownerId: string): Sql {
         SELECT body ${fromUnansweredMessages} ORDER BY seq LIMIT ${questionLines}
       ), ${'\n'}) AS question,
       (SELECT body ${fromMessagesOf(sql`wait.thread_id`)} AND message.id = output_message_id) AS reply,
-      ARRAY(
-        SELECT json_build_object('id', item.id, 'kind', item.kind, 'title', item.title)
-        FROM knowledge_items item WHERE item.id = ANY (knowledge_ids)
-        ORDER BY array_position(knowledge_ids, item.id)
-      ) AS sources
+      ${sourcesOf(sql`knowledge_ids`)} AS sources
     ${fromActionsOf(ownerId)}`;
 }
 

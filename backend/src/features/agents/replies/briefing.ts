@@ -4,10 +4,14 @@ import { closeness } from '../../people/fragments';
 import type { Briefing, ReplyRequest, Turn } from '../writing/types';
 import { fromUnansweredMessages, type Wait } from './waitRepository';
 
-const historyLength = 20;
-const longestBurst = 100;
+export const historyLength = 20;
+export const longestBurst = 100;
 
-function findBriefing(db: Queries, { ownerId, personId }: Wait, now: Date): Promise<Briefing> {
+export function findBriefing(
+  db: Queries,
+  { ownerId, personId }: Pick<Wait, 'ownerId' | 'personId'>,
+  now: Date,
+): Promise<Briefing> {
   return db.one(sql`
     SELECT agent.id AS agent_id, agent.revision, agent.name AS agent_name, agent.persona, agent.tone_samples,
       owner.display_name AS owner_name, person.display_name AS person_name,
