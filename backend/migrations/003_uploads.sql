@@ -5,6 +5,9 @@ CREATE TABLE uploads (
   owner_id uuid NOT NULL REFERENCES users,
   kind text NOT NULL,
   key text NOT NULL,
+  -- A document's file name, and the format that it is read as.
+  name text,
+  format text,
   -- A small square picture, for the kinds that have one.
   thumbnail_key text,
   width integer,

@@ -16,6 +16,7 @@ export const limits = {
   avoidTopicLength: 60,
   noteTitleLength: 120,
   noteLength: 20_000,
+  filePreviewLength: 2000,
   knowledgeItems: 200,
   knowledgeBytes: 20 * megabyte,
   uploadBytes: 100 * megabyte,

@@ -37,6 +37,18 @@ const refusals = {
     422,
     'Your Digital Self holds up to 200 items or 20 MB. Remove something first.',
   ],
+  end_date_invalid: [422, 'Enter a real date as the last day.'],
+  file_no_text: [
+    422,
+    'That file has no text to read. If it is a scan or a photo, add the original or type a note.',
+  ],
+  file_locked: [422, 'That file is locked with a password. Save a copy without one and add that.'],
+  file_format_unknown: [
+    422,
+    'That file’s format is unknown to us. Save it as PDF, Word (.docx), Excel (.xlsx), CSV, text, Markdown or HTML.',
+  ],
+  file_too_complex: [422, 'That file is too complex to read. Split it into smaller files.'],
+  file_damaged: [422, 'That file is damaged. Save or export it again.'],
   photo_unreadable: [422, 'We couldn’t read that file as a photo.'],
 
   rate_limited: [429, 'That was a lot at once. Wait a little and try again.'],

@@ -8,7 +8,7 @@ export type Content = Pick<KnowledgeItem, 'title' | 'text' | 'audience' | 'token
 /** An item's text, or a part of it. */
 export type Passage = Pick<KnowledgeItem, 'title' | 'text'> & { knowledgeId: string };
 
-const itemColumns = sql`id, agent_id, kind, title, text, audience, tokens, created_at`;
+const itemColumns = sql`id, agent_id, kind, title, text, bytes, audience, ends_on, tokens, created_at`;
 
 export function listItems(
   db: Queries,
