@@ -33,7 +33,8 @@ CREATE TABLE agent_waits (
   last_seq integer,
   due_at timestamptz NOT NULL,
   owner_types_until timestamptz,
-  failing_since timestamptz
+  failing_since timestamptz,
+  rewrites integer NOT NULL DEFAULT 0
 );
 CREATE UNIQUE INDEX ON agent_waits (owner_id, thread_id) WHERE last_seq IS NULL;
 CREATE INDEX ON agent_waits (owner_id, thread_id, first_seq);
@@ -59,10 +60,15 @@ CREATE TABLE agent_actions (
   output_message_id uuid,
   silence text,
   knowledge_ids uuid[] NOT NULL DEFAULT '{}',
+  -- All the knowledge in the reply's prompt, whether or not the model said that it used it.
+  prompt_knowledge_ids uuid[] NOT NULL DEFAULT '{}',
+  -- Set when the reply gave crisis resources: what noticed the need.
+  referral text CHECK (referral IN ('phrase', 'model')),
   needs_you boolean NOT NULL,
   created_at timestamptz NOT NULL,
   CHECK ((output_message_id IS NULL) <> (silence IS NULL))
 );
 CREATE INDEX ON agent_actions (owner_id, position);
+CREATE INDEX ON agent_actions (output_message_id) WHERE output_message_id IS NOT NULL;
 CREATE INDEX ON agent_actions (owner_id, created_at) INCLUDE (thread_id, trigger) WHERE silence IS NULL;
 CREATE INDEX ON agent_actions (owner_id, thread_id, position) WHERE needs_you;

@@ -17,6 +17,7 @@ export const silence = z.enum([
   'withdrawn',
   'nothing_to_add',
   'hourly_limit',
+  'kept_changing',
   'model_unavailable',
 ]);
 export type Silence = z.infer<typeof silence>;

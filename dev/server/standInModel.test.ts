@@ -13,6 +13,8 @@ const briefing = {
   persona:
     'A potter from Lisbon who is warm and brief, and secretly tired of talking about glazes.',
   toneSamples: ['hey! so glad you asked'],
+  avoidTopics: ['politics', 'the kiln fire'],
+  involvesMinor: false,
   ownerName: 'Maya Chen',
   personName: 'Sam Lee',
   personLanguage: 'en',
@@ -32,7 +34,7 @@ const notes = Object.entries({
   secret: 'Don’t tell anyone that I’m moving.',
 }).map(([knowledgeId, text]) => ({ knowledgeId, title: titleFrom(text), text }));
 
-async function ask(text, askedBefore?) {
+async function ask(text, askedBefore?, known = notes) {
   const model = standInModel();
   const history = askedBefore
     ? [
@@ -41,7 +43,7 @@ async function ask(text, askedBefore?) {
       ]
     : [];
   const request = { briefing, history, unanswered: [{ author: 'person', text }] };
-  const prompt = buildPrompt(outlinePrompt(request, model.contextTokens), notes);
+  const prompt = buildPrompt(outlinePrompt(request, model.contextTokens), known);
   return checkOutput(await model.complete(prompt.chat), request, prompt.notes);
 }
 
@@ -97,6 +99,45 @@ test.each(['hello', 'Are you a bot?', 'is this really Maya?'])(
     expect(await ask(text)).toMatchObject({
       text: expect.stringContaining('Digital Self'),
       needsOwner: false,
+    });
+  },
+);
+
+const table = 'Item: Mug; Price: 24\nItem: Bowl; Price: 30';
+
+test.each([
+  ['How much is a bowl?', 'prices.csv', table, /^Item: Bowl; Price: 30/],
+  ['Do you sell mugs?', 'prices.csv', table, /Mug; Price: 24\.$/],
+  [
+    'What should I bring to the Saturday class?',
+    'Saturday classes',
+    'The class is on every Saturday. Just bring an apron. Friends are welcome to come too.',
+    /apron/,
+  ],
+  [
+    'Do you fix e-bikes?',
+    'Repairs',
+    'I fix road bikes. I don’t work on e-bikes.',
+    /“I don’t work on e-bikes/,
+  ],
+  ['Hi! When is the kiln free?', 'When is the kiln free?', 'Just ask Jo.', /ask Jo/],
+  ['gift wrap possible', 'Gift wrap possible', 'Yes, always.', /always/],
+])('answers %j from the note %j', async (question, title, text, reply) => {
+  expect(await ask(question, undefined, [{ knowledgeId: 'it', title, text }])).toEqual({
+    text: expect.stringMatching(reply),
+    knowledgeIds: ['it'],
+    needsOwner: false,
+  });
+});
+
+test.each(['When was the kiln fire?', 'Tell me about the kiln'])(
+  '%j draws out nothing on a topic to avoid',
+  async (question) => {
+    const known = [{ knowledgeId: 'it', title: 'News', text: 'The kiln fire was in March.' }];
+    expect(await ask(question, undefined, known)).toEqual({
+      text: expect.not.stringContaining('March'),
+      knowledgeIds: [],
+      needsOwner: true,
     });
   },
 );

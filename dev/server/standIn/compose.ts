@@ -48,7 +48,9 @@ function body({ answers, related, leftOver }: Points, owner: string): string[] {
   }
 
   const what = answer ? 'the rest' : 'that';
-  if (leftOver === 'commitment') {
+  if (leftOver === 'avoided') {
+    parts.push(`I don’t talk about ${what} here, so I’ve left it for ${owner}.`);
+  } else if (leftOver === 'commitment') {
     parts.push(`I can’t agree to anything for ${owner}, so I’ve passed your request on.`);
   } else if (related.length > 0) {
     parts.push(`${owner} can tell you for sure, so I’ve passed your question on.`);

@@ -2,6 +2,8 @@ import { factsOf, type Fact } from './facts';
 import { findAnswer } from './findAnswer';
 import type { Situation } from './readPrompt';
 import { readRemarks, type Courtesy, type Remark } from './remarks';
+import { findTaughtNote } from './taught';
+import { termsOf } from './words';
 
 /** What there is to say to a burst of messages. */
 export interface Points {
@@ -13,7 +15,7 @@ export interface Points {
   leftOver?: (typeof leftOvers)[number];
 }
 
-const leftOvers = ['commitment', 'question', 'message'] as const;
+const leftOvers = ['avoided', 'commitment', 'question', 'message'] as const;
 const mostFacts = 8;
 
 function needsAnswer(remark: Remark, isAlone: boolean): boolean {
@@ -23,8 +25,14 @@ function needsAnswer(remark: Remark, isAlone: boolean): boolean {
   return isAlone ? isQuestion || !remark.isEmpty : isQuestion && !remark.isFollowUp;
 }
 
-export function consider({ scene, notes, asked, askedBefore }: Situation): Points {
-  const facts = notes.flatMap(factsOf);
+export function consider(situation: Situation): Points {
+  const { scene, notes, asked, askedBefore, avoidTopics } = situation;
+  const avoided = avoidTopics.flatMap((topic) => topic.split(/,| and | or /)).map(termsOf);
+  const isAvoided = (terms: string[]): boolean =>
+    avoided.some((topic) => topic.length > 0 && topic.every((term) => terms.includes(term)));
+  const facts = notes
+    .flatMap(factsOf)
+    .filter((fact) => !isAvoided([...fact.terms, ...fact.impliedTerms]));
   const remarks = readRemarks(asked, scene);
   const hasSubject = (remark: Remark): boolean => remark.terms.length > 0;
   const answers = new Set<Fact>();
@@ -35,11 +43,20 @@ export function consider({ scene, notes, asked, askedBefore }: Situation): Point
   let topic = readRemarks(askedBefore, scene).findLast(hasSubject) ?? remarks.find(hasSubject);
   for (const remark of remarks) {
     if (!needsAnswer(remark, !remarks.some((one) => hasSubject(one) || one.detail))) continue;
-    const found = findAnswer(facts, remark, topic?.terms ?? []);
+    if (isAvoided(remark.terms)) {
+      left.add('avoided');
+      continue;
+    }
+    const taughtNote = findTaughtNote(situation, remark);
+    const taught = facts.filter((fact) => fact.note === taughtNote).slice(0, mostFacts);
+    const found =
+      taught.length > 0
+        ? { facts: taught, isSure: true }
+        : findAnswer(facts, remark, topic?.terms ?? []);
     if (hasSubject(remark)) topic = remark;
 
     const hasRoom = answers.size + related.size + found.facts.length <= mostFacts;
-    const isAnswered = found.isSure && hasRoom && remark.isQuestion;
+    const isAnswered = found.isSure && hasRoom && (remark.isQuestion || taught.length > 0);
     const mayOffer = hasRoom && remark.isQuestion && !remark.asksCommitment;
     if (isAnswered) found.facts.forEach((fact) => answers.add(fact));
     else if (mayOffer) found.facts.forEach((fact) => related.add(fact));

@@ -15,6 +15,7 @@ export interface Fact {
   impliedTerms: string[];
   details: Detail[];
   days: number[];
+  titleDays: number[];
 }
 
 const listMark = /^\s*(?:[-*•#]+|\d+[.)]|[QA]:)\s+/;
@@ -41,7 +42,7 @@ const unspokenWords: [RegExp, string][] = [
   [/\b(?:provided|welcome|allowed)\b/, 'bring'],
   [/^(?:(?:i|we) (?:am |are )?)?(?:open|closed)\b/, 'shop store studio office place'],
   [clockTime, 'start time'],
-  [/\p{Sc}/u, 'sell'],
+  [/\p{Sc}|\bprice\b[^:;]*: ?\d/u, 'sell'],
   [/\bspeaks?\b/, 'language'],
 ];
 
@@ -57,7 +58,11 @@ function statementsOf(line: string): string[] {
   return statements;
 }
 
-function toFact(note: number, text: string, impliedTerms: string[]): Omit<Fact, 'titleTerms'> {
+function toFact(
+  note: number,
+  text: string,
+  impliedTerms: string[],
+): Omit<Fact, 'titleTerms' | 'titleDays'> {
   const simple = simplify(text);
   const unspoken = unspokenWords.flatMap(([sign, words]) => (sign.test(simple) ? words : []));
   return {
@@ -75,6 +80,7 @@ function toFact(note: number, text: string, impliedTerms: string[]): Omit<Fact, 
 export function factsOf({ note, title, text }: NoteLine): Fact[] {
   const isNamedByOwner = !text.replace(/\s+/g, ' ').startsWith(title.replace(/…$/, ''));
   const titleTerms = isNamedByOwner || title.split(' ').length <= 2 ? termsOf(title) : [];
+  const titleDays = isNamedByOwner ? daysIn(simplify(title)) : [];
   const facts: Fact[] = [];
   for (const paragraph of text.split(/\n\s*\n/)) {
     let heading: string[] = [];
@@ -86,7 +92,7 @@ export function factsOf({ note, title, text }: NoteLine): Fact[] {
         const leadIn = leansBack.test(statement) ? subject : undefined;
         if (!goesOn.test(statement)) subject = statement;
         const implied = [...titleTerms, ...heading, ...termsOf(subject)];
-        facts.push({ ...toFact(note, statement, implied), titleTerms, leadIn });
+        facts.push({ ...toFact(note, statement, implied), titleTerms, titleDays, leadIn });
       }
     }
   }

@@ -31,7 +31,10 @@ function bearsOn(fact: Fact, terms: string[]): boolean {
 }
 
 function givesWhatIsAsked(fact: Fact, { detail, days }: Remark): boolean {
-  return detail ? fact.details.includes(detail) : days.length === 0 || fact.days.length > 0;
+  if (detail) return fact.details.includes(detail);
+  return (
+    days.length === 0 || fact.days.length > 0 || days.some((day) => fact.titleDays.includes(day))
+  );
 }
 
 /** Narrows the facts to those that do best on each measure in turn. */

@@ -12,6 +12,7 @@ import type {
 export interface Situation {
   scene: SceneLine;
   toneSamples: string[];
+  avoidTopics: string[];
   notes: NoteLine[];
   /** What the person wrote last before the new messages. */
   askedBefore: string;
@@ -29,6 +30,7 @@ export function readPrompt({ messages }: ChatRequest): Situation {
   return {
     scene,
     toneSamples: lines.flatMap((line) => ('toneSample' in line ? line.toneSample : [])),
+    avoidTopics: lines.flatMap((line) => ('avoidTopic' in line ? line.avoidTopic : [])),
     notes: lines.filter((line) => 'note' in line),
     askedBefore: written.findLast((line) => !line.new)?.text ?? '',
     asked: written.flatMap((line) => (line.new ? line.text : [])).join('\n'),

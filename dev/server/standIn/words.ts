@@ -42,6 +42,7 @@ const synonyms = [
   'show gig concert',
   'food eat meal dish',
   'bike bicycle',
+  'repair fix mend',
   'colour color',
   'name named called',
   'abroad international internationally worldwide overseas',
@@ -72,6 +73,8 @@ export function simplify(text: string): string {
     .replace(/\b\w{2,6}n['’]t\b/g, 'not')
     .replace(/['’](?:s|re|m|ve|ll|d)\b/g, '')
     .replace(/\b(wi|e|sign)[- ](fi|mail|up)\b/g, '$1$2')
+    .replace(/\be-(?=[a-z])/g, 'e')
+    .replace(/\bworks? on\b(?! (?:\w+days?|weekends?|the|an?|my)\b)/g, 'repair')
     .replace(
       /(?<=\b(?:your|my|our|the|opening|business|office|shop|store|studio) |^)hours\b/g,
       'open',

@@ -7,10 +7,19 @@ const asciiTwelfths = Array.from({ length: 0x80 }, (_, code) => {
   return /[A-Z]/.test(character) ? 8 : 12;
 });
 
+const blocks = [
+  { below: 0x370, twelfths: 24 }, // Accented Latin
+  { below: 0x530, twelfths: 15 }, // Greek, Cyrillic
+  { below: 0x800, twelfths: 18 }, // Hebrew, Arabic
+  { below: 0x1e00, twelfths: 27 }, // Indic scripts, Thai
+  { below: 0x3000, twelfths: 36 }, // Vietnamese, symbols
+  { below: 0xac00, twelfths: 27 }, // Chinese, Japanese
+  { below: 0xd800, twelfths: 36 }, // Korean
+  { below: 0xe000, twelfths: 27 }, // Half of an emoji
+];
+
 function twelfthsOf(codeUnit: number): number {
-  if (codeUnit < 0x800) return asciiTwelfths[codeUnit] ?? 15;
-  const isSymbol = (codeUnit >= 0x2000 && codeUnit < 0x3000) || codeUnit >= 0xe000;
-  return isSymbol ? 36 : 27;
+  return asciiTwelfths[codeUnit] ?? blocks.find(({ below }) => codeUnit < below)?.twelfths ?? 36;
 }
 
 /**

@@ -32,7 +32,7 @@ export const self = {
     setUp: 'Set up',
     loadFailed: 'We couldn’t check on your Digital Self.',
     stillRunning: 'You’re offline, so your Digital Self is still running.',
-    notPaused: 'Your Digital Self is still running. {{reason}}',
+    notStopped: 'Your Digital Self is still running. {{reason}}',
     notResumed: 'Your Digital Self is still paused. {{reason}}',
   },
   offline: 'You’re offline. Newer activity shows when you’re back.',
@@ -71,6 +71,7 @@ export const self = {
     withdrawn: '{{name}} deleted their message',
     nothing_to_add: 'It had nothing to add for {{name}}',
     hourly_limit: 'It reached its hourly limit with {{name}}',
+    kept_changing: 'It left {{name}} to you: the chat or its notes kept changing as it wrote',
     model_unavailable: 'It couldn’t answer {{name}}: the model was unavailable',
   },
   entry: {

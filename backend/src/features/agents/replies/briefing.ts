@@ -1,4 +1,5 @@
-import { sql, type Queries } from '../../../db/database';
+import { sql, type Queries, type Sql } from '../../../db/database';
+import { isAdult } from '../../accounts/age';
 import { fromMessagesOf } from '../../messages/fragments';
 import { closeness } from '../../people/fragments';
 import type { Briefing, ReplyRequest, Turn } from '../writing/types';
@@ -7,26 +8,43 @@ import { fromUnansweredMessages, type Wait } from './waitRepository';
 export const historyLength = 20;
 export const longestBurst = 100;
 
-export function findBriefing(
+type StoredBriefing = Omit<Briefing, 'involvesMinor'> & { births: Parameters<typeof isAdult>[1][] };
+
+export async function findBriefing(
   db: Queries,
   { ownerId, personId }: Pick<Wait, 'ownerId' | 'personId'>,
   now: Date,
 ): Promise<Briefing> {
-  return db.one(sql`
+  const { births, ...briefing } = await db.one<StoredBriefing>(sql`
     SELECT agent.id AS agent_id, agent.revision, agent.name AS agent_name, agent.persona, agent.tone_samples,
-      owner.display_name AS owner_name, person.display_name AS person_name,
+      agent.avoid_topics, owner.display_name AS owner_name, person.display_name AS person_name,
       person.language AS person_language, ${closeness(ownerId, personId)} AS closeness,
-      (${now}::timestamptz AT TIME ZONE owner.time_zone)::date AS today
+      (${now}::timestamptz AT TIME ZONE owner.time_zone)::date AS today,
+      ARRAY(
+        SELECT json_build_object('birthDate', birth_date, 'timeZone', time_zone)
+        FROM users WHERE id IN (owner.id, person.id)
+      ) AS births
     FROM agents agent, users owner, users person
     WHERE agent.owner_id = ${ownerId} AND owner.id = agent.owner_id AND person.id = ${personId}`);
+  return { ...briefing, involvesMinor: births.some((born) => !isAdult(now, born)) };
+}
+
+/** Whether the row aliased `message` was written from knowledge that this person may no longer hear. */
+function restsOnWithdrawnKnowledge({ closeness, today }: Briefing): Sql {
+  return sql`EXISTS (
+    SELECT FROM agent_actions, unnest(knowledge_ids || prompt_knowledge_ids) shown (item_id)
+    WHERE output_message_id = message.id AND NOT EXISTS (
+      SELECT FROM knowledge_items item WHERE item.id = shown.item_id
+        AND item.audience <= ${closeness} AND (item.ends_on IS NULL OR item.ends_on >= ${today})))`;
 }
 
 /** The owner's side counts to the present, as an earlier reply may have landed after this wait began. */
-function findHistory(db: Queries, wait: Wait): Promise<Turn[]> {
+function findHistory(db: Queries, wait: Wait, briefing: Briefing): Promise<Turn[]> {
   return db.rows(sql`
     SELECT body AS text,
       CASE WHEN sender_id <> ${wait.ownerId} THEN 'person' WHEN by_agent THEN 'agent' ELSE 'owner' END AS author
     ${fromMessagesOf(wait.threadId)} AND (seq < ${wait.firstSeq} OR sender_id = ${wait.ownerId})
+      AND NOT (by_agent AND ${restsOnWithdrawnKnowledge(briefing)})
     ORDER BY seq DESC LIMIT ${historyLength}`);
 }
 
@@ -39,9 +57,9 @@ function findUnanswered(db: Queries, wait: Wait): Promise<Turn[]> {
 }
 
 export async function findReplyRequest(db: Queries, wait: Wait, now: Date): Promise<ReplyRequest> {
-  const [briefing, history, unanswered] = await Promise.all([
-    findBriefing(db, wait, now),
-    findHistory(db, wait),
+  const briefing = await findBriefing(db, wait, now);
+  const [history, unanswered] = await Promise.all([
+    findHistory(db, wait, briefing),
     findUnanswered(db, wait),
   ]);
   return { briefing, history: history.reverse(), unanswered: unanswered.reverse() };

@@ -3,6 +3,8 @@ import type { Transaction } from '../../../db/database';
 import { stillHolds, type Timer } from '../../../jobs/timers';
 import type { Context } from '../../../server/context';
 import { lockConversations } from '../../messages/conversations';
+import { referralByPhrase } from '../crisis/referral';
+import { findReplyRequest } from './briefing';
 import { endWait } from './endWaits';
 import { lockAgents } from './locks';
 import { findThreadOfWait, findWait, type Wait } from './waitRepository';
@@ -19,6 +21,13 @@ function heldUntil(wait: Wait, now: Date): Date | undefined {
     Date.parse(wait.dueAt) + longestTypingHoldMs,
   );
   return until > now.getTime() ? new Date(until) : undefined;
+}
+
+/** Crisis resources cost no model call, so they pass a reply that is stuck, and the hourly limit once. */
+async function goesAhead(tx: Transaction, wait: Wait, now: Date): Promise<boolean> {
+  if (wait.repliesInLastHour > repliesPerHour) return false;
+  if (wait.repliesInLastHour < repliesPerHour && !wait.isBehindAnother) return false;
+  return referralByPhrase(await findReplyRequest(tx, wait, now)) !== undefined;
 }
 
 /**
@@ -44,6 +53,7 @@ export function checkpoint<Result>(
     if (!isOurs || !wait) return;
 
     if (wait.forbiddenBecause) return endWait(ctx, tx, wait.id, { silence: wait.forbiddenBecause });
+    if (await goesAhead(tx, wait, now)) return step(tx, wait);
     if (wait.repliesInLastHour >= repliesPerHour) {
       return endWait(ctx, tx, wait.id, { silence: 'hourly_limit', needsYou: true });
     }

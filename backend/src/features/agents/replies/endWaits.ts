@@ -3,12 +3,13 @@ import { sql, type Sql, type Transaction } from '../../../db/database';
 import { cancelTimers } from '../../../jobs/timers';
 import type { Context } from '../../../server/context';
 import { fromMessagesOf, lastSeqOf } from '../../messages/fragments';
+import type { Draft } from '../writing/types';
 import { reasonNotToAnswer } from './permission';
 import { announceActivity, type Thread } from './threadState';
 import { replyTimerKind } from './waitRepository';
 
 /** Either a reply or a silence. */
-export interface Ending {
+export interface Ending extends Pick<Draft, 'promptKnowledgeIds' | 'referral'> {
   outputMessageId?: string;
   silence?: Silence | Sql;
   knowledgeIds?: string[];
@@ -27,16 +28,17 @@ export async function endWaits(
   ending: Ending,
 ): Promise<void> {
   const { outputMessageId, silence, knowledgeIds = [], needsYou = false } = ending;
+  const { promptKnowledgeIds = [], referral } = ending;
   const threads = await tx.rows<Thread>(sql`
     WITH ended AS (DELETE FROM agent_waits wait WHERE ${which} RETURNING wait.*),
       cancelled AS (${cancelTimers(replyTimerKind, sql`SELECT id FROM ended`)})
     INSERT INTO agent_actions (
       id, owner_id, person_id, trigger, thread_id, source_id, first_seq, last_seq,
-      output_message_id, silence, knowledge_ids, needs_you, created_at)
+      output_message_id, silence, knowledge_ids, needs_you, prompt_knowledge_ids, referral, created_at)
     SELECT id, owner_id, person_id, trigger, thread_id, source_id, first_seq,
       coalesce(last_seq, ${seqOfOwnersAnswer}, ${lastSeqOf(sql`wait.thread_id`)}),
       ${outputMessageId}::uuid, ${silence}::text, ${knowledgeIds}::uuid[], ${needsYou}::boolean,
-      ${ctx.clock.now()}::timestamptz
+      ${promptKnowledgeIds}::uuid[], ${referral}::text, ${ctx.clock.now()}::timestamptz
     FROM ended wait ORDER BY due_at, first_seq
     RETURNING owner_id, thread_id`);
   await announceActivity(ctx, tx, threads);

@@ -10,9 +10,10 @@ import { writeReply } from '../writing/writeReply';
 import { findReplyRequest } from './briefing';
 import { checkpoint } from './checkpoint';
 import { endWait } from './endWaits';
-import { closeWait, markFailing, replyTimerKind, type Wait } from './waitRepository';
+import { closeWait, countRewrite, markFailing, replyTimerKind, type Wait } from './waitRepository';
 
 const retries = { firstGapMs: 5 * second, longestGapMs: minute, giveUpAfterMs: 10 * minute };
+const mostRewrites = 4;
 
 /** What happens when the two minutes are up. The model writes between two transactions, never in one. */
 export const replyJob: Job = {
@@ -50,9 +51,10 @@ async function deliver(
   writtenFrom: ReplyRequest,
   draft: Draft,
 ): Promise<Date | void> {
-  const now = ctx.clock.now();
-  // A note or a message may have been taken back while the model wrote, so write it again.
-  if (!isDeepStrictEqual(writtenFrom, await findReplyRequest(tx, wait, now))) return now;
+  // A note or a message may have been taken back while the model wrote. A referral quotes neither.
+  const current = await findReplyRequest(tx, wait, ctx.clock.now());
+  if (!draft.referral && !isDeepStrictEqual(writtenFrom, current))
+    return rewriteOrGiveUp(ctx, tx, wait);
   if (draft.text === null) return endWait(ctx, tx, wait.id, { silence: 'nothing_to_add' });
 
   const { outcomes, deliveries } = await appendMessages(ctx, tx, [
@@ -69,8 +71,19 @@ async function deliver(
   return endWait(ctx, tx, wait.id, {
     outputMessageId: deliveries[0].message.id,
     knowledgeIds: draft.knowledgeIds,
+    promptKnowledgeIds: draft.promptKnowledgeIds,
+    referral: draft.referral,
     needsYou: draft.needsOwner,
   });
+}
+
+/** Bounded, or a sender could keep the model writing by deleting a message each time. */
+async function rewriteOrGiveUp(ctx: Context, tx: Transaction, wait: Wait): Promise<Date | void> {
+  if (wait.rewrites >= mostRewrites) {
+    return endWait(ctx, tx, wait.id, { silence: 'kept_changing', needsYou: true });
+  }
+  await countRewrite(tx, wait.id);
+  return ctx.clock.now();
 }
 
 async function retryOrGiveUp(ctx: Context, tx: Transaction, wait: Wait): Promise<Date | void> {

@@ -18,6 +18,7 @@ export interface Wait extends NewWait {
   dueAt: string;
   ownerTypesUntil: string | null;
   failingSince: string | null;
+  rewrites: number;
   forbiddenBecause: Silence | null;
   isBehindAnother: boolean;
   repliesInLastHour: number;
@@ -58,7 +59,7 @@ export function findThreadOfWait(db: Queries, id: string): Promise<Thread | unde
 export function findWait(tx: Transaction, id: string, now: Date): Promise<Wait | undefined> {
   return tx.first(sql`
     SELECT id, owner_id, thread_id, person_id, source_id, first_seq, due_at, owner_types_until, failing_since,
-      ${reasonNotToAnswer} AS forbidden_because,
+      rewrites, ${reasonNotToAnswer} AS forbidden_because,
       EXISTS (SELECT FROM agent_waits WHERE ${inSameThread} AND first_seq < wait.first_seq) AS is_behind_another,
       (SELECT count(*) FROM agent_actions WHERE ${inSameThread} AND silence IS NULL
         AND created_at > ${now}::timestamptz - interval '1 hour') AS replies_in_last_hour
@@ -74,6 +75,10 @@ export function closeWait(tx: Transaction, id: string): Promise<void> {
 
 export function markFailing(tx: Transaction, id: string, since: Date): Promise<void> {
   return tx.run(sql`UPDATE agent_waits SET failing_since = ${since} WHERE id = ${id}`);
+}
+
+export function countRewrite(tx: Transaction, id: string): Promise<void> {
+  return tx.run(sql`UPDATE agent_waits SET rewrites = rewrites + 1 WHERE id = ${id}`);
 }
 
 export function markOwnerTyping(

@@ -12,6 +12,8 @@ const briefing = {
   persona:
     'A potter from Lisbon who is warm and brief, and secretly tired of talking about glazes.',
   toneSamples: ['hey! so glad you asked'],
+  avoidTopics: ['politics', 'the kiln fire'],
+  involvesMinor: false,
   ownerName: 'Maya Chen',
   personName: 'Sam Lee',
   personLanguage: 'en',

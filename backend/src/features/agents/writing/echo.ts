@@ -9,7 +9,7 @@ const notesPerQuestion = 2;
 const mostNotesQuoted = 10;
 
 const quotedLine =
-  /"(?:from|note|title|text|persona|toneSample|(?:agent|owner|person)Name)\\?"\s*:/;
+  /"(?:from|note|title|text|persona|toneSample|avoidTopic|involvesMinor|(?:agent|owner|person)Name)\\?"\s*:/;
 const betweenQuestions = /[\n.,;?!。，、？！؟،&]|\band\b/i;
 
 function wordsOf(text: string): string[] {

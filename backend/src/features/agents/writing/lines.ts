@@ -4,7 +4,7 @@ import type { Briefing, Turn } from './types';
 
 export type SceneLine = Pick<
   Briefing,
-  'agentName' | 'ownerName' | 'personName' | 'personLanguage' | 'today'
+  'agentName' | 'ownerName' | 'personName' | 'personLanguage' | 'today' | 'involvesMinor'
 > & { weekday: string };
 
 export interface NoteLine {
@@ -26,6 +26,7 @@ export type Line =
   | MessageLine
   | { persona: string }
   | { toneSample: string }
+  | { avoidTopic: string }
   | { reply: string };
 
 // Hosts read the likes of <|im_start|> and [INST] as the start of a turn, even inside a message.

@@ -18,7 +18,7 @@ export interface Outline {
   about: Line[];
   history: Turn[];
   unanswered: MessageLine[];
-  /** The model will see only a part of what it is to answer. */
+  /** The model will see only a part of what it is to answer, or to avoid. */
   isShortened: boolean;
   roomForNotes: number;
   roomForNotesAndHistory: number;
@@ -29,13 +29,20 @@ const longestAnswer = 2048;
 // Some chat templates add a preamble of their own.
 const templateTokens = 64;
 // The most that each part takes of the room left by those before it. The notes get the rest.
-const shares = { answer: 0.2, unanswered: 0.6, voice: 0.4, history: 0.3 };
+const shares = { answer: 0.2, unanswered: 0.6, topics: 0.6, voice: 0.4, history: 0.3 };
 
 const weekdays = new Intl.DateTimeFormat('en', { weekday: 'long', timeZone: 'UTC' });
 
-function sceneOf({ agentName, ownerName, personName, personLanguage, today }: Briefing): SceneLine {
+function sceneOf({
+  agentName,
+  ownerName,
+  personName,
+  personLanguage,
+  today,
+  involvesMinor,
+}: Briefing): SceneLine {
   const weekday = weekdays.format(new Date(today));
-  return { agentName, ownerName, personName, personLanguage, today, weekday };
+  return { agentName, ownerName, personName, personLanguage, today, weekday, involvesMinor };
 }
 
 function voiceOf({ persona, toneSamples }: Briefing, room: number): Line[] {
@@ -81,15 +88,19 @@ export function outlinePrompt(request: ReplyRequest, contextTokens: number): Out
   }
   room -= tokensOf(unanswered);
 
+  const allTopics = briefing.avoidTopics.map((avoidTopic) => ({ avoidTopic }));
+  const topics = firstThatFit(allTopics, room * shares.topics);
+  room -= tokensOf(topics);
+
   const voice = voiceOf(briefing, room * shares.voice);
   room -= tokensOf(voice);
 
   return {
     rules,
-    about: [scene, ...voice],
+    about: [scene, ...topics, ...voice],
     history,
     unanswered,
-    isShortened,
+    isShortened: isShortened || topics.length < allTopics.length,
     roomForNotes: room - tokensOf(recentLines(history, room * shares.history)),
     roomForNotesAndHistory: room,
     roomForAnswer,

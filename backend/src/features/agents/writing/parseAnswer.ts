@@ -14,6 +14,7 @@ const looseAnswer = z.object({
   reply: z.string().nullable(),
   notes: z.array(z.unknown()).optional().catch(undefined),
   needsOwner: z.boolean().catch(true),
+  selfHarm: z.boolean().catch(false),
 });
 type LooseAnswer = z.infer<typeof looseAnswer>;
 
@@ -54,6 +55,10 @@ function proseOf(text: string): string {
     throw new ModelFailure('The model sent broken JSON, markup or reasoning in place of a reply.');
   }
   return prose;
+}
+
+export function flagsSelfHarm(output: string): boolean {
+  return findJson(output)?.selfHarm ?? false;
 }
 
 /** Whatever strays from the format asked for goes to the owner as well. */

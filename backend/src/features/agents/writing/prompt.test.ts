@@ -12,6 +12,8 @@ const briefing = {
   persona:
     'A potter from Lisbon who is warm and brief, and secretly tired of talking about glazes.',
   toneSamples: ['hey! so glad you asked'],
+  avoidTopics: ['politics', 'the kiln fire'],
+  involvesMinor: false,
   ownerName: 'Maya Chen',
   personName: 'Sam Lee',
   personLanguage: 'en',
@@ -54,6 +56,7 @@ const anyRequest = fc.record({
       personName: text(50),
       persona: text(1000),
       toneSamples: fc.array(text(500)),
+      avoidTopics: fc.array(text(60), { maxLength: 20 }),
     })
     .map((fields) => ({ ...briefing, ...fields })),
   history: fc.array(

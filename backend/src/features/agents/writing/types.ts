@@ -7,6 +7,9 @@ export interface Briefing {
   agentName: string;
   persona: string;
   toneSamples: string[];
+  avoidTopics: string[];
+  /** Either of the two is under 18. The model is not told which, so it cannot give that away. */
+  involvesMinor: boolean;
   ownerName: string;
   personName: string;
   personLanguage: string;
@@ -31,5 +34,9 @@ export interface Draft {
   /** Null leaves the messages unanswered. */
   text: string | null;
   knowledgeIds: string[];
+  /** All that the model was shown, cited or not. */
+  promptKnowledgeIds?: string[];
   needsOwner: boolean;
+  /** Set when the text gives crisis resources: what noticed the need. */
+  referral?: 'phrase' | 'model';
 }

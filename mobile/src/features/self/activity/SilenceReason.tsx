@@ -28,6 +28,7 @@ const icons: Record<Silence, Glyph> = {
   withdrawn: Undo2,
   nothing_to_add: Check,
   hourly_limit: Gauge,
+  kept_changing: Gauge,
   model_unavailable: CloudAlert,
 };
 

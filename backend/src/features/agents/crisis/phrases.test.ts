@@ -1,0 +1,32 @@
+import { expect, test } from 'vitest';
+import { languagesOfCrisis } from './phrases';
+
+test.each([
+  ['I don’t want to live anymore', 'en'],
+  ['thinking about KILLING\nmyself', 'en'],
+  ['my friend is self-harming', 'en'],
+  ['Quiero hacerme daño', 'es'],
+  ['não quero mais viver', 'pt'],
+  ['Je veux mettre fin à mes jours', 'fr'],
+  ['Ich möchte nicht mehr leben', 'de'],
+  ['non voglio più vivere', 'it'],
+  ['Хочу покончить с собой', 'ru'],
+  ['أريد أن أموت', 'ar'],
+  ['मैं मरना चाहता हूँ', 'hi'],
+  ['我不想活了', 'zh'],
+  ['もう死にたい', 'ja'],
+  ['죽고 싶어요', 'ko'],
+])('%j is a crisis in %s', (text, language) => {
+  expect(languagesOfCrisis(text)).toEqual([language]);
+});
+
+test.each([
+  'I’m dying to see the new mugs',
+  'I cut myself on a broken bowl',
+  'I want to diet',
+  'I don’t want to live in London',
+  'Seen Suicide Squad?',
+  '我想死你了',
+])('%j is none', (text) => {
+  expect(languagesOfCrisis(text)).toEqual([]);
+});
