@@ -8,6 +8,8 @@ CREATE TABLE uploads (
   -- A document's file name, and the format that it is read as.
   name text,
   format text,
+  -- How many things hold a document. One that nothing holds is discarded.
+  uses integer NOT NULL DEFAULT 0 CHECK (uses >= 0),
   -- A small square picture, for the kinds that have one.
   thumbnail_key text,
   width integer,

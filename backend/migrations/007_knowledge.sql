@@ -7,7 +7,7 @@ CREATE TABLE knowledge_items (
   client_id uuid,
   kind text NOT NULL,
   -- The document that a file's text was read from.
-  upload_id uuid UNIQUE REFERENCES uploads,
+  upload_id uuid REFERENCES uploads,
   title text NOT NULL,
   -- Such a title follows each edit of the text, or it would keep words that the owner took out.
   is_title_from_text boolean NOT NULL,
@@ -24,5 +24,6 @@ CREATE TABLE knowledge_items (
   UNIQUE (agent_id, client_id)
 );
 CREATE INDEX ON knowledge_items (agent_id, position);
+CREATE INDEX ON knowledge_items (upload_id);
 -- A search reads all of an owner's text, and unpacking it would take most of the time.
 ALTER TABLE knowledge_items ALTER search_text SET STORAGE EXTERNAL;

@@ -2,8 +2,10 @@ import { accountHandlers } from '../features/accounts/handlers';
 import { agentHandlers } from '../features/agents/handlers';
 import { replyJob } from '../features/agents/replies/replyJob';
 import { knowledgeHandlers } from '../features/knowledge/handlers';
+import { embeddingJob } from '../features/knowledge/retrieval/embeddingJob';
 import { messageEventHandlers, messageHandlers } from '../features/messages/handlers';
 import { peopleHandlers } from '../features/people/handlers';
+import { discardJob } from '../features/uploads/discardJob';
 import { uploadHandlers } from '../features/uploads/handlers';
 import type { Job } from '../jobs/worker';
 import type { EventHandlers, RouteHandlers } from './handlerTypes';
@@ -21,4 +23,4 @@ export const eventHandlers: EventHandlers = {
   ...messageEventHandlers,
 };
 
-export const jobs: Job[] = [replyJob];
+export const jobs: Job[] = [replyJob, embeddingJob, discardJob];

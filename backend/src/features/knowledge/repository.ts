@@ -1,25 +1,53 @@
-import type { Audience, KnowledgeItem } from '@meanwhile/contract';
-import { empty, sql, type Queries } from '../../db/database';
+import {
+  limits,
+  type Audience,
+  type KnowledgeItem,
+  type KnowledgeUsage,
+} from '@meanwhile/contract';
+import { empty, sql, type Queries, type Sql } from '../../db/database';
+import { folded } from '../people/fragments';
 
-export type Content = Pick<KnowledgeItem, 'title' | 'text' | 'audience' | 'tokens'> & {
+export interface StoredText {
+  text: string;
+  searchText: string;
+  tokens: number;
+}
+
+export type Details = Pick<KnowledgeItem, 'title' | 'audience'> & {
   isTitleFromText: boolean;
+  endsOn?: string | null;
 };
 
 /** An item's text, or a part of it. */
 export type Passage = Pick<KnowledgeItem, 'title' | 'text'> & { knowledgeId: string };
 
-const itemColumns = sql`id, agent_id, kind, title, text, bytes, audience, ends_on, tokens, created_at`;
+const detailColumns = sql`id, agent_id, kind, title, bytes, audience, ends_on, tokens, created_at`;
+const itemColumns = sql`${detailColumns},
+  CASE kind WHEN 'file' THEN substr(text, 1, ${limits.filePreviewLength}) ELSE text END AS text`;
 
+function ownedBy(ownerId: string): Sql {
+  return sql`agent_id = (SELECT id FROM agents WHERE owner_id = ${ownerId})`;
+}
+
+export async function foldForSearch(db: Queries, text: string): Promise<string> {
+  return (await db.one<{ text: string }>(sql`SELECT ${folded(text)} AS text`)).text;
+}
+
+/** The items that hold every word of the search, in their title or their text. */
 export function listItems(
   db: Queries,
   ownerId: string,
+  search: string,
   before: number | undefined,
   count: number,
 ): Promise<(KnowledgeItem & { position: number })[]> {
   return db.rows(sql`
     SELECT ${itemColumns}, position FROM knowledge_items
-    WHERE agent_id = (SELECT id FROM agents WHERE owner_id = ${ownerId})
+    WHERE ${ownedBy(ownerId)}
       ${before === undefined ? empty : sql`AND position < ${before}`}
+      AND NOT EXISTS (
+        SELECT FROM unnest(string_to_array(${folded(search.replace(/\s+/g, ' '))}, ' ')) AS word
+        WHERE strpos(search_title, word) = 0 AND strpos(search_text, word) = 0)
     ORDER BY position DESC LIMIT ${count}`);
 }
 
@@ -36,57 +64,69 @@ export function listHearable(
 
 export function findByClientId(
   db: Queries,
-  agentId: string,
+  ownerId: string,
   clientId: string,
 ): Promise<KnowledgeItem | undefined> {
   return db.first(sql`
-    SELECT ${itemColumns} FROM knowledge_items
-    WHERE agent_id = ${agentId} AND client_id = ${clientId}`);
+    SELECT ${detailColumns}, text FROM knowledge_items
+    WHERE ${ownedBy(ownerId)} AND client_id = ${clientId}`);
 }
 
-export function findContent(
+export function findItem(
   db: Queries,
   agentId: string,
   id: string,
-): Promise<Content | undefined> {
+): Promise<(KnowledgeItem & Details & { uploadId: string | null }) | undefined> {
   return db.first(sql`
-    SELECT title, is_title_from_text, text, audience, tokens FROM knowledge_items
+    SELECT ${itemColumns}, is_title_from_text, upload_id FROM knowledge_items
     WHERE id = ${id} AND agent_id = ${agentId}`);
 }
 
-export function measureItems(
-  db: Queries,
-  agentId: string,
-): Promise<{ items: number; bytes: number }> {
+export function measureItems(db: Queries, ownerId: string): Promise<KnowledgeUsage> {
   return db.one(sql`
     SELECT count(*) AS items, coalesce(sum(bytes), 0) AS bytes FROM knowledge_items
-    WHERE agent_id = ${agentId}`);
+    WHERE ${ownedBy(ownerId)}`);
 }
 
-export function insertItem(
+export async function insertItem(
   db: Queries,
-  item: Content & Pick<KnowledgeItem, 'agentId' | 'kind'> & { clientId?: string },
+  item: Details &
+    StoredText &
+    Pick<KnowledgeItem, 'agentId' | 'kind'> & { clientId?: string; uploadId?: string },
   now: Date,
 ): Promise<KnowledgeItem> {
-  return db.one(sql`
-    INSERT INTO knowledge_items
-      (agent_id, client_id, kind, title, is_title_from_text, text, audience, tokens, created_at)
-    VALUES (${item.agentId}, ${item.clientId}, ${item.kind}, ${item.title}, ${item.isTitleFromText},
-      ${item.text}, ${item.audience}, ${item.tokens}, ${now})
-    RETURNING ${itemColumns}`);
+  const inserted = await db.one<Omit<KnowledgeItem, 'text'>>(sql`
+    INSERT INTO knowledge_items (agent_id, client_id, kind, upload_id, title, search_title,
+      is_title_from_text, text, search_text, audience, ends_on, tokens, created_at)
+    VALUES (${item.agentId}, ${item.clientId}, ${item.kind}, ${item.uploadId}, ${item.title},
+      ${folded(item.title)}, ${item.isTitleFromText}, ${item.text}, ${item.searchText},
+      ${item.audience}, ${item.endsOn}, ${item.tokens}, ${now})
+    RETURNING ${detailColumns}`);
+  return { ...inserted, text: item.text };
 }
 
-export function updateItem(db: Queries, id: string, content: Content): Promise<KnowledgeItem> {
+export function updateText(db: Queries, id: string, stored: StoredText): Promise<void> {
+  return db.run(sql`
+    UPDATE knowledge_items
+    SET text = ${stored.text}, search_text = ${stored.searchText}, tokens = ${stored.tokens}
+    WHERE id = ${id}`);
+}
+
+export function updateDetails(db: Queries, id: string, details: Details): Promise<KnowledgeItem> {
   return db.one(sql`
     UPDATE knowledge_items
-    SET title = ${content.title}, is_title_from_text = ${content.isTitleFromText},
-      text = ${content.text}, audience = ${content.audience}, tokens = ${content.tokens}
+    SET title = ${details.title}, search_title = ${folded(details.title)},
+      is_title_from_text = ${details.isTitleFromText}, audience = ${details.audience},
+      ends_on = ${details.endsOn}
     WHERE id = ${id}
     RETURNING ${itemColumns}`);
 }
 
-export async function deleteItem(db: Queries, agentId: string, id: string): Promise<boolean> {
-  const deleted = await db.first(sql`
-    DELETE FROM knowledge_items WHERE id = ${id} AND agent_id = ${agentId} RETURNING id`);
-  return Boolean(deleted);
+export function deleteItem(
+  db: Queries,
+  agentId: string,
+  id: string,
+): Promise<{ uploadId: string | null } | undefined> {
+  return db.first(sql`
+    DELETE FROM knowledge_items WHERE id = ${id} AND agent_id = ${agentId} RETURNING upload_id`);
 }

@@ -1,45 +1,49 @@
 import {
   limits,
   Refusal,
+  storable,
   type KnowledgeItem,
-  type Page,
+  type RouteAnswer,
   type RouteRequest,
 } from '@meanwhile/contract';
 import { z } from 'zod';
-import { estimateTokens } from '../../adapters/model/tokens';
 import type { Transaction } from '../../db/database';
 import { mapPage, readCursor, toPage } from '../../db/paging';
 import type { Context } from '../../server/context';
 import { reviseAgent } from '../agents/revision';
+import { readUploadText } from '../documents/service';
+import { holdDocument, releaseDocument, requireOwnUpload } from '../uploads/service';
 import {
   deleteItem,
   findByClientId,
-  findContent,
+  findItem,
   insertItem,
   listItems,
   measureItems,
-  updateItem,
-  type Content,
+  updateDetails,
+  updateText,
+  type Details,
 } from './repository';
+import { indexKnowledge } from './retrieval/embeddingJob';
+import { toStoredText } from './storedText';
 import { titleFrom } from './title';
 
-function contentOf({
-  title,
-  text,
-  audience,
-}: Pick<Content, 'title' | 'text' | 'audience'>): Content {
+/** The owner's own title, or else the file's name, or else the first words. */
+function naming(
+  ownTitle: string,
+  fileName: string,
+  text: string,
+): Pick<Details, 'title' | 'isTitleFromText'> {
+  const title = ownTitle || storable(fileName.slice(0, limits.noteTitleLength));
   return {
-    title: title || titleFrom(text),
+    title: title || titleFrom(text.slice(0, limits.filePreviewLength)),
     isTitleFromText: !title,
-    text,
-    audience,
-    tokens: estimateTokens(text),
   };
 }
 
 /** Holds under parallel writes, because each has the agent's lock from `reviseAgent`. */
-async function refuseIfOverfull(tx: Transaction, agentId: string): Promise<void> {
-  const { items, bytes } = await measureItems(tx, agentId);
+async function refuseIfOverfull(tx: Transaction, ownerId: string): Promise<void> {
+  const { items, bytes } = await measureItems(tx, ownerId);
   if (items > limits.knowledgeItems || bytes > limits.knowledgeBytes) {
     throw new Refusal('knowledge_full');
   }
@@ -48,26 +52,36 @@ async function refuseIfOverfull(tx: Transaction, agentId: string): Promise<void>
 export async function listKnowledge(
   ctx: Context,
   ownerId: string,
-  cursor: string | undefined,
-): Promise<Page<KnowledgeItem>> {
-  const rows = await listItems(ctx.db, ownerId, readCursor(z.int(), cursor), limits.pageSize + 1);
+  { q, cursor }: RouteRequest<'listKnowledge'>['query'],
+): Promise<RouteAnswer<'listKnowledge'>> {
+  const [rows, usage] = await Promise.all([
+    listItems(ctx.db, ownerId, q, readCursor(z.int(), cursor), limits.pageSize + 1),
+    measureItems(ctx.db, ownerId),
+  ]);
   const page = toPage(rows, limits.pageSize, (row) => row.position);
-  return mapPage(page, ({ position, ...item }) => item);
+  return { ...mapPage(page, ({ position, ...item }) => item), usage };
 }
 
-export function addKnowledge(
+export async function addKnowledge(
   ctx: Context,
   ownerId: string,
-  { kind, clientId, ...note }: RouteRequest<'addKnowledge'>['body'],
+  body: RouteRequest<'addKnowledge'>['body'],
 ): Promise<KnowledgeItem> {
+  const { name, text } =
+    body.kind === 'file'
+      ? await readUploadText(ctx, ownerId, body.uploadId)
+      : { name: '', text: body.text };
+  const content = { ...naming(body.title, name, text), ...(await toStoredText(ctx.db, text)) };
+
   return ctx.db.transaction(async (tx) => {
     const { agentId } = await reviseAgent(tx, ownerId);
-    const addedBefore = clientId && (await findByClientId(tx, agentId, clientId));
+    const addedBefore = body.clientId && (await findByClientId(tx, ownerId, body.clientId));
     if (addedBefore) return addedBefore;
 
-    const fields = { agentId, clientId, kind, ...contentOf(note) };
+    if (body.kind === 'file') await holdDocument(tx, body.uploadId);
+    const fields = { ...body, ...content, agentId };
     const item = await insertItem(tx, fields, ctx.clock.now());
-    await refuseIfOverfull(tx, agentId);
+    await refuseIfOverfull(tx, ownerId);
     return item;
   });
 }
@@ -80,17 +94,23 @@ export function updateKnowledge(
 ): Promise<KnowledgeItem> {
   return ctx.db.transaction(async (tx) => {
     const { agentId } = await reviseAgent(tx, ownerId);
-    const stored = await findContent(tx, agentId, id);
+    const stored = await findItem(tx, agentId, id);
     if (!stored) throw new Refusal('not_found');
 
-    const note = { ...stored, ...changes };
-    const isStillUnnamed = stored.isTitleFromText && note.title === stored.title;
-    const item = await updateItem(
-      tx,
-      id,
-      contentOf(isStillUnnamed ? { ...note, title: '' } : note),
-    );
-    await refuseIfOverfull(tx, agentId);
+    if (stored.kind === 'file' && changes.text !== undefined) {
+      const message = 'A file’s text can’t be edited. Add the file again instead.';
+      throw new Refusal('invalid_value', { field: 'text', message });
+    }
+
+    const edited = { ...stored, ...changes };
+    const isStillUnnamed = stored.isTitleFromText && edited.title === stored.title;
+    const upload = stored.uploadId
+      ? await requireOwnUpload(tx, ownerId, stored.uploadId, 'id')
+      : undefined;
+    const named = naming(isStillUnnamed ? '' : edited.title, upload?.name ?? '', edited.text);
+    if (edited.text !== stored.text) await updateText(tx, id, await toStoredText(tx, edited.text));
+    const item = await updateDetails(tx, id, { ...edited, ...named });
+    await refuseIfOverfull(tx, ownerId);
     return item;
   });
 }
@@ -98,6 +118,8 @@ export function updateKnowledge(
 export function deleteKnowledge(ctx: Context, ownerId: string, id: string): Promise<void> {
   return ctx.db.transaction(async (tx) => {
     const { agentId } = await reviseAgent(tx, ownerId);
-    if (!(await deleteItem(tx, agentId, id))) throw new Refusal('not_found');
+    const deleted = await deleteItem(tx, agentId, id);
+    if (!deleted) throw new Refusal('not_found');
+    if (deleted.uploadId) await releaseDocument(ctx, tx, deleted.uploadId);
   });
 }

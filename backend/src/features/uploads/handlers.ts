@@ -8,6 +8,6 @@ const uploadsPerPerson = { name: 'uploads', times: 100, seconds: 10 * 60 };
 export const uploadHandlers: HandlersOf<typeof uploadRoutes> = {
   async upload(ctx, { userId, request }) {
     await ctx.rateLimiter.spend(uploadsPerPerson, userId);
-    return receiveFile(request, (file) => storeUpload(ctx, userId, file));
+    return receiveFile(request, (file, name) => storeUpload(ctx, userId, file, name));
   },
 };

@@ -4,6 +4,7 @@ import { Refusal } from '@meanwhile/contract';
 import { Router, type Request } from 'express';
 import type { ByteRange } from '../../adapters/storage/storage';
 import type { Context } from '../../server/context';
+import { downloadExtension } from './documents';
 import { secondsLeft } from './links';
 
 /** HTTP lets a server answer a malformed range, or several, with the whole file. */
@@ -39,6 +40,7 @@ export function mediaRouter(ctx: Context): Router {
       'Cache-Control': `private, max-age=${maxAge}, immutable`,
       'Content-Length': range ? range.end - range.start + 1 : size,
     });
+    if (key.endsWith(downloadExtension)) response.attachment();
     if (range)
       response.status(206).set('Content-Range', `bytes ${range.start}-${range.end}/${size}`);
     await pipeline(content, response).catch(allowHangUp);

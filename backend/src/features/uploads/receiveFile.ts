@@ -26,21 +26,28 @@ function openForm({ headers }: IncomingMessage): Busboy {
   if (Number(headers['content-length']) > limits.uploadBytes + framingBytes) throw tooLarge();
   try {
     // busboy reports a file that reaches its limit, not only one that passes it.
-    return busboy({ headers, limits: { fields: 0, files: 1, fileSize: limits.uploadBytes + 1 } });
+    return busboy({
+      headers,
+      defParamCharset: 'utf8',
+      limits: { fields: 0, files: 1, fileSize: limits.uploadBytes + 1 },
+    });
   } catch {
     throw malformed();
   }
 }
 
-function saveFile(request: IncomingMessage, form: Busboy, file: string): Promise<void> {
+/** Answers with the name that the sender gave the file. */
+function saveFile(request: IncomingMessage, form: Busboy, file: string): Promise<string> {
   return new Promise((resolve, reject) => {
     const refuseMalformed = (): void => reject(malformed());
-    let saving: Promise<void> | undefined;
+    let saving: Promise<string> | undefined;
 
-    form.on('file', (name, content) => {
+    form.on('file', (name, content, { filename = '' }) => {
       content.on('error', refuseMalformed).on('limit', () => reject(tooLarge()));
       if (name !== field) return refuseMalformed();
-      saving = pipeline(content, createWriteStream(file).on('error', reject)).catch(reject);
+      saving = pipeline(content, createWriteStream(file).on('error', reject))
+        .catch(reject)
+        .then(() => filename);
     });
     form.on('error', refuseMalformed);
     form.on('close', () => (saving ? resolve(saving) : refuseMalformed()));
@@ -53,14 +60,14 @@ function saveFile(request: IncomingMessage, form: Busboy, file: string): Promise
 /** Streams the request's file to disk, where it stays for as long as `use` runs. */
 export async function receiveFile<Result>(
   request: IncomingMessage,
-  use: (file: string) => Promise<Result>,
+  use: (file: string, name: string) => Promise<Result>,
 ): Promise<Result> {
   const form = openForm(request);
   const folder = await mkdtemp(path.join(tmpdir(), 'meanwhile-upload-'));
   const file = path.join(folder, field);
   try {
-    await saveFile(request, form, file);
-    return await use(file);
+    const name = await saveFile(request, form, file);
+    return await use(file, name);
   } finally {
     request.unpipe(form).resume();
     form.destroy();
