@@ -13,6 +13,7 @@ const nativeOnly = {
     '@react-native-community/*',
     'react-native-blob-util',
     'react-native-image-picker',
+    '@react-native-documents/picker',
     'react-native-keychain',
     'react-native-linear-gradient',
     'react-native-permissions',

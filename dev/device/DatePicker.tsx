@@ -2,7 +2,13 @@ import type { DatePickerProps } from '@meanwhile/mobile/src/device/views';
 import { useTheme } from '@meanwhile/mobile/src/theme/useTheme';
 import type { ReactElement } from 'react';
 
-export function DatePicker({ label, value, latest, onChange }: DatePickerProps): ReactElement {
+export function DatePicker({
+  label,
+  value,
+  earliest,
+  latest,
+  onChange,
+}: DatePickerProps): ReactElement {
   const { colors, scheme, sizes, typography } = useTheme();
   return (
     <input
@@ -10,6 +16,7 @@ export function DatePicker({ label, value, latest, onChange }: DatePickerProps):
       aria-label={label}
       // Uncontrolled, because a half-typed date has no value to hand back.
       defaultValue={value ?? ''}
+      min={earliest}
       max={latest}
       onChange={({ target }) => onChange(target.value)}
       style={{

@@ -1,6 +1,7 @@
 import type { Device } from '@meanwhile/mobile/src/device/device';
 import type { Permission } from '@meanwhile/mobile/src/device/permissions';
 import { DatePicker } from './DatePicker';
+import { documentPicker } from './documentPicker';
 import { Gradient } from './Gradient';
 import { mediaPicker } from './mediaPicker';
 import { network } from './network';
@@ -33,6 +34,7 @@ export const browserDevice: Device = {
   },
   network,
   mediaPicker,
+  documentPicker,
   uploader,
   Gradient,
   DatePicker,

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import type { api } from './api';
 
 /** Raise this when the shape of a cached answer changes. Older caches are then dropped. */
-const VERSION = 1;
+const VERSION = 2;
 
 export const cacheBounds = { queries: 60, pages: 2, characters: 600_000 };
 

@@ -10,6 +10,11 @@ import axios, { type AxiosError } from 'axios';
 import { failedWith, refusalIn, unreachable } from './failure';
 
 const TIMEOUT_MS = 15_000;
+/** These wait for a file to be read, or for the model. */
+const SLOW_TIMEOUTS_MS: Partial<Record<RouteName, number>> = {
+  addKnowledge: 60_000,
+  rehearse: 150_000,
+};
 const READ_RETRY_DELAYS_MS = [300, 900];
 
 declare module 'axios' {
@@ -47,7 +52,14 @@ export function createTransport(serverUrl: string, hasNetwork: () => boolean): T
     const { method, answer }: Route = routes[name];
     const { params, query, body } = input as Parts;
     const url = pathTo(name, params);
-    const { data } = await server.request({ method, url, params: query, data: body, accessToken });
+    const { data } = await server.request({
+      method,
+      url,
+      params: query,
+      data: body,
+      accessToken,
+      timeout: SLOW_TIMEOUTS_MS[name],
+    });
     // A Wi-Fi sign-in page answers every request with 200 and its own HTML.
     if (answer && typeof data !== 'object') throw unreachable();
     return data;

@@ -1,5 +1,5 @@
 import type { ComponentType } from 'react';
-import type { FileUploader, MediaPicker } from './files';
+import type { DocumentPicker, FileUploader, MediaPicker } from './files';
 import type { Permissions } from './permissions';
 import type { Keystore, KeyValueStorage } from './storage';
 import type { DatePickerProps, GradientProps } from './views';
@@ -16,6 +16,7 @@ export interface Device {
   network: Network;
   permissions: Permissions;
   mediaPicker: MediaPicker;
+  documentPicker: DocumentPicker;
   uploader: FileUploader;
   Gradient: ComponentType<GradientProps>;
   DatePicker: ComponentType<DatePickerProps>;

@@ -10,6 +10,11 @@ export interface MediaPicker {
   takePhoto(): Promise<LocalFile | null>;
 }
 
+export interface DocumentPicker {
+  /** Resolves with null when the person cancels. */
+  pickDocument(): Promise<LocalFile | null>;
+}
+
 export interface FileUpload {
   url: string;
   headers: Record<string, string>;

@@ -14,6 +14,9 @@ export interface GradientProps {
 export interface DatePickerProps {
   label: string;
   value: string | null;
-  latest: string;
+  /** Where the picker opens while there is no value. */
+  today: string;
+  earliest?: string;
+  latest?: string;
   onChange(date: string): void;
 }

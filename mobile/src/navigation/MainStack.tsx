@@ -4,9 +4,11 @@ import { AgentSetupScreen } from '../screens/AgentSetupScreen';
 import { AgentStudioScreen } from '../screens/AgentStudioScreen';
 import { ChatScreen } from '../screens/ChatScreen';
 import { NewConversationScreen } from '../screens/NewConversationScreen';
+import { RehearsalScreen } from '../screens/RehearsalScreen';
 import { StudioIdentityScreen } from '../screens/StudioIdentityScreen';
 import { StudioKnowledgeScreen } from '../screens/StudioKnowledgeScreen';
 import { StudioToneScreen } from '../screens/StudioToneScreen';
+import { StudioTopicsScreen } from '../screens/StudioTopicsScreen';
 import type { StackRoutes } from './routes';
 import { Tabs } from './Tabs';
 
@@ -23,6 +25,8 @@ export function MainStack(): ReactElement {
       <Stack.Screen name="StudioIdentity" component={StudioIdentityScreen} />
       <Stack.Screen name="StudioTone" component={StudioToneScreen} />
       <Stack.Screen name="StudioKnowledge" component={StudioKnowledgeScreen} />
+      <Stack.Screen name="StudioTopics" component={StudioTopicsScreen} />
+      <Stack.Screen name="Rehearsal" component={RehearsalScreen} />
     </Stack.Navigator>
   );
 }

@@ -15,6 +15,8 @@ export type StackRoutes = {
   StudioIdentity: undefined;
   StudioTone: undefined;
   StudioKnowledge: undefined;
+  StudioTopics: undefined;
+  Rehearsal: undefined;
 };
 
 export interface ProvenAddress {

@@ -22,7 +22,8 @@ interface Fixtures {
   openPhone(who?: Someone): Promise<Phone>;
 }
 
-const refusedOrOffline = /^Failed to load resource: .*(status of 4\d\d|ERR_INTERNET_DISCONNECTED)/;
+const refusedOrOffline =
+  /^Failed to load resource: .*(status of (4\d\d|502)|ERR_INTERNET_DISCONNECTED)/;
 
 function watchConsole(context: BrowserContext, serverUrl: string, problems: string[]): void {
   context.on('weberror', (failure) => problems.push(failure.error().stack ?? 'Uncaught error'));

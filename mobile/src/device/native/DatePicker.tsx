@@ -12,7 +12,7 @@ import { DateWheelSheet } from './DateWheelSheet';
 import { pickerOptions, spellOutDate, toCalendarDate } from './pickerDates';
 
 export function DatePicker(props: DatePickerProps): ReactElement {
-  const { label, value, latest, onChange } = props;
+  const { label, value, today, onChange } = props;
   const { t, i18n } = useTranslation();
   const styles = useStyles();
   const [isSheetOpen, setSheetOpen] = useState(false);
@@ -22,9 +22,9 @@ export function DatePicker(props: DatePickerProps): ReactElement {
     Keyboard.dismiss();
     if (Platform.OS === 'android') {
       DateTimePickerAndroid.open({
-        ...pickerOptions(value ?? latest, latest),
+        ...pickerOptions(value ?? today, props),
         mode: 'date',
-        startOnYearSelection: !value,
+        startOnYearSelection: !value && !props.earliest,
         onValueChange: (_event, instant) => onChange(toCalendarDate(instant)),
       });
     } else {

@@ -13,10 +13,17 @@ interface Props extends DatePickerProps {
 }
 
 /** iOS has no date dialog of its own, so its wheels go in a sheet. */
-export function DateWheelSheet({ label, value, latest, onChange, onClose }: Props): ReactElement {
+export function DateWheelSheet({
+  label,
+  value,
+  today,
+  onChange,
+  onClose,
+  ...range
+}: Props): ReactElement {
   const { t } = useTranslation();
   const { colors, scheme } = useTheme();
-  const [draft, setDraft] = useState(value ?? latest);
+  const [draft, setDraft] = useState(value ?? today);
 
   function confirm(): void {
     onChange(draft);
@@ -31,7 +38,7 @@ export function DateWheelSheet({ label, value, latest, onChange, onClose }: Prop
       footer={<Button label={t('common.done')} onPress={confirm} />}
     >
       <DateTimePicker
-        {...pickerOptions(draft, latest)}
+        {...pickerOptions(draft, range)}
         mode="date"
         display="spinner"
         themeVariant={scheme}

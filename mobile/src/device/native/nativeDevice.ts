@@ -1,5 +1,6 @@
 import type { Device } from '../device';
 import { DatePicker } from './DatePicker';
+import { documentPicker } from './documentPicker';
 import { Gradient } from './Gradient';
 import { keystore } from './keystore';
 import { mediaPicker } from './mediaPicker';
@@ -14,6 +15,7 @@ export const nativeDevice: Device = {
   network,
   permissions,
   mediaPicker,
+  documentPicker,
   uploader,
   Gradient,
   DatePicker,

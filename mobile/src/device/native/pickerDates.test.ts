@@ -24,7 +24,7 @@ describe.each([
 
   it('shows and returns the day that it was given', () => {
     const keepsTheDay = fc.property(dates, (date) => {
-      const { value, timeZoneName } = pickerOptions(date, '2030-12-31');
+      const { value, timeZoneName } = pickerOptions(date, { latest: '2030-12-31' });
       expect(value.toLocaleDateString('sv', { timeZone: timeZoneName })).toBe(date);
       expect(toCalendarDate(value)).toBe(date);
     });

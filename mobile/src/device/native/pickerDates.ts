@@ -1,3 +1,5 @@
+import type { DatePickerProps } from '../views';
+
 /**
  * The system's pickers deal in instants. Showing them in UTC keeps a date the same on every phone,
  * even in a zone whose clocks skipped that day.
@@ -28,10 +30,13 @@ interface PickerOptions {
   timeZoneName: string;
 }
 
-export function pickerOptions(date: string, latest: string): PickerOptions {
+export function pickerOptions(
+  date: string,
+  { earliest = '1900-01-01', latest = '2099-12-31' }: Pick<DatePickerProps, 'earliest' | 'latest'>,
+): PickerOptions {
   return {
     value: toPickerInstant(date),
-    minimumDate: toPickerInstant('1900-01-01'),
+    minimumDate: toPickerInstant(earliest),
     maximumDate: toPickerInstant(latest),
     timeZoneName: pickerTimeZone,
   };

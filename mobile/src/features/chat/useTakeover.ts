@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { useIsOnline } from '../../api/useIsOnline';
 import { useReason } from '../../api/useReason';
 import { useAppDispatch } from '../../app/hooks';
 import { useToast } from '../../components/useToast';
+import { useStillRunning } from '../self/useStillRunning';
 import { conversationChanged } from './state/cache';
 import { chatApi } from './state/chatApi';
 
@@ -19,7 +19,7 @@ export function useTakeover(threadId: string, onFailure?: (message: string) => v
   const dispatch = useAppDispatch();
   const toast = useToast();
   const reasonFor = useReason();
-  const isOnline = useIsOnline();
+  const stillRunning = useStillRunning();
   const [requestTakeOver, takingOver] = chatApi.useTakeOverMutation();
   const [requestHandBack, handingBack] = chatApi.useHandBackMutation();
   const say = onFailure ?? toast.error;
@@ -29,10 +29,8 @@ export function useTakeover(threadId: string, onFailure?: (message: string) => v
 
     async takeOver() {
       const { error } = await requestTakeOver(threadId);
-      if (!error)
-        dispatch(conversationChanged({ id: threadId, takenOver: true, replyDueAt: null }));
-      else if (isOnline) say(t('chat.takeover.notStopped', { reason: reasonFor(error) }));
-      else say(t('chat.takeover.stillRunning'));
+      if (error) say(stillRunning(error));
+      else dispatch(conversationChanged({ id: threadId, takenOver: true, replyDueAt: null }));
       return !error;
     },
 

@@ -1,31 +1,35 @@
-import type { KnowledgeItem, noteFields, Page } from '@meanwhile/contract';
-import type { z } from 'zod';
+import type { KnowledgeItem, RouteAnswer } from '@meanwhile/contract';
 import { api, byCursor, fromRoute } from '../../api/api';
+import type { ItemFields } from './itemFields';
 
-export type Note = z.infer<typeof noteFields>;
-type NewNote = Note & { clientId: string };
-type ChangedNote = Note & { id: string };
+/** Where a new item's text comes from. */
+export type Origin = { clientId: string } & (
+  { kind: 'note'; text: string } | { kind: 'file'; uploadId: string }
+);
+type NewItem = ItemFields & Origin;
+type ChangedItem = ItemFields & { id: string };
 
 const knowledgeApi = api
   .enhanceEndpoints({ addTagTypes: ['Knowledge', 'Activity'] })
   .injectEndpoints({
     endpoints: (build) => ({
-      listKnowledge: build.infiniteQuery<Page<KnowledgeItem>, void, string | null>({
+      listKnowledge: build.infiniteQuery<RouteAnswer<'listKnowledge'>, string, string | null>({
         infiniteQueryOptions: byCursor,
-        ...fromRoute('listKnowledge', ({ pageParam }: { pageParam: string | null }) => ({
-          query: { cursor: pageParam ?? undefined },
-        })),
+        ...fromRoute(
+          'listKnowledge',
+          ({ queryArg, pageParam }: { queryArg: string; pageParam: string | null }) => ({
+            query: { q: queryArg, cursor: pageParam ?? undefined },
+          }),
+        ),
         providesTags: ['Knowledge'],
       }),
-      addNote: build.mutation<KnowledgeItem, NewNote>({
-        ...fromRoute('addKnowledge', (note: NewNote) => ({
-          body: { ...note, kind: 'note' as const },
-        })),
+      addKnowledge: build.mutation<KnowledgeItem, NewItem>({
+        ...fromRoute('addKnowledge', (body: NewItem) => ({ body })),
         invalidatesTags: ['Knowledge'],
       }),
       // Activity names the notes that each reply drew on.
-      updateNote: build.mutation<KnowledgeItem, ChangedNote>({
-        ...fromRoute('updateKnowledge', ({ id, ...body }: ChangedNote) => ({
+      updateKnowledge: build.mutation<KnowledgeItem, ChangedItem>({
+        ...fromRoute('updateKnowledge', ({ id, ...body }: ChangedItem) => ({
           params: { id },
           body,
         })),
@@ -40,7 +44,7 @@ const knowledgeApi = api
 
 export const {
   useListKnowledgeInfiniteQuery,
-  useAddNoteMutation,
-  useUpdateNoteMutation,
+  useAddKnowledgeMutation,
+  useUpdateKnowledgeMutation,
   useDeleteKnowledgeMutation,
 } = knowledgeApi;

@@ -38,6 +38,7 @@ export function BirthDateForm({ onOldEnough, onTooYoung }: Props): ReactElement 
           <DatePicker
             label={label}
             value={field.value || null}
+            today={today}
             latest={today}
             onChange={(date) => {
               form.clearErrors('birthDate');

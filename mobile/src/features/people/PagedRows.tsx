@@ -6,6 +6,7 @@ import { useIsOnline } from '../../api/useIsOnline';
 import { useReason } from '../../api/useReason';
 import { ErrorState } from '../../components/ErrorState';
 import { Notice } from '../../components/Notice';
+import { rowEstimate } from '../../components/rowEstimate';
 import { sizes, spacing } from '../../theme/tokens';
 import { PeopleSkeleton } from './PeopleSkeleton';
 
@@ -68,7 +69,7 @@ export function PagedRows<Item extends { id: string }>({
         data={rows}
         keyExtractor={(item) => item.id}
         renderItem={({ item }) => <View style={styles.row}>{renderRow(item)}</View>}
-        estimatedItemSize={sizes.conversationRow + spacing.sm}
+        estimatedItemSize={rowEstimate(sizes.conversationRow + spacing.sm)}
         recycleItems={false}
         onEndReached={() => hasNextPage && list.fetchNextPage()}
         ListFooterComponent={list.isFetchingNextPage ? <PeopleSkeleton rows={1} /> : null}

@@ -1,28 +1,16 @@
 import type { ReactElement } from 'react';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { makeStyles } from '../../theme/makeStyles';
+import { useBubbleStyles } from '../chat/thread/useBubbleStyles';
 
 const LINES_SHOWN = 6;
 
 /** Quotes a message that is waiting for an answer. */
 export function IncomingBubble({ text }: { text: string }): ReactElement {
-  const styles = useStyles();
+  const { bubble, theirs } = useBubbleStyles();
   return (
-    <Stack style={styles.bubble}>
+    <Stack style={[bubble, theirs]}>
       <Text numberOfLines={LINES_SHOWN}>{text}</Text>
     </Stack>
   );
 }
-
-const useStyles = makeStyles(({ colors, radius, spacing }) => ({
-  bubble: {
-    alignSelf: 'flex-start',
-    maxWidth: '92%',
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm + spacing.xxs,
-    borderRadius: radius.bubble,
-    borderBottomLeftRadius: radius.tail,
-    backgroundColor: colors.raised,
-  },
-}));

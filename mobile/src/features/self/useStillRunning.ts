@@ -9,6 +9,6 @@ export function useStillRunning(): (error: unknown) => string {
   const isOnline = useIsOnline();
   return (error) =>
     isOnline
-      ? t('self.status.notPaused', { reason: reasonFor(error) })
+      ? t('self.status.notStopped', { reason: reasonFor(error) })
       : t('self.status.stillRunning');
 }

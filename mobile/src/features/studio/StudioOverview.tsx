@@ -7,12 +7,14 @@ import { useTranslation } from 'react-i18next';
 import { OfflineNotice } from '../../api/OfflineNotice';
 import { FormScreen } from '../../components/FormScreen';
 import { Header } from '../../components/Header';
+import { MarkIcon } from '../../components/MarkIcon';
 import { NavRow } from '../../components/NavRow';
 import { SectionTitle } from '../../components/SectionTitle';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useKnowledgeSummary } from '../knowledge/useKnowledgeSummary';
 import { SelfStatusCard } from '../self/SelfStatusCard';
 import { AutonomyEditor } from './AutonomyEditor';
+import { TopicsRow } from './TopicsRow';
 import { useAutonomy } from './useAutonomy';
 
 export function StudioOverview({ agent }: { agent: Agent }): ReactElement {
@@ -25,6 +27,13 @@ export function StudioOverview({ agent }: { agent: Agent }): ReactElement {
     <FormScreen gap="sm" header={<Header title={t('studio.title')} onBack={navigation.goBack} />}>
       <OfflineNotice message={t('studio.offline')} />
       <SelfStatusCard agent={agent} />
+      <NavRow
+        icon={MarkIcon}
+        tone="self"
+        title={t('rehearsal.title')}
+        subtitle={t('rehearsal.subtitle')}
+        onPress={() => navigation.navigate('Rehearsal')}
+      />
       <SectionTitle title={t('studio.sections.character')} />
       <NavRow
         icon={Smile}
@@ -44,6 +53,7 @@ export function StudioOverview({ agent }: { agent: Agent }): ReactElement {
         subtitle={knowledge}
         onPress={() => navigation.navigate('StudioKnowledge')}
       />
+      <TopicsRow topics={agent.avoidTopics} />
       <SectionTitle title={t('studio.sections.autonomy')} />
       <AutonomyEditor autonomy={autonomy} />
     </FormScreen>

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { toneForm, toneValuesOf, withAnotherSample } from './forms';
+import { toneForm, toneValuesOf, topicsForm, withAnotherSample } from './forms';
 
 it('prompts for as many samples as are missing', () => {
   const { toneSamples } = toneValuesOf(['Hiya']);
@@ -18,4 +18,12 @@ it('does not count blank samples', () => {
   });
   const { error } = toneForm.safeParse(toneValuesOf(['a', ' ', 'b']));
   expect(error?.issues[0]?.message).toBe('tone_samples_missing');
+});
+
+it.each([
+  [' Money ', ['Politics', 'Money']],
+  ['Politics', ['Politics']],
+  ['', ['Politics']],
+])('saves the typed topic "%s" with the chips', (typed, avoidTopics) => {
+  expect(topicsForm.parse({ avoidTopics: ['Politics'], typed })).toEqual({ avoidTopics });
 });

@@ -30,3 +30,11 @@ export function toneValuesOf(saved: string[]): ToneValues {
   while (toneSamples.length < limits.toneSamples.min) toneSamples = withAnotherSample(toneSamples);
   return { toneSamples };
 }
+
+/** A topic that is typed but not yet a chip is saved with the rest. */
+export const topicsForm = z
+  .object({ avoidTopics: z.array(z.string()), typed: agentSettings.shape.avoidTopics.element })
+  .transform(({ avoidTopics, typed }) => ({ avoidTopics: [...avoidTopics, typed] }))
+  .pipe(agentSettings.pick({ avoidTopics: true }));
+export type TopicsValues = z.input<typeof topicsForm>;
+export type TopicsChanges = z.output<typeof topicsForm>;

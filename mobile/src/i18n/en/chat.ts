@@ -64,8 +64,6 @@ export const chat = {
     handBackHint: 'Let your Digital Self answer here again',
     title: 'You’ve taken over',
     explanation: 'Your Digital Self stays quiet here',
-    stillRunning: 'You’re offline, so your Digital Self is still running.',
-    notStopped: 'Your Digital Self is still running. {{reason}}',
   },
   needsYou: 'Your Digital Self left this one to you',
   offline: 'You’re offline. What you write is sent when you’re back.',

@@ -6,6 +6,7 @@ import { device } from './device';
 import { failures } from './failures';
 import { onboarding } from './onboarding';
 import { people } from './people';
+import { rehearsal } from './rehearsal';
 import { self } from './self';
 import { studio } from './studio';
 import { tabs } from './tabs';
@@ -18,6 +19,7 @@ export const en = {
   failures,
   onboarding,
   people,
+  rehearsal,
   self,
   studio,
   tabs,

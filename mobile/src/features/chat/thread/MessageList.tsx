@@ -3,6 +3,7 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Notice } from '../../../components/Notice';
+import { rowEstimate } from '../../../components/rowEstimate';
 import { Tag } from '../../../components/Tag';
 import { spacing } from '../../../theme/tokens';
 import type { History } from '../state/history';
@@ -11,7 +12,7 @@ import type { PlacedEntry } from './timeline';
 import { TypingBubble } from './TypingBubble';
 import { useOlderMessages } from './useOlderMessages';
 
-const USUAL_ROW_HEIGHT = 76;
+const SHORTEST_ROW = 62;
 
 interface Props extends Pick<History, 'olderCursor'> {
   conversationId: string;
@@ -46,7 +47,7 @@ export function MessageList({
         renderItem={({ item }) => (
           <MessageRow {...item} peerName={peerName} onOpenMenu={onOpenMenu} />
         )}
-        estimatedItemSize={USUAL_ROW_HEIGHT}
+        estimatedItemSize={rowEstimate(SHORTEST_ROW)}
         recycleItems={false}
         alignItemsAtEnd
         initialScrollAtEnd

@@ -2,16 +2,13 @@ import type { Message } from '@meanwhile/contract';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { serverEvent } from '../../../api/serverEvents';
-import { useReason } from '../../../api/useReason';
-import { useAppDispatch } from '../../../app/hooks';
 import { Card } from '../../../components/Card';
 import { Notice } from '../../../components/Notice';
 import { SelfBadge } from '../../../components/SelfBadge';
 import { Sheet } from '../../../components/Sheet';
 import { SheetRow } from '../../../components/SheetRow';
 import { Text } from '../../../components/Text';
-import { chatApi } from '../state/chatApi';
+import { useDeleteMessage } from '../useDeleteMessage';
 
 interface Props {
   message: Message;
@@ -20,16 +17,8 @@ interface Props {
 
 export function MessageSheet({ message, onClose }: Props): ReactElement {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const reasonFor = useReason();
-  const [requestDeletion, attempt] = chatApi.useDeleteChatMessageMutation();
   const { id: messageId, conversationId, body, byAgent } = message;
-
-  async function remove(): Promise<void> {
-    const { error } = await requestDeletion(messageId);
-    // The event itself may be late, if the socket is reconnecting.
-    if (!error) dispatch(serverEvent('message:deleted')({ conversationId, messageId }));
-  }
+  const { remove, isPending, failure } = useDeleteMessage(conversationId);
 
   return (
     <Sheet visible title={t('chat.menu.title')} onClose={onClose}>
@@ -39,14 +28,14 @@ export function MessageSheet({ message, onClose }: Props): ReactElement {
           {body}
         </Text>
       </Card>
-      {attempt.error && <Notice tone="danger" message={reasonFor(attempt.error)} />}
+      {failure ? <Notice tone="danger" message={failure} /> : null}
       <SheetRow
         icon={Trash}
         tone="danger"
         title={t('chat.menu.delete')}
         subtitle={t('chat.menu.deleteHint')}
-        disabled={attempt.isLoading}
-        onPress={remove}
+        disabled={isPending}
+        onPress={() => remove(messageId)}
       />
     </Sheet>
   );

@@ -6,6 +6,7 @@ import { useIsOnline } from '../../../api/useIsOnline';
 import { useReason } from '../../../api/useReason';
 import { ErrorState } from '../../../components/ErrorState';
 import { Notice } from '../../../components/Notice';
+import { rowEstimate } from '../../../components/rowEstimate';
 import { SectionTitle } from '../../../components/SectionTitle';
 import { Stack } from '../../../components/Stack';
 import { useTabBarInset } from '../../../components/useTabBarInset';
@@ -22,7 +23,7 @@ import { SilenceLine } from './SilenceLine';
 import { TeachSheet } from './TeachSheet';
 import { useMarkSeenOnLeaving } from './useMarkSeenOnLeaving';
 
-const USUAL_ROW_HEIGHT = 220;
+const SHORTEST_ROW = 52;
 
 interface OpenSheet {
   name: 'menu' | 'teach' | 'delete';
@@ -104,7 +105,7 @@ export function ActivityFeed({ agent }: { agent: Agent }): ReactElement {
             {renderRow(item)}
           </Stack>
         )}
-        estimatedItemSize={USUAL_ROW_HEIGHT}
+        estimatedItemSize={rowEstimate(SHORTEST_ROW)}
         recycleItems={false}
         onEndReached={() => activity.hasNextPage && activity.fetchNextPage()}
         ListFooterComponent={
@@ -122,7 +123,13 @@ export function ActivityFeed({ agent }: { agent: Agent }): ReactElement {
           onClose={close}
         />
       )}
-      {sheet?.name === 'teach' && <TeachSheet entry={sheet.entry} onClose={close} />}
+      {sheet?.name === 'teach' && (
+        <TeachSheet
+          question={sheet.entry.question}
+          asker={sheet.entry.person.displayName}
+          onClose={close}
+        />
+      )}
       {sheet?.name === 'delete' && <DeleteReplySheet entry={sheet.entry} onClose={close} />}
     </>
   );

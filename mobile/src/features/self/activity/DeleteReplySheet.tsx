@@ -1,12 +1,9 @@
 import type { AgentAction } from '@meanwhile/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { serverEvent } from '../../../api/serverEvents';
-import { useReason } from '../../../api/useReason';
-import { useAppDispatch } from '../../../app/hooks';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { useToast } from '../../../components/useToast';
-import { chatApi } from '../../chat/state/chatApi';
+import { useDeleteMessage } from '../../chat/useDeleteMessage';
 
 interface Props {
   entry: AgentAction;
@@ -15,16 +12,12 @@ interface Props {
 
 export function DeleteReplySheet({ entry, onClose }: Props): ReactElement {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   const toast = useToast();
-  const reasonFor = useReason();
-  const [requestDeletion, { isLoading, error }] = chatApi.useDeleteChatMessageMutation();
-  const { outputMessageId: messageId, threadId: conversationId, person } = entry;
+  const { outputMessageId: messageId, threadId, person } = entry;
+  const { remove, isPending, failure } = useDeleteMessage(threadId);
 
   async function confirm(): Promise<void> {
-    if (!messageId || (await requestDeletion(messageId)).error) return;
-    // The event itself may be late, if the socket is reconnecting.
-    dispatch(serverEvent('message:deleted')({ conversationId, messageId }));
+    if (!messageId || !(await remove(messageId))) return;
     toast.show(t('self.entry.deleted'));
     onClose();
   }
@@ -36,8 +29,8 @@ export function DeleteReplySheet({ entry, onClose }: Props): ReactElement {
       title={t('self.entry.deleteTitle')}
       message={t('self.entry.deleteMessage', { name: person.displayName })}
       confirmLabel={t('common.delete')}
-      loading={isLoading}
-      error={error && reasonFor(error)}
+      loading={isPending}
+      error={failure}
       onConfirm={confirm}
       onClose={onClose}
     />

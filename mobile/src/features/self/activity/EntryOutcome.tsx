@@ -1,5 +1,4 @@
 import type { AgentAction } from '@meanwhile/contract';
-import StickyNote from 'lucide-react-native/icons/sticky-note';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,9 +6,9 @@ import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/Row';
 import { SelfBadge } from '../../../components/SelfBadge';
 import { Stack } from '../../../components/Stack';
-import { Tag } from '../../../components/Tag';
 import { Text } from '../../../components/Text';
 import { makeStyles } from '../../../theme/makeStyles';
+import { SourceTags } from '../../knowledge/SourceTags';
 import { SilenceReason } from './SilenceReason';
 
 const REPLY_LINES = 8;
@@ -45,13 +44,7 @@ export function EntryOutcome({ entry }: { entry: AgentAction }): ReactElement {
           {reply}
         </Text>
       </Stack>
-      {sources.length > 0 && (
-        <Row wrap gap="sm" role="group" aria-label={t('self.activity.sources')}>
-          {sources.map(({ id, title }) => (
-            <Tag key={id} icon={StickyNote} label={title} />
-          ))}
-        </Row>
-      )}
+      <SourceTags sources={sources} />
     </>
   );
 }

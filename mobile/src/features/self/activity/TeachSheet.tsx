@@ -1,39 +1,46 @@
-import { limits, type AgentAction } from '@meanwhile/contract';
+import { limits, type Audience } from '@meanwhile/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FieldFrame } from '../../../components/FieldFrame';
 import { useToast } from '../../../components/useToast';
-import type { Note } from '../../knowledge/knowledgeApi';
-import { NoteSheet } from '../../knowledge/NoteSheet';
-import { useAddNote } from '../../knowledge/useAddNote';
+import type { ItemFields } from '../../knowledge/itemFields';
+import { ItemSheet } from '../../knowledge/ItemSheet';
+import { useAddNote } from '../../knowledge/useAddItem';
 import { IncomingBubble } from '../IncomingBubble';
 
 interface Props {
-  entry: AgentAction;
+  question: string;
+  asker: string;
+  /** Who may hear the answer, until the owner chooses otherwise. */
+  audience?: Audience;
   onClose(): void;
 }
 
-export function TeachSheet({ entry: { question, person }, onClose }: Props): ReactElement {
+export function TeachSheet({ question, asker, audience = 'public', onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const toast = useToast();
   const addNote = useAddNote();
   // Named after the question, the note is found even when the answer is a bare "Yes".
   const title = question.replace(/\s+/g, ' ').slice(0, limits.noteTitleLength);
 
-  async function teach(note: Note): Promise<void> {
+  async function teach(note: ItemFields): Promise<void> {
     await addNote(note);
     toast.show(t('self.teach.saved'));
   }
 
   return (
-    <NoteSheet
+    <ItemSheet
+      kind="note"
       title={t('self.teach.title')}
-      initial={{ title }}
-      textLabel={t('self.teach.answer')}
-      placeholder={t('self.teach.placeholder')}
+      initial={{ title, audience }}
+      textField={{
+        label: t('self.teach.answer'),
+        placeholder: t('self.teach.placeholder'),
+        autoFocus: true,
+      }}
       intro={
         question ? (
-          <FieldFrame label={t('self.teach.asked', { name: person.displayName })}>
+          <FieldFrame label={t('self.teach.asked', { name: asker })}>
             <IncomingBubble text={question} />
           </FieldFrame>
         ) : null

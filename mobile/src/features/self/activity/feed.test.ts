@@ -16,6 +16,13 @@ it('puts threads that need the owner first, then new replies, then the rest', ()
   expect(keysOf(entries, 2, [reply('e')])).toEqual(['away', 'e', 'a', 'b', 'c', 'earlier', 'd']);
 });
 
+it('flags only the latest open entry of each thread', () => {
+  const open = (id: string, threadId: string) => ({ ...reply(id), threadId, needsYou: true });
+  const rows = buildFeed([open('a', 'ines'), open('b', 'theo'), open('c', 'ines')]);
+  const flagged = rows.filter((row) => row.kind === 'entry' && row.entry.needsYou);
+  expect(flagged.map(({ key }) => key)).toEqual(['a', 'b']);
+});
+
 it('gives an empty section no heading', () => {
   expect(keysOf([reply('a')], 0, [])).toEqual(['earlier', 'a']);
   expect(keysOf([], 0, [])).toEqual([]);

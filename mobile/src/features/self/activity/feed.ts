@@ -5,8 +5,6 @@ export type FeedRow =
   | { kind: 'earlier'; key: string }
   | { kind: 'entry'; key: string; entry: AgentAction };
 
-const toRow = (entry: AgentAction): FeedRow => ({ kind: 'entry', key: entry.id, entry });
-
 /** Threads that need the owner, then what is new since they last looked, then the rest. */
 export function buildFeed(entries: AgentAction[], summary?: AwaySummary): FeedRow[] {
   const { answered = 0, threadsNeedingYou: waiting = 0, needsYou = [] } = summary ?? {};
@@ -18,6 +16,18 @@ export function buildFeed(entries: AgentAction[], summary?: AwaySummary): FeedRo
 
   const shown = new Set<string>();
   const once = ({ id }: AgentAction): boolean => !shown.has(id) && Boolean(shown.add(id));
+  // A thread needs the owner once, however many of its questions are open.
+  const flagged = new Set<string>();
+  function toRow(entry: AgentAction): FeedRow {
+    const isRepeat = entry.needsYou && flagged.has(entry.threadId);
+    if (entry.needsYou) flagged.add(entry.threadId);
+    return {
+      kind: 'entry',
+      key: entry.id,
+      entry: isRepeat ? { ...entry, needsYou: false } : entry,
+    };
+  }
+
   const away = [...needsYou, ...newEntries].filter(once).map(toRow);
   const earlier = entries.filter(once).map(toRow);
 

@@ -19,11 +19,12 @@ const MARK_SIZE = 68;
 interface Props {
   step: Step;
   action: Action & { loading?: boolean };
+  otherAction?: Action;
   failure?: string;
   children: ReactNode;
 }
 
-export function StepScreen({ step, action, failure, children }: Props): ReactElement {
+export function StepScreen({ step, action, otherAction, failure, children }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
@@ -51,6 +52,7 @@ export function StepScreen({ step, action, failure, children }: Props): ReactEle
           ) : (
             <OfflineNotice message={t('studio.offline')} />
           )}
+          {otherAction && <Button {...otherAction} variant="secondary" />}
           <Button {...action} />
         </>
       }

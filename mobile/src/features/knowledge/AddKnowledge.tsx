@@ -10,9 +10,11 @@ import { Chip } from '../../components/Chip';
 import { Row } from '../../components/Row';
 import { SectionTitle } from '../../components/SectionTitle';
 import { Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
 import { makeStyles } from '../../theme/makeStyles';
-import { NoteSheet } from './NoteSheet';
-import { useAddNote } from './useAddNote';
+import { AddFileButton } from './AddFileButton';
+import { ItemSheet } from './ItemSheet';
+import { useAddNote } from './useAddItem';
 
 const ideas = [
   { name: 'week', icon: CalendarDays },
@@ -26,20 +28,27 @@ interface Start {
   example?: string;
 }
 
-/** The ways to begin a note: from nothing, or from an idea. */
-export function AddNote({ withIdeas }: { withIdeas: boolean }): ReactElement {
+/** The ways to teach it: a note from nothing or from an idea, or a file. */
+export function AddKnowledge({ withIdeas }: { withIdeas: boolean }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const [start, setStart] = useState<Start>();
 
   return (
     <Stack gap="sm">
-      <Button
-        variant="secondary"
-        icon={Plus}
-        label={t('studio.knowledge.add')}
-        onPress={() => setStart({ title: '' })}
-      />
+      <Row gap="sm">
+        <Button
+          grow
+          variant="secondary"
+          icon={Plus}
+          label={t('studio.knowledge.add')}
+          onPress={() => setStart({ title: '' })}
+        />
+        <AddFileButton />
+      </Row>
+      <Text variant="caption" tone="muted" align="center">
+        {t('studio.file.formats')}
+      </Text>
       {withIdeas && (
         <Stack gap="xs">
           <SectionTitle title={t('studio.knowledge.ideasTitle')} />
@@ -62,10 +71,11 @@ function NewNoteSheet({ title, example, onClose }: Start & { onClose(): void }):
   const { t } = useTranslation();
   const addNote = useAddNote();
   return (
-    <NoteSheet
+    <ItemSheet
+      kind="note"
       title={t('studio.note.newTitle')}
       initial={{ title }}
-      placeholder={example}
+      textField={{ placeholder: example }}
       onSave={addNote}
       onClose={onClose}
     />

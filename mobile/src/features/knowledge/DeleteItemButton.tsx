@@ -12,7 +12,7 @@ interface Props {
   onDeleted(): void;
 }
 
-export function DeleteNoteButton({ item, onDeleted }: Props): ReactElement {
+export function DeleteItemButton({ item, onDeleted }: Props): ReactElement {
   const { t } = useTranslation();
   const reasonFor = useReason();
   const [isAsking, setIsAsking] = useState(false);
@@ -30,11 +30,11 @@ export function DeleteNoteButton({ item, onDeleted }: Props): ReactElement {
 
   return (
     <>
-      <Button grow variant="danger" label={t('studio.note.delete')} onPress={ask} />
+      <Button grow variant="danger" label={t(`studio.${item.kind}.delete`)} onPress={ask} />
       <ConfirmSheet
         danger
         visible={isAsking}
-        title={t('studio.note.deleteTitle')}
+        title={t(`studio.${item.kind}.deleteTitle`)}
         message={t('studio.note.deleteMessage', { title: item.title })}
         confirmLabel={t('common.delete')}
         loading={isLoading}

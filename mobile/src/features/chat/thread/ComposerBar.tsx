@@ -1,0 +1,80 @@
+import { limits, messageBody } from '@meanwhile/contract';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../../components/IconButton';
+import { Input } from '../../../components/Input';
+import { Row } from '../../../components/Row';
+import { Text } from '../../../components/Text';
+import { makeStyles } from '../../../theme/makeStyles';
+
+const MAX_LINES = 5;
+const SHOW_LIMIT_WITHIN = 200;
+
+interface Props {
+  draft: string;
+  /** Typing goes on, but nothing can be sent yet. */
+  isHeld?: boolean;
+  onWrite(text: string): void;
+  onSend(body: string): void;
+}
+
+export function ComposerBar({ draft, isHeld, onWrite, onSend }: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { data: body } = messageBody.safeParse(draft);
+  const room = limits.messageLength - draft.trim().length;
+
+  function send(): void {
+    if (!body) return;
+    onSend(body);
+    onWrite('');
+  }
+
+  return (
+    <>
+      {room <= SHOW_LIMIT_WITHIN && (
+        <Text
+          aria-live="polite"
+          variant="caption"
+          align="center"
+          tone={room < 0 ? 'danger' : 'muted'}
+        >
+          {t(room < 0 ? 'chat.composer.over' : 'chat.composer.left', {
+            count: Math.abs(room),
+            limit: limits.messageLength,
+          })}
+        </Text>
+      )}
+      <Row gap="sm" align="flex-end" style={styles.composer}>
+        <Input
+          multiline
+          maxLines={MAX_LINES}
+          aria-label={t('chat.composer.label')}
+          placeholder={t('chat.composer.label')}
+          value={draft}
+          onChangeText={onWrite}
+        />
+        <IconButton
+          icon={ArrowUp}
+          variant="primary"
+          label={t('chat.composer.send')}
+          disabled={!body || isHeld}
+          onPress={send}
+        />
+      </Row>
+    </>
+  );
+}
+
+const useStyles = makeStyles(({ colors, floatingShadow, radius, sizes, spacing }) => ({
+  composer: {
+    padding: spacing.xs + spacing.xxs,
+    paddingLeft: spacing.lg + spacing.xs,
+    borderRadius: radius.sheet,
+    borderWidth: sizes.hairline,
+    borderColor: colors.border,
+    backgroundColor: colors.floating,
+    boxShadow: floatingShadow,
+  },
+}));
