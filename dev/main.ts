@@ -5,6 +5,7 @@ import {
   readSettings,
   SettingsError,
 } from '@meanwhile/backend/src/config/environment';
+import { embeddingFromEnvironment } from '@meanwhile/backend/src/config/embedding';
 import { createLogger } from '@meanwhile/backend/src/config/logger';
 import { modelsFromEnvironment } from '@meanwhile/backend/src/config/models';
 import { ensureDatabase } from './server/ensureDatabase';
@@ -35,6 +36,7 @@ async function main(): Promise<void> {
     mediaFolder,
     log: createLogger(settings.LOG_LEVEL),
     realModel,
+    embedding: embeddingFromEnvironment(env),
   });
   const [server] = await Promise.all([starting, servePage(settings.APP_PORT, starting)]);
   process.once('SIGINT', () => void server.stop().finally(() => process.exit()));

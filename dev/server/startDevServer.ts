@@ -25,6 +25,8 @@ export interface DevServerOptions {
   mediaFolder: string;
   log: Dependencies['log'];
   realModel?: { name: string; models: Models };
+  /** Works beside the stand-in chat model too. */
+  embedding?: Models['embedding'];
 }
 
 /** The seed is one transaction, so an interrupted start leaves nothing behind. */
@@ -73,7 +75,7 @@ export async function startDevServer(options: DevServerOptions): Promise<Running
     {
       ...basics,
       clock,
-      models: { ...realModel?.models, chat: model },
+      models: { ...realModel?.models, chat: model, embedding: options.embedding },
       rateLimiter: options.hasRateLimits ? createRateLimiter() : basics.rateLimiter,
     },
     ownRoutes,

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { minute, second } from '../adapters/clock';
 import type { Models } from '../adapters/model/model';
 import { openAiChat } from '../adapters/model/openAiChat';
+import { embeddingFromEnvironment, embeddingSettings } from './embedding';
 import { readSettings, webUrl, wholeNumber, type Environment } from './environment';
 
 export const modelSettings = z.object({
@@ -10,6 +11,7 @@ export const modelSettings = z.object({
   MODEL_KEY: z.string().optional(),
   MODEL_CONTEXT_TOKENS: wholeNumber(2048, 10_000_000).default(8192),
   MODEL_TIMEOUT_MS: wholeNumber(second, 10 * minute).default(minute),
+  ...embeddingSettings.shape,
 });
 
 export function modelsFromEnvironment(env: Environment): Models {
@@ -22,5 +24,6 @@ export function modelsFromEnvironment(env: Environment): Models {
       contextTokens: settings.MODEL_CONTEXT_TOKENS,
       timeoutMs: settings.MODEL_TIMEOUT_MS,
     }),
+    embedding: embeddingFromEnvironment(env),
   };
 }

@@ -18,6 +18,15 @@ export interface ChatModel {
   complete(request: ChatRequest): Promise<string>;
 }
 
+export interface EmbeddingModel {
+  /** Vectors made under one name are never compared with those made under another. */
+  name: string;
+  /** One vector for each text, in the same order. */
+  embed(texts: string[], signal?: AbortSignal): Promise<number[][]>;
+}
+
 export interface Models {
   chat: ChatModel;
+  /** Without it, knowledge is searched by words alone. */
+  embedding?: EmbeddingModel;
 }

@@ -82,6 +82,7 @@ export async function addKnowledge(
     const fields = { ...body, ...content, agentId };
     const item = await insertItem(tx, fields, ctx.clock.now());
     await refuseIfOverfull(tx, ownerId);
+    await indexKnowledge(ctx, tx, item.id);
     return item;
   });
 }
@@ -111,6 +112,7 @@ export function updateKnowledge(
     if (edited.text !== stored.text) await updateText(tx, id, await toStoredText(tx, edited.text));
     const item = await updateDetails(tx, id, { ...edited, ...named });
     await refuseIfOverfull(tx, ownerId);
+    await indexKnowledge(ctx, tx, item.id);
     return item;
   });
 }
