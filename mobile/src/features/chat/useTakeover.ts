@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { useReason } from '../../api/useReason';
 import { useAppDispatch } from '../../app/hooks';
 import { useToast } from '../../components/useToast';
@@ -15,7 +14,6 @@ export interface Takeover {
 
 /** A failure goes to a toast, unless a sheet that would cover it passes `onFailure`. */
 export function useTakeover(threadId: string, onFailure?: (message: string) => void): Takeover {
-  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const toast = useToast();
   const reasonFor = useReason();
