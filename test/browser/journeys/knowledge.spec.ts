@@ -9,7 +9,16 @@ import {
   scan,
   teach,
 } from '../support/knowledge';
-import { ask, button, entry, field, newOwner, openStudio } from '../support/self';
+import {
+  ask,
+  button,
+  entry,
+  field,
+  newOwner,
+  openStudio,
+  selfTab,
+  toneSamples,
+} from '../support/self';
 
 /** Everything that the model is sent from now on. */
 function recordPrompts(world: World): string[] {
@@ -112,7 +121,7 @@ test('an ended note is found and renewed, a topic is barred, and a failed rehear
   openPhone,
 }) => {
   const owner = await newOwner(world);
-  const sale = { title: 'Sale', text: 'Capos are half price.', endsOn: '2020-01-31' };
+  const sale = { title: 'Sale', text: 'Capos cost 5 euros.', endsOn: '2020-01-31' };
   await owner.call('addKnowledge', { body: { kind: 'note', ...sale } });
   await owner.call('addKnowledge', { body: { kind: 'note', text: 'Closed on Mondays.' } });
   const phone = await openPhone(owner);
@@ -134,9 +143,32 @@ test('an ended note is found and renewed, a topic is barred, and a failed rehear
   await button(phone, 'Back').click();
   await button(phone, /^Try it/).click();
   await world.setModel('fail');
-  await write(phone, 'Are capos half price?');
+  await write(phone, 'How much are capos?');
   await expect(phone.getByRole('alert')).toContainText('can’t answer right now');
   await world.setModel('ok');
   await button(phone, 'Try again').click();
-  await expect(phone.getByRole('article')).toContainText(/half price.*Sale/);
+  await expect(phone.getByRole('article')).toContainText(/5 euros.*Sale/);
+});
+
+test('set-up takes a file, and is rehearsed and taught before it is turned on', async ({
+  world,
+  openPhone,
+}) => {
+  const owner = await world.signUp();
+  await owner.setAgent({ toneSamples });
+  const phone = await openPhone(owner);
+  await selfTab(phone).click();
+  await button(phone, 'Set up my Digital Self').click();
+  await chooseFile(phone, priceList);
+  await button(phone, 'Save file').click();
+  await button(phone, 'Done').click();
+  await button(phone, 'Continue').click();
+  await button(phone, 'Try it first').click();
+  await write(phone, 'Is there parking nearby?');
+  await teach(phone, 'There is free parking behind the bakery.');
+  await button(phone, 'Ask again').click();
+  await expect(entry(phone, 'behind the bakery')).toBeVisible();
+  await button(phone, 'Back').click();
+  await expect(button(phone, 'Turn on my Digital Self')).toBeVisible();
+  expect((await owner.call('getMyAgent')).state).toBe('draft');
 });

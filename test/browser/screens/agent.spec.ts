@@ -76,7 +76,7 @@ test('Agent Activity in its other states', async ({ world, openPhone }) => {
 test('Agent Studio', async ({ openPhone }) => {
   const phone = await openPhone('maya');
   await openStudio(phone);
-  await expect(button(phone, /^Knowledge/)).toContainText(/\d notes/);
+  await expect(button(phone, /^Knowledge/)).toContainText(/\d items/);
   await shoot(phone, 'agent-studio');
   await button(phone, /^Name and persona/).click();
   await shoot(phone, 'agent-studio-persona');

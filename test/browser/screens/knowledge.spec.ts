@@ -24,8 +24,11 @@ test('Knowledge from a file', async ({ world, openPhone }) => {
   await button(phone, 'Add an end date').click();
   await phone.getByLabel('Last day').fill(inDays(60));
   await shoot(phone, 'knowledge-file-new');
+  const finishUploading = await hold(phone, '/uploads');
   const finishReading = await hold(phone, '/me/agent/knowledge');
   await button(phone, 'Save file').click();
+  await shoot(phone, 'knowledge-file-uploading');
+  finishUploading();
   await expect(phone.getByText('Reading it')).toBeVisible();
   await shoot(phone, 'knowledge-file-reading');
   finishReading();
@@ -33,6 +36,9 @@ test('Knowledge from a file', async ({ world, openPhone }) => {
   await shoot(phone, 'knowledge-file-added');
   await button(phone, 'Done').click();
   await shoot(phone, 'knowledge-list');
+  await button(phone, /^price-list/).click();
+  await shoot(phone, 'knowledge-file-edit');
+  await phone.keyboard.press('Escape');
   await phone.getByRole('searchbox').fill('banjo');
   await expect(phone.getByText('Nothing matches')).toBeVisible();
   await shoot(phone, 'knowledge-no-match');

@@ -125,7 +125,7 @@ export const studio = {
   end: {
     add: 'Add an end date',
     label: 'Last day',
-    hint: 'After this day it stops using this.',
+    hint: 'Your Digital Self stops using it after this day.',
     remove: 'Remove the end date',
     until: 'Until {{date}}',
     ended: 'Ended {{date}}',
