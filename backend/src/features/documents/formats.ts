@@ -32,6 +32,14 @@ const pageOpening = /^[^<\w]*<(!doctype html|html)/i;
 /** RTF, PostScript and SVG are made of text, but read as text they would be noise. */
 const drawingOpening = /^\s*(\{\\rtf|%!PS|(<[?!][^>]*>\s*)*<svg)/;
 const tab = 9;
+const utf16Marks = ['fffe', 'feff'];
+
+/** A signature does not rule text out: "GIFT CARDS" opens like a GIF, and UTF-16 like MPEG sound. */
+function isText(sample: Buffer, signature: string): boolean {
+  if (utf16Marks.includes(sample.toString('hex', 0, 2))) return true;
+  if (sample.every((byte) => byte >= tab)) return true;
+  return !signature && chardet.detect(sample).encoding !== null;
+}
 
 /** Word and Excel wrap a locked file in a container whose directory has this entry. */
 async function isLockedOfficeFile(file: string): Promise<boolean> {
@@ -57,11 +65,8 @@ export async function detectFormat(
 
   const sample = await buffer(createReadStream(file, { end: sampleBytes - 1 }));
   if (!sample.length) throw new Refusal('file_no_text', { field: 'file' });
-  // Text can open with a signature by chance, as "GIFT CARDS" does. UTF-16 is full of zero bytes.
-  const isText =
-    sample.every((byte) => byte >= tab) || (!signature && chardet.detect(sample).encoding);
   const opening = sample.toString();
-  if (!isText || drawingOpening.test(opening)) return undefined;
+  if (!isText(sample, signature) || drawingOpening.test(opening)) return undefined;
   return (
     byExtension[path.extname(name).toLowerCase()] ?? (pageOpening.test(opening) ? 'html' : 'text')
   );
