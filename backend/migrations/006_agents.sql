@@ -60,8 +60,8 @@ CREATE TABLE agent_actions (
   output_message_id uuid,
   silence text,
   knowledge_ids uuid[] NOT NULL DEFAULT '{}',
-  -- All the knowledge in the reply's prompt, whether or not the model said that it used it.
-  prompt_knowledge_ids uuid[] NOT NULL DEFAULT '{}',
+  -- The id and digest of each item in the reply's prompt, whether or not the model cited it.
+  shown_knowledge jsonb,
   -- Set when the reply gave crisis resources: what noticed the need.
   referral text CHECK (referral IN ('phrase', 'model')),
   needs_you boolean NOT NULL,

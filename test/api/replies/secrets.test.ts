@@ -26,6 +26,8 @@ const withdrawals = Object.entries({
   deleted: ({ owner, params }) => owner.call('deleteKnowledge', { params }),
   narrowed: ({ owner, params }) =>
     owner.call('updateKnowledge', { params, body: { audience: 'close_friends' } }),
+  edited: ({ owner, params }) =>
+    owner.call('updateKnowledge', { params, body: { text: 'No code.' } }),
   ended: () => app.clock.set(app.clock.in(2000)),
   unfollowed: ({ owner, visitor }) => visitor.call('unfollow', { params: { id: owner.id } }),
 });

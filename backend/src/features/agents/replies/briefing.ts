@@ -1,8 +1,9 @@
-import { sql, type Queries, type Sql } from '../../../db/database';
+import { sql, type Queries } from '../../../db/database';
 import { isAdult } from '../../accounts/age';
 import { fromMessagesOf } from '../../messages/fragments';
 import { closeness } from '../../people/fragments';
 import type { Briefing, ReplyRequest, Turn } from '../writing/types';
+import { restsOnWithdrawnKnowledge } from './shownKnowledge';
 import { fromUnansweredMessages, type Wait } from './waitRepository';
 
 export const historyLength = 20;
@@ -27,15 +28,6 @@ export async function findBriefing(
     FROM agents agent, users owner, users person
     WHERE agent.owner_id = ${ownerId} AND owner.id = agent.owner_id AND person.id = ${personId}`);
   return { ...briefing, involvesMinor: births.some((born) => !isAdult(now, born)) };
-}
-
-/** Whether the row aliased `message` was written from knowledge that this person may no longer hear. */
-function restsOnWithdrawnKnowledge({ closeness, today }: Briefing): Sql {
-  return sql`EXISTS (
-    SELECT FROM agent_actions, unnest(knowledge_ids || prompt_knowledge_ids) shown (item_id)
-    WHERE output_message_id = message.id AND NOT EXISTS (
-      SELECT FROM knowledge_items item WHERE item.id = shown.item_id
-        AND item.audience <= ${closeness} AND (item.ends_on IS NULL OR item.ends_on >= ${today})))`;
 }
 
 /** The owner's side counts to the present, as an earlier reply may have landed after this wait began. */

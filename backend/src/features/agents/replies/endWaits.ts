@@ -5,6 +5,7 @@ import type { Context } from '../../../server/context';
 import { fromMessagesOf, lastSeqOf } from '../../messages/fragments';
 import type { Draft } from '../writing/types';
 import { reasonNotToAnswer } from './permission';
+import { digestsOf } from './shownKnowledge';
 import { announceActivity, type Thread } from './threadState';
 import { replyTimerKind } from './waitRepository';
 
@@ -34,11 +35,11 @@ export async function endWaits(
       cancelled AS (${cancelTimers(replyTimerKind, sql`SELECT id FROM ended`)})
     INSERT INTO agent_actions (
       id, owner_id, person_id, trigger, thread_id, source_id, first_seq, last_seq,
-      output_message_id, silence, knowledge_ids, needs_you, prompt_knowledge_ids, referral, created_at)
+      output_message_id, silence, knowledge_ids, needs_you, shown_knowledge, referral, created_at)
     SELECT id, owner_id, person_id, trigger, thread_id, source_id, first_seq,
       coalesce(last_seq, ${seqOfOwnersAnswer}, ${lastSeqOf(sql`wait.thread_id`)}),
       ${outputMessageId}::uuid, ${silence}::text, ${knowledgeIds}::uuid[], ${needsYou}::boolean,
-      ${promptKnowledgeIds}::uuid[], ${referral}::text, ${ctx.clock.now()}::timestamptz
+      ${digestsOf(promptKnowledgeIds)}, ${referral}::text, ${ctx.clock.now()}::timestamptz
     FROM ended wait ORDER BY due_at, first_seq
     RETURNING owner_id, thread_id`);
   await announceActivity(ctx, tx, threads);

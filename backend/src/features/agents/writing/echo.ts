@@ -1,5 +1,5 @@
 import type { Passage } from '../../knowledge/recall';
-import { instructions, sampleReply, silenceAllowed } from './instructions';
+import { instructions, silenceAllowed } from './instructions';
 import type { ReplyRequest } from './types';
 
 const wordsInPhrase = 8;
@@ -41,7 +41,6 @@ export function echoesPrompt(reply: string, request: ReplyRequest, notes: Passag
 
   return (
     quotedLine.test(reply) ||
-    said === sampleReply ||
     rulePhrases.some((phrase) => said.includes(phrase)) ||
     (repeats(persona, tellingLength.persona) &&
       !noteTexts.some((text) => text.includes(persona))) ||

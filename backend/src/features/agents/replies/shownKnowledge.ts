@@ -1,0 +1,19 @@
+import { sql, type Sql } from '../../../db/database';
+import type { Briefing } from '../writing/types';
+
+/** A JSON object that gives the present digest of each of these items, by its id. */
+export function digestsOf(knowledgeIds: string[]): Sql {
+  return sql`(
+    SELECT jsonb_object_agg(item.id, item.digest)
+    FROM knowledge_items item WHERE item.id = ANY (${knowledgeIds}::uuid[]))`;
+}
+
+/** Whether the row aliased `message` was written from text that this person may no longer hear. */
+export function restsOnWithdrawnKnowledge({ closeness, today }: Briefing): Sql {
+  return sql`EXISTS (
+    SELECT FROM agent_actions, jsonb_each_text(shown_knowledge) shown (item_id, digest)
+    WHERE output_message_id = message.id AND NOT EXISTS (
+      SELECT FROM knowledge_items item
+      WHERE item.id = shown.item_id::uuid AND item.digest = shown.digest
+        AND item.audience <= ${closeness} AND (item.ends_on IS NULL OR item.ends_on >= ${today})))`;
+}
