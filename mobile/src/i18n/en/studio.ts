@@ -106,7 +106,7 @@ export const studio = {
       'Your Digital Self forgets “{{title}}” at once. Replies it has already sent stay.',
   },
   file: {
-    formats: 'Reads PDF, Word, Excel, CSV, text, Markdown and HTML',
+    formats: 'PDF, Word, Excel, CSV, text, Markdown, HTML',
     newTitle: 'New file',
     editTitle: 'Edit file',
     addedTitle: 'File added',
@@ -125,7 +125,7 @@ export const studio = {
   end: {
     add: 'Add an end date',
     label: 'Last day',
-    hint: 'Your Digital Self stops using it after this day.',
+    hint: 'It isn’t used after this day.',
     remove: 'Remove the end date',
     until: 'Until {{date}}',
     ended: 'Ended {{date}}',
@@ -145,7 +145,7 @@ export const studio = {
     count_one: '{{count}} topic',
     count_other: '{{count}} topics',
     field: 'Topic',
-    placeholder: 'Something it shouldn’t discuss',
+    placeholder: 'Type a topic',
     add: 'Add topic',
     ideasTitle: 'Often avoided',
     ideas: ['Politics', 'Religion', 'My health', 'My family', 'My love life', 'Where I live'],
