@@ -31,7 +31,7 @@ test('an answer that is cut short is a failure', async () => {
 });
 
 test.runIf(models.embedding)('each text gets a vector of its own, all of one length', async () => {
-  const vectors = await models.embedding!.embed(['A mug costs €22.', '工作室十点开门', 'مرحبا']);
+  const vectors = await models.embedding.embed(['A mug costs €22.', '工作室十点开门', 'مرحبا']);
   expect(new Set(vectors.map(String)).size).toBe(3);
   expect(new Set(vectors.map((vector) => vector.length)).size).toBe(1);
 });

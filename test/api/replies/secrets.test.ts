@@ -80,7 +80,7 @@ test('deleting a message at each writing cannot keep the model writing', async (
     [...'12345678'].map((number) => thread.ask(`Is ${number} free?`)),
   );
   app.model.answer(async () => {
-    await thread.visitor.call('deleteMessage', { params: { id: burst.pop()!.id } });
+    await thread.visitor.call('deleteMessage', { params: { id: burst.pop().id } });
     return {};
   });
   await app.advance(theWait);
