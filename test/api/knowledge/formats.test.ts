@@ -54,7 +54,7 @@ test.each([
   ],
   [
     'gifts.md',
-    'GIFT CARDS\r\n\r\n\r\nFrom the café, **€10**.',
+    'GIFT CARDS\r\n\r\n\r\n\x1b[32mFrom the café, **€10**.',
     'GIFT CARDS\n\nFrom the café, **€10**.',
   ],
 ])('%s is read', async (name, bytes, text) => {

@@ -1,4 +1,5 @@
 import { buffer } from 'node:stream/consumers';
+import { stripVTControlCharacters } from 'node:util';
 import { limits, Refusal, storable } from '@meanwhile/contract';
 import type { DocumentFormat } from './formats';
 import type { Reading } from './runReader';
@@ -15,7 +16,7 @@ const readers: Record<DocumentFormat, (bytes: Buffer) => Promise<string>> = {
 };
 
 function tidy(text: string): string {
-  return storable(text)
+  return storable(stripVTControlCharacters(text))
     .normalize()
     .replace(/[\v\f]/g, '\n')
     .replace(/[^\P{Cc}\n\t]|[\u00ad\ufeff]/gu, '')

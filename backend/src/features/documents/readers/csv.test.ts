@@ -31,6 +31,11 @@ test('separators, quotes, a title and empty rows leave the rows as they are', ()
 
 test.each([
   ['no header', 'Mug,22\nBowl,30', 'Mug | 22\nBowl | 30'],
+  [
+    'a row of units',
+    'Item,Price,Height\n,€,(cm)\nMug,22,9',
+    'Item: Mug | Price €: 22 | Height (cm): 9',
+  ],
   ['one column', 'Mug\nBowl', 'Mug\nBowl'],
   ['years as names', ',2026,2027\nMug,20,22', 'Mug | 2026: 20 | 2027: 22'],
   [

@@ -3,6 +3,7 @@ type Row = string[];
 const figure = /^\P{L}*\d\P{L}*$/u;
 const timeOfDay = /^\d[\d:.]* ?[ap]m\b/i;
 const yearOrDate = /^(19|20)\d\d(-\d\d){0,2}$/;
+const unit = /^([\p{Sc}%]|[([].{1,12}[)\]])$/u;
 const longestFigure = 40;
 
 function isValue(cell: string): boolean {
@@ -42,6 +43,18 @@ function findHeader(rows: Row[]): number | undefined {
   });
 }
 
+/** Such a row holds only signs, such as € or (cm), that belong to the figures below it. */
+function isUnitsRow(row: Row): boolean {
+  return !row[0] && filledIn(row).every((cell) => unit.test(cell));
+}
+
+function namedLines(body: Row[], header: Row): string[] {
+  const [units = [], ...rest] = body;
+  if (!rest.length || !isUnitsRow(units)) return body.map((row) => namedLine(row, header));
+  const names = header.map((name, column) => `${name} ${units[column] ?? ''}`.trim());
+  return rest.map((row) => namedLine(row, names));
+}
+
 function linesOf(table: Row[]): string[] {
   const rows = table.filter(widthOf);
   const at = findHeader(rows) ?? rows.length;
@@ -49,7 +62,7 @@ function linesOf(table: Row[]): string[] {
   const names = plainLine(header);
   const body = rows.slice(at + 1).filter((row) => plainLine(row) !== names);
   if (!body.length) return rows.map(plainLine);
-  return [...rows.slice(0, at).map(plainLine), ...body.map((row) => namedLine(row, header))];
+  return [...rows.slice(0, at).map(plainLine), ...namedLines(body, header)];
 }
 
 /** A sheet's next table shows itself by a gap, a title, a row of names and a row of values. */
