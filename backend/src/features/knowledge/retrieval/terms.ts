@@ -10,11 +10,14 @@ const optionalMarks = /[\u0300-\u036f]|[\u0591-\u05bd]|[\u064b-\u065f]|\u0640/g;
 const segmenter = new Intl.Segmenter('und', { granularity: 'word' });
 const gramLength = { spaced: 4, unspaced: 2 };
 
-/** FNV-1a, cut to the 30 bits that V8 holds without allocating. */
+// As many as V8 holds without allocating.
+export const termBits = 30;
+
+/** FNV-1a. */
 function hash(text: string, start: number, end: number): number {
   let value = 0x811c9dc5;
   for (let at = start; at < end; at++) value = Math.imul(value ^ text.charCodeAt(at), 0x01000193);
-  return (value ^ (value >>> 30)) & 0x3fffffff;
+  return (value ^ (value >>> termBits)) & ((1 << termBits) - 1);
 }
 
 /**

@@ -9,12 +9,13 @@ export interface Vectors {
 
 /** Each vector gets its own scale, which a cosine ignores. */
 export function quantise(embeddings: number[][]): Int8Array {
-  return Int8Array.from(
-    embeddings.flatMap((embedding) => {
-      const largest = Math.max(...embedding.map(Math.abs)) || 1;
-      return embedding.map((value) => Math.round((value / largest) * 127));
-    }),
-  );
+  const values = new Int8Array(embeddings.length * (embeddings[0]?.length ?? 0));
+  let end = 0;
+  for (const embedding of embeddings) {
+    const largest = embedding.reduce((most, value) => Math.max(most, Math.abs(value)), 0) || 1;
+    for (const value of embedding) values[end++] = Math.round((value / largest) * 127);
+  }
+  return values;
 }
 
 export function toVectors(values: Int8Array, dimensions: number): Vectors {

@@ -1,4 +1,4 @@
-import { termsOf } from './terms';
+import { termBits, termsOf } from './terms';
 import { takeTurn } from './turns';
 
 /** An inverted index of a run of passages, in flat arrays that cost the garbage collector nothing. */
@@ -15,45 +15,74 @@ export interface WordIndex {
   lengths: Uint16Array;
 }
 
-const passagesPerIndex = 1024;
+const passagesPerIndex = 512;
 const passagesPerTurn = 32;
+const digitBits = 10;
+const digits = 1 << digitBits;
+
+/** The positions of the terms, in ascending order of term. A radix sort: stable, and linear. */
+function sortedOrder(terms: number[]): Uint32Array {
+  let order = new Uint32Array(terms.length);
+  for (let at = 0; at < order.length; at++) order[at] = at;
+  for (let shift = 0; shift < termBits; shift += digitBits) {
+    const digitOf = (term = 0): number => (term >>> shift) & (digits - 1);
+    const ends = new Uint32Array(digits);
+    for (const term of terms) ends[digitOf(term)] = (ends[digitOf(term)] ?? 0) + 1;
+    for (let digit = 0, sum = 0; digit < ends.length; digit++)
+      ends[digit] = sum += ends[digit] ?? 0;
+
+    const next = new Uint32Array(terms.length);
+    for (let from = order.length - 1; from >= 0; from--) {
+      const at = order[from] ?? 0;
+      const digit = digitOf(terms[at]);
+      const to = (ends[digit] ?? 0) - 1;
+      ends[digit] = to;
+      next[to] = at;
+    }
+    order = next;
+  }
+  return order;
+}
 
 async function buildIndex(heading: string, passages: string[]): Promise<WordIndex> {
-  const holders = new Map<number, number[]>();
+  const found: number[] = [];
+  const holders: number[] = [];
   const lengths = new Uint16Array(passages.length);
-  let total = 0;
   for (const [number, passage] of passages.entries()) {
     if (number % passagesPerTurn === 0) await takeTurn();
-    const found = termsOf(heading + passage);
-    lengths[number] = found.length;
-    total += found.length;
-    for (const term of found) {
-      const list = holders.get(term);
-      if (list) list.push(number);
-      else holders.set(term, [number]);
+    const inPassage = termsOf(heading + passage);
+    lengths[number] = inPassage.length;
+    for (const term of inPassage) {
+      found.push(term);
+      holders.push(number);
     }
   }
+  return { ...invert(found, holders), lengths };
+}
 
-  const terms = Uint32Array.from(holders.keys()).sort();
-  const starts = new Uint32Array(terms.length + 1);
-  const postings = new Uint16Array(total);
-  const repeats = new Uint8ClampedArray(total);
+function invert(found: number[], holders: number[]): Omit<WordIndex, 'lengths'> {
+  const terms: number[] = [];
+  const starts: number[] = [];
+  const postings = new Uint16Array(found.length);
+  const repeats = new Uint8ClampedArray(found.length);
   let end = 0;
-  terms.forEach((term, position) => {
-    let previous = -1;
-    for (const number of holders.get(term) ?? []) {
-      if (number !== previous) postings[end++] = number;
-      repeats[end - 1] = (repeats[end - 1] ?? 0) + 1;
-      previous = number;
+  for (const at of sortedOrder(found)) {
+    const term = found[at] ?? 0;
+    const holder = holders[at] ?? 0;
+    const isNewTerm = term !== terms.at(-1);
+    if (isNewTerm) {
+      terms.push(term);
+      starts.push(end);
     }
-    starts[position + 1] = end;
-  });
+    if (isNewTerm || holder !== postings[end - 1]) postings[end++] = holder;
+    repeats[end - 1] = (repeats[end - 1] ?? 0) + 1;
+  }
+  starts.push(end);
   return {
-    terms,
-    starts,
+    terms: new Uint32Array(terms),
+    starts: new Uint32Array(starts),
     postings: postings.slice(0, end),
     repeats: repeats.slice(0, end),
-    lengths,
   };
 }
 
@@ -67,11 +96,14 @@ export async function indexWords(heading: string, passages: string[]): Promise<W
 
 /** Where a term's postings start and end. */
 export function postingRange({ terms, starts }: WordIndex, term: number): [number, number] {
-  let low = 0;
-  for (let high = terms.length; low < high;) {
-    const middle = (low + high) >>> 1;
-    if ((terms[middle] ?? 0) < term) low = middle + 1;
-    else high = middle;
+  // Hashes are spread evenly, so a term's value says about where it is. A few steps do the rest.
+  const last = terms.length - 1;
+  let at = 0;
+  for (let guess = 0; guess < 3; guess++) {
+    const distance = (((term - (terms[at] ?? 0)) * last) / (1 << termBits)) | 0;
+    at = Math.max(0, Math.min(last, at + distance));
   }
-  return terms[low] === term ? [starts[low] ?? 0, starts[low + 1] ?? 0] : [0, 0];
+  while (at > 0 && (terms[at] ?? 0) > term) at--;
+  while (at < last && (terms[at] ?? 0) < term) at++;
+  return terms[at] === term ? [starts[at] ?? 0, starts[at + 1] ?? 0] : [0, 0];
 }
