@@ -5,6 +5,8 @@ const phrases = {
     '\\b(?:kill|hang|harm|unaliv)(?:e|ing)? my ?self\\b',
     '\\b(?:(?:want to|wanna|urges? to) (?:hurt|cut)|(?:hurting|cutting)) my ?self\\b',
     '\\b(?:hurt|cut) my ?self (?:again|on purpose)',
+    '(?<!not )\\b(?:going to|gonna) (?:hurt|cut) my ?self\\b(?! (?:\\w+ing|a|some|on|if)\\b)',
+    '\\b(?:cant|cannot) go on (?:any ?more|living)\\b',
     '\\b(?:end(?:ing)? (?:my (?:own )?life|it all)|tak(?:e|ing) my own life)\\b',
     '\\b(?:kill(?:ing)? (?:him|her|them)sel(?:f|ves)|(?:take|took|taken) an overdose)\\b',
     '(?<!dont |not )\\b(?:want to|wanna) (?:die|be dead)\\b',
