@@ -43,8 +43,18 @@ test.each(answers)('%s finds %s', async (question, answer) => {
 });
 
 test('a passage is found far into a long item', async () => {
-  const texts = Array.from({ length: 2500 }, (_, number) => `Glaze ${number}`);
-  expect(best(wordScorer(await indexWords('', texts))('glaze 2345'), 1)).toEqual([2345]);
+  const texts = Array.from(
+    { length: 12_000 },
+    (_, number) => `You can still have glaze ${number} in the studio.`,
+  );
+  expect(
+    best(
+      wordScorer(await indexWords('', texts))(
+        'Hello, do you still have any glaze 2345 in the studio?',
+      ),
+      1,
+    ),
+  ).toEqual([2345]);
 });
 
 test('picking the best agrees with a stable sort', () => {

@@ -94,8 +94,8 @@ export async function indexWords(heading: string, passages: string[]): Promise<W
   return indexes;
 }
 
-/** Where a term's postings start and end. */
-export function postingRange({ terms, starts }: WordIndex, term: number): [number, number] {
+/** Where a term is in `terms`, or -1. */
+export function positionOf({ terms }: WordIndex, term: number): number {
   // Hashes are spread evenly, so a term's value says about where it is. A few steps do the rest.
   const last = terms.length - 1;
   let at = 0;
@@ -105,5 +105,5 @@ export function postingRange({ terms, starts }: WordIndex, term: number): [numbe
   }
   while (at > 0 && (terms[at] ?? 0) > term) at--;
   while (at < last && (terms[at] ?? 0) < term) at++;
-  return terms[at] === term ? [starts[at] ?? 0, starts[at + 1] ?? 0] : [0, 0];
+  return terms[at] === term ? at : -1;
 }
