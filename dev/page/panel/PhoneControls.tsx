@@ -15,6 +15,8 @@ const switchLabels: Record<PhoneSwitch, string> = {
   offline: 'Go offline',
   'deny-camera': 'Deny camera',
   'deny-photos': 'Deny photos',
+  'deny-microphone': 'Deny mic',
+  'deny-location': 'Deny location',
 };
 
 function Switch({ memory, name }: { memory: PhoneMemory; name: PhoneSwitch }): ReactElement {

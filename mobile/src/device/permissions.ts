@@ -1,4 +1,4 @@
-export type Permission = 'camera' | 'photos';
+export type Permission = 'camera' | 'microphone' | 'photos' | 'location';
 
 export interface Permissions {
   /** Asks the person if they have not decided yet, and tells whether the app may go ahead. */

@@ -1,4 +1,4 @@
-import { check, request } from 'react-native-permissions';
+import { checkMultiple, requestMultiple } from 'react-native-permissions';
 import { beforeEach, expect, it, vi } from 'vitest';
 import { permissions } from './permissions';
 
@@ -8,10 +8,14 @@ vi.mock('react-native', () => ({ Platform: { select: (choices) => choices[phone.
 vi.mock('react-native-permissions', () => ({
   PERMISSIONS: {
     IOS: { CAMERA: 'ios camera', PHOTO_LIBRARY: 'ios photos' },
-    ANDROID: { CAMERA: 'android camera' },
+    ANDROID: {
+      CAMERA: 'android camera',
+      ACCESS_FINE_LOCATION: 'fine',
+      ACCESS_COARSE_LOCATION: 'coarse',
+    },
   },
-  check: vi.fn(),
-  request: vi.fn(),
+  checkMultiple: vi.fn(),
+  requestMultiple: vi.fn(),
 }));
 
 beforeEach(() => {
@@ -26,21 +30,28 @@ it.each([
   ['blocked', false],
   ['unavailable', false],
 ])('takes "%s" as %s', async (status, isAllowed) => {
-  vi.mocked(request).mockResolvedValue(status);
+  vi.mocked(requestMultiple).mockResolvedValue({ 'ios photos': status });
   expect(await permissions.request('photos')).toBe(isAllowed);
-  expect(request).toHaveBeenCalledWith('ios photos');
+  expect(requestMultiple).toHaveBeenCalledWith(['ios photos']);
 });
 
 it.each(['ios', 'android'])('checks the camera on %s without asking', async (system) => {
   phone.system = system;
-  vi.mocked(check).mockResolvedValue('denied');
+  vi.mocked(checkMultiple).mockResolvedValue({ [`${system} camera`]: 'denied' });
   expect(await permissions.isGranted('camera')).toBe(false);
-  expect(check).toHaveBeenCalledWith(`${system} camera`);
-  expect(request).not.toHaveBeenCalled();
+  expect(checkMultiple).toHaveBeenCalledWith([`${system} camera`]);
+  expect(requestMultiple).not.toHaveBeenCalled();
 });
 
 it('opens photos on Android without asking', async () => {
   phone.system = 'android';
   expect(await permissions.request('photos')).toBe(true);
-  expect(request).not.toHaveBeenCalled();
+  expect(requestMultiple).not.toHaveBeenCalled();
+});
+
+it('makes do with an approximate location on Android', async () => {
+  phone.system = 'android';
+  vi.mocked(requestMultiple).mockResolvedValue({ fine: 'blocked', coarse: 'granted' });
+  expect(await permissions.request('location')).toBe(true);
+  expect(requestMultiple).toHaveBeenCalledWith(['fine', 'coarse']);
 });

@@ -1,28 +1,39 @@
 import { Platform } from 'react-native';
 import {
-  check,
+  checkMultiple,
   openSettings,
   PERMISSIONS,
-  request,
+  requestMultiple,
   type Permission as SystemPermission,
 } from 'react-native-permissions';
 import type { Permission, Permissions } from '../permissions';
 
-/** Null where the system needs no permission, as for Android's photo picker. */
-const systemPermissions: Record<Permission, Record<'ios' | 'android', SystemPermission | null>> = {
-  camera: { ios: PERMISSIONS.IOS.CAMERA, android: PERMISSIONS.ANDROID.CAMERA },
-  photos: { ios: PERMISSIONS.IOS.PHOTO_LIBRARY, android: null },
+const { ANDROID, IOS } = PERMISSIONS;
+
+/** Any one of a list is enough. It is empty where none is needed, as for Android's photo picker. */
+const systemPermissions: Record<Permission, Record<'ios' | 'android', SystemPermission[]>> = {
+  camera: { ios: [IOS.CAMERA], android: [ANDROID.CAMERA] },
+  microphone: { ios: [IOS.MICROPHONE], android: [ANDROID.RECORD_AUDIO] },
+  photos: { ios: [IOS.PHOTO_LIBRARY], android: [] },
+  location: {
+    ios: [IOS.LOCATION_WHEN_IN_USE],
+    // Android wants both in one request, and lets the person grant only the approximate one.
+    android: [ANDROID.ACCESS_FINE_LOCATION, ANDROID.ACCESS_COARSE_LOCATION],
+  },
 };
 
-async function isAllowed(permission: Permission, getStatus: typeof check): Promise<boolean> {
-  const systemPermission = Platform.select(systemPermissions[permission]);
-  if (!systemPermission) return true;
-  const status = await getStatus(systemPermission);
-  return status === 'granted' || status === 'limited';
+async function isAllowed(
+  permission: Permission,
+  getStatuses: typeof checkMultiple,
+): Promise<boolean> {
+  const needed = Platform.select(systemPermissions[permission]);
+  if (!needed?.length) return true;
+  const statuses = Object.values(await getStatuses(needed));
+  return statuses.some((status) => status === 'granted' || status === 'limited');
 }
 
 export const permissions: Permissions = {
-  request: (permission) => isAllowed(permission, request),
-  isGranted: (permission) => isAllowed(permission, check),
+  request: (permission) => isAllowed(permission, requestMultiple),
+  isGranted: (permission) => isAllowed(permission, checkMultiple),
   openSettings: () => openSettings('application'),
 };

@@ -6,6 +6,7 @@ import { device } from './device';
 import { failures } from './failures';
 import { onboarding } from './onboarding';
 import { people } from './people';
+import { permissions } from './permissions';
 import { rehearsal } from './rehearsal';
 import { self } from './self';
 import { studio } from './studio';
@@ -19,6 +20,7 @@ export const en = {
   failures,
   onboarding,
   people,
+  permissions,
   rehearsal,
   self,
   studio,

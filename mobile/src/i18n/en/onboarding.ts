@@ -62,19 +62,4 @@ export const onboarding = {
     signOutMessage:
       'Drafts and unsent messages are removed from this phone. If your Digital Self is on, it keeps answering.',
   },
-  permissions: {
-    openSettings: 'Open settings',
-    settings: 'Settings',
-    notNow: 'Not now',
-    camera: {
-      title: 'Allow the camera',
-      why: 'Meanwhile uses the camera only when you take a photo. You can allow it in your phone’s settings.',
-      off: 'Camera access is off.',
-    },
-    photos: {
-      title: 'Allow your photos',
-      why: 'Meanwhile uses only the photos that you pick. You can allow it in your phone’s settings.',
-      off: 'Photo access is off.',
-    },
-  },
 };
