@@ -50,6 +50,7 @@ const refusals = {
   file_too_complex: [422, 'That file is too complex to read. Split it into smaller files.'],
   file_damaged: [422, 'That file is damaged. Save or export it again.'],
   photo_unreadable: [422, 'We couldn’t read that file as a photo.'],
+  recording_unreadable: [422, 'We couldn’t read that video or sound. Use MP4, MOV, WebM or M4A.'],
 
   rate_limited: [429, 'That was a lot at once. Wait a little and try again.'],
 

@@ -60,7 +60,18 @@ it('delivers a search exactly as typed', async () => {
 
 it('uploads with progress, refreshing a stale token on the way', async () => {
   const { server, http } = await signedInClient();
-  const stored = { id: randomUUID(), url: '/media/photo' };
+  const stored = {
+    id: randomUUID(),
+    url: '/media/photo',
+    kind: 'image',
+    name: null,
+    bytes: 900,
+    width: 60,
+    height: 40,
+    durationSec: null,
+    thumbnailUrl: null,
+    placeholder: null,
+  };
   const upload = { file: { uri: 'a', name: 'a.png', mimeType: 'image/png' }, onProgress: vi.fn() };
   server.answers.upload = () => stored;
   server.expireAccessTokens();

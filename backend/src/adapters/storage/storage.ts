@@ -7,7 +7,7 @@ export interface ByteRange {
 }
 
 export interface Storage {
-  write(key: string, content: Readable): Promise<void>;
+  write(key: string, content: Readable, bytes: number): Promise<void>;
   /** Undefined if nothing is stored under the key. */
   size(key: string): Promise<number | undefined>;
   read(key: string, range?: ByteRange): Promise<Readable>;

@@ -1,7 +1,7 @@
 import { Refusal, type RouteRequest, type User } from '@meanwhile/contract';
 import type { Context } from '../../server/context';
 import { presentPerson } from '../people/fragments';
-import { requireOwnUpload } from '../uploads/service';
+import { attachUploads, releaseUploads, requireOwnUpload } from '../uploads/service';
 import { isAdult } from './age';
 import { getUser, updateUser, type StoredUser } from './repository';
 import { knownTimeZone } from './timeZones';
@@ -30,10 +30,15 @@ export async function updateAccount(
   if (changes.isAdultConfirmed && !isAdult(ctx.clock.now(), await getUser(ctx.db, userId))) {
     throw new Refusal('adults_only', { field: 'isAdultConfirmed' });
   }
-  const user = await updateUser(ctx.db, userId, {
+  const stored = {
     ...changes,
     timeZone: timeZone && (await knownTimeZone(ctx, timeZone)),
     avatarKey: avatarUploadId && (await avatarKeyOf(ctx, userId, avatarUploadId)),
+  };
+  return ctx.db.transaction(async (tx) => {
+    const user = await updateUser(tx, userId, stored);
+    if (avatarUploadId !== undefined) await releaseUploads(ctx, tx, userId);
+    if (avatarUploadId) await attachUploads(tx, userId, [avatarUploadId], userId, 'avatarUploadId');
+    return presentUser(ctx, user);
   });
-  return presentUser(ctx, user);
 }

@@ -12,7 +12,7 @@ import { mapPage, readCursor, toPage } from '../../db/paging';
 import type { Context } from '../../server/context';
 import { reviseAgent } from '../agents/revision';
 import { readUploadText } from '../documents/service';
-import { holdDocument, releaseDocument, requireOwnUpload } from '../uploads/service';
+import { attachUploads, releaseUploads, requireOwnUpload } from '../uploads/service';
 import {
   deleteItem,
   findByClientId,
@@ -78,9 +78,13 @@ export async function addKnowledge(
     const addedBefore = body.clientId && (await findByClientId(tx, ownerId, body.clientId));
     if (addedBefore) return addedBefore;
 
-    if (body.kind === 'file') await holdDocument(tx, body.uploadId);
+    // It may have been discarded while it was being read.
+    if (body.kind === 'file') await requireOwnUpload(tx, ownerId, body.uploadId, 'uploadId');
     const fields = { ...body, ...content, agentId };
     const item = await insertItem(tx, fields, ctx.clock.now());
+    if (body.kind === 'file') {
+      await attachUploads(tx, ownerId, [body.uploadId], item.id, 'uploadId');
+    }
     await refuseIfOverfull(tx, ownerId);
     await indexKnowledge(ctx, tx, item.id);
     return item;
@@ -122,6 +126,6 @@ export function deleteKnowledge(ctx: Context, ownerId: string, id: string): Prom
     const { agentId } = await reviseAgent(tx, ownerId);
     const deleted = await deleteItem(tx, agentId, id);
     if (!deleted) throw new Refusal('not_found');
-    if (deleted.uploadId) await releaseDocument(ctx, tx, deleted.uploadId);
+    if (deleted.uploadId) await releaseUploads(ctx, tx, id);
   });
 }

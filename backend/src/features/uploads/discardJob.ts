@@ -1,13 +1,14 @@
 import type { Job } from '../../jobs/worker';
-import { deleteIfUnused } from './repository';
+import { deleteIfUnheld } from './repository';
 
-/** Removes a document that nothing uses. Its row stays until storage has let go of the file. */
+/** Removes an upload that nothing holds. Its row stays until storage has let go of its files. */
 export const discardJob: Job = {
   kind: 'discard_upload',
   concurrency: () => 2,
   run: (ctx, timer) =>
     ctx.db.transaction(async (tx) => {
-      const upload = await deleteIfUnused(tx, timer.subjectId);
-      if (upload) await ctx.storage.remove(upload.key);
+      const media = await deleteIfUnheld(tx, timer.subjectId);
+      if (media) await ctx.storage.remove(media.key);
+      if (media?.thumbnailKey) await ctx.storage.remove(media.thumbnailKey);
     }),
 };

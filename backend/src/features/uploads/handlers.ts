@@ -6,8 +6,10 @@ import { storeUpload } from './service';
 const uploadsPerPerson = { name: 'uploads', times: 100, seconds: 10 * 60 };
 
 export const uploadHandlers: HandlersOf<typeof uploadRoutes> = {
-  async upload(ctx, { userId, request }) {
+  async upload(ctx, { userId, query, request }) {
     await ctx.rateLimiter.spend(uploadsPerPerson, userId);
-    return receiveFile(request, (file, name) => storeUpload(ctx, userId, file, name));
+    return receiveFile(request, (file, name) =>
+      storeUpload(ctx, userId, file, name, query.posterId),
+    );
   },
 };

@@ -1,9 +1,7 @@
-import { randomUUID } from 'node:crypto';
-import { Readable } from 'node:stream';
+import { writeFile } from 'node:fs/promises';
 import { Refusal } from '@meanwhile/contract';
-import sharp, { type OutputInfo } from 'sharp';
-import type { Storage } from '../../adapters/storage/storage';
-import type { StoredMedia } from './repository';
+import sharp, { type OutputInfo, type Sharp, type SharpOptions } from 'sharp';
+import type { Prepared } from './media';
 
 export const photoTypes = [
   'image/jpeg',
@@ -14,18 +12,19 @@ export const photoTypes = [
   'image/avif',
 ];
 
-const longestSide = 2048;
-const thumbnailSide = 256;
+const longestSide = { photo: 2048, thumbnail: 640, placeholder: 16 };
 
 // Each file is read once and then deleted, and the cache would hold it open.
 sharp.cache(false);
 
+function within(side: number, picture: Sharp): Sharp {
+  return picture.resize(side, side, { fit: 'inside', withoutEnlargement: true });
+}
+
 /** sharp writes no metadata unless asked, so the place and the camera are left behind. */
-async function reencode(file: string): Promise<{ data: Buffer; info: OutputInfo }> {
+async function reencode(picture: Sharp): Promise<{ data: Buffer; info: OutputInfo }> {
   try {
-    // Some phones write JPEGs that are sound but raise warnings.
-    return await sharp(file, { autoOrient: true, failOn: 'error' })
-      .resize(longestSide, longestSide, { fit: 'inside', withoutEnlargement: true })
+    return await within(longestSide.photo, picture)
       .flatten({ background: 'white' })
       .jpeg({ quality: 85 })
       .timeout({ seconds: 20 })
@@ -35,14 +34,24 @@ async function reencode(file: string): Promise<{ data: Buffer; info: OutputInfo 
   }
 }
 
-export async function storePhoto(storage: Storage, file: string): Promise<StoredMedia> {
-  const { data, info } = await reencode(file);
-  const thumbnail = await sharp(data).resize(thumbnailSide, thumbnailSide).jpeg().toBuffer();
-  const key = `${randomUUID()}.jpg`;
-  const thumbnailKey = `${randomUUID()}.jpg`;
-  await Promise.all([
-    storage.write(key, Readable.from(data)),
-    storage.write(thumbnailKey, Readable.from(thumbnail)),
+/** Takes the path of a picture, or bare pixels with their layout. */
+export async function preparePhoto(
+  source: string | Uint8ClampedArray,
+  output: string,
+  raw?: SharpOptions['raw'],
+): Promise<Prepared> {
+  // Some phones write JPEGs that are sound but raise warnings.
+  const { data, info } = await reencode(sharp(source, { raw, autoOrient: true, failOn: 'error' }));
+  const [thumbnail, tiny] = await Promise.all([
+    within(longestSide.thumbnail, sharp(data)).jpeg().toBuffer(),
+    within(longestSide.placeholder, sharp(data)).jpeg({ quality: 60 }).toBuffer(),
+    writeFile(output, data),
   ]);
-  return { kind: 'image', key, thumbnailKey, width: info.width, height: info.height };
+  const placeholder = `data:image/jpeg;base64,${tiny.toString('base64')}`;
+  return {
+    file: output,
+    extension: '.jpg',
+    thumbnail,
+    facts: { kind: 'image', width: info.width, height: info.height, placeholder },
+  };
 }

@@ -1,11 +1,9 @@
 import { createWriteStream } from 'node:fs';
-import { mkdtemp, rm } from 'node:fs/promises';
 import type { IncomingMessage } from 'node:http';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 import { finished, pipeline } from 'node:stream/promises';
 import { limits, Refusal } from '@meanwhile/contract';
 import busboy, { type Busboy } from 'busboy';
+import { withScratchFile } from './scratchFile';
 
 const field = 'file';
 /** Room for the boundaries and headers around the file. */
@@ -63,14 +61,12 @@ export async function receiveFile<Result>(
   use: (file: string, name: string) => Promise<Result>,
 ): Promise<Result> {
   const form = openForm(request);
-  const folder = await mkdtemp(path.join(tmpdir(), 'meanwhile-upload-'));
-  const file = path.join(folder, field);
-  try {
-    const name = await saveFile(request, form, file);
-    return await use(file, name);
-  } finally {
-    request.unpipe(form).resume();
-    form.destroy();
-    await rm(folder, { recursive: true, maxRetries: 2 });
-  }
+  return withScratchFile(async (file) => {
+    try {
+      return await use(file, await saveFile(request, form, file));
+    } finally {
+      request.unpipe(form).resume();
+      form.destroy();
+    }
+  });
 }

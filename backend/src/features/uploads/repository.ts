@@ -1,48 +1,77 @@
-import { sql, type Queries } from '../../db/database';
-import type { DocumentFormat } from '../documents/formats';
+import { sql, type Queries, type Transaction } from '../../db/database';
+import type { StoredMedia } from './media';
 
-export interface StoredMedia {
-  kind: 'image' | 'document';
-  /** Its extension decides the type that the file is served as. */
-  key: string;
-  name?: string | null;
-  format?: DocumentFormat | null;
-  thumbnailKey: string | null;
-  width: number | null;
-  height: number | null;
+export interface OwnUpload {
+  ownerId: string;
+  uploadId: string;
+}
+
+export interface Hold {
+  holderId: string;
+  uploadId: string;
 }
 
 export function insertUpload(
   db: Queries,
   ownerId: string,
-  { kind, key, name, format, thumbnailKey, width, height }: StoredMedia,
+  media: StoredMedia,
   now: Date,
 ): Promise<{ id: string }> {
   return db.one(sql`
-    INSERT INTO uploads
-      (owner_id, kind, key, name, format, thumbnail_key, width, height, created_at)
-    VALUES (${ownerId}, ${kind}, ${key}, ${name}, ${format}, ${thumbnailKey},
-      ${width}, ${height}, ${now})
+    INSERT INTO uploads (owner_id, media, created_at)
+    VALUES (${ownerId}, ${JSON.stringify(media)}, ${now})
     RETURNING id`);
 }
 
-export function findUpload(
+/**
+ * Answers in the order asked, with undefined for one that is missing or someone else's. Those found
+ * cannot be discarded until the transaction ends.
+ */
+export async function findOwnUploads(
   db: Queries,
-  ownerId: string,
+  wanted: OwnUpload[],
+): Promise<(StoredMedia | undefined)[]> {
+  if (wanted.length === 0) return [];
+  const rows = await db.rows<{ place: number; media: StoredMedia }>(sql`
+    SELECT wanted.place, uploads.media
+    FROM unnest(
+      ${wanted.map(({ uploadId }) => uploadId)}::uuid[],
+      ${wanted.map(({ ownerId }) => ownerId)}::uuid[]
+    ) WITH ORDINALITY AS wanted (id, owner_id, place)
+    JOIN uploads USING (id, owner_id)
+    FOR KEY SHARE OF uploads`);
+  const found = new Map(rows.map(({ place, media }) => [place - 1, media]));
+  return wanted.map((_, index) => found.get(index));
+}
+
+/** For uploads that `findOwnUploads` has found in the same transaction. */
+export async function holdUploads(tx: Transaction, holds: Hold[]): Promise<void> {
+  if (holds.length === 0) return;
+  await tx.run(sql`
+    INSERT INTO upload_holds (holder_id, upload_id)
+    SELECT * FROM unnest(
+      ${holds.map(({ holderId }) => holderId)}::uuid[],
+      ${holds.map(({ uploadId }) => uploadId)}::uuid[]
+    )
+    ON CONFLICT DO NOTHING`);
+}
+
+/** Answers with the uploads that were held. */
+export async function deleteHolds(tx: Transaction, holderIds: string[]): Promise<string[]> {
+  const rows = await tx.rows<{ uploadId: string }>(sql`
+    DELETE FROM upload_holds WHERE holder_id = ANY (${holderIds}::uuid[]) RETURNING upload_id`);
+  return [...new Set(rows.map(({ uploadId }) => uploadId))];
+}
+
+export async function deleteIfUnheld(
+  tx: Transaction,
   id: string,
 ): Promise<StoredMedia | undefined> {
-  return db.first(sql`
-    SELECT kind, key, name, format, thumbnail_key, width, height FROM uploads
-    WHERE id = ${id} AND owner_id = ${ownerId}`);
-}
-
-/** Answers with whether the upload still exists. */
-export async function changeUses(db: Queries, id: string, change: 1 | -1): Promise<boolean> {
-  return Boolean(
-    await db.first(sql`UPDATE uploads SET uses = uses + ${change} WHERE id = ${id} RETURNING id`),
-  );
-}
-
-export function deleteIfUnused(db: Queries, id: string): Promise<{ key: string } | undefined> {
-  return db.first(sql`DELETE FROM uploads WHERE id = ${id} AND uses = 0 RETURNING key`);
+  // Locked first, so that the next statement sees a hold that was still being committed.
+  await tx.run(sql`SELECT id FROM uploads WHERE id = ${id} FOR UPDATE`);
+  const deleted = await tx.first<{ media: StoredMedia }>(sql`
+    DELETE FROM uploads
+    WHERE id = ${id} AND NOT EXISTS (SELECT FROM upload_holds WHERE upload_id = uploads.id)
+    RETURNING media`);
+  return deleted?.media;
 }
