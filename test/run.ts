@@ -10,6 +10,12 @@ interface Tally {
   failed: number;
 }
 
+const suites = {
+  usual: { vitestConfig: 'vitest.config.ts', browserProject: 'journeys' },
+  services: { vitestConfig: 'test/services/vitest.config.ts', browserProject: 'services' },
+};
+const suite = process.argv[2] === 'services' ? suites.services : suites.usual;
+
 const folder = mkdtempSync(path.join(tmpdir(), 'meanwhile-reports-'));
 const reportFile = path.join(folder, 'report.json');
 process.on('exit', () => rmSync(folder, { recursive: true }));
@@ -28,12 +34,18 @@ function run<Report>(command: string, args: string[], count: (report: Report) =>
 
 const inNode = run<JsonTestResults>(
   'vitest',
-  ['run', '--reporter=default', '--reporter=json', `--outputFile.json=${reportFile}`],
+  [
+    'run',
+    `--config=${suite.vitestConfig}`,
+    '--reporter=default',
+    '--reporter=json',
+    `--outputFile.json=${reportFile}`,
+  ],
   (report) => ({ passed: report.numPassedTests, failed: report.numFailedTests }),
 );
 const inBrowser = run<JSONReport>(
   'playwright',
-  ['test', '--project=journeys', '--reporter=list,json'],
+  ['test', `--project=${suite.browserProject}`, '--reporter=list,json'],
   ({ stats }) => ({ passed: stats.expected, failed: stats.unexpected + stats.flaky }),
 );
 
