@@ -31,6 +31,15 @@ CREATE TABLE messages (
   by_agent boolean NOT NULL,
   kind text NOT NULL,
   body text NOT NULL,
+  -- A copy of the upload's row, so that a page of messages needs no join.
+  media jsonb,
+  waveform smallint[],
+  -- What was heard in a voice note: null until it is listened to, empty if it held no words.
+  transcript text,
+  lat double precision,
+  lng double precision,
+  lang text,
+  call jsonb,
   created_at timestamptz NOT NULL,
   -- A deleted message keeps an empty row, marked with the conversation's last number at the time.
   -- That tells a phone that catches up which deletions it may have missed.
@@ -39,3 +48,10 @@ CREATE TABLE messages (
   UNIQUE (client_id, sender_id)
 );
 CREATE INDEX ON messages (conversation_id, deleted_at_seq) WHERE deleted_at_seq IS NOT NULL;
+
+CREATE TABLE translations (
+  message_id uuid NOT NULL REFERENCES messages ON DELETE CASCADE,
+  language text NOT NULL,
+  text text NOT NULL,
+  PRIMARY KEY (message_id, language)
+);

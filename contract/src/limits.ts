@@ -8,6 +8,8 @@ export const limits = {
   displayNameLength: 50,
   searchLength: 100,
   messageLength: 4000,
+  waveformLevels: 64,
+  voiceNoteSec: 300,
   agentNameLength: 60,
   personaLength: 1000,
   toneSamples: { min: 3, max: 10 },

@@ -4,6 +4,21 @@ import { limits } from './limits';
 import { person } from './people';
 import { byId, pageOf, paging, type Routes } from './route';
 import { threadState } from './threads';
+import { media } from './uploads';
+
+export const messageKind = z.enum(['text', 'image', 'video', 'voice', 'file', 'location', 'call']);
+export type MessageKind = z.infer<typeof messageKind>;
+
+/** How loud a voice note is along its length. */
+const waveform = z
+  .array(z.number().min(0).max(100).overwrite(Math.round))
+  .max(limits.waveformLevels);
+
+const callLine = z.object({
+  mode: z.enum(['voice', 'video']),
+  state: z.enum(['ended', 'missed', 'declined']),
+  durationSec: z.number(),
+});
 
 export const message = z.object({
   id,
@@ -14,8 +29,18 @@ export const message = z.object({
   /** For what a Digital Self wrote, its owner. */
   senderId: id,
   byAgent: z.boolean(),
-  kind: z.enum(['text']),
+  kind: messageKind,
+  /** The text, or the caption of a photo, video or file. */
   body: z.string(),
+  mediaUrl: z.string().nullable(),
+  media: media.nullable(),
+  lat: z.number().nullable(),
+  lng: z.number().nullable(),
+  /** The language of `body`, once a translation has found it out. */
+  lang: z.string().nullable(),
+  waveform: waveform.nullable(),
+  /** Only the server writes these, with the caller as the sender. */
+  call: callLine.nullable(),
   createdAt: instant,
 });
 export type Message = z.infer<typeof message>;
@@ -25,12 +50,22 @@ export const messageBody = typedText(limits.messageLength, 'message_too_long').m
   because('text_missing'),
 );
 
-export const outgoingMessage = z.object({
-  clientId: id,
-  conversationId: id,
-  kind: z.literal('text'),
-  body: messageBody,
-});
+const addressed = z.object({ clientId: id, conversationId: id });
+
+function degrees(most: number): z.ZodNumber {
+  return z.number(because('location_invalid')).min(-most).max(most);
+}
+
+export const outgoingMessage = z.discriminatedUnion('kind', [
+  addressed.extend({ kind: z.literal('text'), body: messageBody }),
+  addressed.extend({
+    kind: z.enum(['image', 'video', 'file']),
+    uploadId: id,
+    body: typedText(limits.messageLength, 'message_too_long').optional(),
+  }),
+  addressed.extend({ kind: z.literal('voice'), uploadId: id, waveform: waveform.optional() }),
+  addressed.extend({ kind: z.literal('location'), lat: degrees(90), lng: degrees(180) }),
+]);
 export type OutgoingMessage = z.infer<typeof outgoingMessage>;
 
 /** A conversation as one of its members sees it. */
@@ -53,6 +88,9 @@ const messagePage = pageOf(message).extend({
   deletedIds: z.array(id),
 });
 export type MessagePage = z.infer<typeof messagePage>;
+
+const translation = z.object({ text: z.string(), language: z.string() });
+export type Translation = z.infer<typeof translation>;
 
 export const messageRoutes = {
   openConversation: {
@@ -90,6 +128,20 @@ export const messageRoutes = {
     path: '/messages/:id',
     summary: 'Deletes, for both people, what you or your Digital Self wrote.',
     params: byId,
+  },
+  translateMessage: {
+    method: 'POST',
+    path: '/messages/:id/translate',
+    summary: 'A message’s text in your language. The original stays as it is.',
+    params: byId,
+    answer: translation,
+  },
+  transcribe: {
+    method: 'POST',
+    path: '/speech',
+    summary: 'The words in a recording that you uploaded. Empty if there are none.',
+    body: z.object({ uploadId: id }),
+    answer: z.object({ text: z.string() }),
   },
   countUnread: {
     method: 'GET',

@@ -27,6 +27,10 @@ const refusals = {
   text_missing: [422, 'Write something first.'],
   text_too_long: [422, 'That is too long. Please shorten it.'],
   message_too_long: [422, 'Messages can be up to 4,000 characters.'],
+  voice_too_long: [422, 'Voice notes can be up to 5 minutes.'],
+  upload_wrong_kind: [422, 'That kind of file can’t be sent this way.'],
+  location_invalid: [422, 'That isn’t a place on the map.'],
+  nothing_to_translate: [422, 'That message has no text to translate.'],
   not_yourself: [422, 'You can’t do that with your own account.'],
   tone_samples_missing: [422, 'Write at least three sample replies.'],
   tone_samples_too_many: [422, 'Ten sample replies are the most it can hold.'],
@@ -57,6 +61,8 @@ const refusals = {
   server_error: [500, 'Something went wrong on our side. Please try again.'],
 
   code_not_sent: [502, 'We couldn’t send a code to that address. Try again, or use another.'],
+  translation_unavailable: [502, 'We couldn’t translate that right now. Try again soon.'],
+  speech_unavailable: [502, 'We can’t turn speech into text right now. Try typing instead.'],
   model_unavailable: [502, 'The Digital Self can’t answer right now. Try again soon.'],
 } as const satisfies Record<string, readonly [status: number, message: string]>;
 
