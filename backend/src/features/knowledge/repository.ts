@@ -1,9 +1,4 @@
-import {
-  limits,
-  type Audience,
-  type KnowledgeItem,
-  type KnowledgeUsage,
-} from '@meanwhile/contract';
+import { limits, type KnowledgeItem, type KnowledgeUsage } from '@meanwhile/contract';
 import { empty, sql, type Queries, type Sql } from '../../db/database';
 import { folded } from '../people/fragments';
 
@@ -17,9 +12,6 @@ export type Details = Pick<KnowledgeItem, 'title' | 'audience'> & {
   isTitleFromText: boolean;
   endsOn?: string | null;
 };
-
-/** An item's text, or a part of it. */
-export type Passage = Pick<KnowledgeItem, 'title' | 'text'> & { knowledgeId: string };
 
 const detailColumns = sql`id, agent_id, kind, title, bytes, audience, ends_on, tokens, created_at`;
 const itemColumns = sql`${detailColumns},
@@ -49,17 +41,6 @@ export function listItems(
         SELECT FROM unnest(string_to_array(${folded(search.replace(/\s+/g, ' '))}, ' ')) AS word
         WHERE strpos(search_title, word) = 0 AND strpos(search_text, word) = 0)
     ORDER BY position DESC LIMIT ${count}`);
-}
-
-export function listHearable(
-  db: Queries,
-  agentId: string,
-  closeness: Audience,
-): Promise<Passage[]> {
-  return db.rows(sql`
-    SELECT id AS knowledge_id, title, text FROM knowledge_items
-    WHERE agent_id = ${agentId} AND audience <= ${closeness}::audience
-    ORDER BY position DESC`);
 }
 
 export function findByClientId(

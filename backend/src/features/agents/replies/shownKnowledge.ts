@@ -1,4 +1,5 @@
 import { sql, type Sql } from '../../../db/database';
+import { mayBeHeard } from '../../knowledge/fragments';
 import type { Briefing } from '../writing/types';
 
 /** A JSON object that gives the present digest of each of these items, by its id. */
@@ -15,5 +16,5 @@ export function restsOnWithdrawnKnowledge({ closeness, today }: Briefing): Sql {
     WHERE output_message_id = message.id AND NOT EXISTS (
       SELECT FROM knowledge_items item
       WHERE item.id = shown.item_id::uuid AND item.digest = shown.digest
-        AND item.audience <= ${closeness} AND (item.ends_on IS NULL OR item.ends_on >= ${today})))`;
+        AND ${mayBeHeard(closeness, today)}))`;
 }

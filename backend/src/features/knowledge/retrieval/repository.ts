@@ -1,5 +1,6 @@
 import type { Audience } from '@meanwhile/contract';
 import { sql, type Queries, type Sql } from '../../../db/database';
+import { mayBeHeard } from '../fragments';
 
 /** One wording of an item, and how far the current model has embedded it. */
 export interface Source {
@@ -46,8 +47,7 @@ export function listHearable(
 ): Promise<Source[]> {
   return db.rows(sql`
     ${sources(model)}
-    WHERE agent_id = ${agentId} AND audience <= ${closeness}::audience
-      AND (ends_on IS NULL OR ends_on >= ${today}::date)
+    WHERE agent_id = ${agentId} AND ${mayBeHeard(closeness, today)}
     ORDER BY position DESC`);
 }
 
