@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { Agent } from './agents';
+import { callEvents, type CallServerEvents } from './calls';
 import { id } from './inputs';
 import { message, outgoingMessage, type Message } from './messages';
 import type { RefusalBody } from './refusals';
@@ -31,6 +32,7 @@ export const clientEvents = {
     payload: z.object({ conversationId: id }),
     answer: nothing,
   },
+  ...callEvents,
 } as const satisfies Record<string, ClientEvent>;
 
 export type ClientEventName = keyof typeof clientEvents;
@@ -47,7 +49,7 @@ export type Acknowledgement<Name extends ClientEventName> =
   EventAnswer<Name> | { error: RefusalBody };
 
 /** What the server emits, always after the change is committed. */
-export interface ServerEvents {
+export interface ServerEvents extends CallServerEvents {
   /** On connecting, so that countdowns are right on a phone whose clock is not. */
   clock: { now: string };
   /** To both members, except the socket that sent it, which has the acknowledgement. */
@@ -60,6 +62,8 @@ export interface ServerEvents {
   'thread:changed': ThreadState & { threadId: string };
   'agent:changed': Agent;
   'activity:changed': Record<string, never>;
+  /** One arrived, was read or was withdrawn. */
+  'notifications:changed': Record<string, never>;
 }
 
 export type ServerEventName = keyof ServerEvents;

@@ -2,8 +2,10 @@ import type { z } from 'zod';
 import { accountRoutes } from './accounts';
 import { activityRoutes } from './activity';
 import { agentRoutes } from './agents';
+import { callRoutes } from './calls';
 import { knowledgeRoutes } from './knowledge';
 import { messageRoutes } from './messages';
+import { notificationRoutes } from './notifications';
 import { peopleRoutes } from './people';
 import { rehearsalRoutes } from './rehearsal';
 import { threadRoutes } from './threads';
@@ -14,11 +16,13 @@ export const routes = {
   ...peopleRoutes,
   ...uploadRoutes,
   ...messageRoutes,
+  ...callRoutes,
   ...agentRoutes,
   ...knowledgeRoutes,
   ...threadRoutes,
   ...activityRoutes,
   ...rehearsalRoutes,
+  ...notificationRoutes,
 };
 
 export type RouteName = keyof typeof routes;

@@ -2,6 +2,7 @@ import type { Logger } from 'pino';
 import type { Clock } from '../adapters/clock';
 import type { Mail } from '../adapters/mail/mail';
 import type { Models } from '../adapters/model/model';
+import type { Push } from '../adapters/push/push';
 import type { Sms } from '../adapters/sms/sms';
 import type { Storage } from '../adapters/storage/storage';
 import type { Database } from '../db/database';
@@ -23,6 +24,8 @@ export interface ServerSettings {
   trustedProxies: number;
   /** How many replies this process writes at once. */
   modelConcurrency: number;
+  /** The operator's coturn. Without one, calls connect only where the phones reach each other. */
+  relay?: { urls: string[]; secret: string };
 }
 
 /** All that the server takes from outside. Each entry point builds one. */
@@ -34,6 +37,8 @@ export interface Dependencies {
   storage: Storage;
   mail: Mail;
   sms: Sms;
+  /** Without it, notifications show only in the app. */
+  push?: Push;
   rateLimiter: RateLimiter;
 }
 

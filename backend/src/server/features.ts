@@ -1,9 +1,13 @@
 import { accountHandlers } from '../features/accounts/handlers';
 import { agentHandlers } from '../features/agents/handlers';
 import { replyJob } from '../features/agents/replies/replyJob';
+import { callEventHandlers, callHandlers } from '../features/calls/handlers';
+import { callWatchJob } from '../features/calls/watchJob';
 import { knowledgeHandlers } from '../features/knowledge/handlers';
 import { embeddingJob } from '../features/knowledge/retrieval/embeddingJob';
 import { messageEventHandlers, messageHandlers } from '../features/messages/handlers';
+import { notificationHandlers } from '../features/notifications/handlers';
+import { pushJobs } from '../features/notifications/push/jobs';
 import { peopleHandlers } from '../features/people/handlers';
 import { discardJob } from '../features/uploads/discardJob';
 import { uploadHandlers } from '../features/uploads/handlers';
@@ -13,14 +17,17 @@ import type { EventHandlers, RouteHandlers } from './handlerTypes';
 export const routeHandlers: RouteHandlers = {
   ...accountHandlers,
   ...agentHandlers,
+  ...callHandlers,
   ...knowledgeHandlers,
   ...messageHandlers,
+  ...notificationHandlers,
   ...peopleHandlers,
   ...uploadHandlers,
 };
 
 export const eventHandlers: EventHandlers = {
+  ...callEventHandlers,
   ...messageEventHandlers,
 };
 
-export const jobs: Job[] = [replyJob, embeddingJob, discardJob];
+export const jobs: Job[] = [replyJob, callWatchJob, embeddingJob, discardJob, ...pushJobs];

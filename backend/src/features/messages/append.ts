@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { Refusal, type Message } from '@meanwhile/contract';
 import type { Transaction } from '../../db/database';
 import type { Context } from '../../server/context';
+import { queueMessagePushes } from '../notifications/push/queue';
 import { lockConversations } from './conversationRepository';
 import { findAdmissions, insertMessages, type NewMessage } from './messageRepository';
 
@@ -58,9 +59,12 @@ export async function appendMessages(
   });
 
   const deliveries = [...accepted.values()];
-  await insertMessages(
-    tx,
-    deliveries.map(({ message }) => message),
-  );
+  await Promise.all([
+    insertMessages(
+      tx,
+      deliveries.map(({ message }) => message),
+    ),
+    queueMessagePushes(ctx, tx, deliveries),
+  ]);
   return { outcomes, deliveries };
 }

@@ -4,15 +4,17 @@ export async function isActiveUser(db: Queries, id: string): Promise<boolean> {
   return Boolean(await db.first(sql`SELECT id FROM users WHERE id = ${id} AND status = 'active'`));
 }
 
-export function insertFollow(
+/** False if they already followed. */
+export async function insertFollow(
   db: Queries,
   followerId: string,
   followeeId: string,
   now: Date,
-): Promise<void> {
-  return db.run(sql`
+): Promise<boolean> {
+  const inserted = await db.first(sql`
     INSERT INTO follows (follower_id, followee_id, created_at)
-    VALUES (${followerId}, ${followeeId}, ${now}) ON CONFLICT DO NOTHING`);
+    VALUES (${followerId}, ${followeeId}, ${now}) ON CONFLICT DO NOTHING RETURNING follower_id`);
+  return Boolean(inserted);
 }
 
 export function deleteFollow(db: Queries, followerId: string, followeeId: string): Promise<void> {

@@ -3,6 +3,8 @@ import type { Transaction } from '../../db/database';
 import type { Context } from '../../server/context';
 import { cancelForbiddenWaits } from '../agents/replies/endWaits';
 import { lockAgents } from '../agents/replies/locks';
+import { endCallBetween } from '../calls/ending';
+import { notify, withdrawNotifications, type NewNotification } from '../notifications/notify';
 import { requireVisible } from './profiles';
 import {
   deleteBlock,
@@ -35,12 +37,31 @@ function narrowAudience(ctx: Context, ownerIds: string[], write: Write): Promise
   });
 }
 
+function followNotification(followerId: string, followeeId: string): NewNotification {
+  return { userId: followeeId, kind: 'follow', actorId: followerId, subjectId: followeeId };
+}
+
 export function follow(ctx: Context, userId: string, personId: string): Promise<void> {
-  return addTie(ctx, userId, personId, (tx) => insertFollow(tx, userId, personId, ctx.clock.now()));
+  return addTie(ctx, userId, personId, async (tx) => {
+    const isNew = await insertFollow(tx, userId, personId, ctx.clock.now());
+    if (isNew) await notify(ctx, tx, [followNotification(userId, personId)]);
+  });
+}
+
+async function endFollow(
+  ctx: Context,
+  tx: Transaction,
+  followerId: string,
+  followeeId: string,
+): Promise<void> {
+  await Promise.all([
+    deleteFollow(tx, followerId, followeeId),
+    withdrawNotifications(ctx, tx, [followNotification(followerId, followeeId)]),
+  ]);
 }
 
 export function unfollow(ctx: Context, userId: string, personId: string): Promise<void> {
-  return narrowAudience(ctx, [personId], (tx) => deleteFollow(tx, userId, personId));
+  return narrowAudience(ctx, [personId], (tx) => endFollow(ctx, tx, userId, personId));
 }
 
 export function addCloseFriend(ctx: Context, userId: string, personId: string): Promise<void> {
@@ -57,12 +78,13 @@ export async function block(ctx: Context, userId: string, personId: string): Pro
   await narrowAudience(ctx, [userId, personId], async (tx) => {
     await Promise.all([
       insertBlock(tx, userId, personId, ctx.clock.now()),
-      deleteFollow(tx, userId, personId),
-      deleteFollow(tx, personId, userId),
+      endFollow(ctx, tx, userId, personId),
+      endFollow(ctx, tx, personId, userId),
       deleteCloseFriend(tx, userId, personId),
       deleteCloseFriend(tx, personId, userId),
     ]);
   });
+  await endCallBetween(ctx, userId, personId);
 }
 
 export function unblock(ctx: Context, userId: string, personId: string): Promise<void> {

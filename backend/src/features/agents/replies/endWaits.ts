@@ -3,6 +3,7 @@ import { sql, type Sql, type Transaction } from '../../../db/database';
 import { cancelTimers } from '../../../jobs/timers';
 import type { Context } from '../../../server/context';
 import { fromMessagesOf, lastSeqOf } from '../../messages/fragments';
+import { notify } from '../../notifications/notify';
 import type { Draft } from '../writing/types';
 import { reasonNotToAnswer } from './permission';
 import { digestsOf } from './shownKnowledge';
@@ -30,7 +31,7 @@ export async function endWaits(
 ): Promise<void> {
   const { outputMessageId, silence, knowledgeIds = [], needsYou = false } = ending;
   const { promptKnowledgeIds = [], referral } = ending;
-  const threads = await tx.rows<Thread>(sql`
+  const threads = await tx.rows<Thread & { personId: string }>(sql`
     WITH ended AS (DELETE FROM agent_waits wait WHERE ${which} RETURNING wait.*),
       cancelled AS (${cancelTimers(replyTimerKind, sql`SELECT id FROM ended`)})
     INSERT INTO agent_actions (
@@ -41,7 +42,19 @@ export async function endWaits(
       ${outputMessageId}::uuid, ${silence}::text, ${knowledgeIds}::uuid[], ${needsYou}::boolean,
       ${digestsOf(promptKnowledgeIds)}, ${referral}::text, ${ctx.clock.now()}::timestamptz
     FROM ended wait ORDER BY due_at, first_seq
-    RETURNING owner_id, thread_id`);
+    RETURNING owner_id, thread_id, person_id`);
+  if (needsYou) {
+    await notify(
+      ctx,
+      tx,
+      threads.map(({ ownerId, personId, threadId }) => ({
+        userId: ownerId,
+        kind: 'needs_you',
+        actorId: personId,
+        subjectId: threadId,
+      })),
+    );
+  }
   await announceActivity(ctx, tx, threads);
 }
 

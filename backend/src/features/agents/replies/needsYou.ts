@@ -1,5 +1,6 @@
 import { sql, type Sql, type Transaction } from '../../../db/database';
 import type { Context } from '../../../server/context';
+import { withdrawNotifications } from '../../notifications/notify';
 import { announceActivity, type Thread } from './threadState';
 
 /** `threads` selects `(owner_id, thread_id)` rows. */
@@ -8,5 +9,16 @@ export async function clearNeedsYou(ctx: Context, tx: Transaction, threads: Sql)
     UPDATE agent_actions SET needs_you = false
     WHERE needs_you AND (owner_id, thread_id) IN (${threads})
     RETURNING owner_id, thread_id`);
-  await announceActivity(ctx, tx, cleared);
+  await Promise.all([
+    announceActivity(ctx, tx, cleared),
+    withdrawNotifications(
+      ctx,
+      tx,
+      cleared.map(({ ownerId, threadId }) => ({
+        userId: ownerId,
+        kind: 'needs_you',
+        subjectId: threadId,
+      })),
+    ),
+  ]);
 }

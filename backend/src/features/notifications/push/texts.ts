@@ -1,0 +1,34 @@
+import type { NotificationKind, PushMessage } from '@meanwhile/contract';
+
+export type Wording = Pick<PushMessage, 'title' | 'body'>;
+
+export interface Texts {
+  notifications: Record<NotificationKind, (name: string) => Wording>;
+  /** Stands for a message that has no words, by its kind. */
+  attachments: Record<string, string>;
+  newMessage: string;
+  badged(name: string): string;
+  andMore(preview: string, count: number): string;
+}
+
+const english: Texts = {
+  notifications: {
+    needs_you: (name) => ({
+      title: `${name} needs you`,
+      body: 'Your Digital Self left this one for you.',
+    }),
+    follow: (name) => ({ title: 'New follower', body: `${name} followed you` }),
+    missed_call: (name) => ({ title: 'Missed call', body: `${name} called you` }),
+  },
+  attachments: { image: 'Photo', video: 'Video', voice: 'Voice note', location: 'Location' },
+  newMessage: 'New message',
+  badged: (name) => `Digital Self · ${name}`,
+  andMore: (preview, count) => `${preview} (+${count} more)`,
+};
+
+const byLanguage = new Map([['en', english]]);
+
+/** Takes a tag such as `en-GB`, and falls back to English. */
+export function textsIn(language: string): Texts {
+  return byLanguage.get(language.toLowerCase().replace(/-.*/, '')) ?? english;
+}
