@@ -3,6 +3,8 @@ import type { Permission } from '@meanwhile/mobile/src/device/permissions';
 import { DatePicker } from './DatePicker';
 import { documentPicker } from './documentPicker';
 import { Gradient } from './Gradient';
+import { keptFiles } from './keptFiles';
+import { locator, maps } from './location';
 import { mediaPicker } from './mediaPicker';
 import { network } from './network';
 import { thisPhone } from './thisPhone';
@@ -33,9 +35,13 @@ export const browserDevice: Device = {
     openSettings: async () => parent.postMessage('open-settings', location.origin),
   },
   network,
+  location: locator,
+  maps,
+  clipboard: { copy: (text) => navigator.clipboard.writeText(text) },
   mediaPicker,
   documentPicker,
   uploader,
+  keptFiles,
   Gradient,
   DatePicker,
 };

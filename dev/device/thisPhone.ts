@@ -1,3 +1,4 @@
 import { phoneMemory } from './phoneMemory';
 
-export const thisPhone = phoneMemory(new URLSearchParams(location.search).get('phone') ?? 'owner');
+export const phoneName = new URLSearchParams(location.search).get('phone') ?? 'owner';
+export const thisPhone = phoneMemory(phoneName);

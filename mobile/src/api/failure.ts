@@ -4,7 +4,7 @@ import { z } from 'zod';
 /** Why something did not work, as plain data that the store can hold. */
 export interface Failure {
   /** `unexpected` covers faults in the app, and refusals that are newer than it is. */
-  code: RefusalCode | 'unreachable' | 'unexpected';
+  code: RefusalCode | 'unreachable' | 'file_not_kept' | 'unexpected';
   /** The server's own words, if it gave any. */
   message?: string;
   field?: string;
@@ -32,7 +32,8 @@ export function toFailure(error: unknown): Failure {
   const { data } = reason.safeParse(error);
   if (!data || error instanceof Error) return { code: 'unexpected' };
   const { code } = data;
-  return { ...data, code: isRefusalCode(code) || code === 'unreachable' ? code : 'unexpected' };
+  const isKnown = isRefusalCode(code) || code === 'unreachable' || code === 'file_not_kept';
+  return { ...data, code: isKnown ? code : 'unexpected' };
 }
 
 export function unreachable(): RequestFailed {
@@ -47,4 +48,11 @@ export function refusalIn(answer: unknown): RequestFailed {
 
 export function failedWith(error: unknown, ...codes: Failure['code'][]): boolean {
   return codes.includes(toFailure(error).code);
+}
+
+export const TRY_AGAIN_MS = 3000;
+
+/** Whether a queued write should wait and go again, since the server did not judge it. */
+export function mayPass(error: unknown): boolean {
+  return failedWith(error, 'unreachable', 'server_error', 'rate_limited', 'signed_out');
 }

@@ -12,10 +12,16 @@ import type { Credentials } from './credentials';
 import { refusalIn, unreachable } from './failure';
 import type { Transport } from './transport';
 
+interface UploadRequest extends Partial<Pick<FileUpload, 'onProgress' | 'signal'>> {
+  file: FileUpload['file'];
+  /** An uploaded photo to show for this video. */
+  posterId?: string;
+}
+
 /** Both methods reject with `RequestFailed`. */
 export interface HttpClient {
   call<Name extends RouteName>(name: Name, input: RouteInput<Name>): Promise<RouteAnswer<Name>>;
-  upload(request: Pick<FileUpload, 'file' | 'onProgress' | 'signal'>): Promise<Upload>;
+  upload(request: UploadRequest): Promise<Upload>;
 }
 
 interface Parts {
@@ -26,7 +32,7 @@ interface Parts {
 }
 
 export function createHttpClient({ serverUrl, send, credentials, uploader }: Parts): HttpClient {
-  const url = serverUrl.replace(/\/$/, '') + pathTo('upload');
+  const uploadsUrl = serverUrl.replace(/\/$/, '') + pathTo('upload');
 
   return {
     call: (name, input) =>
@@ -34,10 +40,11 @@ export function createHttpClient({ serverUrl, send, credentials, uploader }: Par
         ? send(name, input)
         : credentials.authorize((token) => send(name, input, token)),
 
-    upload: (request) =>
+    upload: ({ posterId, onProgress = () => undefined, ...request }) =>
       credentials.authorize(async (token) => {
+        const url = posterId ? `${uploadsUrl}?posterId=${posterId}` : uploadsUrl;
         const answer = await uploader
-          .upload({ ...request, url, headers: { Authorization: `Bearer ${token}` } })
+          .upload({ ...request, url, onProgress, headers: { Authorization: `Bearer ${token}` } })
           .then(({ body }): unknown => JSON.parse(body))
           .catch(() => Promise.reject(unreachable()));
         const { data } = upload.safeParse(answer);

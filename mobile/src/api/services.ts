@@ -1,3 +1,5 @@
+import type { MediaPicker } from '../device/files';
+import type { KeptFiles } from '../device/keptFiles';
 import type { Credentials } from './credentials';
 import type { HttpClient } from './httpClient';
 import type { Realtime } from './realtime';
@@ -7,6 +9,8 @@ export interface Services {
   http: HttpClient;
   realtime: Realtime;
   credentials: Credentials;
+  keptFiles: KeptFiles;
+  posterOf: MediaPicker['posterOf'];
   /** Resolves once the store's saved slices are on disk. */
   flush(): Promise<void>;
 }

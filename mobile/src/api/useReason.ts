@@ -9,6 +9,7 @@ export function useReason(): (error: unknown) => string {
     (error) => {
       const { code, message } = toFailure(error);
       if (code === 'unreachable') return t('failures.unreachable');
+      if (code === 'file_not_kept') return t('failures.fileNotKept');
       if (code === 'unexpected') return message ?? t('failures.unexpected');
       return t(`refusals.${code}`);
     },

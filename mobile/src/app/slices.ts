@@ -1,6 +1,7 @@
 import { drafts } from '../features/chat/state/drafts';
 import { outbox } from '../features/chat/state/outbox';
 import { typing } from '../features/chat/state/typing';
+import { uploadProgress } from '../features/chat/state/uploadProgress';
 import { sessionSlice } from '../features/session/sessionSlice';
 import { setupSlice } from '../features/studio/setup/setupSlice';
 
@@ -13,4 +14,4 @@ export const savedSlices = {
 };
 
 /** Held in memory only, and wiped at sign-out. */
-export const passingSlices = { typing: typing.reducer };
+export const passingSlices = { typing: typing.reducer, uploadProgress: uploadProgress.reducer };

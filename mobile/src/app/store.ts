@@ -16,6 +16,7 @@ import type { Services } from '../api/services';
 import { createSocketRealtime } from '../api/socketRealtime';
 import { createTransport } from '../api/transport';
 import type { Device } from '../device/device';
+import { findKeptFiles } from '../features/chat/state/outboxFiles';
 import { endSession, resumeSession } from '../features/session/sessionThunks';
 import { listeners } from './listeners';
 import { createReducer } from './reducer';
@@ -29,9 +30,13 @@ export interface AppCore {
   run(): () => void;
 }
 
+type CoreDevice = Pick<Device, 'keystore' | 'storage' | 'network' | 'uploader' | 'keptFiles'> & {
+  mediaPicker: Pick<Device['mediaPicker'], 'posterOf'>;
+};
+
 /** All of the app that draws nothing. */
 export function createAppCore(
-  device: Pick<Device, 'keystore' | 'storage' | 'network' | 'uploader'>,
+  device: CoreDevice,
   serverUrl: string,
   createRealtime = createSocketRealtime,
 ): AppCore {
@@ -49,6 +54,8 @@ export function createAppCore(
     credentials,
     http: createHttpClient({ serverUrl, send, credentials, uploader: device.uploader }),
     realtime: createRealtime({ serverUrl, credentials, observer }),
+    keptFiles: device.keptFiles,
+    posterOf: device.mediaPicker.posterOf,
     flush: () => persistor.flush(),
   };
 
@@ -75,7 +82,9 @@ export function createAppCore(
 
   return {
     store,
-    opened: rehydrated.then(() => store.dispatch(resumeSession())),
+    opened: rehydrated
+      .then(() => store.dispatch(findKeptFiles()))
+      .then(() => store.dispatch(resumeSession())),
     run() {
       const unsubscribe = device.network.subscribe((hasNetwork) => {
         store.dispatch(networkChanged(hasNetwork));

@@ -1,5 +1,7 @@
 import type { ComponentType } from 'react';
 import type { DocumentPicker, FileUploader, MediaPicker } from './files';
+import type { KeptFiles } from './keptFiles';
+import type { Locator, Maps } from './location';
 import type { Permissions } from './permissions';
 import type { Keystore, KeyValueStorage } from './storage';
 import type { DatePickerProps, GradientProps } from './views';
@@ -9,15 +11,23 @@ export interface Network {
   subscribe(listener: (isOnline: boolean) => void): () => void;
 }
 
+export interface Clipboard {
+  copy(text: string): Promise<void>;
+}
+
 /** All that the app needs from the phone. Each entry point builds one and hands it to `App`. */
 export interface Device {
   keystore: Keystore;
   storage: KeyValueStorage;
   network: Network;
   permissions: Permissions;
+  location: Locator;
+  maps: Maps;
+  clipboard: Clipboard;
   mediaPicker: MediaPicker;
   documentPicker: DocumentPicker;
   uploader: FileUploader;
+  keptFiles: KeptFiles;
   Gradient: ComponentType<GradientProps>;
   DatePicker: ComponentType<DatePickerProps>;
 }

@@ -1,8 +1,12 @@
 import type { Device } from '../device';
+import { clipboard } from './clipboard';
 import { DatePicker } from './DatePicker';
 import { documentPicker } from './documentPicker';
 import { Gradient } from './Gradient';
+import { keptFiles } from './keptFiles';
 import { keystore } from './keystore';
+import { location } from './location';
+import { maps } from './maps';
 import { mediaPicker } from './mediaPicker';
 import { network } from './network';
 import { permissions } from './permissions';
@@ -14,9 +18,13 @@ export const nativeDevice: Device = {
   storage,
   network,
   permissions,
+  location,
+  maps,
+  clipboard,
   mediaPicker,
   documentPicker,
   uploader,
+  keptFiles,
   Gradient,
   DatePicker,
 };

@@ -1,16 +1,14 @@
 import BlobUtil from 'react-native-blob-util';
 import type { FileUpload, FileUploader, LocalFile } from '../files';
-
-const fileScheme = 'file://';
+import { toPath } from './paths';
 
 function toFormPart({ uri, name, mimeType }: LocalFile): Record<string, string> {
-  const path = uri.startsWith(fileScheme) ? decodeURIComponent(uri.slice(fileScheme.length)) : uri;
   return {
     name: 'file',
     // The library writes the name into a quoted header as it is.
     filename: name.replace(/["\\\r\n]/g, '_'),
     type: mimeType,
-    data: BlobUtil.wrap(path),
+    data: BlobUtil.wrap(toPath(uri)),
   };
 }
 

@@ -1,5 +1,6 @@
 export const failures = {
   unreachable: 'We can’t reach Meanwhile. Check your connection and try again.',
+  fileNotKept: 'The file is no longer on this phone, or there is no room to keep it.',
   unexpected: 'That didn’t work. Please try again.',
   crashTitle: 'Something went wrong',
   crashMessage: 'Meanwhile couldn’t show this screen. Your messages are safe.',

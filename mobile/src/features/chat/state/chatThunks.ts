@@ -1,15 +1,22 @@
-import type { OutgoingMessage } from '@meanwhile/contract';
 import { v4 as uuid } from 'uuid';
 import { selectClockLeadMs } from '../../../api/connectionSlice';
 import type { AppThunk } from '../../../app/storeTypes';
-import { outbox } from './outbox';
+import { outbox, type Unsent, type Written } from './outbox';
 
-export function sendMessage(content: Omit<OutgoingMessage, 'clientId'>): AppThunk {
+export type MessageContent = Omit<Written, 'clientId' | 'body'> &
+  Pick<Unsent, 'file'> & { body?: string };
+
+/** Shows the message at once. The outbox then keeps its file, uploads it and sends it. */
+export function sendMessage({ file, body = '', ...content }: MessageContent): AppThunk {
   return (dispatch, getState) => {
     const writtenAt = new Date(Date.now() + selectClockLeadMs(getState())).toISOString();
-    dispatch(outbox.actions.queued({ message: { ...content, clientId: uuid() }, writtenAt }));
+    const message = { ...content, body, clientId: uuid() };
+    dispatch(outbox.actions.queued({ message, file, writtenAt }));
   };
 }
+
+/** Takes an unsent message back by its `clientId`, and stops its upload. */
+export const cancelMessage = outbox.actions.removed;
 
 export function sayTyping(conversationId: string): AppThunk {
   return (_dispatch, _getState, { realtime }) => realtime.notify('typing', { conversationId });

@@ -1,37 +1,61 @@
 import type { OutgoingMessage } from '@meanwhile/contract';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Failure } from '../../../api/failure';
+import type { LocalFile, PickedMedia } from '../../../device/files';
+
+/** A message as the person wrote it, before any file of its own is uploaded. */
+export interface Written extends Pick<OutgoingMessage, 'clientId' | 'conversationId' | 'kind'> {
+  body: string;
+  waveform?: number[];
+  lat?: number;
+  lng?: number;
+}
 
 export interface Unsent {
-  message: OutgoingMessage;
+  message: Written;
   writtenAt: string;
-  /** Why the server said no. The message then waits to be retried or deleted. */
+  file?: Omit<PickedMedia, 'kind'>;
+  poster?: LocalFile;
+  /** `file` and `poster` are copies that outlast the app's closing. */
+  isKept?: boolean;
+  uploadId?: string;
+  /** Why it was not sent. The message then waits to be retried or deleted. */
   refusal?: Failure;
 }
+
+type About<Payload> = PayloadAction<Payload & { clientId: string }>;
+
+const find = (queue: Unsent[], clientId: string): Unsent | undefined =>
+  queue.find(({ message }) => message.clientId === clientId);
 
 /** Messages that the server has not confirmed, in the order written. */
 export const outbox = createSlice({
   name: 'outbox',
   initialState: { queue: [] as Unsent[] },
   reducers: {
-    queued(state, { payload }: PayloadAction<Unsent>) {
-      state.queue.push(payload);
+    queued({ queue }, { payload }: PayloadAction<Unsent>) {
+      queue.push(payload);
     },
-    refused(state, { payload }: PayloadAction<{ clientId: string; refusal: Failure }>) {
-      const unsent = state.queue.find(({ message }) => message.clientId === payload.clientId);
-      if (unsent) unsent.refusal = payload.refusal;
+    amended({ queue }, { payload: { clientId, ...changes } }: About<Partial<Unsent>>) {
+      Object.assign(find(queue, clientId) ?? {}, changes);
     },
-    retried(state, { payload: clientId }: PayloadAction<string>) {
-      delete state.queue.find(({ message }) => message.clientId === clientId)?.refusal;
+    refused({ queue }, { payload: { clientId, refusal } }: About<{ refusal: Failure }>) {
+      // By the time of a retry, the server may have swept the upload away.
+      Object.assign(find(queue, clientId) ?? {}, { refusal, uploadId: undefined });
     },
-    removed(state, { payload: clientId }: PayloadAction<string>) {
-      const index = state.queue.findIndex(({ message }) => message.clientId === clientId);
-      if (index >= 0) state.queue.splice(index, 1);
+    retried({ queue }, { payload: clientId }: PayloadAction<string>) {
+      delete find(queue, clientId)?.refusal;
+    },
+    removed({ queue }, { payload: clientId }: PayloadAction<string>) {
+      const index = queue.findIndex(({ message }) => message.clientId === clientId);
+      if (index >= 0) queue.splice(index, 1);
     },
   },
   selectors: {
+    all: ({ queue }) => queue,
     in: ({ queue }, conversationId: string) =>
       queue.filter(({ message }) => message.conversationId === conversationId),
-    next: ({ queue }) => queue.find(({ refusal }) => !refusal),
+    nextIn: ({ queue }, conversationId: string) =>
+      queue.find(({ message, refusal }) => message.conversationId === conversationId && !refusal),
   },
 });

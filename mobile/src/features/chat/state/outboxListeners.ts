@@ -1,43 +1,77 @@
-import { isAnyOf } from '@reduxjs/toolkit';
+import { isAnyOf, type ListenerEffectAPI } from '@reduxjs/toolkit';
 import { outcomeOf } from '../../../api/api';
 import { connected, selectIsConnected } from '../../../api/connectionSlice';
-import { failedWith } from '../../../api/failure';
-import { serverEvent } from '../../../api/serverEvents';
-import type { Listen } from '../../../app/storeTypes';
-import { outbox } from './outbox';
+import { mayPass, TRY_AGAIN_MS } from '../../../api/failure';
+import type { AppDispatch, Listen, RootState } from '../../../app/storeTypes';
+import { accountWiped } from '../../session/sessionSlice';
+import { deliver } from './deliver';
+import { outbox, type Unsent } from './outbox';
+import { keepFiles, sweepKeptFiles } from './outboxFiles';
 
-const TRY_AGAIN_MS = 3000;
-const { queued, refused, removed, retried } = outbox.actions;
+type Listener = ListenerEffectAPI<RootState, AppDispatch>;
 
-/** Sends one message at a time, which keeps the order. Its `clientId` makes a repeat harmless. */
+const { amended, queued, refused, removed, retried } = outbox.actions;
+const { all, nextIn } = outbox.selectors;
+
+/** Each conversation sends one message at a time, which keeps its order and holds up no other. */
 export function outboxListeners(listen: Listen): void {
-  listen({
-    matcher: isAnyOf(queued, retried, connected),
-    async effect(_, { condition, dispatch, extra, getState, subscribe, unsubscribe }) {
-      const { next } = outbox.selectors;
-      unsubscribe();
-      try {
-        for (let unsent = next(getState()); unsent; unsent = next(getState())) {
-          await extra.flush();
-          if (!selectIsConnected(getState())) return;
+  const beingCopied = new Set<string>();
+  const sendingIn = new Map<string, { clientId: string; cancel: AbortController }>();
 
-          const { clientId } = unsent.message;
-          const outcome = await outcomeOf(extra.realtime.request('message:send', unsent.message));
-          if ('data' in outcome) {
-            // The socket that sent a message gets the acknowledgement in place of the event.
-            dispatch(serverEvent('message:new')(outcome.data.message));
-            dispatch(removed(clientId));
-          } else if (
-            failedWith(outcome.error, 'unreachable', 'server_error', 'rate_limited', 'signed_out')
-          ) {
-            await condition(connected.match, TRY_AGAIN_MS);
-          } else {
-            dispatch(refused({ clientId, refusal: outcome.error }));
-          }
-        }
-      } finally {
-        subscribe();
+  async function copy(
+    { message, file, isKept, refusal }: Unsent,
+    { dispatch }: Listener,
+  ): Promise<void> {
+    const { clientId } = message;
+    if (!file || isKept || refusal || beingCopied.has(clientId)) return;
+    beingCopied.add(clientId);
+    const outcome = await outcomeOf(dispatch(keepFiles(message, file)));
+    beingCopied.delete(clientId);
+    if ('error' in outcome) dispatch(refused({ clientId, refusal: outcome.error }));
+    // The message may have been cancelled meanwhile.
+    await dispatch(sweepKeptFiles());
+  }
+
+  async function sendAllIn(
+    conversationId: string,
+    { condition, dispatch, getState }: Listener,
+  ): Promise<void> {
+    while (selectIsConnected(getState()) && !sendingIn.has(conversationId)) {
+      const unsent = nextIn(getState(), conversationId);
+      if (!unsent || (unsent.file && !unsent.isKept)) return;
+
+      const { clientId } = unsent.message;
+      const cancel = new AbortController();
+      sendingIn.set(conversationId, { clientId, cancel });
+      const outcome = await outcomeOf(dispatch(deliver(unsent, cancel.signal)));
+      if ('error' in outcome && !cancel.signal.aborted) {
+        if (mayPass(outcome.error)) await condition(connected.match, TRY_AGAIN_MS);
+        else dispatch(refused({ clientId, refusal: outcome.error }));
       }
+      sendingIn.delete(conversationId);
+    }
+  }
+
+  listen({
+    matcher: isAnyOf(queued, amended, refused, retried, removed, connected),
+    async effect(_, listener) {
+      await Promise.all(
+        all(listener.getState()).flatMap((unsent) => [
+          copy(unsent, listener),
+          sendAllIn(unsent.message.conversationId, listener),
+        ]),
+      );
+    },
+  });
+
+  listen({
+    matcher: isAnyOf(removed, accountWiped),
+    async effect(_, { dispatch, getState }) {
+      const wanted = new Set(all(getState()).map(({ message }) => message.clientId));
+      for (const { clientId, cancel } of sendingIn.values()) {
+        if (!wanted.has(clientId)) cancel.abort();
+      }
+      await dispatch(sweepKeptFiles());
     },
   });
 }

@@ -1,7 +1,8 @@
 import { limits, messageBody } from '@meanwhile/contract';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
 import { Input } from '../../../components/Input';
 import { Row } from '../../../components/Row';
@@ -15,11 +16,13 @@ interface Props {
   draft: string;
   /** Typing goes on, but nothing can be sent yet. */
   isHeld?: boolean;
+  /** A button before the field. */
+  leading?: ReactNode;
   onWrite(text: string): void;
   onSend(body: string): void;
 }
 
-export function ComposerBar({ draft, isHeld, onWrite, onSend }: Props): ReactElement {
+export function ComposerBar({ draft, isHeld, leading, onWrite, onSend }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { data: body } = messageBody.safeParse(draft);
@@ -47,6 +50,7 @@ export function ComposerBar({ draft, isHeld, onWrite, onSend }: Props): ReactEle
         </Text>
       )}
       <Row gap="sm" align="flex-end" style={styles.composer}>
+        {leading ?? <View style={styles.indent} />}
         <Input
           multiline
           maxLines={MAX_LINES}
@@ -68,9 +72,9 @@ export function ComposerBar({ draft, isHeld, onWrite, onSend }: Props): ReactEle
 }
 
 const useStyles = makeStyles(({ colors, floatingShadow, radius, sizes, spacing }) => ({
+  indent: { width: spacing.xs + spacing.xxs },
   composer: {
     padding: spacing.xs + spacing.xxs,
-    paddingLeft: spacing.lg + spacing.xs,
     borderRadius: radius.sheet,
     borderWidth: sizes.hairline,
     borderColor: colors.border,

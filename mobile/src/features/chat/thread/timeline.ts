@@ -1,4 +1,5 @@
-import type { Conversation, Message } from '@meanwhile/contract';
+import type { Conversation, Media, Message } from '@meanwhile/contract';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { Failure } from '../../../api/failure';
 import { dayOf, MINUTE_MS } from '../../../i18n/dates';
 import type { Unsent } from '../state/outbox';
@@ -7,11 +8,8 @@ const GROUP_WITHIN_MS = 5 * MINUTE_MS;
 
 export type Delivery = 'pending' | 'refused' | 'sent' | 'read';
 
-/** A message as the chat draws it, whether or not the server has it yet. */
-export interface Entry extends Pick<
-  Message,
-  'clientId' | 'kind' | 'body' | 'byAgent' | 'createdAt'
-> {
+/** A message as the chat draws it. Until the server has it, `media` points at files on the phone. */
+export interface Entry extends Omit<Message, 'id' | 'conversationId' | 'seq' | 'senderId'> {
   /** Missing until the server has stored it. */
   id?: string;
   isMine: boolean;
@@ -36,23 +34,50 @@ export function buildTimeline(
     return { ...message, isMine: true, delivery: seq <= peerReadSeq ? 'read' : 'sent' };
   });
   const delivered = new Set(stored.filter((one) => one.isMine).map((one) => one.clientId));
-  const waiting = unsent.filter(({ message }) => !delivered.has(message.clientId)).map(toEntry);
+  const waiting = unsent
+    .filter(({ message }) => !delivered.has(message.clientId))
+    .map((one) => toEntry(one));
   return [...stored, ...waiting].map((entry, index, all) => place(entry, all[index - 1]));
 }
 
-function toEntry({ message: { clientId, kind, body }, writtenAt, refusal }: Unsent): Entry {
-  const delivery = refusal ? 'refused' : 'pending';
+function localMedia({ message: { kind }, file, poster }: Unsent): Media | null {
+  if (!file || kind === 'text' || kind === 'location') return null;
+  return {
+    url: file.uri,
+    kind: kind === 'voice' ? 'audio' : kind,
+    name: kind === 'file' ? file.name : null,
+    bytes: file.bytes ?? 0,
+    width: file.width ?? null,
+    height: file.height ?? null,
+    durationSec: file.durationMs ? file.durationMs / 1000 : null,
+    thumbnailUrl: (kind === 'image' ? file : poster)?.uri ?? null,
+    placeholder: null,
+  };
+}
+
+// Memoized so that `media` stays the same object, and its row is not drawn again.
+const toEntry = weakMapMemoize((unsent: Unsent): Entry => {
+  const { message, writtenAt, refusal } = unsent;
+  const { clientId, kind, body, waveform = null, lat = null, lng = null } = message;
+  const media = localMedia(unsent);
   return {
     clientId,
     kind,
     body,
+    media,
+    mediaUrl: media?.url ?? null,
+    waveform,
+    lat,
+    lng,
+    lang: null,
+    call: null,
     createdAt: writtenAt,
     byAgent: false,
     isMine: true,
-    delivery,
+    delivery: refusal ? 'refused' : 'pending',
     refusal,
   };
-}
+});
 
 function place(entry: Entry, previous: Entry | undefined): PlacedEntry {
   const rowKey = `${entry.isMine ? 'mine' : 'theirs'}:${entry.clientId}`;
