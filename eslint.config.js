@@ -10,8 +10,10 @@ const nativeOnly = {
   group: [
     '**/device/native/**',
     '@react-native-async-storage/*',
+    '@react-native-clipboard/*',
     '@react-native-community/*',
     'react-native-blob-util',
+    'react-native-create-thumbnail',
     'react-native-image-picker',
     '@react-native-documents/picker',
     'react-native-keychain',

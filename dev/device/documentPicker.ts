@@ -1,4 +1,9 @@
 import type { DocumentPicker } from '@meanwhile/mobile/src/device/files';
-import { chooseFile } from './chooseFile';
+import { chooseFiles, toLocalFile } from './chooseFiles';
 
-export const documentPicker: DocumentPicker = { pickDocument: () => chooseFile({}) };
+export const documentPicker: DocumentPicker = {
+  async pickDocument() {
+    const [file] = await chooseFiles({});
+    return file ? toLocalFile(file) : null;
+  },
+};

@@ -4,10 +4,22 @@ export interface LocalFile {
   mimeType: string;
 }
 
-/** Each method resolves with null when the person cancels. */
+/** A photo or a video. Its measures are missing where the phone could not read them. */
+export interface PickedMedia extends LocalFile {
+  kind: 'image' | 'video';
+  bytes?: number;
+  width?: number;
+  height?: number;
+  durationMs?: number;
+}
+
+/** When the person cancels, a choice resolves with null or with an empty list. */
 export interface MediaPicker {
-  pickPhoto(): Promise<LocalFile | null>;
-  takePhoto(): Promise<LocalFile | null>;
+  pickPhoto(): Promise<PickedMedia | null>;
+  takePhoto(): Promise<PickedMedia | null>;
+  pickMedia(choice: { limit: number; kinds: PickedMedia['kind'][] }): Promise<PickedMedia[]>;
+  /** The video's first frame, as a JPEG. */
+  posterOf(video: LocalFile): Promise<LocalFile>;
 }
 
 export interface DocumentPicker {

@@ -1,3 +1,4 @@
+import { createThumbnail } from 'react-native-create-thumbnail';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { describe, expect, it, vi } from 'vitest';
 import { mediaPicker } from './mediaPicker';
@@ -6,6 +7,8 @@ vi.mock('react-native-image-picker', () => ({
   launchCamera: vi.fn(),
   launchImageLibrary: vi.fn(),
 }));
+
+vi.mock('react-native-create-thumbnail', () => ({ createThumbnail: vi.fn() }));
 
 const uri = 'file:///cache/1';
 
@@ -20,12 +23,12 @@ describe.each([
 
   it('gives the chosen photo', async () => {
     const photo = await answer({ assets: [{ uri, fileName: 'me.png', type: 'image/png' }] });
-    expect(photo).toEqual({ uri, name: 'me.png', mimeType: 'image/png' });
+    expect(photo).toEqual({ kind: 'image', uri, name: 'me.png', mimeType: 'image/png' });
   });
 
   it('fills in a missing name and type', async () => {
     const photo = await answer({ assets: [{ uri }] });
-    expect(photo).toEqual({ uri, name: 'photo.jpg', mimeType: 'image/jpeg' });
+    expect(photo).toEqual({ kind: 'image', uri, name: 'photo.jpg', mimeType: 'image/jpeg' });
   });
 
   it('gives null when the person cancels', async () => {
@@ -40,4 +43,23 @@ describe.each([
   ])('fails with the cause of %j', async (response, cause) => {
     await expect(answer(response)).rejects.toThrow(cause);
   });
+});
+
+it('gives photos and videos with their measures, up to the limit', async () => {
+  const photo = { uri, type: 'image/png', width: 4, height: 3 };
+  const video = { uri, type: 'video/quicktime', duration: 2.5, fileSize: 900 };
+  vi.mocked(launchImageLibrary).mockResolvedValueOnce({ assets: [photo, video, photo] });
+
+  expect(await mediaPicker.pickMedia({ limit: 2, kinds: ['image', 'video'] })).toMatchObject([
+    { kind: 'image', width: 4, height: 3 },
+    { kind: 'video', durationMs: 2500, bytes: 900 },
+  ]);
+  expect(launchImageLibrary).toHaveBeenLastCalledWith(
+    expect.objectContaining({ mediaType: 'mixed', selectionLimit: 2 }),
+  );
+});
+
+it.each(['/cache/1', uri])('gives the poster at %s as a URI', async (path) => {
+  vi.mocked(createThumbnail).mockResolvedValueOnce({ path });
+  expect(await mediaPicker.posterOf({ uri: 'file:///clip.mp4' })).toMatchObject({ uri });
 });

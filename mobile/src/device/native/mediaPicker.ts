@@ -1,10 +1,15 @@
+import { createThumbnail } from 'react-native-create-thumbnail';
 import {
   launchCamera,
   launchImageLibrary,
+  type Asset,
   type ImagePickerResponse,
+  type MediaType,
   type OptionsCommon,
 } from 'react-native-image-picker';
-import type { LocalFile, MediaPicker } from '../files';
+import type { MediaPicker, PickedMedia } from '../files';
+
+const POSTER_SIDE = 1280;
 
 // Without these, iOS hands over a full-size HEIC file labelled as JPEG.
 const photoOptions: OptionsCommon = {
@@ -15,21 +20,49 @@ const photoOptions: OptionsCommon = {
   maxHeight: 2048,
 };
 
-function toPhoto(response: ImagePickerResponse): LocalFile | null {
-  if (response.didCancel) return null;
-  const photo = response.assets?.[0];
-  if (!photo?.uri) {
-    const reason = response.errorMessage ?? response.errorCode ?? 'no file';
-    throw new Error(`The picker gave no photo: ${reason}`);
-  }
+function toMedia({ uri, fileName, type, fileSize, width, height, duration }: Asset): PickedMedia {
+  if (!uri) throw new Error('The picker gave nothing: no file');
+  const isVideo = type?.startsWith('video/');
   return {
-    uri: photo.uri,
-    name: photo.fileName ?? 'photo.jpg',
-    mimeType: photo.type ?? 'image/jpeg',
+    kind: isVideo ? 'video' : 'image',
+    uri,
+    name: fileName ?? (isVideo ? 'video.mp4' : 'photo.jpg'),
+    mimeType: type ?? 'image/jpeg',
+    bytes: fileSize,
+    width,
+    height,
+    durationMs: duration && Math.round(duration * 1000),
   };
 }
 
+function allOf({ didCancel, assets, errorMessage, errorCode }: ImagePickerResponse): PickedMedia[] {
+  if (didCancel) return [];
+  if (assets?.length) return assets.map(toMedia);
+  throw new Error(`The picker gave nothing: ${errorMessage ?? errorCode ?? 'no file'}`);
+}
+
+function firstOf(response: ImagePickerResponse): PickedMedia | null {
+  return allOf(response)[0] ?? null;
+}
+
+function mediaTypeOf(kinds: PickedMedia['kind'][]): MediaType {
+  if (!kinds.includes('video')) return 'photo';
+  return kinds.includes('image') ? 'mixed' : 'video';
+}
+
 export const mediaPicker: MediaPicker = {
-  pickPhoto: () => launchImageLibrary(photoOptions).then(toPhoto),
-  takePhoto: () => launchCamera(photoOptions).then(toPhoto),
+  pickPhoto: () => launchImageLibrary(photoOptions).then(firstOf),
+  takePhoto: () => launchCamera(photoOptions).then(firstOf),
+
+  async pickMedia({ limit, kinds }) {
+    const options = { ...photoOptions, mediaType: mediaTypeOf(kinds), selectionLimit: limit };
+    // Older Android pickers ignore the limit.
+    return allOf(await launchImageLibrary(options)).slice(0, limit);
+  },
+
+  async posterOf({ uri: url }) {
+    const { path } = await createThumbnail({ url, maxWidth: POSTER_SIDE, maxHeight: POSTER_SIDE });
+    // Android answers with a URI, and iOS with a bare path.
+    return { uri: path.replace(/^\//, 'file:///'), name: 'poster.jpg', mimeType: 'image/jpeg' };
+  },
 };
