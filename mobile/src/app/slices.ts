@@ -2,6 +2,7 @@ import { drafts } from '../features/chat/state/drafts';
 import { outbox } from '../features/chat/state/outbox';
 import { typing } from '../features/chat/state/typing';
 import { uploadProgress } from '../features/chat/state/uploadProgress';
+import { translations } from '../features/chat/translation/translations';
 import { sessionSlice } from '../features/session/sessionSlice';
 import { setupSlice } from '../features/studio/setup/setupSlice';
 
@@ -14,4 +15,8 @@ export const savedSlices = {
 };
 
 /** Held in memory only, and wiped at sign-out. */
-export const passingSlices = { typing: typing.reducer, uploadProgress: uploadProgress.reducer };
+export const passingSlices = {
+  typing: typing.reducer,
+  translations: translations.reducer,
+  uploadProgress: uploadProgress.reducer,
+};

@@ -5,16 +5,12 @@ import { Card } from '../../components/Card';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
-import { fullness, sizeOf } from './measures';
+import { formatFileSize } from '../../i18n/fileSize';
+import { fullness } from './measures';
 
 export function UsageMeter({ usage }: { usage: KnowledgeUsage }): ReactElement {
   const { t } = useTranslation();
   const filled = fullness(usage);
-
-  function inWords(bytes: number): string {
-    const { amount, unit } = sizeOf(bytes);
-    return t(`studio.meter.${unit}`, { amount });
-  }
 
   return (
     <Card compact gap="sm">
@@ -24,8 +20,8 @@ export function UsageMeter({ usage }: { usage: KnowledgeUsage }): ReactElement {
         </Text>
         <Text variant="small" tone="muted">
           {t('studio.meter.size', {
-            used: inWords(usage.bytes),
-            limit: inWords(limits.knowledgeBytes),
+            used: formatFileSize(usage.bytes, t),
+            limit: formatFileSize(limits.knowledgeBytes, t),
           })}
         </Text>
       </Row>

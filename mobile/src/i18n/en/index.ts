@@ -4,6 +4,7 @@ import { common } from './common';
 import { dates } from './dates';
 import { device } from './device';
 import { failures } from './failures';
+import { media } from './media';
 import { onboarding } from './onboarding';
 import { people } from './people';
 import { permissions } from './permissions';
@@ -18,6 +19,7 @@ export const en = {
   dates,
   device,
   failures,
+  media,
   onboarding,
   people,
   permissions,

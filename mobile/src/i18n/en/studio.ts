@@ -134,8 +134,6 @@ export const studio = {
     label: 'Room used',
     items: '{{used}} of {{limit}} items',
     size: '{{used}} of {{limit}}',
-    kilobytes: '{{amount}} KB',
-    megabytes: '{{amount}} MB',
     full: 'It’s full. Delete something to add more.',
   },
   topics: {

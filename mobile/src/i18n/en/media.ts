@@ -1,0 +1,13 @@
+export const media = {
+  image: 'Photo',
+  video: 'Video',
+  play: 'Play',
+  pause: 'Pause',
+  position: 'Position in the video',
+  elapsed: '{{position}} / {{duration}}',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  failed: { image: 'This photo didn’t load.', video: 'This video couldn’t be played.' },
+  kilobytes: '{{amount}} KB',
+  megabytes: '{{amount}} MB',
+};
