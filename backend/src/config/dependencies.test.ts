@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { parse } from 'dotenv';
 import { expect, test } from 'vitest';
-import { allSettings } from './dependencies';
+import { allSettings, dependenciesFromEnvironment } from './dependencies';
 import { readSettings } from './environment';
 
 const required = {
@@ -44,4 +44,12 @@ test.each([
 
 test('the public address loses its last slash, so that links can be joined to it', () => {
   expect(read().PUBLIC_URL).toBe('https://api.example.com');
+});
+
+test('S3_URL takes the place of the folder, and needs a bucket and its keys', () => {
+  const start = () => dependenciesFromEnvironment({ ...required, S3_URL: 'https://s3.invalid' });
+  expect(start).toThrow('MEDIA_FOLDER must be left out');
+  for (const name of ['S3_BUCKET', 'S3_ACCESS_KEY', 'S3_SECRET_KEY']) {
+    expect(start).toThrow(`${name} is missing`);
+  }
 });

@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import { systemClock } from '../adapters/clock';
-import { folderStorage } from '../adapters/storage/folderStorage';
 import type { Dependencies } from '../server/context';
 import { createRateLimiter } from '../server/rateLimiter';
 import { readSettings, type Environment } from './environment';
@@ -8,6 +7,7 @@ import { createLogger } from './logger';
 import { modelSettings, modelsFromEnvironment } from './models';
 import { senderSettings, sendersFromEnvironment } from './senders';
 import { serverFromEnvironment, serverSettings } from './server';
+import { folderSettings, storageFromEnvironment, storageSettings } from './storage';
 
 const logLevels = ['debug', 'info', 'warn', 'error'] as const;
 
@@ -15,19 +15,19 @@ export const allSettings = z.object({
   ...serverSettings.shape,
   ...modelSettings.shape,
   ...senderSettings.shape,
-  MEDIA_FOLDER: z.string('the folder that holds uploads'),
+  ...folderSettings.shape,
   LOG_LEVEL: z.enum(logLevels, `one of ${logLevels.join(', ')}`).default('info'),
 });
 
 export function dependenciesFromEnvironment(env: Environment): Dependencies {
   // Checked together first, so that one start names every problem.
-  const { MEDIA_FOLDER, LOG_LEVEL } = readSettings(allSettings, env);
+  const { LOG_LEVEL } = readSettings(allSettings.extend(storageSettings(env).shape), env);
   return {
     settings: serverFromEnvironment(env),
     clock: systemClock,
     log: createLogger(LOG_LEVEL),
     models: modelsFromEnvironment(env),
-    storage: folderStorage(MEDIA_FOLDER),
+    storage: storageFromEnvironment(env),
     ...sendersFromEnvironment(env),
     rateLimiter: createRateLimiter(),
   };

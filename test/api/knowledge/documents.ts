@@ -28,26 +28,38 @@ export function wordFile(opening: string, table: string[][]) {
   });
 }
 
-/** `{ days }` is a cell that is formatted as a date. */
-export function excelFile(name: string, table: (string | number | { days: number })[][]) {
+/** `{ days }` is a cell that is formatted as a date. `hidden` counts from 1, as Excel does. */
+export function excelFile(
+  name: string,
+  table: (string | number | { days: number })[][],
+  hidden: { row?: number; columns?: [number, number]; copy?: 'hidden' | 'veryHidden' } = {},
+) {
   const cell = (value, at) => {
     if (typeof value === 'string') return `<c r="${at}" t="inlineStr"><is><t>${value}</t></is></c>`;
     return `<c r="${at}" s="${value.days ? 1 : 0}"><v>${value.days ?? value}</v></c>`;
   };
   const rows = table.map((row, top) => {
     const cells = row.map((value, column) => cell(value, `${'ABCDEF'[column]}${top + 1}`));
-    return `<row r="${top + 1}">${cells.join('')}</row>`;
+    return `<row r="${top + 1}" hidden="${hidden.row === top + 1}">${cells.join('')}</row>`;
   });
   const main = `xmlns="${schemas}/spreadsheetml/2006/main"`;
+  const [min, max] = hidden.columns ?? [];
+  const columns = min ? `<cols><col min="${min}" max="${max}" hidden="1"/></cols>` : '';
+  const copy = hidden.copy
+    ? `<sheet name="Copy" sheetId="2" state="${hidden.copy}" r:id="r3"/>`
+    : '';
+  const sheet = `<worksheet ${main}>${columns}<sheetData>${rows.join('')}</sheetData></worksheet>`;
   return officeFile('spreadsheetml.sheet', {
     'xl/workbook.xml': `<workbook ${main} xmlns:r="${relations}">
-      <sheets><sheet name="${name}" sheetId="1" r:id="r1"/></sheets></workbook>`,
+      <sheets><sheet name="${name}" sheetId="1" r:id="r1"/>${copy}</sheets></workbook>`,
     'xl/_rels/workbook.xml.rels': `<Relationships xmlns="${schemas}/package/2006/relationships">
       <Relationship Id="r1" Type="${relations}/worksheet" Target="worksheets/sheet1.xml"/>
+      <Relationship Id="r3" Type="${relations}/worksheet" Target="worksheets/sheet2.xml"/>
       <Relationship Id="r2" Type="${relations}/styles" Target="styles.xml"/></Relationships>`,
     'xl/styles.xml': `<styleSheet ${main}>
       <cellXfs count="2"><xf numFmtId="0"/><xf numFmtId="22"/></cellXfs></styleSheet>`,
-    'xl/worksheets/sheet1.xml': `<worksheet ${main}><sheetData>${rows.join('')}</sheetData></worksheet>`,
+    'xl/worksheets/sheet1.xml': sheet,
+    'xl/worksheets/sheet2.xml': sheet,
   });
 }
 

@@ -82,3 +82,19 @@ test.each([
   await expect(addFile(owner, name, bytes)).rejects.toMatchObject({ status: 422, code });
   expect((await owner.call('listKnowledge')).usage).toEqual({ items: 0, bytes: 0 });
 });
+
+test.each(['hidden', 'veryHidden'])(
+  'a %s sheet, and hidden rows and columns, are not read',
+  async (copy) => {
+    const table = [
+      [],
+      ['', 'Item', 'Cost', 'Supplier', 'Price'],
+      [],
+      ['', 'Vase', 9, 'Ash', 60],
+      ['', 'Mug', 4, 'Birch', 22],
+    ];
+    const book = excelFile('Cups &amp; more', table, { row: 4, columns: [3, 4], copy });
+    const { text } = await addFile(await app.signUp(), 'prices.xlsx', book);
+    expect(text).toBe('Cups & more\nItem: Mug | Price: 22');
+  },
+);

@@ -1,9 +1,9 @@
 import { buffer } from 'node:stream/consumers';
 import { stripVTControlCharacters } from 'node:util';
 import { limits, Refusal, storable } from '@meanwhile/contract';
+import { answerTask } from '../../isolation/answerTask';
 import type { DocumentFormat } from './formats';
 import type { Reading } from './runReader';
-import { startWatchdog } from './watchdog';
 
 // A process reads one file, so it loads only that format's library.
 const readers: Record<DocumentFormat, (bytes: Buffer) => Promise<string>> = {
@@ -32,17 +32,9 @@ async function read(format: DocumentFormat): Promise<Reading> {
   return Buffer.byteLength(text) > limits.knowledgeBytes ? { code: 'knowledge_full' } : { text };
 }
 
-function answer(reading: Reading): void {
-  process.send?.(reading);
+function explain(error: unknown): Reading {
+  if (error instanceof Refusal) return error.toJSON();
+  return { code: error instanceof RangeError ? 'file_too_complex' : 'file_damaged' };
 }
 
-function refuse(error: unknown): void {
-  if (error instanceof Refusal) answer(error.toJSON());
-  else answer({ code: error instanceof RangeError ? 'file_too_complex' : 'file_damaged' });
-}
-
-const [format, caps] = process.argv.slice(2) as [DocumentFormat, string];
-startWatchdog(JSON.parse(caps));
-// A parser may also throw from a callback, outside the promise that it returned.
-process.on('uncaughtException', refuse);
-read(format).then(answer, refuse);
+answerTask(read, explain);

@@ -1,4 +1,5 @@
 import readWorkbook from 'read-excel-file/node';
+import { shownSheets, type ShownSheet } from './excelVisibility';
 import { tableLines } from './table';
 
 /** Excel shows no more, which hides the error in sums such as 0.1 + 0.2. */
@@ -20,10 +21,19 @@ function cellText(cell: unknown): string {
   return String(cell ?? '');
 }
 
+/** What the owner hid in Excel, such as costs beside prices, was not meant to be told. */
+function shownCells(rows: unknown[][], sheet?: ShownSheet): string[][] {
+  if (!sheet) return [];
+  return rows
+    .filter((_, index) => sheet.showsRow(index))
+    .map((row) => row.filter((_, index) => sheet.showsColumn(index)).map(cellText));
+}
+
 export async function readExcel(bytes: Buffer): Promise<string> {
   const sheets = await readWorkbook(bytes);
+  const shown = shownSheets(bytes);
   return sheets
-    .map(({ sheet, data }) => [sheet, ...tableLines(data.map((row) => row.map(cellText)))])
+    .map(({ sheet, data }) => [sheet, ...tableLines(shownCells(data, shown.get(sheet)))])
     .filter((lines) => lines.length > 1)
     .map((lines) => lines.join('\n'))
     .join('\n\n');

@@ -1,5 +1,5 @@
 import { Worker } from 'node:worker_threads';
-import type { ReaderCaps } from './runReader';
+import type { Caps } from './runIsolated';
 
 const watch = `
   const { ms, memoryBytes } = require('node:worker_threads').workerData;
@@ -9,6 +9,6 @@ const watch = `
   }, 20);`;
 
 /** Ends this process at either cap. It watches from a thread, since a parser may never yield. */
-export function startWatchdog(caps: ReaderCaps): void {
+export function startWatchdog(caps: Caps): void {
   new Worker(watch, { eval: true, execArgv: [], workerData: caps });
 }
