@@ -1,4 +1,4 @@
-import type { Person, SignedIn } from '@meanwhile/contract';
+import type { Person, PushMessage, SignedIn } from '@meanwhile/contract';
 
 export const modelModes = ['ok', 'slow', 'fail'] as const;
 export type ModelMode = (typeof modelModes)[number];
@@ -25,6 +25,7 @@ export interface DevApi {
   inbox(to?: string): Promise<{ items: SentCode[] }>;
   logins(): Promise<{ items: TestLogin[] }>;
   startSession(handle: string): Promise<SignedIn>;
+  collectPushes(token: string): Promise<{ items: PushMessage[] }>;
   skip(advanceMs: number): Promise<DevStatus>;
   setModel(mode: ModelMode): Promise<DevStatus>;
 }
@@ -49,6 +50,7 @@ export function createDevApi(serverUrl: string): DevApi {
     inbox: (to = '') => ask(`inbox?to=${encodeURIComponent(to)}`),
     logins: () => ask('logins'),
     startSession: (handle) => ask('sessions', { handle }),
+    collectPushes: (token) => ask('pushes', { token }),
     skip: (advanceMs) => ask('clock', { advanceMs }),
     setModel: (mode) => ask('model', { mode }),
   };

@@ -1,5 +1,6 @@
 import type { Device } from '@meanwhile/mobile/src/device/device';
 import type { Permission } from '@meanwhile/mobile/src/device/permissions';
+import { calling } from './calling';
 import { DatePicker } from './DatePicker';
 import { documentPicker } from './documentPicker';
 import { Gradient } from './Gradient';
@@ -7,6 +8,7 @@ import { keptFiles } from './keptFiles';
 import { locator, maps } from './location';
 import { mediaPicker } from './mediaPicker';
 import { network } from './network';
+import { push } from './push';
 import { thisPhone } from './thisPhone';
 import { uploader } from './uploader';
 
@@ -41,7 +43,9 @@ export const browserDevice: Device = {
   mediaPicker,
   documentPicker,
   uploader,
+  push,
   keptFiles,
+  calling,
   Gradient,
   DatePicker,
 };

@@ -8,6 +8,7 @@
     <link rel="icon" href="/mark.svg" />
     <link rel="stylesheet" href="./fonts.css" />
     <link rel="stylesheet" href="./phone.css" />
+    <link rel="stylesheet" href="./push.css" />
   </head>
   <body>
     <div id="root"></div>

@@ -6,12 +6,14 @@ import { z } from 'zod';
 import { modelModes, type DevStatus } from '../devApi';
 import type { Inbox } from './inbox';
 import { clockMover, type MovableClock } from './movableClock';
+import type { PushRelay } from './pushRelay';
 import type { SwitchableModel } from './switchableModel';
 import { listTestLogins, signInAs } from './testLogins';
 
 interface StandIns {
   clock: MovableClock;
   inbox: Inbox;
+  push: PushRelay;
   model: SwitchableModel;
   modelName: string | null;
 }
@@ -21,10 +23,11 @@ const longestMove = 100 * 365 * day;
 const inboxQuery = z.object({ to: z.string().optional() });
 const clockMove = z.object({ advanceMs: z.number().min(0).max(longestMove).transform(Math.ceil) });
 const modelChoice = z.object({ mode: z.enum(modelModes) });
+const pushedPhone = z.object({ token: z.string() });
 const loginChoice = z.object({ handle: z.string() });
 
 export function devRoutes(server: RunningServer, standIns: StandIns): Router {
-  const { clock, inbox, model, modelName } = standIns;
+  const { clock, inbox, push, model, modelName } = standIns;
   const moveClock = clockMover(server, clock);
   const status = (): DevStatus => ({ leadMs: clock.leadMs, modelName, modelMode: model.mode });
 
@@ -33,6 +36,9 @@ export function devRoutes(server: RunningServer, standIns: StandIns): Router {
     .get('/status', (_request, response) => response.json(status()))
     .get('/inbox', ({ query }, response) =>
       response.json({ items: inbox.list(parseOrRefuse(inboxQuery, query).to) }),
+    )
+    .post('/pushes', ({ body }, response) =>
+      response.json({ items: push.collect(parseOrRefuse(pushedPhone, body).token) }),
     )
     .post('/clock', async ({ body }, response) => {
       await moveClock(parseOrRefuse(clockMove, body).advanceMs);

@@ -13,6 +13,7 @@ import { devRoutes } from './devRoutes';
 import { createInbox } from './inbox';
 import { loopback, originsOf, refuseOtherSites } from './loopback';
 import { loadClock, type MovableClock } from './movableClock';
+import { createPushRelay } from './pushRelay';
 import { standInModel } from './standInModel';
 import { switchableModel } from './switchableModel';
 
@@ -25,8 +26,9 @@ export interface DevServerOptions {
   mediaFolder: string;
   log: Dependencies['log'];
   realModel?: { name: string; models: Models };
-  /** Works beside the stand-in chat model too. */
+  /** These two work beside the stand-in chat model too. */
   embedding?: Models['embedding'];
+  speech?: Models['speech'];
 }
 
 /** The seed is one transaction, so an interrupted start leaves nothing behind. */
@@ -68,6 +70,7 @@ export async function startDevServer(options: DevServerOptions): Promise<Running
   };
   const clock = await prepareDatabase(basics);
   const model = switchableModel(realModel?.models.chat ?? standInModel());
+  const push = createPushRelay(log);
 
   const pageOrigins = originsOf(options.pagePort);
   const ownRoutes = Router().use(cors({ origin: pageOrigins, maxAge: 3600 }));
@@ -75,7 +78,8 @@ export async function startDevServer(options: DevServerOptions): Promise<Running
     {
       ...basics,
       clock,
-      models: { ...realModel?.models, chat: model, embedding: options.embedding },
+      push,
+      models: { chat: model, embedding: options.embedding, speech: options.speech },
       rateLimiter: options.hasRateLimits ? createRateLimiter() : basics.rateLimiter,
     },
     ownRoutes,
@@ -83,7 +87,7 @@ export async function startDevServer(options: DevServerOptions): Promise<Running
   ownRoutes.use(
     '/dev',
     refuseOtherSites(pageOrigins),
-    devRoutes(server, { clock, inbox, model, modelName: realModel?.name ?? null }),
+    devRoutes(server, { clock, inbox, push, model, modelName: realModel?.name ?? null }),
   );
   return server;
 }

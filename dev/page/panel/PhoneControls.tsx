@@ -13,6 +13,7 @@ interface Props {
 
 const switchLabels: Record<PhoneSwitch, string> = {
   offline: 'Go offline',
+  'hold-push': 'Hold pushes',
   'deny-camera': 'Deny camera',
   'deny-photos': 'Deny photos',
   'deny-microphone': 'Deny mic',

@@ -1,5 +1,6 @@
 import { connectionListeners } from '../api/connectionListeners';
 import { chatListeners } from '../features/chat/chatListeners';
+import { notificationListeners } from '../features/notifications/notificationListeners';
 import { selfListeners } from '../features/self/selfListeners';
 import { sessionListeners } from '../features/session/sessionListeners';
 import type { Listen } from './storeTypes';
@@ -8,6 +9,7 @@ import type { Listen } from './storeTypes';
 export const listeners: ((listen: Listen) => void)[] = [
   connectionListeners,
   chatListeners,
+  notificationListeners,
   selfListeners,
   sessionListeners,
 ];

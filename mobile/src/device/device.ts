@@ -1,8 +1,10 @@
 import type { ComponentType } from 'react';
+import type { Calling } from './calling';
 import type { DocumentPicker, FileUploader, MediaPicker } from './files';
 import type { KeptFiles } from './keptFiles';
 import type { Locator, Maps } from './location';
 import type { Permissions } from './permissions';
+import type { PushGateway } from './push';
 import type { Keystore, KeyValueStorage } from './storage';
 import type { DatePickerProps, GradientProps } from './views';
 
@@ -27,7 +29,10 @@ export interface Device {
   mediaPicker: MediaPicker;
   documentPicker: DocumentPicker;
   uploader: FileUploader;
+  /** Without it, notifications show only in the app. */
+  push?: PushGateway;
   keptFiles: KeptFiles;
+  calling: Calling;
   Gradient: ComponentType<GradientProps>;
   DatePicker: ComponentType<DatePickerProps>;
 }

@@ -4,6 +4,7 @@ import { AgentSetupScreen } from '../screens/AgentSetupScreen';
 import { AgentStudioScreen } from '../screens/AgentStudioScreen';
 import { ChatScreen } from '../screens/ChatScreen';
 import { NewConversationScreen } from '../screens/NewConversationScreen';
+import { NotificationsScreen } from '../screens/NotificationsScreen';
 import { RehearsalScreen } from '../screens/RehearsalScreen';
 import { StudioIdentityScreen } from '../screens/StudioIdentityScreen';
 import { StudioKnowledgeScreen } from '../screens/StudioKnowledgeScreen';
@@ -18,8 +19,13 @@ export function MainStack(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={Tabs} />
-      <Stack.Screen name="Chat" component={ChatScreen} />
+      <Stack.Screen
+        name="Chat"
+        component={ChatScreen}
+        getId={({ params }) => params.conversationId}
+      />
       <Stack.Screen name="NewConversation" component={NewConversationScreen} />
+      <Stack.Screen name="Notifications" component={NotificationsScreen} />
       <Stack.Screen name="AgentSetup" component={AgentSetupScreen} />
       <Stack.Screen name="AgentStudio" component={AgentStudioScreen} />
       <Stack.Screen name="StudioIdentity" component={StudioIdentityScreen} />

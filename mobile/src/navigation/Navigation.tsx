@@ -1,6 +1,8 @@
 import { NavigationContainer } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useAppDispatch, useAppSelector } from '../app/hooks';
+import { CallProvider } from '../features/calls/CallProvider';
+import { PushReceiver } from '../features/notifications/PushReceiver';
 import { selectMyId, selectWelcomeStep, welcomeMovedTo } from '../features/session/sessionSlice';
 import { PhotoScreen } from '../screens/onboarding/PhotoScreen';
 import { MainStack } from './MainStack';
@@ -35,7 +37,10 @@ export function Navigation(): ReactElement {
       initialState={welcomeStep === 'agentSetup' ? setupOverTabs : undefined}
       onReady={() => dispatch(welcomeMovedTo(null))}
     >
-      <MainStack />
+      <CallProvider>
+        <MainStack />
+        <PushReceiver />
+      </CallProvider>
     </NavigationContainer>
   );
 }

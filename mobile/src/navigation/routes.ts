@@ -10,6 +10,7 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Chat: { conversationId: string };
   NewConversation: undefined;
+  Notifications: undefined;
   AgentSetup: undefined;
   AgentStudio: undefined;
   StudioIdentity: undefined;

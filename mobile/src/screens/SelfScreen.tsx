@@ -8,6 +8,7 @@ import { Header } from '../components/Header';
 import { IconButton } from '../components/IconButton';
 import { Screen } from '../components/Screen';
 import { Stack } from '../components/Stack';
+import { NotificationsButton } from '../features/notifications/NotificationsButton';
 import { ActivityFeed } from '../features/self/activity/ActivityFeed';
 import { ActivitySkeleton } from '../features/self/activity/ActivitySkeleton';
 import { useGetMyAgentQuery } from '../features/self/agentApi';
@@ -30,7 +31,15 @@ export function SelfScreen(): ReactElement {
 
   return (
     <Screen>
-      <Header title={t('self.title')} actions={studioButton} />
+      <Header
+        title={t('self.title')}
+        actions={
+          <>
+            <NotificationsButton />
+            {studioButton}
+          </>
+        }
+      />
       {agent ? (
         <>
           <Stack gutter gap="sm">

@@ -6,7 +6,7 @@ import {
   type Page,
 } from '@playwright/test';
 import { createTestDatabase } from '../../support/database';
-import { launchApp, phoneStorage, type Phone } from './phone';
+import { launchApp, pageStorage, phoneStorage, type Phone } from './phone';
 import { addSafeArea } from './shoot';
 import { serveSite } from './site';
 import { World, type Someone } from './world';
@@ -52,7 +52,11 @@ export const test = base.extend<Fixtures>({
     const contexts: BrowserContext[] = [];
     const problems: string[] = [];
     await use(async (options) => {
-      const context = await browser.newContext({ baseURL: world.site.pageUrl, ...options });
+      const context = await browser.newContext({
+        baseURL: world.site.pageUrl,
+        storageState: pageStorage(world),
+        ...options,
+      });
       contexts.push(context);
       watchConsole(context, world.site.url, problems);
       return context.newPage();

@@ -8,6 +8,7 @@ import type { Someone, World } from './world';
 export interface Phone extends Page {
   goOffline(): Promise<void>;
   goOnline(): Promise<void>;
+  showPushes(): Promise<void>;
   deny(permission: Permission): Promise<void>;
   allow(permission: Permission): Promise<void>;
 }
@@ -17,14 +18,27 @@ const name = 'test';
 // Following the system lets a test change the theme without leaving the screen.
 const savedState = JSON.stringify({ preferences: JSON.stringify({ appearance: 'system' }) });
 
+/** A banner would cover controls and repeat their words, so a test that wants one asks. */
+const heldPushes = [name, 'owner', 'visitor'].map((phone) => ({
+  name: storageKey(phone, 'hold-push'),
+  value: 'true',
+}));
+
+export function pageStorage({ site }: World, entries: typeof heldPushes = []) {
+  return {
+    cookies: [],
+    origins: [{ origin: site.pageUrl, localStorage: [...heldPushes, ...entries] }],
+  };
+}
+
 export async function phoneStorage(world: World, who?: Someone) {
-  const { ctx, pageUrl } = world.site;
+  const { ctx } = world.site;
   const localStorage = [{ name: storageKey(name, 'app/persist:saved'), value: savedState }];
   if (who) {
     const { refreshToken } = await startSession(ctx, ctx.db, (await world.person(who)).id);
     localStorage.push({ name: storageKey(name, 'refreshToken'), value: refreshToken });
   }
-  return { cookies: [], origins: [{ origin: pageUrl, localStorage }] };
+  return pageStorage(world, localStorage);
 }
 
 export async function launchApp(page: Page): Promise<Phone> {
@@ -41,6 +55,7 @@ export async function launchApp(page: Page): Promise<Phone> {
   return Object.assign(page, {
     goOffline: () => turn('offline', true),
     goOnline: () => turn('offline', false),
+    showPushes: () => turn('hold-push', false),
     deny: (permission: Permission) => turn(`deny-${permission}`, true),
     allow: (permission: Permission) => turn(`deny-${permission}`, false),
   });

@@ -1,10 +1,12 @@
 import { refusalMessages } from '@meanwhile/contract';
+import { calls } from './calls';
 import { chat } from './chat';
 import { common } from './common';
 import { dates } from './dates';
 import { device } from './device';
 import { failures } from './failures';
 import { media } from './media';
+import { notifications } from './notifications';
 import { onboarding } from './onboarding';
 import { people } from './people';
 import { permissions } from './permissions';
@@ -14,12 +16,14 @@ import { studio } from './studio';
 import { tabs } from './tabs';
 
 export const en = {
+  calls,
   chat,
   common,
   dates,
   device,
   failures,
   media,
+  notifications,
   onboarding,
   people,
   permissions,

@@ -1,0 +1,88 @@
+import type { NotificationGroup, NotificationKind } from '@meanwhile/contract';
+import Flag from 'lucide-react-native/icons/flag';
+import PhoneMissed from 'lucide-react-native/icons/phone-missed';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '../../components/Card';
+import type { Glyph } from '../../components/Icon';
+import { Row } from '../../components/Row';
+import { Stack } from '../../components/Stack';
+import { Tag } from '../../components/Tag';
+import { Text } from '../../components/Text';
+import { formatTime } from '../../i18n/dates';
+import { makeStyles } from '../../theme/makeStyles';
+import type { Tone } from '../../theme/tones';
+import { Faces } from './Faces';
+
+const looks: Record<NotificationKind, { icon: Glyph; tone: Tone }> = {
+  needs_you: { icon: Flag, tone: 'warning' },
+  follow: { icon: UserPlus, tone: 'accent' },
+  missed_call: { icon: PhoneMissed, tone: 'danger' },
+};
+
+interface Props {
+  group: NotificationGroup;
+  isNew: boolean;
+  onPress(): void;
+}
+
+export function NotificationRow({ group, isNew, onPress }: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const {
+    actor,
+    others: [second],
+    otherCount,
+  } = group;
+  const names = { name: actor.displayName, other: second?.displayName, count: otherCount };
+  const who = second
+    ? t(otherCount > 1 ? 'notifications.who.many' : 'notifications.who.two', names)
+    : names.name;
+  const did = t(`notifications.did.${group.kind}`, { count: group.times });
+  const kind = t(`notifications.kind.${group.kind}`, { count: otherCount + 1 });
+  const time = formatTime(group.createdAt);
+
+  return (
+    <Card
+      compact
+      selected={isNew}
+      aria-label={t(isNew ? 'notifications.newLabel' : 'notifications.label', {
+        kind,
+        who,
+        did,
+        time,
+      })}
+      onPress={onPress}
+    >
+      <Row gap="md">
+        <Faces front={actor} behind={second} />
+        <Stack grow gap="xs">
+          <Text variant="small" tone="muted" align="left" style={styles.sentence}>
+            <Text variant="label">{who}</Text> {did}
+          </Text>
+          <Row gap="sm" wrap>
+            <Tag {...looks[group.kind]} label={kind} />
+            <Text variant="caption" tone="muted">
+              {time}
+            </Text>
+          </Row>
+        </Stack>
+        {isNew && <View style={styles.dot} />}
+      </Row>
+    </Card>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, spacing }) => ({
+  // Or a name in a right-to-left script would turn the whole sentence around.
+  sentence: { writingDirection: 'ltr' },
+  dot: {
+    width: spacing.sm,
+    height: spacing.sm,
+    marginRight: spacing.xs,
+    borderRadius: radius.pill,
+    backgroundColor: colors.accentText,
+  },
+}));

@@ -1,0 +1,14 @@
+import type { Destination } from '@meanwhile/contract';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useOpenChat } from '../chat/useOpenChat';
+
+export function useOpenDestination(): (destination: Destination) => void {
+  const navigation = useAppNavigation();
+  const showChat = (conversationId: string): void =>
+    navigation.navigate('Chat', { conversationId }, { pop: true });
+  const openers: Record<Destination['kind'], (id: string) => unknown> = {
+    conversation: showChat,
+    person: useOpenChat(showChat),
+  };
+  return ({ kind, id }) => void openers[kind](id);
+}

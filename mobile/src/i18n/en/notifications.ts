@@ -1,0 +1,30 @@
+export const notifications = {
+  title: 'Notifications',
+  button_zero: 'Notifications',
+  button_one: 'Notifications, {{count}} new',
+  button_other: 'Notifications, {{count}} new',
+  who: {
+    two: '{{name}} and {{other}}',
+    many_one: '{{name}} and {{count}} other',
+    many_other: '{{name}} and {{count}} others',
+  },
+  did: {
+    needs_you: 'is waiting for your own answer',
+    follow: 'followed you',
+    missed_call_one: 'tried to call you',
+    missed_call_other: 'tried to call you {{count}} times',
+  },
+  kind: {
+    needs_you: 'Needs you',
+    follow_one: 'New follower',
+    follow_other: 'New followers',
+    missed_call: 'Missed call',
+  },
+  label: '{{kind}}: {{who}} {{did}}, {{time}}',
+  newLabel: 'New. {{kind}}: {{who}} {{did}}, {{time}}',
+  unlisted_one: 'And {{count}} other',
+  unlisted_other: 'And {{count}} others',
+  emptyTitle: 'You’re all caught up',
+  empty: 'New followers, missed calls and conversations that need you show up here.',
+  offline: 'You’re offline. Newer notifications show when you’re back.',
+};
