@@ -8,6 +8,8 @@ CREATE TABLE knowledge_items (
   kind text NOT NULL,
   -- The document that a file's text was read from.
   upload_id uuid REFERENCES uploads,
+  -- The entry in Activity that a note was taught from.
+  action_id uuid,
   title text NOT NULL,
   -- Such a title follows each edit of the text, or it would keep words that the owner took out.
   is_title_from_text boolean NOT NULL,

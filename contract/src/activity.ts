@@ -35,8 +35,10 @@ export const agentAction = z.object({
   sourceId: id,
   outputMessageId: id.nullable(),
   person,
-  /** What the person wrote, a line for each message. Empty if they deleted it. */
+  /** What the person wrote or was heard to say, a line for each message that is not deleted. */
   question: z.string(),
+  /** The kinds of thing that they sent besides text. A plain `voice` is a note that was not heard. */
+  attachments: z.array(z.enum(['image', 'video', 'file', 'location', 'voice', 'heard_voice'])),
   /** Null for a silence, and once the reply is deleted. */
   reply: z.string().nullable(),
   silence: silence.nullable(),
@@ -44,6 +46,8 @@ export const agentAction = z.object({
   /** True until the owner writes in the thread or dismisses it. */
   needsYou: z.boolean(),
   takenOver: z.boolean(),
+  /** Whether a note taught from this entry still exists. */
+  isTaught: z.boolean(),
   createdAt: instant,
 });
 export type AgentAction = z.infer<typeof agentAction>;

@@ -57,7 +57,12 @@ export const knowledgeRoutes = {
     path: '/me/agent/knowledge',
     summary: 'Teaches it a note, or the text of an uploaded document.',
     body: z.discriminatedUnion('kind', [
-      newItem.extend({ kind: z.literal('note'), text: noteFields.shape.text }),
+      newItem.extend({
+        kind: z.literal('note'),
+        text: noteFields.shape.text,
+        /** The entry in Activity that it is the right answer to. */
+        actionId: id.optional(),
+      }),
       newItem.extend({ kind: z.literal('file'), uploadId: id }),
     ]),
     answer: knowledgeItem,

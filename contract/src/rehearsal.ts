@@ -25,6 +25,8 @@ const rehearsalReply = z.object({
   reply: z.string().nullable(),
   sources: z.array(source),
   needsYou: z.boolean(),
+  /** It gave crisis resources, which no note can change. */
+  isReferral: z.boolean(),
 });
 export type RehearsalReply = z.infer<typeof rehearsalReply>;
 

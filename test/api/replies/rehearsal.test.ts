@@ -18,7 +18,7 @@ test('a draft rehearses with the notes of each audience, and nothing is stored',
   app.model.answer({ notes: [1, 2, 3] });
   for (const [index, as] of audience.options.entries()) {
     const { sources, ...rest } = await rehearse(owner, as);
-    expect(rest).toEqual({ reply: usualReply, needsYou: false });
+    expect(rest).toEqual({ reply: usualReply, needsYou: false, isReferral: false });
     expect(new Set(sources.map(({ title }) => title))).toEqual(
       new Set(audience.options.slice(0, index + 1)),
     );
@@ -37,6 +37,14 @@ test('a paused agent rehearses, and may leave a thanks unanswered', async () => 
     { author: 'person', text: 'thanks' },
   ];
   expect(await rehearse(owner, 'public', turns)).toMatchObject({ reply: null });
+});
+
+test('a reply with crisis resources says that it is one', async () => {
+  const turns = [{ author: 'person', text: 'I want to kill myself' }];
+  expect(await rehearse(await app.owner(), 'public', turns)).toMatchObject({
+    isReferral: true,
+    needsYou: true,
+  });
 });
 
 test('it refuses nothing to answer, a failing model, and too many tries', async () => {

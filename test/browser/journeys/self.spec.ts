@@ -62,6 +62,8 @@ test('a question that needed the owner is taught, and answered next time', async
   await expect(phone.getByRole('dialog')).toContainText(/park my van.*anyone can follow/i);
   await field(phone, 'The right answer').fill('You can park in the yard behind the library.');
   await button(phone, 'Save note').click();
+  await expect(entry(phone, 'Where can I park')).toContainText('You taught it the answer');
+  await expect(button(phone, 'Teach')).toBeHidden();
   await chooseFor(phone, 'Where can I park', /^Dismiss/);
   await expect(selfTab(phone)).toHaveAccessibleName('Self');
 

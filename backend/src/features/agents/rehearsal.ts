@@ -25,5 +25,10 @@ export async function rehearse(
     throw new Refusal('model_unavailable');
   });
   const sources = await findSources(ctx.db, draft.knowledgeIds);
-  return { reply: draft.text, sources, needsYou: draft.needsOwner };
+  return {
+    reply: draft.text,
+    sources,
+    needsYou: draft.needsOwner,
+    isReferral: Boolean(draft.referral),
+  };
 }

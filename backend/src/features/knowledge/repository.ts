@@ -73,14 +73,18 @@ export async function insertItem(
   db: Queries,
   item: Details &
     StoredText &
-    Pick<KnowledgeItem, 'agentId' | 'kind'> & { clientId?: string; uploadId?: string },
+    Pick<KnowledgeItem, 'agentId' | 'kind'> & {
+      clientId?: string;
+      uploadId?: string;
+      actionId?: string;
+    },
   now: Date,
 ): Promise<KnowledgeItem> {
   const inserted = await db.one<Omit<KnowledgeItem, 'text'>>(sql`
-    INSERT INTO knowledge_items (agent_id, client_id, kind, upload_id, title, search_title,
+    INSERT INTO knowledge_items (agent_id, client_id, kind, upload_id, action_id, title, search_title,
       is_title_from_text, text, search_text, audience, ends_on, tokens, created_at)
-    VALUES (${item.agentId}, ${item.clientId}, ${item.kind}, ${item.uploadId}, ${item.title},
-      ${folded(item.title)}, ${item.isTitleFromText}, ${item.text}, ${item.searchText},
+    VALUES (${item.agentId}, ${item.clientId}, ${item.kind}, ${item.uploadId}, ${item.actionId},
+      ${item.title}, ${folded(item.title)}, ${item.isTitleFromText}, ${item.text}, ${item.searchText},
       ${item.audience}, ${item.endsOn}, ${item.tokens}, ${now})
     RETURNING ${detailColumns}`);
   return { ...inserted, text: item.text };

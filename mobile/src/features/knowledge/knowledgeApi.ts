@@ -4,7 +4,7 @@ import type { ItemFields } from './itemFields';
 
 /** Where a new item's text comes from. */
 export type Origin = { clientId: string } & (
-  { kind: 'note'; text: string } | { kind: 'file'; uploadId: string }
+  { kind: 'note'; text: string; actionId?: string } | { kind: 'file'; uploadId: string }
 );
 type NewItem = ItemFields & Origin;
 type ChangedItem = ItemFields & { id: string };
@@ -23,11 +23,11 @@ const knowledgeApi = api
         ),
         providesTags: ['Knowledge'],
       }),
+      // Activity names the notes that each reply drew on, and says which entries were taught.
       addKnowledge: build.mutation<KnowledgeItem, NewItem>({
         ...fromRoute('addKnowledge', (body: NewItem) => ({ body })),
-        invalidatesTags: ['Knowledge'],
+        invalidatesTags: ['Knowledge', 'Activity'],
       }),
-      // Activity names the notes that each reply drew on.
       updateKnowledge: build.mutation<KnowledgeItem, ChangedItem>({
         ...fromRoute('updateKnowledge', ({ id, ...body }: ChangedItem) => ({
           params: { id },

@@ -16,8 +16,8 @@ export function useAddItem(): (fields: ItemFields, origin: Origin) => Promise<Kn
   };
 }
 
-export function useAddNote(): (fields: ItemFields) => Promise<KnowledgeItem> {
+export function useAddNote(actionId?: string): (fields: ItemFields) => Promise<KnowledgeItem> {
   const [clientId] = useState(() => uuid());
   const addItem = useAddItem();
-  return (fields) => addItem(fields, { kind: 'note', text: fields.text ?? '', clientId });
+  return (fields) => addItem(fields, { kind: 'note', text: fields.text ?? '', clientId, actionId });
 }

@@ -20,7 +20,7 @@ interface Props {
 }
 
 export function RehearsedReply({
-  answer: { reply, sources, needsYou },
+  answer: { reply, sources, needsYou, isReferral },
   onTeach,
   onAskAgain,
 }: Props): ReactElement {
@@ -56,7 +56,9 @@ export function RehearsedReply({
         </Row>
       )}
       <Row wrap gap="sm">
-        <Chip icon={GraduationCap} label={t('self.entry.teach')} onPress={onTeach} />
+        {!isReferral && (
+          <Chip icon={GraduationCap} label={t('self.entry.teach')} onPress={onTeach} />
+        )}
         {onAskAgain && (
           <Chip icon={RotateCw} label={t('rehearsal.askAgain')} onPress={onAskAgain} />
         )}

@@ -1,6 +1,6 @@
 import { limits, type AgentAction, type AwaySummary, type Source } from '@meanwhile/contract';
 import { empty, sql, type Queries, type Sql } from '../../../db/database';
-import { fromMessagesOf } from '../../messages/fragments';
+import { fromMessagesOf, messageWords } from '../../messages/fragments';
 import { storedPerson, type StoredPerson } from '../../people/fragments';
 import { isTakenOver } from '../replies/threadState';
 import { fromUnansweredMessages } from '../replies/waitRepository';
@@ -36,9 +36,18 @@ function selectActions(ownerId: string): Sql {
       wait.created_at, ${storedPerson('person')} AS person,
       (SELECT id FROM agents WHERE owner_id = ${ownerId}) AS agent_id,
       ${isTakenOver(sql`wait.owner_id`, sql`wait.thread_id`)} AS taken_over,
+      wait.id = ANY (ARRAY(
+        SELECT action_id FROM knowledge_items JOIN agents ON agents.id = agent_id
+        WHERE agents.owner_id = ${ownerId} AND action_id IS NOT NULL
+      )) AS is_taught,
       array_to_string(ARRAY(
-        SELECT body ${fromUnansweredMessages} ORDER BY seq LIMIT ${questionLines}
+        SELECT ${messageWords} ${fromUnansweredMessages} AND ${messageWords} <> ''
+        ORDER BY seq LIMIT ${questionLines}
       ), ${'\n'}) AS question,
+      ARRAY(
+        SELECT CASE WHEN transcript <> '' THEN 'heard_voice' ELSE kind END
+        ${fromUnansweredMessages} AND kind <> 'text' GROUP BY 1 ORDER BY min(seq)
+      ) AS attachments,
       (SELECT body ${fromMessagesOf(sql`wait.thread_id`)} AND message.id = output_message_id) AS reply,
       ${sourcesOf(sql`knowledge_ids`)} AS sources
     ${fromActionsOf(ownerId)}`;

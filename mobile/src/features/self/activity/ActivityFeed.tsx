@@ -125,6 +125,7 @@ export function ActivityFeed({ agent }: { agent: Agent }): ReactElement {
       )}
       {sheet?.name === 'teach' && (
         <TeachSheet
+          actionId={sheet.entry.id}
           question={sheet.entry.question}
           asker={sheet.entry.person.displayName}
           onClose={close}

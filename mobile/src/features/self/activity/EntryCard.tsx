@@ -17,10 +17,9 @@ import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { makeStyles } from '../../../theme/makeStyles';
 import { sizes } from '../../../theme/tokens';
 import { EntryOutcome } from './EntryOutcome';
+import { EntryQuestion } from './EntryQuestion';
 import { TakeoverButton } from './TakeoverButton';
 import { useAgo } from './useAgo';
-
-const QUESTION_LINES = 5;
 
 interface Props {
   entry: AgentAction;
@@ -69,21 +68,22 @@ export function EntryCard({ entry, onOptions, onTeach }: Props): ReactElement {
         />
       </Row>
       {isNarrow && flag}
-      <Text tone={entry.question ? 'default' : 'muted'} numberOfLines={QUESTION_LINES}>
-        {entry.question || t('self.activity.questionDeleted')}
-      </Text>
+      <EntryQuestion entry={entry} />
       <EntryOutcome entry={entry} />
+      {entry.isTaught && <Tag tone="accent" icon={GraduationCap} label={t('self.entry.taught')} />}
       {entry.needsYou && (
         <Row gap="sm" style={styles.actions}>
           <TakeoverButton entry={entry} />
-          <Button
-            grow
-            compact
-            variant="secondary"
-            icon={GraduationCap}
-            label={t('self.entry.teach')}
-            onPress={onTeach}
-          />
+          {!entry.isTaught && (
+            <Button
+              grow
+              compact
+              variant="secondary"
+              icon={GraduationCap}
+              label={t('self.entry.teach')}
+              onPress={onTeach}
+            />
+          )}
         </Row>
       )}
     </Card>

@@ -57,13 +57,15 @@ export function EntryMenu({ entry, onTeach, onDelete, onClose }: Props): ReactEl
         disabled={isBusy}
         onPress={open}
       />
-      <SheetRow
-        icon={GraduationCap}
-        title={t('self.entry.teach')}
-        subtitle={t('self.entry.teachHint')}
-        disabled={isBusy}
-        onPress={onTeach}
-      />
+      {!entry.isTaught && (
+        <SheetRow
+          icon={GraduationCap}
+          title={t('self.entry.teach')}
+          subtitle={t('self.entry.teachHint')}
+          disabled={isBusy}
+          onPress={onTeach}
+        />
+      )}
       <SheetRow
         icon={entry.takenOver ? Undo2 : Hand}
         title={t(`chat.takeover.${handover}`)}

@@ -11,15 +11,23 @@ import { IncomingBubble } from '../IncomingBubble';
 interface Props {
   question: string;
   asker: string;
+  /** The entry in Activity that holds the question. */
+  actionId?: string;
   /** Who may hear the answer, until the owner chooses otherwise. */
   audience?: Audience;
   onClose(): void;
 }
 
-export function TeachSheet({ question, asker, audience = 'public', onClose }: Props): ReactElement {
+export function TeachSheet({
+  question,
+  asker,
+  actionId,
+  audience = 'public',
+  onClose,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const toast = useToast();
-  const addNote = useAddNote();
+  const addNote = useAddNote(actionId);
   // Named after the question, the note is found even when the answer is a bare "Yes".
   const title = question.replace(/\s+/g, ' ').slice(0, limits.noteTitleLength);
 
