@@ -13,7 +13,10 @@ import type { Tone } from '../../../theme/tones';
 import { drafts } from '../state/drafts';
 import { outbox } from '../state/outbox';
 import { typing } from '../state/typing';
+import { summarize } from '../summarize';
+import { toEntry } from '../thread/timeline';
 import { useTimeLeft } from '../useTimeLeft';
+import { kindIcons } from './kindIcons';
 
 /** The second line of a row: whatever matters most about the conversation now. */
 export function Preview({ conversation }: { conversation: Conversation }): ReactElement {
@@ -37,21 +40,27 @@ function Latest({ conversation }: { conversation: Conversation }): ReactElement 
     return (
       <Excerpt
         lead={<Lead tone="danger" label={t('chat.list.notSent')} />}
-        text={unsent.message.body}
+        text={summarize(toEntry(unsent), t)}
       />
     );
   }
   if (draft)
     return <Excerpt lead={<Lead tone="accent" label={t('chat.list.draft')} />} text={draft} />;
   if (unsent) {
-    const text = t('chat.list.fromYou', { text: unsent.message.body });
+    const text = t('chat.list.fromYou', { text: summarize(toEntry(unsent), t) });
     return <Excerpt lead={<Icon icon={Clock} size="xs" tone="muted" />} text={text} />;
   }
   if (!lastMessage) return <Excerpt text={t('chat.list.deleted')} />;
 
-  const { body: text, byAgent, senderId } = lastMessage;
+  const { byAgent, kind, senderId } = lastMessage;
+  const text = summarize(lastMessage, t);
   if (byAgent) return <Excerpt lead={<SelfBadge />} text={text} />;
-  return <Excerpt text={senderId === peer.id ? text : t('chat.list.fromYou', { text })} />;
+  return (
+    <Excerpt
+      lead={kind === 'text' ? undefined : <Icon icon={kindIcons[kind]} size="sm" tone="muted" />}
+      text={senderId === peer.id ? text : t('chat.list.fromYou', { text })}
+    />
+  );
 }
 
 function Countdown({ replyDueAt }: { replyDueAt: string }): ReactElement {

@@ -1,68 +1,47 @@
-import Check from 'lucide-react-native/icons/check';
-import CheckCheck from 'lucide-react-native/icons/check-check';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Icon } from '../../../components/Icon';
-import { Row } from '../../../components/Row';
-import { SelfBadge } from '../../../components/SelfBadge';
+import { useAppSelector } from '../../../app/hooks';
 import { Tappable } from '../../../components/Tappable';
-import { Text } from '../../../components/Text';
 import { formatTime } from '../../../i18n/dates';
+import { AttachmentBubble } from '../bubbles/AttachmentBubble';
+import { Words } from '../bubbles/Words';
+import { summarize } from '../summarize';
+import { translations } from '../translation/translations';
 import type { Entry } from './timeline';
 import { useBubbleStyles } from './useBubbleStyles';
-
-const marks = { pending: Clock, refused: CircleAlert, sent: Check, read: CheckCheck };
 
 interface Props {
   entry: Entry;
   peerName: string;
-  /** Left out where there is nothing to do with the message. */
-  onOpenMenu?(): void;
+  onOpen(): void;
+  onOpenMenu(): void;
 }
 
-export function Bubble({ entry, peerName, onOpenMenu }: Props): ReactElement {
+export function Bubble({ entry, peerName, onOpen, onOpenMenu }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useBubbleStyles();
-  const { body, byAgent, delivery, isMine } = entry;
+  const { id, byAgent, delivery, isMine, kind } = entry;
+  const translation = useAppSelector((state) => translations.selectors.shownText(state, id));
   const side = isMine ? 'mine' : 'theirs';
-  const isAccent = isMine && !byAgent;
-  const quietTone = isAccent ? 'onAccent' : 'muted';
-  const time = formatTime(entry.createdAt);
   const label = t(delivery ? 'chat.bubble.labelWithMark' : 'chat.bubble.label', {
     writer: t(`chat.writer.${side}.${byAgent ? 'agent' : 'person'}`, { name: peerName }),
     mark: delivery && t(`chat.delivery.${delivery}`),
-    time,
-    body,
+    time: formatTime(entry.createdAt),
+    body: summarize({ ...entry, body: translation ?? entry.body }, t),
   });
-  const frame = [styles.bubble, styles[side], byAgent && styles.byAgent];
+  const shared = { entry, label, onOpenMenu };
 
-  const content = (
-    <>
-      {byAgent && (
-        <View style={styles.badge}>
-          <SelfBadge />
-        </View>
-      )}
-      <Text tone={isAccent ? 'onAccent' : 'default'}>{body}</Text>
-      <Row gap="xs" justify="flex-end">
-        <Text variant="caption" tone={quietTone}>
-          {time}
-        </Text>
-        {delivery && <Icon icon={marks[delivery]} size="xs" tone={quietTone} />}
-      </Row>
-    </>
-  );
-
-  return onOpenMenu ? (
-    <Tappable aria-label={label} onPress={onOpenMenu} onLongPress={onOpenMenu} style={frame}>
-      {content}
+  if (kind !== 'text') {
+    return <AttachmentBubble {...shared} translation={translation} onOpen={onOpen} />;
+  }
+  return (
+    <Tappable
+      aria-label={label}
+      onPress={onOpenMenu}
+      onLongPress={onOpenMenu}
+      style={[styles.bubble, styles[side], byAgent && styles.byAgent]}
+    >
+      <Words entry={entry} translation={translation} />
     </Tappable>
-  ) : (
-    <View accessible role="article" aria-label={label} style={frame}>
-      {content}
-    </View>
   );
 }

@@ -2,6 +2,7 @@ import { timings } from '@meanwhile/contract';
 import type { ReactElement } from 'react';
 import { useThrottledCallback } from 'use-debounce';
 import { useAppDispatch, useAppSelector } from '../../../app/hooks';
+import { AttachButton } from '../attach/AttachButton';
 import { sayTyping, sendMessage } from '../state/chatThunks';
 import { drafts } from '../state/drafts';
 import { ComposerBar } from './ComposerBar';
@@ -24,8 +25,10 @@ export function Composer({ conversationId }: { conversationId: string }): ReactE
   return (
     <ComposerBar
       draft={draft}
+      leading={<AttachButton conversationId={conversationId} />}
       onWrite={write}
       onSend={(body) => dispatch(sendMessage({ conversationId, kind: 'text', body }))}
+      onRecorded={(note) => dispatch(sendMessage({ conversationId, kind: 'voice', ...note }))}
     />
   );
 }

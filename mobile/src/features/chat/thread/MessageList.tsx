@@ -10,6 +10,7 @@ import type { History } from '../state/history';
 import { MessageRow } from './MessageRow';
 import type { PlacedEntry } from './timeline';
 import { TypingBubble } from './TypingBubble';
+import type { MessageActions } from './useMessageActions';
 import { useOlderMessages } from './useOlderMessages';
 
 const SHORTEST_ROW = 62;
@@ -18,7 +19,7 @@ interface Props extends Pick<History, 'olderCursor'> {
   conversationId: string;
   peerName: string;
   timeline: PlacedEntry[];
-  onOpenMenu(messageId: string): void;
+  actions: MessageActions;
 }
 
 export function MessageList({
@@ -26,7 +27,7 @@ export function MessageList({
   peerName,
   timeline,
   olderCursor,
-  onOpenMenu,
+  actions,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const list = useRef<LegendListRef>(null);
@@ -44,9 +45,7 @@ export function MessageList({
         ref={list}
         data={timeline}
         keyExtractor={(entry) => entry.rowKey}
-        renderItem={({ item }) => (
-          <MessageRow {...item} peerName={peerName} onOpenMenu={onOpenMenu} />
-        )}
+        renderItem={({ item }) => <MessageRow {...item} peerName={peerName} actions={actions} />}
         estimatedItemSize={rowEstimate(SHORTEST_ROW)}
         recycleItems={false}
         alignItemsAtEnd

@@ -4,31 +4,37 @@ import { useNow } from '../../../api/useNow';
 import { Tag } from '../../../components/Tag';
 import { formatDay, MINUTE_MS } from '../../../i18n/dates';
 import { makeStyles } from '../../../theme/makeStyles';
+import { TranslationLine } from '../translation/TranslationLine';
 import { Bubble } from './Bubble';
 import { RefusalLine } from './RefusalLine';
 import type { PlacedEntry } from './timeline';
+import { UnreadDivider } from './UnreadDivider';
+import type { MessageActions } from './useMessageActions';
 
 interface Props extends PlacedEntry {
   peerName: string;
-  onOpenMenu(messageId: string): void;
+  actions: MessageActions;
 }
 
 /** Takes the entry field by field, so that a rebuilt timeline redraws only the rows that changed. */
 export const MessageRow = memo(function MessageRow({
   peerName,
-  onOpenMenu,
+  actions,
   ...entry
 }: Props): ReactElement {
   const styles = useStyles();
-  const { id, clientId, createdAt, isMine, refusal, startsDay, startsGroup } = entry;
+  const { id, clientId, createdAt, isMine, refusal, startsDay, startsGroup, startsUnread } = entry;
   return (
     <View style={[styles.row, startsGroup && styles.startsGroup]}>
       {startsDay && <DayDivider day={createdAt} />}
+      {startsUnread && <UnreadDivider />}
       <Bubble
         entry={entry}
         peerName={peerName}
-        onOpenMenu={id && isMine ? () => onOpenMenu(id) : undefined}
+        onOpen={() => actions.open(entry)}
+        onOpenMenu={() => actions.openMenu(entry)}
       />
+      {id ? <TranslationLine messageId={id} isMine={isMine} /> : null}
       {refusal && <RefusalLine clientId={clientId} refusal={refusal} />}
     </View>
   );

@@ -13,10 +13,12 @@ import { chatApi } from '../state/chatApi';
 import { emptyHistory } from '../state/history';
 import { outbox } from '../state/outbox';
 import { ChatSkeleton } from './ChatSkeleton';
+import { firstUnreadId } from './firstUnread';
 import { MessageList } from './MessageList';
-import { MessageSheet } from './MessageSheet';
+import { MessageOverlay } from './MessageOverlay';
 import { noticeMargins } from './noticeMargins';
 import { buildTimeline } from './timeline';
+import { useMessageActions } from './useMessageActions';
 import { useReadMark } from './useReadMark';
 
 export function Transcript({ conversation }: { conversation: Conversation }): ReactElement {
@@ -27,12 +29,13 @@ export function Transcript({ conversation }: { conversation: Conversation }): Re
   const { data: history, error, isFetching, refetch } = chatApi.useGetHistoryQuery(id);
   const { messages, olderCursor } = history ?? emptyHistory;
   const unsent = useAppSelector((state) => outbox.selectors.in(state, id), shallowEqual);
+  const [whenOpened] = useState(conversation);
+  const unreadId = firstUnreadId(whenOpened, { messages, olderCursor });
   const timeline = useMemo(
-    () => buildTimeline(messages, unsent, { peerId: peer.id, peerReadSeq }),
-    [messages, unsent, peer.id, peerReadSeq],
+    () => buildTimeline(messages, unsent, { peerId: peer.id, peerReadSeq, unreadId }),
+    [messages, unsent, peer.id, peerReadSeq, unreadId],
   );
-  const [chosenId, setChosenId] = useState<string>();
-  const chosen = messages.find((message) => message.id === chosenId);
+  const { overlay, actions } = useMessageActions();
   useReadMark(conversation, messages.at(-1)?.seq ?? 0);
 
   if (!timeline.length) {
@@ -64,9 +67,16 @@ export function Transcript({ conversation }: { conversation: Conversation }): Re
         peerName={peer.displayName}
         timeline={timeline}
         olderCursor={olderCursor}
-        onOpenMenu={setChosenId}
+        actions={actions}
       />
-      {chosen && <MessageSheet message={chosen} onClose={() => setChosenId(undefined)} />}
+      {overlay && (
+        <MessageOverlay
+          conversation={conversation}
+          timeline={timeline}
+          overlay={overlay}
+          actions={actions}
+        />
+      )}
     </>
   );
 }

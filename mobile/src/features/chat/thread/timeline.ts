@@ -15,6 +15,7 @@ export interface Entry extends Omit<Message, 'id' | 'conversationId' | 'seq' | '
   isMine: boolean;
   delivery?: Delivery;
   refusal?: Failure;
+  startsUnread?: boolean;
 }
 
 export interface PlacedEntry extends Entry {
@@ -24,13 +25,21 @@ export interface PlacedEntry extends Entry {
   startsGroup: boolean;
 }
 
+interface Reading extends Pick<Conversation, 'peerReadSeq'> {
+  peerId: string;
+  /** The first message that was unread when the chat was opened. */
+  unreadId?: string;
+}
+
 export function buildTimeline(
   messages: Message[],
   unsent: Unsent[],
-  { peerId, peerReadSeq }: { peerId: string } & Pick<Conversation, 'peerReadSeq'>,
+  { peerId, peerReadSeq, unreadId }: Reading,
 ): PlacedEntry[] {
   const stored = messages.map(({ senderId, seq, conversationId: _id, ...message }): Entry => {
-    if (senderId === peerId) return { ...message, isMine: false };
+    if (senderId === peerId) {
+      return { ...message, isMine: false, startsUnread: message.id === unreadId };
+    }
     return { ...message, isMine: true, delivery: seq <= peerReadSeq ? 'read' : 'sent' };
   });
   const delivered = new Set(stored.filter((one) => one.isMine).map((one) => one.clientId));
@@ -56,7 +65,7 @@ function localMedia({ message: { kind }, file, poster }: Unsent): Media | null {
 }
 
 // Memoized so that `media` stays the same object, and its row is not drawn again.
-const toEntry = weakMapMemoize((unsent: Unsent): Entry => {
+export const toEntry = weakMapMemoize((unsent: Unsent): Entry => {
   const { message, writtenAt, refusal } = unsent;
   const { clientId, kind, body, waveform = null, lat = null, lng = null } = message;
   const media = localMedia(unsent);
@@ -90,6 +99,6 @@ function place(entry: Entry, previous: Entry | undefined): PlacedEntry {
     ...entry,
     rowKey,
     startsDay: false,
-    startsGroup: !isSameWriter || pauseMs > GROUP_WITHIN_MS,
+    startsGroup: !isSameWriter || pauseMs > GROUP_WITHIN_MS || Boolean(entry.startsUnread),
   };
 }

@@ -1,5 +1,7 @@
 import { makeStyles } from '../../../theme/makeStyles';
 
+const ATTACHMENT_WIDTH = 256;
+
 export const useBubbleStyles = makeStyles(({ colors, radius, scheme, sizes, spacing }) => ({
   bubble: {
     maxWidth: '82%',
@@ -22,5 +24,15 @@ export const useBubbleStyles = makeStyles(({ colors, radius, scheme, sizes, spac
     backgroundColor: scheme === 'dark' ? colors.raised : colors.card,
   },
   byAgent: { borderColor: colors.selfBorder, backgroundColor: colors.selfWash },
+  attachment: { width: ATTACHMENT_WIDTH, maxWidth: '82%' },
+  atEnd: { alignSelf: 'flex-end' },
+  rim: {
+    width: '100%',
+    maxWidth: '100%',
+    gap: 0,
+    paddingHorizontal: spacing.xs - sizes.hairline,
+    paddingVertical: spacing.xs - sizes.hairline,
+  },
+  inset: { padding: spacing.sm },
   badge: { marginLeft: -spacing.xxs, marginVertical: spacing.xxs },
 }));
