@@ -8,6 +8,8 @@ import {
 import { embeddingFromEnvironment } from '@meanwhile/backend/src/config/embedding';
 import { createLogger } from '@meanwhile/backend/src/config/logger';
 import { modelsFromEnvironment } from '@meanwhile/backend/src/config/models';
+import { speechFromEnvironment } from '@meanwhile/backend/src/config/speech';
+import { relayFromEnvironment } from '@meanwhile/backend/src/config/relay';
 import { ensureDatabase } from './server/ensureDatabase';
 import { ensurePortIsFree, loopback } from './server/loopback';
 import { servePage } from './server/servePage';
@@ -32,11 +34,13 @@ async function main(): Promise<void> {
     pagePort: settings.APP_PORT,
     databaseUrl: settings.DATABASE_URL,
     redisUrl: settings.REDIS_URL,
+    relay: relayFromEnvironment(env),
     hasRateLimits: settings.RATE_LIMITS === 'on',
     mediaFolder,
     log: createLogger(settings.LOG_LEVEL),
     realModel,
     embedding: embeddingFromEnvironment(env),
+    speech: speechFromEnvironment(env),
   });
   const [server] = await Promise.all([starting, servePage(settings.APP_PORT, starting)]);
   process.once('SIGINT', () => void server.stop().finally(() => process.exit()));

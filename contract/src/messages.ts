@@ -36,7 +36,7 @@ export const message = z.object({
   media: media.nullable(),
   lat: z.number().nullable(),
   lng: z.number().nullable(),
-  /** The language of `body`, once a translation has found it out. */
+  /** The language of the account that typed `body`. Only a hint: people write in others too. */
   lang: z.string().nullable(),
   waveform: waveform.nullable(),
   /** Only the server writes these, with the caller as the sender. */

@@ -22,6 +22,7 @@ export interface DevServerOptions {
   pagePort: number;
   databaseUrl: string;
   redisUrl?: string;
+  relay?: Dependencies['settings']['relay'];
   hasRateLimits: boolean;
   mediaFolder: string;
   log: Dependencies['log'];
@@ -59,6 +60,7 @@ export async function startDevServer(options: DevServerOptions): Promise<Running
       databasePoolSize: 10,
       redisUrl,
       secret: 'known to all, and so only for a server on loopback',
+      relay: options.relay,
       trustedProxies: 0,
       modelConcurrency: 64,
     },

@@ -3,6 +3,7 @@ import { minute } from '../adapters/clock';
 import type { EmbeddingModel } from '../adapters/model/model';
 import { openAiEmbedding } from '../adapters/model/openAiEmbedding';
 import { readSettings, webUrl, type Environment } from './environment';
+import { sideModelHost } from './sideModels';
 
 export const embeddingSettings = z.object({
   EMBEDDING_NAME: z.string().optional(),
@@ -10,21 +11,9 @@ export const embeddingSettings = z.object({
   EMBEDDING_KEY: z.string().optional(),
 });
 
-const withChatHost = embeddingSettings.extend({
-  MODEL_URL: webUrl.optional(),
-  MODEL_KEY: z.string().optional(),
-});
-const ownHost = z.object({ EMBEDDING_URL: webUrl });
-
 export function embeddingFromEnvironment(env: Environment): EmbeddingModel | undefined {
-  const { EMBEDDING_NAME, EMBEDDING_URL, EMBEDDING_KEY, MODEL_URL, MODEL_KEY } = readSettings(
-    withChatHost,
-    env,
-  );
+  const { EMBEDDING_NAME, EMBEDDING_KEY } = readSettings(embeddingSettings, env);
   if (!EMBEDDING_NAME) return undefined;
-
-  const url = EMBEDDING_URL ?? MODEL_URL ?? readSettings(ownHost, env).EMBEDDING_URL;
-  // The chat server's key goes to no other server.
-  const key = EMBEDDING_KEY ?? (url === MODEL_URL ? MODEL_KEY : undefined);
-  return openAiEmbedding({ name: EMBEDDING_NAME, url, key, timeoutMs: minute });
+  const host = sideModelHost(env, 'EMBEDDING_URL', EMBEDDING_KEY);
+  return openAiEmbedding({ name: EMBEDDING_NAME, ...host, timeoutMs: minute });
 }

@@ -4,6 +4,7 @@ import type { Models } from '../adapters/model/model';
 import { openAiChat } from '../adapters/model/openAiChat';
 import { embeddingFromEnvironment, embeddingSettings } from './embedding';
 import { readSettings, webUrl, wholeNumber, type Environment } from './environment';
+import { speechFromEnvironment, speechSettings } from './speech';
 
 export const modelSettings = z.object({
   MODEL_URL: webUrl,
@@ -12,6 +13,7 @@ export const modelSettings = z.object({
   MODEL_CONTEXT_TOKENS: wholeNumber(2048, 10_000_000).default(8192),
   MODEL_TIMEOUT_MS: wholeNumber(second, 10 * minute).default(minute),
   ...embeddingSettings.shape,
+  ...speechSettings.shape,
 });
 
 export function modelsFromEnvironment(env: Environment): Models {
@@ -25,5 +27,6 @@ export function modelsFromEnvironment(env: Environment): Models {
       timeoutMs: settings.MODEL_TIMEOUT_MS,
     }),
     embedding: embeddingFromEnvironment(env),
+    speech: speechFromEnvironment(env),
   };
 }

@@ -25,8 +25,15 @@ export interface EmbeddingModel {
   embed(texts: string[], signal?: AbortSignal): Promise<number[][]>;
 }
 
+export interface SpeechModel {
+  /** What is said, in the language that it is said in. The file's name tells its format. */
+  transcribe(recording: File, signal?: AbortSignal): Promise<string>;
+}
+
 export interface Models {
   chat: ChatModel;
   /** Without it, knowledge is searched by words alone. */
   embedding?: EmbeddingModel;
+  /** Without it, a Digital Self leaves voice notes to its owner. */
+  speech?: SpeechModel;
 }

@@ -3,10 +3,14 @@ import { Refusal, type Message } from '@meanwhile/contract';
 import type { Transaction } from '../../db/database';
 import type { Context } from '../../server/context';
 import { queueMessagePushes } from '../notifications/push/queue';
+import { holdUploads } from '../uploads/service';
+import { findAttachments } from './attachments';
 import { lockConversations } from './conversationRepository';
 import { findAdmissions, insertMessages, type NewMessage } from './messageRepository';
+import { presentMessage, type StoredMessage } from './present';
 
 export interface Submission extends NewMessage {
+  uploadId?: string;
   /** The socket that gets an acknowledgement, and so needs no event. */
   socketId?: string;
 }
@@ -23,47 +27,77 @@ export interface Appended {
   deliveries: Delivery[];
 }
 
-/** The one way into a conversation, for people and agents alike. A refusal fails no other message. */
+function toStored(
+  sent: NewMessage,
+  { seq, createdAt, media, lang }: Pick<StoredMessage, 'seq' | 'createdAt' | 'media' | 'lang'>,
+): StoredMessage {
+  return {
+    id: randomUUID(),
+    clientId: sent.clientId,
+    conversationId: sent.conversationId,
+    seq,
+    senderId: sent.senderId,
+    byAgent: sent.byAgent,
+    kind: sent.kind,
+    body: sent.body ?? '',
+    media,
+    waveform: sent.waveform ?? null,
+    lat: sent.lat ?? null,
+    lng: sent.lng ?? null,
+    lang: sent.body && !sent.byAgent ? lang : null,
+    call: sent.call ?? null,
+    createdAt,
+  };
+}
+
+/** The one way into a conversation, for people, agents and calls alike. A refusal fails no other message. */
 export async function appendMessages(
   ctx: Context,
   tx: Transaction,
   submissions: Submission[],
 ): Promise<Appended> {
-  const [lastSeqs, admissions] = await Promise.all([
+  const [lastSeqs, admissions, attachments] = await Promise.all([
     lockConversations(
       tx,
       submissions.map(({ conversationId }) => conversationId),
     ),
     findAdmissions(tx, submissions),
+    findAttachments(tx, submissions),
   ]);
   const createdAt = ctx.clock.now().toISOString();
   const accepted = new Map<string, Delivery>();
+  const rows: StoredMessage[] = [];
+  const holds: { holderId: string; uploadId: string }[] = [];
 
-  const outcomes = submissions.map(({ socketId, ...sent }, index) => {
+  const outcomes = submissions.map((sent, index) => {
     const admission = admissions[index];
+    if (admission?.earlier) return presentMessage(ctx, admission.earlier);
     const identity = sent.senderId + sent.clientId;
-    const earlier = admission?.earlier ?? accepted.get(identity)?.message;
-    if (earlier) return earlier;
+    const earlierInBatch = accepted.get(identity);
+    if (earlierInBatch) return earlierInBatch.message;
     if (!admission?.recipientId) return new Refusal('not_found');
     if (admission.isBlocked) return new Refusal('blocked');
+    const media = attachments.get(sent) ?? null;
+    if (media instanceof Refusal) return media;
 
-    const { recipientId } = admission;
+    const { recipientId, lang } = admission;
     const seq = (lastSeqs.get(sent.conversationId) ?? 0) + 1;
-    const message = { id: randomUUID(), seq, createdAt, ...sent };
+    const row = toStored(sent, { seq, createdAt, media, lang });
+    const message = presentMessage(ctx, row);
     lastSeqs.set(sent.conversationId, seq);
     accepted.set(identity, { message, recipientId });
+    rows.push(row);
+    if (sent.uploadId) holds.push({ holderId: row.id, uploadId: sent.uploadId });
     tx.afterCommit(() =>
-      ctx.live.tell([recipientId, sent.senderId], 'message:new', message, socketId),
+      ctx.live.tell([recipientId, sent.senderId], 'message:new', message, sent.socketId),
     );
     return message;
   });
 
   const deliveries = [...accepted.values()];
   await Promise.all([
-    insertMessages(
-      tx,
-      deliveries.map(({ message }) => message),
-    ),
+    insertMessages(tx, rows),
+    holdUploads(tx, holds),
     queueMessagePushes(ctx, tx, deliveries),
   ]);
   return { outcomes, deliveries };

@@ -3,8 +3,12 @@ import { empty, sql, type Queries, type Sql, type Transaction } from '../../db/d
 import { threadStateColumns } from '../agents/replies/threadState';
 import { eitherBlocks, nameMatches, storedPerson, type StoredPerson } from '../people/fragments';
 import { fromMessagesOf, lastSeqOf, messageJson } from './fragments';
+import type { StoredMessage } from './present';
 
-export type StoredConversation = Omit<Conversation, 'peer'> & { peer: StoredPerson };
+export type StoredConversation = Omit<Conversation, 'peer' | 'lastMessage'> & {
+  peer: StoredPerson;
+  lastMessage: StoredMessage | null;
+};
 export type ListPosition = [lastMessageAt: string, id: string];
 
 export interface Membership {

@@ -13,13 +13,20 @@ import { mapPage, readCursor, toPage } from '../../db/paging';
 import type { Context } from '../../server/context';
 import { presentPerson } from '../people/fragments';
 import * as repository from './conversationRepository';
+import { presentMessage } from './present';
 
-export { countUnreadConversations, lockConversations } from './conversationRepository';
+export {
+  countUnreadConversations,
+  ensureConversation,
+  findReachability,
+  lockConversations,
+} from './conversationRepository';
 
 const listPosition = z.tuple([instant, id]);
 
 function present(ctx: Context, stored: repository.StoredConversation): Conversation {
-  return { ...stored, peer: presentPerson(ctx, stored.peer) };
+  const lastMessage = stored.lastMessage && presentMessage(ctx, stored.lastMessage);
+  return { ...stored, peer: presentPerson(ctx, stored.peer), lastMessage };
 }
 
 export async function requireMembership(

@@ -1,6 +1,8 @@
 import { Refusal } from '@meanwhile/contract';
 import type { Context } from '../../server/context';
 import { onMessageDeleted } from '../agents/replies/triggers';
+import { deleteTranslations } from '../translation/service';
+import { releaseUploads } from '../uploads/service';
 import { lockConversations, requireMembership } from './conversations';
 import { eraseMessage, findMessagePlace } from './messageRepository';
 
@@ -13,7 +15,12 @@ export function deleteMessage(ctx: Context, userId: string, messageId: string): 
     if (message.senderId !== userId) throw new Refusal('not_yours');
 
     const memberIds = [userId, peerId];
-    await Promise.all([lockConversations(tx, [conversationId]), eraseMessage(tx, message)]);
+    await Promise.all([
+      lockConversations(tx, [conversationId]),
+      eraseMessage(tx, message),
+      deleteTranslations(tx, messageId),
+      releaseUploads(ctx, tx, messageId),
+    ]);
     await onMessageDeleted(ctx, tx, conversationId, memberIds);
     tx.afterCommit(() =>
       ctx.live.tell(memberIds, 'message:deleted', { conversationId, messageId }),

@@ -1,10 +1,18 @@
 import { sql, type Sql } from '../../db/database';
 
-/** A `Message` from the row aliased `message`. */
+/** A `StoredMessage` from the row aliased `message`. */
 export const messageJson = sql`json_build_object(
   'id', message.id, 'clientId', message.client_id, 'conversationId', message.conversation_id,
   'seq', message.seq, 'senderId', message.sender_id, 'byAgent', message.by_agent,
-  'kind', message.kind, 'body', message.body, 'createdAt', iso(message.created_at))`;
+  'kind', message.kind, 'body', message.body, 'media', message.media, 'waveform', message.waveform,
+  'lat', message.lat, 'lng', message.lng, 'lang', message.lang, 'call', message.call,
+  'createdAt', iso(message.created_at))`;
+
+/** What the row aliased `message` says: its text, its caption, or what was heard in it. */
+export const messageWords = sql`coalesce(message.transcript, message.body)`;
+
+/** Whether someone sent the row aliased `message`. Nobody sends the line that a call leaves. */
+export const isSent = sql`message.kind <> 'call'`;
 
 /** `FROM` and `WHERE` for the undeleted messages of a conversation, aliased `message`. */
 export function fromMessagesOf(conversationId: string | Sql): Sql {

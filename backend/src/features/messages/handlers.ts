@@ -1,5 +1,7 @@
 import type { messageRoutes } from '@meanwhile/contract';
 import type { EventHandlers, HandlersOf } from '../../server/handlerTypes';
+import { transcribeUpload } from '../speech/service';
+import { translateMessage } from '../translation/service';
 import {
   countUnreadConversations,
   getConversation,
@@ -17,6 +19,8 @@ export const messageHandlers: HandlersOf<typeof messageRoutes> = {
   getConversation: (ctx, { userId, params }) => getConversation(ctx, userId, params.id),
   listMessages: (ctx, { userId, params, query }) => listMessages(ctx, userId, params.id, query),
   deleteMessage: (ctx, { userId, params }) => deleteMessage(ctx, userId, params.id),
+  translateMessage: (ctx, { userId, params }) => translateMessage(ctx, userId, params.id),
+  transcribe: (ctx, { userId, body }) => transcribeUpload(ctx, userId, body.uploadId),
   countUnread: (ctx, { userId }) => countUnreadConversations(ctx.db, userId),
 };
 

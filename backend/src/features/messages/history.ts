@@ -4,15 +4,17 @@ import { readCursor, toPage } from '../../db/paging';
 import type { Context } from '../../server/context';
 import { requireMembership } from './conversations';
 import { findDeletedSince, findMessagePlace, findMessages } from './messageRepository';
+import { presentMessage } from './present';
 
 const historyPosition = z.tuple([z.enum(['older', 'newer']), z.int32()]);
 
 export async function listMessages(
-  { db }: Context,
+  ctx: Context,
   userId: string,
   conversationId: string,
   { after, cursor }: RouteRequest<'listMessages'>['query'],
 ): Promise<MessagePage> {
+  const { db } = ctx;
   await requireMembership(db, userId, conversationId);
   const lastSeen = after ? await findMessagePlace(db, after) : undefined;
   if (after && lastSeen?.conversationId !== conversationId) throw new Refusal('not_found');
@@ -23,8 +25,9 @@ export async function listMessages(
   ];
   const rows = await findMessages(db, conversationId, direction, seq);
   const { items, nextCursor } = toPage(rows, limits.messagePageSize, (row) => [direction, row.seq]);
+  const messages = items.map((stored) => presentMessage(ctx, stored));
   return {
-    items: direction === 'older' ? items.reverse() : items,
+    items: direction === 'older' ? messages.reverse() : messages,
     nextCursor,
     deletedIds: lastSeen ? await findDeletedSince(db, lastSeen) : [],
   };

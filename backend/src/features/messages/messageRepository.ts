@@ -2,22 +2,30 @@ import { limits, type Message } from '@meanwhile/contract';
 import { empty, sql, type Queries, type Transaction } from '../../db/database';
 import { eitherBlocks } from '../people/fragments';
 import { fromMessagesOf, lastSeqOf, messageJson } from './fragments';
+import type { StoredMessage } from './present';
 
-export type NewMessage = Omit<Message, 'id' | 'seq' | 'createdAt'>;
+export type NewMessage = Pick<
+  Message,
+  'clientId' | 'conversationId' | 'senderId' | 'byAgent' | 'kind'
+> &
+  Partial<Pick<Message, 'body' | 'waveform' | 'lat' | 'lng' | 'call'>>;
 
 export interface Admission {
   /** Null if the sender is no member, or the other person is gone. */
   recipientId: string | null;
   isBlocked: boolean;
   /** What was stored the first time that this client id was sent. */
-  earlier: Message | null;
+  earlier: StoredMessage | null;
+  /** The language of the sender's account. */
+  lang: string;
 }
 
 export function findAdmissions(tx: Transaction, messages: NewMessage[]): Promise<Admission[]> {
   return tx.rows(sql`
     SELECT peer.id AS recipient_id, ${eitherBlocks(sql`sent.sender_id`, sql`peer.id`)} AS is_blocked,
       (SELECT ${messageJson} FROM messages message
-        WHERE client_id = sent.client_id AND sender_id = sent.sender_id) AS earlier
+        WHERE client_id = sent.client_id AND sender_id = sent.sender_id) AS earlier,
+      (SELECT language FROM users WHERE id = sent.sender_id) AS lang
     FROM unnest(
       ${messages.map((message) => message.conversationId)}::uuid[],
       ${messages.map((message) => message.senderId)}::uuid[],
@@ -33,14 +41,16 @@ export function findAdmissions(tx: Transaction, messages: NewMessage[]): Promise
 }
 
 /** Stores numbered messages, and brings their conversations and unread counts up to date. */
-export function insertMessages(tx: Transaction, messages: Message[]): Promise<void> {
+export function insertMessages(tx: Transaction, messages: StoredMessage[]): Promise<void> {
   const conversationIds = sql`ARRAY(SELECT conversation_id FROM latest)`;
   return tx.run(sql`
     WITH stored AS (
-      INSERT INTO messages (id, client_id, conversation_id, seq, sender_id, by_agent, kind, body, created_at)
+      INSERT INTO messages (id, client_id, conversation_id, seq, sender_id, by_agent, kind, body,
+        media, waveform, lat, lng, lang, call, created_at)
       SELECT * FROM json_to_recordset(${JSON.stringify(messages)}) AS sent (
         id uuid, "clientId" uuid, "conversationId" uuid, seq int, "senderId" uuid,
-        "byAgent" boolean, kind text, body text, "createdAt" timestamptz)
+        "byAgent" boolean, kind text, body text, media jsonb, waveform smallint[],
+        lat float8, lng float8, lang text, call jsonb, "createdAt" timestamptz)
       RETURNING conversation_id, seq, sender_id, created_at
     ), latest AS (
       SELECT conversation_id, max(seq) AS seq, max(created_at) AS at, array_agg(sender_id) AS senders
@@ -65,9 +75,9 @@ export async function findMessages(
   conversationId: string,
   direction: Direction,
   seq?: number,
-): Promise<Message[]> {
+): Promise<StoredMessage[]> {
   const [beyond, order] = direction === 'older' ? [sql`<`, sql`DESC`] : [sql`>`, sql`ASC`];
-  const rows = await db.rows<{ message: Message }>(sql`
+  const rows = await db.rows<{ message: StoredMessage }>(sql`
     SELECT ${messageJson} AS message ${fromMessagesOf(conversationId)}
     ${seq === undefined ? empty : sql`AND seq ${beyond} ${seq}`}
     ORDER BY seq ${order} LIMIT ${limits.messagePageSize + 1}`);
@@ -91,10 +101,16 @@ export async function findDeletedSince(
   return rows.map((row) => row.id);
 }
 
+export function saveTranscript(db: Queries, id: string, transcript: string): Promise<void> {
+  return db.run(sql`
+    UPDATE messages SET transcript = ${transcript} WHERE id = ${id} AND deleted_at_seq IS NULL`);
+}
+
 export function eraseMessage(tx: Transaction, { id, conversationId }: MessagePlace): Promise<void> {
   return tx.run(sql`
     WITH erased AS (
-      UPDATE messages SET body = '', deleted_at_seq = ${lastSeqOf(conversationId)}
+      UPDATE messages SET body = '', media = NULL, waveform = NULL, transcript = NULL,
+        lat = NULL, lng = NULL, lang = NULL, call = NULL, deleted_at_seq = ${lastSeqOf(conversationId)}
       WHERE id = ${id} AND deleted_at_seq IS NULL
       RETURNING sender_id, seq
     )

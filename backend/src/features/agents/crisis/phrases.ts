@@ -9,6 +9,8 @@ const phrases = {
     '\\b(?:cant|cannot) go on (?:any ?more|living)\\b',
     '\\b(?:end(?:ing)? (?:my (?:own )?life|it all)|tak(?:e|ing) my own life)\\b',
     '\\b(?:kill(?:ing)? (?:him|her|them)sel(?:f|ves)|(?:take|took|taken) an overdose)\\b',
+    '\\b(?:took|taken|swallowed|(?:going to|gonna|want to|wanna) (?:take|swallow)) (?:all (?:of )?(?:my|the|these|those)|too many|an? (?:whole |entire )?(?:bottle|box|packet|pack|handful|bunch) of) (?:\\w+ )?(?:pills|tablets|meds|medication|painkillers)\\b',
+    '\\b(?:(?:think(?:ing)?|thoughts?) (?:of|about) ending|(?:want to|wanna|going to|gonna|ready to) end) (?:things|everything)\\b(?! (?:with|between|early|here|there|at|by|on|off)\\b)',
     '(?<!dont |not )\\b(?:want to|wanna) (?:die|be dead)\\b',
     '\\b(?:wish i (?:was|were) dead|better off dead|no reason to live|not worth living)\\b',
     '\\b(?:dont|do not|no longer) (?:want to|wanna) (?:live\\b(?! (?:in|with|near|there|here|on|at)\\b)|be alive|exist|be here any ?more)',

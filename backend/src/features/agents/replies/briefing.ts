@@ -1,6 +1,6 @@
 import { sql, type Queries } from '../../../db/database';
 import { isAdult } from '../../accounts/age';
-import { fromMessagesOf } from '../../messages/fragments';
+import { fromMessagesOf, isSent, messageWords } from '../../messages/fragments';
 import { closeness } from '../../people/fragments';
 import type { Briefing, ReplyRequest, Turn } from '../writing/types';
 import { restsOnWithdrawnKnowledge } from './shownKnowledge';
@@ -10,6 +10,12 @@ export const historyLength = 20;
 export const longestBurst = 100;
 
 type StoredBriefing = Omit<Briefing, 'involvesMinor'> & { births: Parameters<typeof isAdult>[1][] };
+
+const turnColumns = sql`${messageWords} AS text, CASE message.kind
+  WHEN 'image' THEN 'photo' WHEN 'video' THEN 'video' WHEN 'file' THEN 'file'
+  WHEN 'location' THEN 'location pin'
+  WHEN 'voice' THEN CASE WHEN ${messageWords} = '' THEN 'voice note' END
+  END AS unseen`;
 
 export async function findBriefing(
   db: Queries,
@@ -33,17 +39,17 @@ export async function findBriefing(
 /** The owner's side counts to the present, as an earlier reply may have landed after this wait began. */
 function findHistory(db: Queries, wait: Wait, briefing: Briefing): Promise<Turn[]> {
   return db.rows(sql`
-    SELECT body AS text,
+    SELECT ${turnColumns},
       CASE WHEN sender_id <> ${wait.ownerId} THEN 'person' WHEN by_agent THEN 'agent' ELSE 'owner' END AS author
     ${fromMessagesOf(wait.threadId)} AND (seq < ${wait.firstSeq} OR sender_id = ${wait.ownerId})
-      AND NOT (by_agent AND ${restsOnWithdrawnKnowledge(briefing)})
+      AND ${isSent} AND NOT (by_agent AND ${restsOnWithdrawnKnowledge(briefing)})
     ORDER BY seq DESC LIMIT ${historyLength}`);
 }
 
 function findUnanswered(db: Queries, wait: Wait): Promise<Turn[]> {
   return db.rows(sql`
     SELECT turn.* FROM agent_waits wait, LATERAL (
-      SELECT body AS text, 'person' AS author ${fromUnansweredMessages}
+      SELECT ${turnColumns}, 'person' AS author ${fromUnansweredMessages}
       ORDER BY seq DESC LIMIT ${longestBurst}
     ) turn WHERE wait.id = ${wait.id}`);
 }

@@ -2,7 +2,7 @@ import type { Silence } from '@meanwhile/contract';
 import { sql, type Sql, type Transaction } from '../../../db/database';
 import { cancelTimers } from '../../../jobs/timers';
 import type { Context } from '../../../server/context';
-import { fromMessagesOf, lastSeqOf } from '../../messages/fragments';
+import { fromMessagesOf, isSent, lastSeqOf } from '../../messages/fragments';
 import { notify } from '../../notifications/notify';
 import type { Draft } from '../writing/types';
 import { reasonNotToAnswer } from './permission';
@@ -20,7 +20,7 @@ export interface Ending extends Pick<Draft, 'promptKnowledgeIds' | 'referral'> {
 
 const seqOfOwnersAnswer = sql`(
   SELECT min(seq) ${fromMessagesOf(sql`wait.thread_id`)}
-  AND seq > wait.first_seq AND sender_id = wait.owner_id AND NOT by_agent)`;
+  AND seq > wait.first_seq AND sender_id = wait.owner_id AND NOT by_agent AND ${isSent})`;
 
 /** The only way that a wait ends: one statement removes it and its timer, and writes its line in Activity. */
 export async function endWaits(

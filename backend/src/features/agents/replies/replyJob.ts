@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { minute, second, shifted } from '../../../adapters/clock';
 import type { Transaction } from '../../../db/database';
+import type { Timer } from '../../../jobs/timers';
 import type { Job } from '../../../jobs/worker';
 import type { Context } from '../../../server/context';
 import { appendMessages } from '../../messages/append';
@@ -10,6 +11,7 @@ import { writeReply } from '../writing/writeReply';
 import { findReplyRequest } from './briefing';
 import { checkpoint } from './checkpoint';
 import { endWait } from './endWaits';
+import { hearVoiceNotes } from './hearing';
 import { closeWait, countRewrite, markFailing, replyTimerKind, type Wait } from './waitRepository';
 
 const retries = { firstGapMs: 5 * second, longestGapMs: minute, giveUpAfterMs: 10 * minute };
@@ -21,7 +23,7 @@ export const replyJob: Job = {
   concurrency: (ctx) => ctx.settings.modelConcurrency,
 
   async run(ctx, timer, signal) {
-    const request = await checkpoint(ctx, timer, (tx, wait) => begin(ctx, tx, wait));
+    const request = await takeIn(ctx, timer, signal);
     if (!request || request instanceof Date) return request;
 
     let draft: Draft;
@@ -35,6 +37,22 @@ export const replyJob: Job = {
     return checkpoint(ctx, timer, (tx, wait) => deliver(ctx, tx, wait, request, draft));
   },
 };
+
+/** What there is to answer. Voice notes are listened to only once a reply is known to be allowed. */
+async function takeIn(
+  ctx: Context,
+  timer: Timer,
+  signal: AbortSignal,
+): Promise<ReplyRequest | Date | void> {
+  const read = (): Promise<ReplyRequest | Date | void> =>
+    checkpoint(ctx, timer, (tx, wait) => begin(ctx, tx, wait));
+  const request = await read();
+  if (!request || request instanceof Date) return request;
+  if (!request.unanswered.some((turn) => turn.unseen === 'voice note')) return request;
+
+  await hearVoiceNotes(ctx, timer.subjectId, signal);
+  return read();
+}
 
 async function begin(ctx: Context, tx: Transaction, wait: Wait): Promise<ReplyRequest> {
   const [, request] = await Promise.all([

@@ -1,7 +1,7 @@
 import type { Silence } from '@meanwhile/contract';
 import { sql, type Queries, type Transaction } from '../../../db/database';
 import { setTimers } from '../../../jobs/timers';
-import { fromMessagesOf, lastSeqOf } from '../../messages/fragments';
+import { fromMessagesOf, isSent, lastSeqOf } from '../../messages/fragments';
 import { reasonNotToAnswer } from './permission';
 import type { Thread } from './threadState';
 
@@ -27,7 +27,7 @@ export interface Wait extends NewWait {
 /** `FROM` and `WHERE` for what the row aliased `wait` is to answer. */
 export const fromUnansweredMessages = sql`
   ${fromMessagesOf(sql`wait.thread_id`)}
-  AND message.sender_id = wait.person_id AND NOT message.by_agent
+  AND message.sender_id = wait.person_id AND NOT message.by_agent AND ${isSent}
   AND message.seq BETWEEN wait.first_seq AND coalesce(wait.last_seq, ${lastSeqOf(sql`wait.thread_id`)})`;
 
 const inSameThread = sql`owner_id = wait.owner_id AND thread_id = wait.thread_id`;

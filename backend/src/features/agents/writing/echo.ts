@@ -1,5 +1,5 @@
 import type { Passage } from '../../knowledge/recall';
-import { instructions, silenceAllowed } from './instructions';
+import { instructions, silenceAllowed, unseenRule } from './instructions';
 import type { ReplyRequest } from './types';
 
 const wordsInPhrase = 8;
@@ -9,7 +9,7 @@ const notesPerQuestion = 2;
 const mostNotesQuoted = 10;
 
 const quotedLine =
-  /"(?:from|note|title|text|persona|toneSample|avoidTopic|involvesMinor|(?:agent|owner|person)Name)\\?"\s*:/;
+  /"(?:from|note|title|text|unseen|persona|toneSample|avoidTopic|involvesMinor|(?:agent|owner|person)Name)\\?"\s*:/;
 const betweenQuestions = /[\n.,;?!。，、？！؟،&]|\band\b/i;
 
 function wordsOf(text: string): string[] {
@@ -20,7 +20,7 @@ function plain(text: string): string {
   return wordsOf(text).join(' ');
 }
 
-const rulePhrases = wordsOf(`${instructions} ${silenceAllowed}`)
+const rulePhrases = wordsOf(`${instructions} ${silenceAllowed} ${unseenRule}`)
   .map((_, index, words) => words.slice(index, index + wordsInPhrase).join(' '))
   .slice(0, 1 - wordsInPhrase);
 

@@ -20,6 +20,9 @@ Answer with one JSON object alone. Its keys are "reply" (the text to send), "not
 
 export const silenceAllowed = 'If the new message is a bare thanks, you may leave "reply" empty.';
 
+export const unseenRule =
+  'A message marked "unseen" came with such a thing, which you cannot see or hear. Never guess or praise its content. If it is new, acknowledge it by its kind, and say that the owner will answer.';
+
 export const answerFormat: ChatRequest['format'] = {
   name: 'reply',
   schema: {

@@ -1,6 +1,7 @@
 import { storable } from '@meanwhile/contract';
+import { quoteData } from '../../../adapters/model/quote';
 import { estimateTokens } from '../../../adapters/model/tokens';
-import type { Briefing, Turn } from './types';
+import type { Briefing, Turn, Unseen } from './types';
 
 export type SceneLine = Pick<
   Briefing,
@@ -16,6 +17,7 @@ export interface NoteLine {
 export interface MessageLine {
   from: Turn['author'];
   new?: true;
+  unseen?: Unseen;
   text: string;
 }
 
@@ -29,18 +31,10 @@ export type Line =
   | { avoidTopic: string }
   | { reply: string };
 
-// Hosts read the likes of <|im_start|> and [INST] as the start of a turn, even inside a message.
-const markup = /<(?=[a-zA-Z|｜/<])|\[(?=\/?[A-Z_]{3,}\])|[\u0085\u2028\u2029]/g;
-
 // A line may open a turn, which a chat template wraps in tokens of its own.
 const tokensAroundLine = 6;
 
-export function quote(line: Line): string {
-  return JSON.stringify(line).replace(
-    markup,
-    (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`,
-  );
-}
+export const quote: (line: Line) => string = quoteData;
 
 export function tokensOf(lines: Line[]): number {
   return lines.reduce((sum, line) => sum + estimateTokens(quote(line)) + tokensAroundLine, 0);

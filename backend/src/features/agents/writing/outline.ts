@@ -1,6 +1,6 @@
 import { ModelFailure } from '../../../adapters/model/modelFailure';
 import { estimateTokens } from '../../../adapters/model/tokens';
-import { instructions, silenceAllowed } from './instructions';
+import { instructions, silenceAllowed, unseenRule } from './instructions';
 import {
   firstThatFit,
   shortenToFit,
@@ -57,13 +57,31 @@ function voiceOf({ persona, toneSamples }: Briefing, room: number): Line[] {
   return lines;
 }
 
-function newMessage(text: string): MessageLine {
-  return { from: 'person', new: true, text };
+function rulesFor(request: ReplyRequest): string {
+  const rules = [instructions];
+  if ([...request.history, ...request.unanswered].some((turn) => turn.unseen))
+    rules.push(unseenRule);
+  if (mayStaySilent(request)) rules.push(silenceAllowed);
+  return rules.join('\n');
+}
+
+function newMessage({ text, unseen }: Omit<Turn, 'author'>): MessageLine {
+  return { from: 'person', new: true, unseen: unseen ?? undefined, text };
+}
+
+function earlierMessage({ author, text, unseen }: Turn): MessageLine {
+  return { from: author, unseen: unseen ?? undefined, text };
+}
+
+function asOneMessage(burst: MessageLine[], room: number): MessageLine[] {
+  const unseen = burst.find((line) => line.unseen)?.unseen;
+  const whole = burst.map((line) => line.text).join('\n');
+  return shortenToFit(whole, (text) => newMessage({ text, unseen }), room);
 }
 
 /** The latest turns that fit, oldest first. */
 export function recentLines(history: Turn[], room: number): MessageLine[] {
-  const newestFirst = history.map(({ author, text }) => ({ from: author, text })).reverse();
+  const newestFirst = history.map(earlierMessage).reverse();
   const whole = firstThatFit(newestFirst, room);
   const [newest] = newestFirst;
   if (!newest || whole.length > 0) return whole.reverse();
@@ -72,17 +90,15 @@ export function recentLines(history: Turn[], room: number): MessageLine[] {
 
 export function outlinePrompt(request: ReplyRequest, contextTokens: number): Outline {
   const { briefing, history } = request;
-  const rules = mayStaySilent(request) ? `${instructions}\n${silenceAllowed}` : instructions;
+  const rules = rulesFor(request);
   const scene = sceneOf(briefing);
   const roomForAnswer = Math.min(Math.floor(contextTokens * shares.answer), longestAnswer);
   let room = contextTokens - roomForAnswer - templateTokens;
   room -= estimateTokens(rules) + tokensOf([scene]);
 
-  const texts = request.unanswered.map((turn) => turn.text);
-  const isShortened = tokensOf(texts.map(newMessage)) > room * shares.unanswered;
-  const unanswered = isShortened
-    ? shortenToFit(texts.join('\n'), newMessage, room * shares.unanswered)
-    : texts.map(newMessage);
+  const burst = request.unanswered.map(newMessage);
+  const isShortened = tokensOf(burst) > room * shares.unanswered;
+  const unanswered = isShortened ? asOneMessage(burst, room * shares.unanswered) : burst;
   if (unanswered.length === 0) {
     throw new ModelFailure(`No message to answer fits a context of ${contextTokens} tokens.`);
   }

@@ -12,6 +12,7 @@ export function mayStaySilent({ history, unanswered }: ReplyRequest): boolean {
   const text = unanswered.map((turn) => turn.text).join(' ');
   return (
     history.at(-1)?.author === 'agent' &&
+    !unanswered.some((turn) => turn.unseen) &&
     estimateTokens(text) <= longestThanks &&
     !questionMark.test(text) &&
     !askingWords.test(text)

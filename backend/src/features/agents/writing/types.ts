@@ -18,9 +18,13 @@ export interface Briefing {
   today: string;
 }
 
+/** What a message can come with that the model cannot perceive. A voice note, once heard, is text. */
+export type Unseen = 'photo' | 'video' | 'file' | 'location pin' | 'voice note';
+
 export interface Turn {
   author: 'person' | 'owner' | 'agent';
   text: string;
+  unseen?: Unseen | null;
 }
 
 export interface ReplyRequest {

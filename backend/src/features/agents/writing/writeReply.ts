@@ -32,6 +32,7 @@ export async function writeReply(
   return {
     ...draft,
     promptKnowledgeIds: [...new Set(notes.map((note) => note.knowledgeId))],
-    needsOwner: draft.needsOwner || outline.isShortened,
+    needsOwner:
+      draft.needsOwner || outline.isShortened || request.unanswered.some((turn) => turn.unseen),
   };
 }
