@@ -5,10 +5,15 @@ const refusals = {
   account_banned: [403, 'This account has been banned.'],
   agent_suspended: [403, 'A moderator has suspended this Digital Self.'],
   blocked: [403, 'You can’t reach this person.'],
+  follow_to_call: [403, 'You can only call people you follow.'],
+  callee_only: [403, 'Only the person being called can do that.'],
   not_yours: [403, 'Only its author can do that.'],
 
   not_found: [404, 'We couldn’t find that. It may have been removed.'],
 
+  busy: [409, 'They are on another call.'],
+  already_in_call: [409, 'You are already in a call.'],
+  not_ringing: [409, 'That call is no longer ringing.'],
   handle_taken: [409, 'Someone already has that handle.'],
 
   request_too_large: [413, 'That is more than we can take at once.'],

@@ -34,7 +34,7 @@ export class Stage {
       clock: { now: () => this.now },
       models: { chat: standInModel() },
       publicUrl: `http://${dependencies.settings.host}`,
-      live: { tell: () => undefined, disconnect: () => undefined },
+      live: { tell: () => undefined, hasSocket: async () => false, disconnect: () => undefined },
       wakeWorker: () => undefined,
     };
   }

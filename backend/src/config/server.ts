@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { ServerSettings } from '../server/context';
 import { readSettings, urlOf, webUrl, wholeNumber, type Environment } from './environment';
+import { relayFromEnvironment, relaySettings } from './relay';
 
 export const serverSettings = z.object({
   HOST: z.string().default('127.0.0.1'),
@@ -12,6 +13,7 @@ export const serverSettings = z.object({
   SECRET: z.string('32 or more random characters, as from `openssl rand -hex 32`').min(32),
   TRUSTED_PROXIES: wholeNumber(0, 10).default(0),
   MODEL_CONCURRENCY: wholeNumber(1, 1000).default(32),
+  ...relaySettings.shape,
 });
 
 export function serverFromEnvironment(env: Environment): ServerSettings {
@@ -26,5 +28,6 @@ export function serverFromEnvironment(env: Environment): ServerSettings {
     secret: settings.SECRET,
     trustedProxies: settings.TRUSTED_PROXIES,
     modelConcurrency: settings.MODEL_CONCURRENCY,
+    relay: relayFromEnvironment(env),
   };
 }

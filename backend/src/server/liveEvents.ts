@@ -9,6 +9,8 @@ export interface LiveEvents {
     payload: ServerEvents[Name],
     exceptSocketId?: string,
   ): void;
+  /** Whether any server that is still running holds this socket. */
+  hasSocket(socketId: string): Promise<boolean>;
   /** Closes the sockets of a person or of one session. */
   disconnect(userOrSessionId: string): void;
 }
@@ -23,6 +25,7 @@ export function createLiveEvents(io: Server): LiveEvents {
           .except(exceptSocketId ?? [])
           .emit(name, payload);
     },
+    hasSocket: async (id) => (await io.in(id).fetchSockets()).length > 0,
     disconnect: (id) => io.in(id).disconnectSockets(true),
   };
 }
