@@ -16,9 +16,12 @@ const nativeOnly = {
     'react-native-create-thumbnail',
     'react-native-image-picker',
     '@react-native-documents/picker',
+    'react-native-incall-manager',
     'react-native-keychain',
     'react-native-linear-gradient',
+    'react-native-nitro-*',
     'react-native-permissions',
+    'react-native-webrtc',
   ],
 };
 

@@ -9,6 +9,8 @@ import { locator, maps } from './location';
 import { mediaPicker } from './mediaPicker';
 import { network } from './network';
 import { push } from './push';
+import { soundPlayer } from './soundPlayer';
+import { soundRecorder } from './soundRecorder';
 import { thisPhone } from './thisPhone';
 import { uploader } from './uploader';
 
@@ -45,6 +47,8 @@ export const browserDevice: Device = {
   uploader,
   push,
   keptFiles,
+  soundRecorder,
+  soundPlayer,
   calling,
   Gradient,
   DatePicker,

@@ -5,6 +5,7 @@ import type { KeptFiles } from './keptFiles';
 import type { Locator, Maps } from './location';
 import type { Permissions } from './permissions';
 import type { PushGateway } from './push';
+import type { SoundPlayer, SoundRecorder } from './sound';
 import type { Keystore, KeyValueStorage } from './storage';
 import type { DatePickerProps, GradientProps } from './views';
 
@@ -32,6 +33,8 @@ export interface Device {
   /** Without it, notifications show only in the app. */
   push?: PushGateway;
   keptFiles: KeptFiles;
+  soundRecorder: SoundRecorder;
+  soundPlayer: SoundPlayer;
   calling: Calling;
   Gradient: ComponentType<GradientProps>;
   DatePicker: ComponentType<DatePickerProps>;

@@ -3,6 +3,7 @@ import { useReason } from '../api/useReason';
 import { ErrorState } from '../components/ErrorState';
 import { Header } from '../components/Header';
 import { Screen } from '../components/Screen';
+import { CallButtons } from '../features/calls/CallButtons';
 import { chatApi } from '../features/chat/state/chatApi';
 import { ChatSkeleton } from '../features/chat/thread/ChatSkeleton';
 import { PeerButton } from '../features/chat/thread/PeerButton';
@@ -25,7 +26,11 @@ export function ChatScreen({ navigation, route }: ScreenProps<'Chat'>): ReactEle
 
   return (
     <Screen>
-      <Header divider onBack={navigation.goBack}>
+      <Header
+        divider
+        onBack={navigation.goBack}
+        actions={conversation && <CallButtons person={conversation.peer} />}
+      >
         {conversation && <PeerButton conversation={conversation} />}
       </Header>
       {conversation ? <Thread key={conversation.id} conversation={conversation} /> : placeholder}

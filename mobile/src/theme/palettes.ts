@@ -28,6 +28,7 @@ const dark = {
   warningFill: '#332B2F',
   danger: '#FB7185',
   dangerFill: '#341E35',
+  hangUp: '#D92D4E',
 
   border: 'rgba(123, 134, 255, 0.18)',
   faintBorder: 'rgba(123, 134, 255, 0.1)',
@@ -69,6 +70,7 @@ const light: Palette = {
   warningFill: '#FDEDD0',
   danger: '#C62847',
   dangerFill: '#FDE8EC',
+  hangUp: dark.hangUp,
 
   border: 'rgba(70, 80, 207, 0.16)',
   faintBorder: 'rgba(70, 80, 207, 0.1)',

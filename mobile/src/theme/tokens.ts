@@ -24,6 +24,14 @@ export const sizes = {
   iconStroke: 2.2,
   icon: { xs: 14, sm: 16, md: 20, lg: 24, xl: 30 },
   avatar: { xs: 28, sm: 36, md: 42, lg: 52, xl: 88 },
+  call: {
+    avatar: 136,
+    glow: 296,
+    status: 150,
+    control: 50,
+    largeControl: 72,
+    selfView: { width: 96, height: 136 },
+  },
 };
 
 /** Each weight is its own file, so styles name a family and never set `fontWeight`. */

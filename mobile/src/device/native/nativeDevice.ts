@@ -1,5 +1,6 @@
 import type { Device } from '../device';
 import { clipboard } from './clipboard';
+import { calling } from './calling';
 import { DatePicker } from './DatePicker';
 import { documentPicker } from './documentPicker';
 import { Gradient } from './Gradient';
@@ -10,6 +11,8 @@ import { maps } from './maps';
 import { mediaPicker } from './mediaPicker';
 import { network } from './network';
 import { permissions } from './permissions';
+import { soundPlayer } from './soundPlayer';
+import { soundRecorder } from './soundRecorder';
 import { storage } from './storage';
 import { uploader } from './uploader';
 
@@ -25,6 +28,9 @@ export const nativeDevice: Device = {
   documentPicker,
   uploader,
   keptFiles,
+  soundRecorder,
+  soundPlayer,
+  calling,
   Gradient,
   DatePicker,
 };

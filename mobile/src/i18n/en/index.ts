@@ -14,6 +14,7 @@ import { rehearsal } from './rehearsal';
 import { self } from './self';
 import { studio } from './studio';
 import { tabs } from './tabs';
+import { voice } from './voice';
 
 export const en = {
   calls,
@@ -31,5 +32,6 @@ export const en = {
   self,
   studio,
   tabs,
+  voice,
   refusals: refusalMessages,
 };

@@ -7,6 +7,7 @@ import { Stack } from '../../../components/Stack';
 import { Tappable } from '../../../components/Tappable';
 import { makeStyles } from '../../../theme/makeStyles';
 import { PersonSummary } from '../../people/PersonSummary';
+import { useIsFollowing } from '../../people/useIsFollowing';
 import { PersonSheet } from './PersonSheet';
 
 /** Who the chat is with, in its header. */
@@ -15,6 +16,8 @@ export function PeerButton({ conversation }: { conversation: Conversation }): Re
   const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
   const { peer } = conversation;
+  // The call buttons take the place of the dots, which leaves room for the name.
+  const hasCallButtons = useIsFollowing(peer.id);
   return (
     <>
       <Tappable
@@ -25,7 +28,7 @@ export function PeerButton({ conversation }: { conversation: Conversation }): Re
         <Stack grow>
           <PersonSummary person={peer} />
         </Stack>
-        <IconDisc icon={Ellipsis} />
+        {!hasCallButtons && <IconDisc icon={Ellipsis} />}
       </Tappable>
       {isOpen && <PersonSheet conversation={conversation} onClose={() => setIsOpen(false)} />}
     </>

@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Vibration } from 'react-native';
+import InCallManager from 'react-native-incall-manager';
+import { mediaDevices, RTCPeerConnection, RTCView, type MediaStream } from 'react-native-webrtc';
+import type { Calling, Peer, PeerObserver, StreamViewProps } from '../calling';
+
+const VIBRATION_PATTERN_MS = [0, 800, 1200];
+const UNTIL_STOPPED = -1;
+
+function createPeer(stream: MediaStream, observer: PeerObserver): Peer {
+  const peer = new RTCPeerConnection({});
+  for (const track of stream.getTracks()) peer.addTrack(track, stream);
+  peer.addEventListener('icecandidate', ({ candidate }) => {
+    if (candidate) observer.onCandidate(candidate);
+  });
+  peer.addEventListener('track', ({ streams }) => streams.forEach(observer.onStream));
+  peer.addEventListener('connectionstatechange', () => observer.onState(peer.connectionState));
+  return peer;
+}
+
+function StreamView({ stream, isMirrored, isOnTop }: StreamViewProps): ReactElement {
+  return (
+    <RTCView
+      streamURL={(stream as MediaStream).toURL()}
+      objectFit="cover"
+      mirror={isMirrored}
+      zOrder={isOnTop ? 1 : 0}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
+
+export const calling: Calling = {
+  async capture(mode) {
+    const video = mode === 'video' && { facingMode: 'user' };
+    const stream = await mediaDevices.getUserMedia({ audio: true, video });
+    InCallManager.start({ media: video ? 'video' : 'audio' });
+    return {
+      stream,
+      createPeer: (observer) => createPeer(stream, observer),
+      release() {
+        for (const track of stream.getTracks()) track.stop();
+        stream.release();
+        InCallManager.stop();
+      },
+    };
+  },
+
+  ring(direction) {
+    if (direction === 'outgoing') {
+      InCallManager.startRingback('_DTMF_');
+      return () => InCallManager.stopRingback();
+    }
+    // The library's own vibration does not repeat.
+    InCallManager.startRingtone('_DEFAULT_', 0, 'default', UNTIL_STOPPED);
+    Vibration.vibrate(VIBRATION_PATTERN_MS, true);
+    return () => {
+      InCallManager.stopRingtone();
+      Vibration.cancel();
+    };
+  },
+
+  setSpeaker: (isOn) => InCallManager.setForceSpeakerphoneOn(isOn),
+  StreamView,
+};
