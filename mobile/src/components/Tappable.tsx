@@ -14,10 +14,7 @@ const PRESSED_SHRINK = 0.03;
 const PRESSED_FADE = 0.18;
 const DISABLED_OPACITY = 0.45;
 
-export interface TappableProps extends Omit<
-  PressableProps,
-  'style' | 'children' | 'onPressIn' | 'onPressOut'
-> {
+export interface TappableProps extends Omit<PressableProps, 'style' | 'children' | 'onPressIn'> {
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
@@ -37,7 +34,10 @@ export function Tappable({ role = 'button', style, ...rest }: TappableProps): Re
       {...rest}
       role={role}
       onPressIn={() => pressure.set(withTiming(1, motion.press))}
-      onPressOut={() => pressure.set(withTiming(0, motion.quick))}
+      onPressOut={(event) => {
+        pressure.set(withTiming(0, motion.quick));
+        rest.onPressOut?.(event);
+      }}
       style={[style, feedback]}
     />
   );

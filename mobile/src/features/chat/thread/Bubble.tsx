@@ -3,15 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../../app/hooks';
 import { Tappable } from '../../../components/Tappable';
 import { formatTime } from '../../../i18n/dates';
+import { CallLine } from '../../calls/CallLine';
 import { AttachmentBubble } from '../bubbles/AttachmentBubble';
+import { VoiceBubble } from '../bubbles/VoiceBubble';
+import { VoiceBubble } from '../bubbles/VoiceBubble';
 import { Words } from '../bubbles/Words';
 import { summarize } from '../summarize';
 import { translations } from '../translation/translations';
-import type { Entry } from './timeline';
+import type { PlacedEntry } from './timeline';
 import { useBubbleStyles } from './useBubbleStyles';
 
 interface Props {
-  entry: Entry;
+  entry: PlacedEntry;
   peerName: string;
   onOpen(): void;
   onOpenMenu(): void;
@@ -20,7 +23,7 @@ interface Props {
 export function Bubble({ entry, peerName, onOpen, onOpenMenu }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useBubbleStyles();
-  const { id, byAgent, delivery, isMine, kind } = entry;
+  const { id, byAgent, delivery, isMine, kind, media, senderId } = entry;
   const translation = useAppSelector((state) => translations.selectors.shownText(state, id));
   const side = isMine ? 'mine' : 'theirs';
   const label = t(delivery ? 'chat.bubble.labelWithMark' : 'chat.bubble.label', {
@@ -31,6 +34,9 @@ export function Bubble({ entry, peerName, onOpen, onOpenMenu }: Props): ReactEle
   });
   const shared = { entry, label, onOpenMenu };
 
+  if (kind === 'call' && senderId) return <CallLine message={{ ...entry, senderId }} />;
+  if (kind === 'voice' && media) return <VoiceBubble {...shared} media={media} />;
+  if (kind === 'voice') return <VoiceBubble {...shared} />;
   if (kind !== 'text') {
     return <AttachmentBubble {...shared} translation={translation} onOpen={onOpen} />;
   }

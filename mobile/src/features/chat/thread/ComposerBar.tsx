@@ -8,6 +8,11 @@ import { Input } from '../../../components/Input';
 import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import { makeStyles } from '../../../theme/makeStyles';
+import { MicButton } from '../../voice/MicButton';
+import { MicNotices } from '../../voice/MicNotices';
+import { RecordingStrip } from '../../voice/RecordingStrip';
+import type { Recorded } from '../../voice/take';
+import { useMicButton } from '../../voice/useMicButton';
 
 const MAX_LINES = 5;
 const SHOW_LIMIT_WITHIN = 200;
@@ -20,11 +25,21 @@ interface Props {
   leading?: ReactNode;
   onWrite(text: string): void;
   onSend(body: string): void;
+  /** With this, a microphone stands in for the send button while the field is empty. */
+  onRecorded?(recorded: Recorded): void;
 }
 
-export function ComposerBar({ draft, isHeld, leading, onWrite, onSend }: Props): ReactElement {
+export function ComposerBar({
+  draft,
+  isHeld,
+  leading,
+  onWrite,
+  onSend,
+  onRecorded,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const mic = useMicButton(onRecorded);
   const { data: body } = messageBody.safeParse(draft);
   const room = limits.messageLength - draft.trim().length;
 
@@ -36,6 +51,7 @@ export function ComposerBar({ draft, isHeld, leading, onWrite, onSend }: Props):
 
   return (
     <>
+      <MicNotices mic={mic} />
       {room <= SHOW_LIMIT_WITHIN && (
         <Text
           aria-live="polite"
@@ -50,28 +66,36 @@ export function ComposerBar({ draft, isHeld, leading, onWrite, onSend }: Props):
         </Text>
       )}
       <Row gap="sm" align="flex-end" style={styles.composer}>
-        {leading ?? <View style={styles.indent} />}
-        <Input
-          multiline
-          maxLines={MAX_LINES}
-          aria-label={t('chat.composer.label')}
-          placeholder={t('chat.composer.label')}
-          value={draft}
-          onChangeText={onWrite}
-        />
-        <IconButton
-          icon={ArrowUp}
-          variant="primary"
-          label={t('chat.composer.send')}
-          disabled={!body || isHeld}
-          onPress={send}
-        />
+        <Row grow gap="sm" align="flex-end" style={mic.meter && styles.hidden}>
+          {leading ?? <View style={styles.indent} />}
+          <Input
+            multiline
+            maxLines={MAX_LINES}
+            aria-label={t('chat.composer.label')}
+            placeholder={t('chat.composer.label')}
+            value={draft}
+            onChangeText={onWrite}
+          />
+        </Row>
+        {mic.meter && <RecordingStrip mic={mic} meter={mic.meter} />}
+        {onRecorded && (mic.meter || !draft) ? (
+          <MicButton mic={mic} />
+        ) : (
+          <IconButton
+            icon={ArrowUp}
+            variant="primary"
+            label={t('chat.composer.send')}
+            disabled={!body || isHeld}
+            onPress={send}
+          />
+        )}
       </Row>
     </>
   );
 }
 
 const useStyles = makeStyles(({ colors, floatingShadow, radius, sizes, spacing }) => ({
+  hidden: { display: 'none' },
   indent: { width: spacing.xs + spacing.xxs },
   composer: {
     padding: spacing.xs + spacing.xxs,

@@ -1,0 +1,17 @@
+export const voice = {
+  record: 'Record a voice note',
+  recordHint: 'Tap to start, or hold while you speak',
+  send: 'Send voice note',
+  discard: 'Delete recording',
+  timer: 'Recording time',
+  slideToCancel: 'Slide to cancel',
+  stopped: 'Recording has stopped. Send it or delete it.',
+  full: 'That’s the {{minutes}}-minute limit. Send it or delete it.',
+  tooShort: 'That was too short. Hold the microphone while you speak, or tap it.',
+  notRecorded: 'The microphone didn’t record. Another app may be using it.',
+  play: 'Play voice note',
+  pause: 'Pause voice note',
+  position: 'Position in voice note',
+  positionValue: '{{position}} of {{length}}',
+  notPlayed: 'That voice note didn’t play. Check your connection and try again.',
+};
