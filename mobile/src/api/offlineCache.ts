@@ -4,12 +4,15 @@ import { z } from 'zod';
 import type { api } from './api';
 
 /** Raise this when the shape of a cached answer changes. Older caches are then dropped. */
-const VERSION = 2;
+const VERSION = 3;
 
-export const cacheBounds = { queries: 60, pages: 2, characters: 600_000 };
+export const cacheBounds = { queries: 150, pages: 2, characters: 600_000 };
 
 type ApiState = ReturnType<typeof api.reducer>;
 type Queries = ApiState['queries'];
+
+/** By endpoint: how to shorten an answer that grows without pages. */
+export type Trimmers = Record<string, (data: never) => unknown>;
 
 const pagedData = z.object({ pages: z.array(z.unknown()), pageParams: z.array(z.unknown()) });
 
@@ -23,7 +26,7 @@ function firstPagesOf(data: unknown): unknown {
 }
 
 /** The latest answers that fit. One whose refetch is failing or under way keeps its last data. */
-function worthKeeping(queries: Queries): Record<string, unknown> {
+function worthKeeping(queries: Queries, trimmers: Trimmers): Record<string, unknown> {
   const latestFirst = Object.entries(queries)
     .filter(([, query]) => query?.data !== undefined)
     .sort(([, a], [, b]) => (b?.fulfilledTimeStamp ?? 0) - (a?.fulfilledTimeStamp ?? 0))
@@ -32,7 +35,8 @@ function worthKeeping(queries: Queries): Record<string, unknown> {
   const kept: Record<string, unknown> = {};
   let room = cacheBounds.characters;
   for (const [key, query] of latestFirst) {
-    const data = firstPagesOf(query?.data);
+    const trim = trimmers[query?.endpointName ?? ''] ?? firstPagesOf;
+    const data = trim(query?.data as never);
     const entry = { ...query, data, status: QueryStatus.fulfilled, error: undefined };
     const size = key.length + JSON.stringify(entry).length;
     if (size > room) continue;
@@ -42,11 +46,14 @@ function worthKeeping(queries: Queries): Record<string, unknown> {
   return kept;
 }
 
-export const offlineCache: Omit<PersistConfig<ApiState>, 'storage'> = {
-  key: 'cache',
-  version: VERSION,
-  whitelist: ['queries'],
-  throttle: 500,
-  transforms: [createTransform(worthKeeping, null, { whitelist: ['queries'] })],
-  migrate: async (saved) => (saved?._persist.version === VERSION ? saved : undefined),
-};
+export function offlineCache(trimmers: Trimmers): Omit<PersistConfig<ApiState>, 'storage'> {
+  const shorten = (queries: Queries): unknown => worthKeeping(queries, trimmers);
+  return {
+    key: 'cache',
+    version: VERSION,
+    whitelist: ['queries'],
+    throttle: 500,
+    transforms: [createTransform(shorten, null, { whitelist: ['queries'] })],
+    migrate: async (saved) => (saved?._persist.version === VERSION ? saved : undefined),
+  };
+}

@@ -3,6 +3,7 @@ import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { RefusedWishes } from '../api/wishes/RefusedWishes';
 import { ToastProvider } from '../components/ToastProvider';
 import type { Device } from '../device/device';
 import { DeviceContext } from '../device/DeviceContext';
@@ -45,6 +46,7 @@ function ThemedApp(): ReactElement {
     <ThemeProvider appearance={appearance}>
       <ToastProvider>
         <Navigation />
+        <RefusedWishes />
       </ToastProvider>
     </ThemeProvider>
   );

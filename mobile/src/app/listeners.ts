@@ -1,9 +1,11 @@
 import { connectionListeners } from '../api/connectionListeners';
+import { wishListeners } from '../api/wishes/wishListeners';
 import { chatListeners } from '../features/chat/chatListeners';
 import { notificationListeners } from '../features/notifications/notificationListeners';
 import { selfListeners } from '../features/self/selfListeners';
 import { sessionListeners } from '../features/session/sessionListeners';
 import type { Listen } from './storeTypes';
+import { wishSenders } from './wishSenders';
 
 /** How each feature reacts to the server's events and to reconnecting. */
 export const listeners: ((listen: Listen) => void)[] = [
@@ -12,4 +14,5 @@ export const listeners: ((listen: Listen) => void)[] = [
   notificationListeners,
   selfListeners,
   sessionListeners,
+  (listen) => wishListeners(listen, wishSenders),
 ];

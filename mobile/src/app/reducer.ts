@@ -4,6 +4,7 @@ import { api } from '../api/api';
 import { connectionSlice } from '../api/connectionSlice';
 import { offlineCache } from '../api/offlineCache';
 import type { KeyValueStorage } from '../device/storage';
+import { trimHistory } from '../features/chat/state/history';
 import { accountWiped } from '../features/session/sessionSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { passingSlices, savedSlices } from './slices';
@@ -23,7 +24,7 @@ export function createReducer(storage: KeyValueStorage): Reducer<RootState> {
   const disk = { storage, timeout: 0 };
   const combined = combineReducers({
     ...slices,
-    api: persistReducer({ ...disk, ...offlineCache }, api.reducer),
+    api: persistReducer({ ...disk, ...offlineCache({ getHistory: trimHistory }) }, api.reducer),
   });
 
   const wipeable: typeof combined = (state, action) => {

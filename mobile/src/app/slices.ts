@@ -1,3 +1,4 @@
+import { wishes } from '../api/wishes/wishes';
 import { drafts } from '../features/chat/state/drafts';
 import { outbox } from '../features/chat/state/outbox';
 import { typing } from '../features/chat/state/typing';
@@ -5,11 +6,13 @@ import { uploadProgress } from '../features/chat/state/uploadProgress';
 import { translations } from '../features/chat/translation/translations';
 import { sessionSlice } from '../features/session/sessionSlice';
 import { setupSlice } from '../features/studio/setup/setupSlice';
+import { playback } from '../features/voice/playback';
 
 /** Saved on the phone whole, never trimmed, and wiped at sign-out. */
 export const savedSlices = {
   session: sessionSlice.reducer,
   outbox: outbox.reducer,
+  wishes: wishes.reducer,
   drafts: drafts.reducer,
   agentSetup: setupSlice.reducer,
 };
@@ -19,4 +22,5 @@ export const passingSlices = {
   typing: typing.reducer,
   translations: translations.reducer,
   uploadProgress: uploadProgress.reducer,
+  playback: playback.reducer,
 };

@@ -6,9 +6,8 @@ import { Card } from '../../components/Card';
 import { Row } from '../../components/Row';
 import { Stack } from '../../components/Stack';
 import { Tappable } from '../../components/Tappable';
-import { useToast } from '../../components/useToast';
 import { PersonSummary } from './PersonSummary';
-import { useRelation } from './useRelation';
+import { useFollow } from './useFollow';
 
 interface Props {
   profile: Profile;
@@ -17,8 +16,8 @@ interface Props {
 
 export function PersonRow({ profile, onChoose }: Props): ReactElement {
   const { t } = useTranslation();
-  const { change, isPending } = useRelation(useToast().error);
-  const { id, displayName: name, isFollowing } = profile;
+  const { isFollowing, toggle } = useFollow(profile);
+  const { id, displayName: name } = profile;
   return (
     <Card compact>
       <Row gap="sm">
@@ -32,8 +31,7 @@ export function PersonRow({ profile, onChoose }: Props): ReactElement {
           variant={isFollowing ? 'secondary' : 'primary'}
           label={t(isFollowing ? 'people.following' : 'people.follow')}
           aria-label={t(isFollowing ? 'people.followingName' : 'people.followName', { name })}
-          loading={isPending}
-          onPress={() => change({ id, relation: 'isFollowing', isOn: !isFollowing })}
+          onPress={toggle}
         />
       </Row>
     </Card>

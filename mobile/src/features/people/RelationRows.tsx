@@ -1,3 +1,4 @@
+import type { Profile } from '@meanwhile/contract';
 import Star from 'lucide-react-native/icons/star';
 import StarOff from 'lucide-react-native/icons/star-off';
 import UserMinus from 'lucide-react-native/icons/user-minus';
@@ -11,7 +12,7 @@ import { SheetRow } from '../../components/SheetRow';
 import { Skeleton } from '../../components/Skeleton';
 import { sizes } from '../../theme/tokens';
 import { peopleApi } from './peopleApi';
-import { useRelation } from './useRelation';
+import { useFollow } from './useFollow';
 
 interface Props {
   userId: string;
@@ -23,7 +24,12 @@ export function RelationRows({ userId: id, onFailure }: Props): ReactElement | n
   const { t } = useTranslation();
   const reasonFor = useReason();
   const { data: profile, error, refetch } = peopleApi.useGetProfileQuery(id);
-  const { change, isPending } = useRelation(onFailure);
+  const [setCloseFriend, { isLoading }] = peopleApi.useSetCloseFriendMutation();
+
+  async function changeCloseness(isOn: boolean): Promise<void> {
+    const outcome = await setCloseFriend({ id, isOn });
+    if (outcome.error) onFailure(reasonFor(outcome.error));
+  }
 
   if (failedWith(error, 'not_found')) return null;
   if (!profile) {
@@ -41,23 +47,30 @@ export function RelationRows({ userId: id, onFailure }: Props): ReactElement | n
     );
   }
 
-  const { followsYou, isCloseFriend, isFollowing } = profile;
+  const { isCloseFriend } = profile;
   return (
     <>
-      <SheetRow
-        icon={isFollowing ? UserMinus : UserPlus}
-        title={t(isFollowing ? 'people.unfollow' : 'people.follow')}
-        subtitle={followsYou ? t('people.followsYou') : undefined}
-        disabled={isPending}
-        onPress={() => change({ id, relation: 'isFollowing', isOn: !isFollowing })}
-      />
+      <FollowRow profile={profile} />
       <SheetRow
         icon={isCloseFriend ? StarOff : Star}
         title={t(isCloseFriend ? 'people.removeCloseFriend' : 'people.addCloseFriend')}
         subtitle={t('people.closeFriendHint')}
-        disabled={isPending}
-        onPress={() => change({ id, relation: 'isCloseFriend', isOn: !isCloseFriend })}
+        disabled={isLoading}
+        onPress={() => changeCloseness(!isCloseFriend)}
       />
     </>
+  );
+}
+
+function FollowRow({ profile }: { profile: Profile }): ReactElement {
+  const { t } = useTranslation();
+  const { isFollowing, toggle } = useFollow(profile);
+  return (
+    <SheetRow
+      icon={isFollowing ? UserMinus : UserPlus}
+      title={t(isFollowing ? 'people.unfollow' : 'people.follow')}
+      subtitle={profile.followsYou ? t('people.followsYou') : undefined}
+      onPress={toggle}
+    />
   );
 }

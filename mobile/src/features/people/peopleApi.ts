@@ -3,14 +3,9 @@ import { api, byCursor, fromRoute, outcomeOf } from '../../api/api';
 import type { Services } from '../../api/services';
 import type { AppDispatch, AppThunk } from '../../app/storeTypes';
 
-const relationRoutes = {
-  isFollowing: { on: 'follow', off: 'unfollow' },
-  isCloseFriend: { on: 'addCloseFriend', off: 'removeCloseFriend' },
-} as const;
-
-export interface RelationChange {
+interface RelationChange {
   id: string;
-  relation: keyof typeof relationRoutes;
+  relation: 'isFollowing' | 'isCloseFriend';
   isOn: boolean;
 }
 
@@ -32,14 +27,14 @@ export const peopleApi = api.enhanceEndpoints({ addTagTypes: ['People'] }).injec
       providesTags: ['People'],
     }),
 
-    setRelation: build.mutation<void, RelationChange>({
-      queryFn({ id, relation, isOn }, { extra }) {
-        const route = relationRoutes[relation][isOn ? 'on' : 'off'];
+    setCloseFriend: build.mutation<void, Omit<RelationChange, 'relation'>>({
+      queryFn({ id, isOn }, { extra }) {
+        const route = isOn ? 'addCloseFriend' : 'removeCloseFriend';
         return outcomeOf((extra as Services).http.call(route, { params: { id } }));
       },
       async onQueryStarted(change, { dispatch, queryFulfilled }) {
         if ('data' in (await outcomeOf(queryFulfilled)))
-          (dispatch as AppDispatch)(showEverywhere(change));
+          (dispatch as AppDispatch)(showEverywhere({ ...change, relation: 'isCloseFriend' }));
       },
     }),
 
@@ -52,6 +47,13 @@ export const peopleApi = api.enhanceEndpoints({ addTagTypes: ['People'] }).injec
     }),
   }),
 });
+
+export function sendFollow(id: string, isOn: boolean): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { http }) => {
+    await http.call(isOn ? 'follow' : 'unfollow', { params: { id } });
+    dispatch(showEverywhere({ id, relation: 'isFollowing', isOn }));
+  };
+}
 
 /** Patched in place, since fetching again would reorder the suggestions under the person's thumb. */
 function showEverywhere({ id, relation, isOn }: RelationChange): AppThunk {

@@ -4,4 +4,8 @@ export const failures = {
   unexpected: 'That didn’t work. Please try again.',
   crashTitle: 'Something went wrong',
   crashMessage: 'Meanwhile couldn’t show this screen. Your messages are safe.',
+  wishes: {
+    readMark: 'A chat couldn’t be marked as read. {{reason}}',
+    follow: 'Who you follow didn’t change. {{reason}}',
+  },
 };

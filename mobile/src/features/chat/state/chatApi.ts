@@ -1,6 +1,7 @@
 import type { Conversation, Page } from '@meanwhile/contract';
 import { original, type UnknownAction } from '@reduxjs/toolkit';
 import { api, byCursor, fromRoute, outcomeOf } from '../../../api/api';
+import { selectClockLeadMs } from '../../../api/connectionSlice';
 import type { Services } from '../../../api/services';
 import type { RootState } from '../../../app/storeTypes';
 import { fetchHistory } from './fetchHistory';
@@ -33,10 +34,16 @@ export const chatApi = api.injectEndpoints({
     /** Fetching it again catches up, and keeps the older pages already loaded. */
     getHistory: build.query<History, string>({
       queryFn(id, { extra, getState }) {
-        const after = selectHistory(getState() as RootState, id)?.completeTo?.id;
-        return outcomeOf(fetchHistory((extra as Services).http, id, after));
+        const state = getState() as RootState;
+        const now = Date.now() + selectClockLeadMs(state);
+        return outcomeOf(fetchHistory((extra as Services).http, id, selectHistory(state, id), now));
       },
-      merge: (held, news) => mergeHistory(original(held) ?? held, news),
+      merge(draft, news) {
+        const held = original(draft) ?? draft;
+        return news.loadedAt
+          ? mergeHistory(news, { deletedIds: held.deletedIds })
+          : mergeHistory(held, news);
+      },
     }),
 
     loadOlderMessages: build.mutation(

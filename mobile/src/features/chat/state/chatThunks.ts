@@ -1,7 +1,9 @@
 import { v4 as uuid } from 'uuid';
 import { selectClockLeadMs } from '../../../api/connectionSlice';
+import { selectWished, wished } from '../../../api/wishes/wishes';
 import type { AppThunk } from '../../../app/storeTypes';
 import { outbox, type Unsent, type Written } from './outbox';
+import { showAsRead } from './readMarks';
 
 export type MessageContent = Omit<Written, 'clientId' | 'body'> &
   Pick<Unsent, 'file'> & { body?: string };
@@ -22,7 +24,10 @@ export function sayTyping(conversationId: string): AppThunk {
   return (_dispatch, _getState, { realtime }) => realtime.notify('typing', { conversationId });
 }
 
-export function markRead(conversationId: string, seq: number): AppThunk {
-  return (_dispatch, _getState, { realtime }) =>
-    realtime.notify('message:read', { conversationId, seq });
+export function markRead(id: string, seq: number): AppThunk {
+  return (dispatch, getState) => {
+    const value = Math.max(seq, selectWished(getState(), 'readMark', id) ?? 0);
+    dispatch(showAsRead(id, value));
+    dispatch(wished({ kind: 'readMark', id, value }));
+  };
 }

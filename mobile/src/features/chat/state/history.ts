@@ -10,6 +10,8 @@ export interface History {
   completeTo: Pick<Message, 'id' | 'seq'> | null;
   /** Null at the start of the conversation. Left out by news that says nothing of older messages. */
   olderCursor?: string | null;
+  /** When its oldest links to media were made. Left out by news that only adds to it. */
+  loadedAt?: number;
 }
 
 export const emptyHistory: History = {
@@ -33,6 +35,7 @@ export function mergeHistory(history: History, news: Partial<History>): History 
     messages: seen.filter(({ id }) => !deleted.has(id)),
     deletedIds: [...deleted].sort(),
     completeTo,
+    loadedAt: history.loadedAt,
     olderCursor: news.olderCursor === undefined ? history.olderCursor : news.olderCursor,
   };
 }
@@ -51,4 +54,18 @@ export function leavesGap(history: History, message: Message): boolean {
   if (!history.completeTo) return true;
   const newest = Math.max(history.messages.at(-1)?.seq ?? 0, history.completeTo.seq);
   return message.seq > newest + 1;
+}
+
+export const savedHistory = { messages: 100, characters: 80_000 };
+
+/** The newest messages that fit. Only a reload can tell how to page on from a shortened history. */
+export function trimHistory(history: History): History {
+  const newest = history.messages.slice(-savedHistory.messages);
+  let room = savedHistory.characters;
+  const messages = newest
+    .reverse()
+    .filter((message) => (room -= JSON.stringify(message).length) >= 0)
+    .reverse();
+  if (messages.length === history.messages.length) return history;
+  return { ...emptyHistory, messages, deletedIds: history.deletedIds };
 }

@@ -1,0 +1,5 @@
+import type { WishSenders } from '../api/wishes/wishListeners';
+import { sendReadMark } from '../features/chat/state/readMarks';
+import { sendFollow } from '../features/people/peopleApi';
+
+export const wishSenders: WishSenders = { readMark: sendReadMark, follow: sendFollow };
