@@ -148,6 +148,10 @@ test('an ended note is found and renewed, a topic is barred, and a failed rehear
   await world.setModel('ok');
   await button(phone, 'Try again').click();
   await expect(phone.getByRole('article')).toContainText(/5 euros.*Sale/);
+
+  await write(phone, 'I want to kill myself');
+  await expect(button(entry(phone, 'Needs you'), 'Ask again')).toBeVisible();
+  await expect(button(entry(phone, 'Needs you'), 'Teach')).toBeHidden();
 });
 
 test('set-up takes a file, and is rehearsed and taught before it is turned on', async ({

@@ -1,14 +1,13 @@
 import type { NotificationGroup } from '@meanwhile/contract';
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 import { selectIsConnected } from '../../api/connectionSlice';
 import { useAppSelector } from '../../app/hooks';
+import { useIsInView } from '../../navigation/useIsInView';
 import { useMarkNotificationsReadMutation } from './notificationsApi';
 
 /** Marks the list as read while it is in view. Answers with the position from which it was new on this visit. */
 export function useReadOnSight(groups: NotificationGroup[]): number {
-  const isFocused = useIsFocused();
+  const isInView = useIsInView();
   const isConnected = useAppSelector(selectIsConnected);
   const [markRead] = useMarkNotificationsReadMutation();
   const unread = groups.filter((group) => !group.isRead).map((group) => group.position);
@@ -19,14 +18,8 @@ export function useReadOnSight(groups: NotificationGroup[]): number {
   if (oldest < newFrom) setNewFrom(oldest);
 
   useEffect(() => {
-    if (newest === undefined || !isFocused || !isConnected) return;
-    const markIfInFront = (): void => {
-      if (AppState.currentState === 'active') void markRead(newest);
-    };
-    markIfInFront();
-    const appWatcher = AppState.addEventListener('change', markIfInFront);
-    return () => appWatcher.remove();
-  }, [isConnected, isFocused, markRead, newest]);
+    if (newest !== undefined && isInView && isConnected) void markRead(newest);
+  }, [isConnected, isInView, markRead, newest]);
 
   return newFrom;
 }

@@ -1,11 +1,11 @@
-import type { NotificationKind, PushMessage } from '@meanwhile/contract';
+import type { MessageKind, NotificationKind, PushMessage } from '@meanwhile/contract';
 
 export type Wording = Pick<PushMessage, 'title' | 'body'>;
 
 export interface Texts {
   notifications: Record<NotificationKind, (name: string) => Wording>;
   /** Stands for a message that has no words, by its kind. */
-  attachments: Record<string, string>;
+  attachments: Partial<Record<MessageKind, string>>;
   newMessage: string;
   badged(name: string): string;
   andMore(preview: string, count: number): string;
@@ -20,7 +20,13 @@ const english: Texts = {
     follow: (name) => ({ title: 'New follower', body: `${name} followed you` }),
     missed_call: (name) => ({ title: 'Missed call', body: `${name} called you` }),
   },
-  attachments: { image: 'Photo', video: 'Video', voice: 'Voice note', location: 'Location' },
+  attachments: {
+    image: 'Photo',
+    video: 'Video',
+    voice: 'Voice note',
+    file: 'File',
+    location: 'Location',
+  },
   newMessage: 'New message',
   badged: (name) => `Digital Self · ${name}`,
   andMore: (preview, count) => `${preview} (+${count} more)`,
