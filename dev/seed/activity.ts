@@ -1,3 +1,5 @@
+import { drawLake } from './art/scenery';
+import { photo } from './attachments';
 import { chat, reads } from './chat';
 import { daysAgo, minutesAgo, scene } from './scene';
 
@@ -22,7 +24,13 @@ const teenClub = chat('sami', 'maya', [
 ]);
 
 const sunrise = chat('yuna', 'maya', [
-  ['yuna', 'The lake was exactly your harbour blue this morning. Come up with me next week?'],
+  [
+    'yuna',
+    photo(
+      drawLake,
+      'The lake was exactly your harbour blue this morning. Come up with me next week?',
+    ),
+  ],
   ['maya', 'Yes! You bring the flask, I’ll bring the cups.'],
 ]);
 

@@ -5,6 +5,7 @@ import { markRead } from '@meanwhile/backend/src/features/messages/conversations
 import { sendMessage } from '@meanwhile/backend/src/features/messages/send';
 import { timings } from '@meanwhile/contract';
 import { readPrompt } from '../server/standIn/readPrompt';
+import type { Attachment } from './attachments';
 import type { Handle } from './cast';
 import type { Scene } from './scene';
 
@@ -15,7 +16,7 @@ interface SelfLine {
   needsOwner?: boolean;
 }
 
-type Line = [speaker: Handle, text: string] | SelfLine;
+type Line = [speaker: Handle, sent: string | Attachment] | SelfLine;
 
 const typingMs = 45 * second;
 
@@ -35,14 +36,13 @@ export function chat(one: Handle, other: Handle, lines: Line[]): Scene['play'] {
         await stage.wait(timings.replyWaitMs, async (request) => modelOutput(request, line));
         continue;
       }
-      const [speaker, body] = line;
+      const [speaker, sent] = line;
       await stage.wait(typingMs);
       await markRead(ctx, ids[speaker], id, undefined);
       await sendMessage(ctx, ids[speaker], {
         clientId: randomUUID(),
         conversationId: id,
-        kind: 'text',
-        body,
+        ...(typeof sent === 'string' ? { kind: 'text', body: sent } : await sent(stage, speaker)),
       });
     }
   };

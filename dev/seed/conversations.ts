@@ -1,3 +1,5 @@
+import { drawHarbour } from './art/scenery';
+import { oudPractice, photo, pin } from './attachments';
 import { chat, reads } from './chat';
 import { daysAgo, scene } from './scene';
 
@@ -8,6 +10,18 @@ const firstBowl = chat('theo', 'maya', [
   ['maya', 'It’s a very confident plate. Which glaze do you want on it?'],
   ['theo', 'The deep blue one by the window, please.'],
   ['maya', 'Harbour blue, lovely choice. It goes in with the next firing.'],
+]);
+
+const harbourWalk = chat('theo', 'maya', [
+  ['theo', photo(drawHarbour, 'I think I found where your blue comes from.')],
+  ['maya', 'Caught! The best view is from the bench right here.'],
+  ['maya', pin(38.69605, -9.4191)],
+  ['theo', oudPractice],
+  [
+    'theo',
+    'Estoy aprendiendo español. ¡Muchas gracias por la clase! ¿Puedo llevar a mi hermana el sábado?',
+  ],
+  ['maya', 'The oud and Spanish too? Show-off. Of course you can!'],
 ]);
 
 const fairTrade = chat('kofi', 'maya', [
@@ -40,6 +54,7 @@ export const conversations = [
   scene(daysAgo(6, '17:20'), firstBowl),
   scene(daysAgo(5, '08:05'), fairTrade),
   scene(daysAgo(5, '15:40'), cafeCups),
+  scene(daysAgo(5, '18:05'), harbourWalk),
   scene(daysAgo(5, '20:10'), oudLesson),
   scene(daysAgo(4, '11:30'), market),
   scene(daysAgo(4, '12:00'), reads('omar', 'maya', 'theo')),

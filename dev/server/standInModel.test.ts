@@ -34,7 +34,7 @@ const notes = Object.entries({
   secret: 'Don’t tell anyone that I’m moving.',
 }).map(([knowledgeId, text]) => ({ knowledgeId, title: titleFrom(text), text }));
 
-async function ask(text, askedBefore?, known = notes) {
+async function ask(text, askedBefore?, known = notes, unseen?) {
   const model = standInModel();
   const history = askedBefore
     ? [
@@ -42,7 +42,7 @@ async function ask(text, askedBefore?, known = notes) {
         { author: 'agent', text: 'An answer.' },
       ]
     : [];
-  const request = { briefing, history, unanswered: [{ author: 'person', text }] };
+  const request = { briefing, history, unanswered: [{ author: 'person', text, unseen }] };
   const prompt = buildPrompt(outlinePrompt(request, model.contextTokens), known);
   return checkOutput(await model.complete(prompt.chat), request, prompt.notes);
 }
@@ -137,6 +137,25 @@ test.each(['When was the kiln fire?', 'Tell me about the kiln'])(
     expect(await ask(question, undefined, known)).toEqual({
       text: expect.not.stringContaining('March'),
       knowledgeIds: [],
+      needsOwner: true,
+    });
+  },
+);
+
+test('a verb that itself ends in -ing matches its other forms', async () => {
+  const text = 'Restringing costs 15 euros';
+  const known = [...notes, { knowledgeId: 'strings', title: text, text }];
+  expect(await ask('How much is a restring?', undefined, known)).toMatchObject({
+    knowledgeIds: ['strings'],
+    needsOwner: false,
+  });
+});
+
+test.each(['photo', 'video', 'file', 'location pin', 'voice note'])(
+  'a %s is acknowledged and handed over',
+  async (unseen) => {
+    expect(await ask('', 'When is the class?', notes, unseen)).toMatchObject({
+      text: expect.stringMatching(`^Thanks for the ${unseen}! I can’t`),
       needsOwner: true,
     });
   },

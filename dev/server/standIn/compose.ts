@@ -70,9 +70,24 @@ function smallTalk({ courtesies }: Points, owner: string): string {
   return `${owner} is away just now. I’m their Digital Self: what can I help with?`;
 }
 
+const inWords = new Intl.ListFormat('en-GB');
+
+function acknowledgement({ unseen }: Situation, owner: string): string {
+  const kinds = [...new Set(unseen)];
+  const things = kinds.map((kind) =>
+    unseen.indexOf(kind) === unseen.lastIndexOf(kind) ? kind : `${kind}s`,
+  );
+  const verb = kinds.every((kind) => kind === 'voice note') ? 'hear' : 'open';
+  const it = unseen.length > 1 ? 'them' : 'it';
+  return `Thanks for the ${inWords.format(things)}! I can’t ${verb} ${it} myself, so I’ve left ${it} for ${owner}.`;
+}
+
 export function compose(points: Points, situation: Situation): string {
   const owner = firstName(situation.scene.ownerName);
-  const said = body(points, owner);
+  const hasUnseen = situation.unseen.length > 0;
+  const isOnlyCaption = hasUnseen && points.answers.length === 0 && points.leftOver === 'message';
+  const said = isOnlyCaption ? [] : body(points, owner);
+  if (hasUnseen) said.push(acknowledgement(situation, owner));
   if (said.length === 0) said.push(smallTalk(points, owner));
   return [...opening(points, situation, owner), ...said].join(' ');
 }

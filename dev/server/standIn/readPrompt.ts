@@ -8,6 +8,7 @@ import type {
   NoteLine,
   SceneLine,
 } from '@meanwhile/backend/src/features/agents/writing/lines';
+import type { Unseen } from '@meanwhile/backend/src/features/agents/writing/types';
 
 export interface Situation {
   scene: SceneLine;
@@ -17,6 +18,8 @@ export interface Situation {
   /** What the person wrote last before the new messages. */
   askedBefore: string;
   asked: string;
+  /** What came with the new messages. */
+  unseen: Unseen[];
   mayStaySilent: boolean;
 }
 
@@ -34,6 +37,7 @@ export function readPrompt({ messages }: ChatRequest): Situation {
     notes: lines.filter((line) => 'note' in line),
     askedBefore: written.findLast((line) => !line.new)?.text ?? '',
     asked: written.flatMap((line) => (line.new ? line.text : [])).join('\n'),
+    unseen: written.flatMap((line) => (line.new && line.unseen) ?? []),
     mayStaySilent: rows.includes(silenceAllowed),
   };
 }

@@ -55,9 +55,15 @@ const synonyms = [
   'month monthly',
 ];
 
+/** The stemmer cuts "restring" to "restr" but "restringing" to "restring", so such stems go round again. */
+function stemOf(word: string): string {
+  const stem = stemmer(word);
+  return /(?:ing|ed)$/.test(stem) ? stemmer(stem) : stem;
+}
+
 const commonStems = new Map(
   synonyms.flatMap((group) => {
-    const stems = group.split(' ').map(stemmer);
+    const stems = group.split(' ').map(stemOf);
     return stems.map((stem) => [stem, stems[0] ?? stem] as const);
   }),
 );
@@ -87,7 +93,7 @@ export function termsOf(text: string): string[] {
   const stems = [...segmenter.segment(simplify(text))]
     .filter(({ isWordLike, segment }) => isWordLike && !fillers.has(segment))
     .filter(({ segment }) => !/^[a-z]$/.test(segment))
-    .map(({ segment }) => stemmer(segment));
+    .map(({ segment }) => stemOf(segment));
   return [...new Set(stems.map((stem) => commonStems.get(stem) ?? stem))];
 }
 

@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { blob } from 'node:stream/consumers';
+import { arrayBuffer } from 'node:stream/consumers';
 import { Refusal, storable } from '@meanwhile/contract';
 import type { Context } from '../../server/context';
 import type { RateLimit } from '../../server/rateLimiter';
@@ -31,7 +31,10 @@ export async function hear(
 ): Promise<string | undefined> {
   if (!models.speech || bytes > largestRecordingBytes) return undefined;
   try {
-    const recording = new File([await blob(await storage.read(key))], `speech${path.extname(key)}`);
+    const recording = new File(
+      [await arrayBuffer(await storage.read(key))],
+      `speech${path.extname(key)}`,
+    );
     return spokenWords(await models.speech.transcribe(recording, signal));
   } catch (err) {
     signal?.throwIfAborted();
