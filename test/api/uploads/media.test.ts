@@ -1,8 +1,9 @@
+import { randomBytes } from 'node:crypto';
 import { day, hour } from '@meanwhile/backend/src/adapters/clock';
 import { mediaLink } from '@meanwhile/backend/src/features/uploads/links';
 import { beforeEach, expect, test } from 'vitest';
 import { useServer } from '../../support/server';
-import { bytesOf, uploadPhoto } from './steps';
+import { bytesOf, upload, uploadPhoto } from './steps';
 
 const app = useServer();
 let maya, url, whole;
@@ -73,4 +74,10 @@ test.each([
   ['nonsense', 200],
 ])('the range %s answers %i', async (range, status) => {
   expect(await fetch(url, { headers: { range } })).toHaveProperty('status', status);
+});
+
+test('a large file comes back byte for byte', async () => {
+  const sent = Buffer.concat([Buffer.from('%PDF-1.7\n'), randomBytes(20 * 1024 * 1024)]);
+  const file = await upload(maya, sent, 'large.pdf');
+  expect((await bytesOf(await fetch(file.url))).equals(sent)).toBe(true);
 });

@@ -3,6 +3,7 @@ import type { IncomingMessage } from 'node:http';
 import { finished, pipeline } from 'node:stream/promises';
 import { limits, Refusal } from '@meanwhile/contract';
 import busboy, { type Busboy } from 'busboy';
+import { freeSpentChunks } from './freeSpentChunks';
 import { withScratchFile } from './scratchFile';
 
 const field = 'file';
@@ -51,7 +52,7 @@ function saveFile(request: IncomingMessage, form: Busboy, file: string): Promise
     form.on('close', () => (saving ? resolve(saving) : refuseMalformed()));
     finished(request).catch(refuseMalformed);
     // `pipeline` would destroy the request on a fault, and the refusal could not be sent.
-    request.pipe(form);
+    request.pipe(freeSpentChunks()).pipe(form);
   });
 }
 
@@ -65,7 +66,7 @@ export async function receiveFile<Result>(
     try {
       return await use(file, await saveFile(request, form, file));
     } finally {
-      request.unpipe(form).resume();
+      request.unpipe().resume();
       form.destroy();
     }
   });

@@ -57,6 +57,7 @@ async function containerFor(input: Input): Promise<OutputFormat> {
 
 /** Copies the picture and the sound. Tags and data tracks, where the place is kept, stay behind. */
 async function rewrite(input: Input, output: string): Promise<OutputFormat> {
+  await requireWhole(input);
   const format = await containerFor(input);
   const conversion = await Conversion.init({
     input,
@@ -71,26 +72,27 @@ async function rewrite(input: Input, output: string): Promise<OutputFormat> {
   return format;
 }
 
-async function lengthOf(input: Input): Promise<number> {
-  const [start, end] = await Promise.all([input.getFirstTimestamp(), input.computeDuration()]);
-  return Math.round((end - Math.max(start, 0)) * 1000) / 1000;
+/** A file that was cut short still states its whole length. */
+async function requireWhole(input: Input): Promise<void> {
+  const [stated, actual] = await Promise.all([
+    input.getDurationFromMetadata(),
+    input.computeDuration(),
+  ]);
+  const isWhole = actual > 0 && actual > (stated ?? 0) - roundingSec;
+  if (!isWhole) throw new Error('The recording is empty or cut short.');
 }
 
-async function measure(input: Input, original: Input): Promise<Prepared['facts']> {
-  const durationSec = await lengthOf(input);
-  const isWhole = durationSec > 0 && durationSec > (await lengthOf(original)) - roundingSec;
-  if (!isWhole) throw new Error('The recording is empty or cut short.');
+async function measure(input: Input): Promise<Prepared['facts']> {
+  const durationSec = Math.round((await input.computeDuration()) * 1000) / 1000;
   const video = await input.getPrimaryVideoTrack();
   if (!video) return { kind: 'audio', durationSec };
   const [width, height] = await Promise.all([video.getDisplayWidth(), video.getDisplayHeight()]);
   return { kind: 'video', durationSec, width, height };
 }
 
-export function prepareRecording(file: string, output: string): Promise<Prepared> {
-  return withInput(file, async (original) => {
-    const format = await rewrite(original, output);
-    const facts = await withInput(output, (copy) => measure(copy, original));
-    const extension = format === mp4 && facts.kind === 'audio' ? '.m4a' : format.fileExtension;
-    return { file: output, extension, facts };
-  });
+export async function prepareRecording(file: string, output: string): Promise<Prepared> {
+  const format = await withInput(file, (input) => rewrite(input, output));
+  const facts = await withInput(output, measure);
+  const extension = format === mp4 && facts.kind === 'audio' ? '.m4a' : format.fileExtension;
+  return { file: output, extension, facts };
 }

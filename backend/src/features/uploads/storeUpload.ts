@@ -2,11 +2,13 @@ import { createReadStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
 import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
+import { pipeline } from 'node:stream/promises';
 import { Refusal, type Upload } from '@meanwhile/contract';
 import { day, shifted } from '../../adapters/clock';
 import { setTimer } from '../../jobs/timers';
 import type { Context } from '../../server/context';
 import { discardJob } from './discardJob';
+import { freeSpentChunks } from './freeSpentChunks';
 import { requireOwnUpload } from './holding';
 import { presentMedia, toStoredMedia, type Prepared } from './media';
 import { prepare } from './prepare';
@@ -45,7 +47,11 @@ async function store(ctx: Context, ownerId: string, prepared: Prepared): Promise
     await setTimer(tx, discardJob.kind, upload.id, shifted(now, unheldLifeMs));
     return upload.id;
   });
-  await ctx.storage.write(media.key, createReadStream(file), media.bytes);
+  const content = freeSpentChunks();
+  await Promise.all([
+    pipeline(createReadStream(file), content),
+    ctx.storage.write(media.key, content, media.bytes),
+  ]);
   if (thumbnail && media.thumbnailKey) {
     await ctx.storage.write(media.thumbnailKey, Readable.from(thumbnail), thumbnail.length);
   }
