@@ -30,6 +30,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'journeys', testDir: 'test/browser/journeys' },
+    { name: 'services', testDir: 'test/services', testMatch: '*.spec.ts' },
     {
       name: 'screens',
       testDir: 'test/browser/screens',
