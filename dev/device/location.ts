@@ -1,7 +1,7 @@
 import type { Locator, Maps } from '@meanwhile/mobile/src/device/location';
 
-/** Every dev phone stands by Bristol's harbour, so no real position reaches the dev database. */
-export const locator: Locator = { current: async () => ({ lat: 51.44749, lng: -2.59856 }) };
+/** Every dev phone stands in one square in Lisbon, so no real position reaches the dev database. */
+export const locator: Locator = { current: async () => ({ lat: 38.70751, lng: -9.13647 }) };
 
 export const maps: Maps = {
   async open({ lat, lng }, label) {

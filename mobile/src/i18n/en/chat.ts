@@ -74,6 +74,8 @@ export const chat = {
     fileHint: 'Anything up to {{size}}',
     location: 'Location',
     locationHint: 'A pin of where you are',
+    tooLarge:
+      'Something you chose is over {{size}}, so nothing was sent. Trim it, or leave it out.',
     failed: 'That couldn’t be opened. Try again, or choose something else.',
   },
   upload: { progress: 'Uploading', cancel: 'Cancel upload' },

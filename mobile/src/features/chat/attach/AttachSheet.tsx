@@ -26,17 +26,20 @@ interface Props {
   onClose(): void;
 }
 
+const isTooLarge = ({ bytes = 0 }: PickedMedia): boolean => bytes > limits.uploadBytes;
 const toAttachment = ({ kind, ...file }: PickedMedia): Attachment => ({ kind, file });
 
 /** It stays open under a system picker, which iOS cannot present from a sheet that is leaving. */
 export function AttachSheet({ gates, onSend, onLocate, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const { mediaPicker, documentPicker } = useDevice();
-  const [hasFailed, setFailed] = useState(false);
+  const [failure, setFailure] = useState<string>();
+  const bounds = { most: MOST_AT_ONCE, size: formatFileSize(limits.uploadBytes, t) };
 
   async function fromLibrary(): Promise<void> {
     const picked = await mediaPicker.pickMedia({ limit: MOST_AT_ONCE, kinds: ['image', 'video'] });
-    if (picked.length) onSend(picked.map(toAttachment));
+    if (picked.some(isTooLarge)) setFailure(t('chat.attach.tooLarge', bounds));
+    else if (picked.length) onSend(picked.map(toAttachment));
   }
 
   async function fromCamera(): Promise<void> {
@@ -50,11 +53,11 @@ export function AttachSheet({ gates, onSend, onLocate, onClose }: Props): ReactE
   }
 
   async function attempt(choose: () => Promise<void> | void, gate?: PermissionGate): Promise<void> {
-    setFailed(false);
+    setFailure(undefined);
     try {
       if (!gate || (await gate.ask())) await choose();
     } catch {
-      setFailed(true);
+      setFailure(t('chat.attach.failed'));
     }
   }
 
@@ -64,7 +67,6 @@ export function AttachSheet({ gates, onSend, onLocate, onClose }: Props): ReactE
     { name: 'file', icon: FileText, gate: undefined, choose: fromFiles },
     { name: 'location', icon: MapPin, gate: gates.location, choose: onLocate },
   ] as const;
-  const bounds = { most: MOST_AT_ONCE, size: formatFileSize(limits.uploadBytes, t) };
 
   return (
     <Sheet visible title={t('chat.attach.title')} onClose={onClose}>
@@ -82,7 +84,7 @@ export function AttachSheet({ gates, onSend, onLocate, onClose }: Props): ReactE
       {Object.values(gates).map((gate) => (
         <PermissionHelp key={gate.permission} gate={gate} />
       ))}
-      {hasFailed && <Notice tone="danger" message={t('chat.attach.failed')} />}
+      {failure ? <Notice tone="danger" message={failure} /> : null}
     </Sheet>
   );
 }

@@ -44,9 +44,9 @@ const useStyles = makeStyles(({ colors, radius, spacing }) => ({
   layer: {
     position: 'absolute',
     inset: 0,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.sm + sizes.hairline,
     pointerEvents: 'box-none',
   },
-  disc: { padding: spacing.xs, borderRadius: radius.pill, backgroundColor: colors.card },
-  cancel: { position: 'absolute', top: spacing.xs, left: spacing.xs },
+  disc: { padding: spacing.xxs, borderRadius: radius.pill, backgroundColor: colors.card },
+  cancel: { position: 'absolute', top: spacing.xxs, left: spacing.xxs },
 }));

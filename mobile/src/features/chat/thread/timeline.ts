@@ -12,6 +12,7 @@ export type Delivery = 'pending' | 'refused' | 'sent' | 'read';
 export interface Entry extends Omit<Message, 'id' | 'conversationId' | 'seq' | 'senderId'> {
   /** Missing until the server has stored it. */
   id?: string;
+  senderId?: string;
   isMine: boolean;
   delivery?: Delivery;
   refusal?: Failure;
@@ -36,8 +37,8 @@ export function buildTimeline(
   unsent: Unsent[],
   { peerId, peerReadSeq, unreadId }: Reading,
 ): PlacedEntry[] {
-  const stored = messages.map(({ senderId, seq, conversationId: _id, ...message }): Entry => {
-    if (senderId === peerId) {
+  const stored = messages.map(({ seq, conversationId: _id, ...message }): Entry => {
+    if (message.senderId === peerId) {
       return { ...message, isMine: false, startsUnread: message.id === unreadId };
     }
     return { ...message, isMine: true, delivery: seq <= peerReadSeq ? 'read' : 'sent' };
