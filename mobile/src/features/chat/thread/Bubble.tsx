@@ -6,7 +6,6 @@ import { formatTime } from '../../../i18n/dates';
 import { CallLine } from '../../calls/CallLine';
 import { AttachmentBubble } from '../bubbles/AttachmentBubble';
 import { VoiceBubble } from '../bubbles/VoiceBubble';
-import { VoiceBubble } from '../bubbles/VoiceBubble';
 import { Words } from '../bubbles/Words';
 import { summarize } from '../summarize';
 import { translations } from '../translation/translations';
@@ -23,7 +22,7 @@ interface Props {
 export function Bubble({ entry, peerName, onOpen, onOpenMenu }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useBubbleStyles();
-  const { id, byAgent, delivery, isMine, kind, media, senderId } = entry;
+  const { id, byAgent, delivery, isMine, kind, senderId } = entry;
   const translation = useAppSelector((state) => translations.selectors.shownText(state, id));
   const side = isMine ? 'mine' : 'theirs';
   const label = t(delivery ? 'chat.bubble.labelWithMark' : 'chat.bubble.label', {
@@ -35,7 +34,6 @@ export function Bubble({ entry, peerName, onOpen, onOpenMenu }: Props): ReactEle
   const shared = { entry, label, onOpenMenu };
 
   if (kind === 'call' && senderId) return <CallLine message={{ ...entry, senderId }} />;
-  if (kind === 'voice' && media) return <VoiceBubble {...shared} media={media} />;
   if (kind === 'voice') return <VoiceBubble {...shared} />;
   if (kind !== 'text') {
     return <AttachmentBubble {...shared} translation={translation} onOpen={onOpen} />;
