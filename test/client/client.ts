@@ -5,7 +5,7 @@ import { beginSession } from '@meanwhile/mobile/src/features/session/sessionThun
 import { expect, onTestFinished } from 'vitest';
 import { Emitter } from './doubles/emitter';
 import { memoryDevice, type MemoryDevice } from './doubles/memoryDevice';
-import { startMemoryServer, type MemoryServer } from './doubles/memoryServer';
+import { startMemoryServer } from './doubles/memoryServer';
 
 type CreateRealtime = Parameters<typeof createAppCore>[2];
 
@@ -29,8 +29,8 @@ export function aUser(handle: string): User {
 }
 
 /** Starts the app without its screens. */
-export async function launch(
-  server: MemoryServer,
+export async function launch<Server extends { url: string }>(
+  server: Server,
   device: MemoryDevice,
   createRealtime: CreateRealtime = ({ observer }) => new Emitter(observer),
 ) {
