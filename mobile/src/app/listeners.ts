@@ -14,5 +14,5 @@ export const listeners: ((listen: Listen) => void)[] = [
   notificationListeners,
   selfListeners,
   sessionListeners,
-  (listen) => wishListeners(listen, wishSenders),
+  (listen: Listen): void => wishListeners(listen, wishSenders),
 ];

@@ -1,4 +1,5 @@
 import { limits } from '@meanwhile/contract';
+import { canvas } from '../../api/uploads/steps';
 import {
   bubble,
   button,
@@ -69,17 +70,24 @@ test('messages written offline survive a reload, and go once and in order', asyn
   const phone = await openPhone(robin);
   await openChat(phone, 'Maya Rao');
   await phone.goOffline();
-  for (const text of ['One', 'Two', 'Three']) await write(phone, text);
+  await write(phone, 'One');
+  await button(phone, 'Attach').click();
+  const choosing = phone.waitForEvent('filechooser');
+  await phone.getByRole('button', { name: 'Photos and videos' }).click();
+  const buffer = await canvas().jpeg().toBuffer();
+  await (await choosing).setFiles({ name: 'vase.jpg', mimeType: 'image/jpeg', buffer });
+  await phone.waitForFunction(() => Object.values(localStorage).join().includes('isKept'));
+  await write(phone, 'Three');
   await phone.reload();
   await openChat(phone, 'Maya Rao');
   await expect(bubble(phone, ', pending: ')).toHaveCount(3);
 
   await phone.goOnline();
   await expect(bubble(phone, ', sent: ')).toHaveCount(4);
-  expect((await robin.messages(thread)).map(({ body }) => body)).toEqual([
+  expect((await robin.messages(thread)).map(({ body, kind }) => body || kind)).toEqual([
     question,
     'One',
-    'Two',
+    'image',
     'Three',
   ]);
 });
