@@ -36,6 +36,13 @@ test('voice notes recorded on one phone play on the other, one at a time', async
   await expect(second).not.toHaveAttribute('aria-valuenow', '0');
   await expect(button(maya, 'Play voice note')).toHaveCount(2);
   await expect(maya.getByText('didn’t play')).toBeHidden();
+
+  await mic(maya).click();
+  await speakFor(maya, 1);
+  const { id: calleeId } = await world.person('maya');
+  await robin.call('follow', { params: { id: calleeId } });
+  await robin.emit('call:invite', { calleeId, mode: 'voice' });
+  await expect(maya.getByText('Recording has stopped')).toBeAttached();
 });
 
 test('a denied microphone is explained, and its button stays off', async ({ openPhone }) => {

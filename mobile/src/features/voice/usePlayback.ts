@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { useAppDispatch, useAppSelector } from '../../app/hooks';
 import { useToast } from '../../components/useToast';
 import { useDevice } from '../../device/DeviceContext';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { pausePlayback, playback, playNote, type Playhead } from './playback';
+import { useInterruptions } from './useInterruptions';
 
 interface Playback extends Omit<Playhead, 'noteId'> {
   toggle(): void;
@@ -14,19 +14,16 @@ export function usePlayback(noteId: string, uri: string): Playback {
   const { t } = useTranslation();
   const { soundPlayer } = useDevice();
   const dispatch = useAppDispatch();
-  const navigation = useAppNavigation();
+  const watchInterruptions = useInterruptions();
   const toast = useToast();
   const playhead = useAppSelector((state) => playback.selectors.in(state, noteId));
   const { status = 'paused', positionMs = 0 } = playhead ?? {};
   const pause = (): void => dispatch(pausePlayback());
 
   function playFrom(fromMs: number): void {
-    const watches = [
-      navigation.addListener('blur', pause),
-      navigation.addListener('beforeRemove', pause),
-    ];
+    const stopWatching = watchInterruptions(pause);
     dispatch(playNote(soundPlayer, { noteId, uri, fromMs }))
-      .finally(() => watches.forEach((stopWatching) => stopWatching()))
+      .finally(stopWatching)
       .catch(() => toast.error(t('voice.notPlayed')));
   }
 

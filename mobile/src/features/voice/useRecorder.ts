@@ -1,13 +1,12 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState } from 'react-native';
 import { useAppDispatch } from '../../app/hooks';
 import { useToast } from '../../components/useToast';
 import { useDevice } from '../../device/DeviceContext';
 import { usePermission, type PermissionGate } from '../permissions/usePermission';
 import { pausePlayback } from './playback';
 import { startTake, type Meter, type Recorded, type Take } from './take';
+import { useInterruptions } from './useInterruptions';
 
 const SHORTEST_MS = 500;
 
@@ -26,6 +25,7 @@ export function useRecorder(): Recorder {
   const { soundRecorder } = useDevice();
   const dispatch = useAppDispatch();
   const toast = useToast();
+  const watchInterruptions = useInterruptions();
   const gate = usePermission('microphone');
   const [meter, setMeter] = useState<Meter | null>(null);
   // It has no take while the system is still asking for the permission.
@@ -40,21 +40,7 @@ export function useRecorder(): Recorder {
   const discard = useCallback(() => void release()?.discard(), [release]);
 
   useEffect(() => discard, [discard]);
-
-  // The microphone never stays on out of sight.
-  useFocusEffect(
-    useCallback(() => {
-      const halt = (): void => attempt.current?.take?.halt();
-      const watch = AppState.addEventListener(
-        'change',
-        (state) => state === 'background' && halt(),
-      );
-      return () => {
-        watch.remove();
-        halt();
-      };
-    }, []),
-  );
+  useEffect(() => watchInterruptions(() => attempt.current?.take?.halt()), [watchInterruptions]);
 
   function fail(): void {
     release();
