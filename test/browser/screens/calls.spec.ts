@@ -56,7 +56,7 @@ test('calling someone', async ({ world, openPhone }) => {
 
   await maya.call('follow', { params: { id: robin.id } });
   await maya.emit('call:invite', { calleeId: robin.id, mode: 'video' });
-  await shootAt('Is calling you', 'incoming');
+  await shootAt('Incoming call', 'incoming');
   await world.skip(callTimings.ringMs);
   await shootAt('Missed call', 'missed');
   await phone.getByRole('dialog').waitFor({ state: 'hidden' });

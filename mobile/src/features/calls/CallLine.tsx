@@ -26,7 +26,7 @@ export function CallLine({ message }: Props): ReactElement | null {
   const { mode, state, durationSec } = message.call;
   const wasMissed = state === 'missed' && !isMine;
   const outcome = {
-    ended: formatDuration(durationSec * 1000),
+    ended: t('calls.lasted', { duration: formatDuration(durationSec * 1000) }),
     declined: t('calls.phase.declined'),
     missed: t('calls.phase.unanswered'),
   }[state];

@@ -5,7 +5,7 @@ export const calls = {
   phase: {
     calling: 'Calling…',
     ringing: 'Ringing…',
-    incoming: 'Is calling you',
+    incoming: 'Incoming call',
     connecting: 'Connecting…',
     reconnecting: 'Reconnecting…',
     ended: 'Call ended',
@@ -16,7 +16,7 @@ export const calls = {
     elsewhere: 'Answered on another phone',
     failed: 'Call failed',
   },
-  lasted: 'You talked for {{duration}}',
+  lasted: 'Lasted {{duration}}',
   willSee: 'They’ll see that you called.',
   noConnection: 'Your phones couldn’t reach each other. Check your connection and try again.',
   noCapture: 'The microphone or camera didn’t start. Another app may be using it.',
