@@ -31,10 +31,8 @@ export async function hear(
 ): Promise<string | undefined> {
   if (!models.speech || bytes > largestRecordingBytes) return undefined;
   try {
-    const recording = new File(
-      [await arrayBuffer(await storage.read(key))],
-      `speech${path.extname(key)}`,
-    );
+    const sound = new Uint8Array(await arrayBuffer(await storage.read(key)));
+    const recording = new File([sound], `speech${path.extname(key)}`);
     return spokenWords(await models.speech.transcribe(recording, signal));
   } catch (err) {
     signal?.throwIfAborted();
