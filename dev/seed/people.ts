@@ -13,7 +13,7 @@ const follows: Record<Handle, Handle[]> = {
   yuna: ['maya', 'theo', 'kofi'],
   omar: ['maya', 'theo', 'ines'],
   greta: ['kofi', 'yuna'],
-  sami: ['maya', 'omar'],
+  sami: ['omar'],
 };
 
 const closeFriends: Partial<Record<Handle, Handle[]>> = {

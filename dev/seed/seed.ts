@@ -1,11 +1,12 @@
 import { sql, type Database } from '@meanwhile/backend/src/db/database';
 import { activity } from './activity';
 import { conversations } from './conversations';
+import { notifications } from './notifications';
 import { people } from './people';
 import { selves } from './selves';
 import { Stage, type SeedDependencies } from './stage';
 
-const scenes = [...people, ...conversations, ...selves, ...activity];
+const scenes = [...people, ...conversations, ...selves, ...activity, ...notifications];
 
 export async function seedIfEmpty(dependencies: SeedDependencies, db: Database): Promise<void> {
   if (await db.first(sql`SELECT id FROM users LIMIT 1`)) return;

@@ -9,7 +9,7 @@ export const notifications = {
     many_other: '{{name}} and {{count}} others',
   },
   did: {
-    needs_you: 'is waiting for your own answer',
+    needs_you: 'is waiting for you',
     follow: 'followed you',
     missed_call_one: 'tried to call you',
     missed_call_other: 'tried to call you {{count}} times',
@@ -25,6 +25,6 @@ export const notifications = {
   unlisted_one: 'And {{count}} other',
   unlisted_other: 'And {{count}} others',
   emptyTitle: 'You’re all caught up',
-  empty: 'New followers, missed calls and conversations that need you show up here.',
+  empty: 'Follows, missed calls and chats that need you show up here.',
   offline: 'You’re offline. Newer notifications show when you’re back.',
 };
