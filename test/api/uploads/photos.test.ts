@@ -37,7 +37,7 @@ test('a photo is turned upright, made smaller, and loses where it was taken', as
   const picture = await pictureAt((await upload(maya, blueOnTheLeft)).url);
 
   const { width, height, exif } = await picture.metadata();
-  expect({ width, height, exif }).toEqual({ width: 1024, height: 2048, exif: undefined });
+  expect({ width, height, exif }).toEqual({ width: 1500, height: 3000, exif: undefined });
   const [red, , blue] = await picture
     .extract({ left: 1000, top: 0, width: 1, height: 1 })
     .raw()
