@@ -27,7 +27,7 @@ test.each(['jpeg', 'png', 'webp', 'gif', 'avif'])(
   },
 );
 
-test('a photo is turned upright, made smaller, and loses where it was taken', async () => {
+test('a photo is turned upright and loses where it was taken', async () => {
   const blueOnTheLeft = await canvas(1500, 1500)
     .extend({ left: 1500, background: 'blue' })
     .withMetadata({ orientation: 6 })
