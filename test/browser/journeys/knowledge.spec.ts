@@ -1,4 +1,4 @@
-import { write } from '../support/chat';
+import { bubble, write } from '../support/chat';
 import { expect, test, type World } from '../support/fixtures';
 import {
   chooseFile,
@@ -87,8 +87,8 @@ test('it answers from a file, keeps a secret, and learns what it is taught', asy
 
   const strangersPhone = await openPhone(stranger);
   await button(strangersPhone, /^Robin Ellis/).click();
-  await expect(entry(strangersPhone, '42 euros')).toContainText('Digital Self');
-  await expect(entry(strangersPhone, 'behind the bakery')).toBeVisible();
+  await expect(bubble(strangersPhone, '42 euros')).toContainText('Digital Self');
+  await expect(bubble(strangersPhone, 'behind the bakery')).toBeVisible();
   expect(prompts.join()).toContain(secret);
   expect(prompts.join()).not.toContain('flowerpot');
 });
