@@ -10,6 +10,7 @@ export * from './limits';
 export * from './messages';
 export * from './notifications';
 export * from './people';
+export * from './posts';
 export * from './refusals';
 export * from './rehearsal';
 export * from './route';

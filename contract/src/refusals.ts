@@ -32,6 +32,8 @@ const refusals = {
   text_missing: [422, 'Write something first.'],
   text_too_long: [422, 'That is too long. Please shorten it.'],
   message_too_long: [422, 'Messages can be up to 4,000 characters.'],
+  post_too_long: [422, 'Posts can be up to 2,000 characters.'],
+  media_too_many: [422, 'A post can have up to 10 photos and videos.'],
   voice_too_long: [422, 'Voice notes can be up to 5 minutes.'],
   upload_wrong_kind: [422, 'That kind of file can’t be sent this way.'],
   location_invalid: [422, 'That isn’t a place on the map.'],

@@ -7,6 +7,7 @@ import { knowledgeRoutes } from './knowledge';
 import { messageRoutes } from './messages';
 import { notificationRoutes } from './notifications';
 import { peopleRoutes } from './people';
+import { feedRoutes, postRoutes } from './posts';
 import { rehearsalRoutes } from './rehearsal';
 import { threadRoutes } from './threads';
 import { uploadRoutes } from './uploads';
@@ -21,6 +22,8 @@ export const routes = {
   ...knowledgeRoutes,
   ...threadRoutes,
   ...activityRoutes,
+  ...postRoutes,
+  ...feedRoutes,
   ...rehearsalRoutes,
   ...notificationRoutes,
 };
