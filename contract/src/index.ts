@@ -4,6 +4,7 @@ export * from './age';
 export * from './agents';
 export * from './calls';
 export * from './events';
+export * from './greetings';
 export * from './inputs';
 export * from './knowledge';
 export * from './limits';

@@ -3,6 +3,7 @@ import { accountRoutes } from './accounts';
 import { activityRoutes } from './activity';
 import { agentRoutes } from './agents';
 import { callRoutes } from './calls';
+import { greetingRoutes } from './greetings';
 import { knowledgeRoutes } from './knowledge';
 import { messageRoutes } from './messages';
 import { notificationRoutes } from './notifications';
@@ -22,6 +23,7 @@ export const routes = {
   ...knowledgeRoutes,
   ...threadRoutes,
   ...activityRoutes,
+  ...greetingRoutes,
   ...postRoutes,
   ...feedRoutes,
   ...rehearsalRoutes,
