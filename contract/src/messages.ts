@@ -45,6 +45,11 @@ export const message = z.object({
 });
 export type Message = z.infer<typeof message>;
 
+/** Only news counts as unread, and a call that someone answered or declined is none to them. */
+export function isNews({ call }: Message): boolean {
+  return !call || call.state === 'missed';
+}
+
 export const messageBody = typedText(limits.messageLength, 'message_too_long').min(
   1,
   because('text_missing'),

@@ -10,6 +10,16 @@ const app = useServer({ settings: { relay } });
 const signal = { type: 'offer', sdp: 'v=0', round: 1 };
 
 describe('an answered call', () => {
+  it('is not unread for the person who took it, as a missed one is', async () => {
+    const { caller, callee, about } = await answeredCall(app);
+    await caller.emit('call:end', about);
+    expect(await callee.call('countUnread')).toEqual({ conversations: 0 });
+
+    await ring(caller, callee);
+    await app.advance(minute);
+    expect(await callee.call('countUnread')).toEqual({ conversations: 1 });
+  });
+
   it('outlives a jump of the clock', async () => {
     const { caller } = await answeredCall(app);
     await app.advance(day);

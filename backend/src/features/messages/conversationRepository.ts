@@ -2,7 +2,7 @@ import { limits, type Conversation } from '@meanwhile/contract';
 import { empty, sql, type Queries, type Sql, type Transaction } from '../../db/database';
 import { threadStateColumns } from '../agents/replies/threadState';
 import { eitherBlocks, nameMatches, storedPerson, type StoredPerson } from '../people/fragments';
-import { fromMessagesOf, lastSeqOf, messageJson } from './fragments';
+import { fromMessagesOf, isNews, lastSeqOf, messageJson } from './fragments';
 import type { StoredMessage } from './present';
 
 export type StoredConversation = Omit<Conversation, 'peer' | 'lastMessage'> & {
@@ -120,7 +120,7 @@ export function advanceReadMark(
     UPDATE conversation_members member
     SET read_seq = mark.seq, unread_count = (
       SELECT count(*) ${fromMessagesOf(conversationId)}
-      AND message.seq > mark.seq AND message.sender_id = member.peer_id)
+      AND message.seq > mark.seq AND message.sender_id = member.peer_id AND ${isNews})
     FROM (SELECT least(${seq}::int, ${lastSeqOf(conversationId)}) AS seq) mark
     WHERE conversation_id = ${conversationId} AND user_id = ${userId} AND read_seq < mark.seq
     RETURNING mark.seq, unread_count`);

@@ -24,3 +24,6 @@ export function fromMessagesOf(conversationId: string | Sql): Sql {
 export function lastSeqOf(conversationId: string | Sql): Sql {
   return sql`(SELECT last_seq FROM conversations WHERE id = ${conversationId})`;
 }
+
+/** The contract's `isNews`, for a row of `messages`. */
+export const isNews = sql`(call IS NULL OR call ->> 'state' = 'missed')`;

@@ -1,7 +1,7 @@
 import { limits, type Message } from '@meanwhile/contract';
 import { empty, sql, type Queries, type Transaction } from '../../db/database';
 import { eitherBlocks } from '../people/fragments';
-import { fromMessagesOf, lastSeqOf, messageJson } from './fragments';
+import { fromMessagesOf, isNews, lastSeqOf, messageJson } from './fragments';
 import type { StoredMessage } from './present';
 
 export type NewMessage = Pick<
@@ -51,9 +51,10 @@ export function insertMessages(tx: Transaction, messages: StoredMessage[]): Prom
         id uuid, "clientId" uuid, "conversationId" uuid, seq int, "senderId" uuid,
         "byAgent" boolean, kind text, body text, media jsonb, waveform smallint[],
         lat float8, lng float8, lang text, call jsonb, "createdAt" timestamptz)
-      RETURNING conversation_id, seq, sender_id, created_at
+      RETURNING conversation_id, seq, sender_id, call, created_at
     ), latest AS (
-      SELECT conversation_id, max(seq) AS seq, max(created_at) AS at, array_agg(sender_id) AS senders
+      SELECT conversation_id, max(seq) AS seq, max(created_at) AS at,
+        array_agg(sender_id) FILTER (WHERE ${isNews}) AS senders
       FROM stored GROUP BY conversation_id
     ), numbered AS (
       UPDATE conversations SET last_seq = latest.seq
@@ -61,7 +62,8 @@ export function insertMessages(tx: Transaction, messages: StoredMessage[]): Prom
     )
     UPDATE conversation_members member
     SET last_message_at = latest.at,
-      unread_count = unread_count + cardinality(array_positions(latest.senders, member.peer_id))
+      unread_count = unread_count
+        + coalesce(cardinality(array_positions(latest.senders, member.peer_id)), 0)
     FROM latest
     WHERE member.conversation_id = latest.conversation_id
       AND member.conversation_id = ANY (${conversationIds})`);
@@ -112,9 +114,9 @@ export function eraseMessage(tx: Transaction, { id, conversationId }: MessagePla
       UPDATE messages SET body = '', media = NULL, waveform = NULL, transcript = NULL,
         lat = NULL, lng = NULL, lang = NULL, call = NULL, deleted_at_seq = ${lastSeqOf(conversationId)}
       WHERE id = ${id} AND deleted_at_seq IS NULL
-      RETURNING sender_id, seq
     )
     UPDATE conversation_members SET unread_count = unread_count - 1
-    FROM erased
-    WHERE conversation_id = ${conversationId} AND peer_id = erased.sender_id AND read_seq < erased.seq`);
+    WHERE conversation_id = ${conversationId} AND EXISTS (
+      SELECT ${fromMessagesOf(conversationId)}
+      AND id = ${id} AND sender_id = peer_id AND seq > read_seq AND ${isNews})`);
 }

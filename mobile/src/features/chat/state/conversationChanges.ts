@@ -1,15 +1,18 @@
-import type { Conversation, Message, ServerEvents } from '@meanwhile/contract';
+import { isNews, type Conversation, type Message, type ServerEvents } from '@meanwhile/contract';
+
+export function isUnread({ peer, readSeq }: Conversation, message: Message): boolean {
+  return message.senderId === peer.id && message.seq > readSeq && isNews(message);
+}
 
 // Each of these may be applied twice, or to a copy that already includes it.
 
 export function withMessage(conversation: Conversation, message: Message): Conversation {
   if (message.seq <= (conversation.lastMessage?.seq ?? 0)) return conversation;
-  const isUnread = message.senderId === conversation.peer.id && message.seq > conversation.readSeq;
   return {
     ...conversation,
     lastMessage: message,
     lastMessageAt: message.createdAt,
-    unreadCount: conversation.unreadCount + Number(isUnread),
+    unreadCount: conversation.unreadCount + Number(isUnread(conversation, message)),
   };
 }
 
