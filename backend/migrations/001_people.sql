@@ -18,6 +18,7 @@ CREATE TABLE users (
   -- The display name without case or accents, for search.
   folded_name text NOT NULL DEFAULT '',
   avatar_key text,
+  bio text NOT NULL DEFAULT '',
   birth_date date NOT NULL,
   is_adult_confirmed boolean NOT NULL DEFAULT false,
   language text NOT NULL DEFAULT 'en',

@@ -6,6 +6,7 @@ import type { Routes } from './route';
 
 /** The signed-in person's own record. */
 export const user = person.extend({
+  bio: z.string(),
   birthDate: z.iso.date(),
   isAdultConfirmed: z.boolean(),
   language: z.string(),
@@ -44,6 +45,7 @@ export const accountFields = {
   displayName: typedText(limits.displayNameLength)
     .overwrite((name) => name.replace(/\s+/g, ' '))
     .regex(/[^\s\p{Cc}\p{Default_Ignorable_Code_Point}]/u, because('name_missing')),
+  bio: typedText(limits.bioLength).overwrite((bio) => bio.replace(/\s+/g, ' ')),
   language: z.string().regex(/^[a-z]{2,3}(-[a-z0-9]{2,8}){0,3}$/i),
   /** The phone sends it unasked, so one that the server does not know is ignored, not refused. */
   timeZone: z.string(),
@@ -111,6 +113,7 @@ export const accountRoutes = {
       .object({
         handle,
         displayName,
+        bio: accountFields.bio,
         language,
         timeZone,
         isAdultConfirmed: z.boolean(),

@@ -6,6 +6,7 @@ export const limits = {
   codeLength: 6,
   handleLength: { min: 3, max: 30 },
   displayNameLength: 50,
+  bioLength: 160,
   searchLength: 100,
   messageLength: 4000,
   postLength: 2000,

@@ -6,10 +6,10 @@ export type StoredUser = Omit<User, 'avatarUrl'> & StoredPerson;
 
 type Details = Pick<User, 'handle' | 'displayName' | 'language' | 'timeZone'>;
 export type NewAccount = Details & { address: string; birthDate: string };
-type UserChanges = Partial<Details & Pick<StoredUser, 'isAdultConfirmed' | 'avatarKey'>>;
+type UserChanges = Partial<Details & Pick<StoredUser, 'bio' | 'isAdultConfirmed' | 'avatarKey'>>;
 
 const userColumns = sql`
-  id, handle, display_name, avatar_key, birth_date, is_adult_confirmed,
+  id, handle, display_name, avatar_key, bio, birth_date, is_adult_confirmed,
   language, time_zone, role, status, created_at`;
 
 function refuseTakenHandle(error: unknown): never {
@@ -44,12 +44,13 @@ export function insertUser(
 }
 
 export function updateUser(db: Queries, id: string, changes: UserChanges): Promise<StoredUser> {
-  const { handle, displayName, language, timeZone, isAdultConfirmed, avatarKey } = changes;
+  const { handle, displayName, bio, language, timeZone, isAdultConfirmed, avatarKey } = changes;
   const update = sql`
     UPDATE users SET
       handle = coalesce(${handle}, handle),
       display_name = coalesce(${displayName}, display_name),
       folded_name = coalesce(${displayName && folded(displayName)}, folded_name),
+      bio = coalesce(${bio}, bio),
       language = coalesce(${language}, language),
       time_zone = coalesce(${timeZone}, time_zone),
       is_adult_confirmed = coalesce(${isAdultConfirmed}, is_adult_confirmed),
