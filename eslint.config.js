@@ -16,6 +16,7 @@ const nativeOnly = {
     'react-native-create-thumbnail',
     'react-native-image-picker',
     '@react-native-documents/picker',
+    '@sbaiahmed1/react-native-blur',
     'react-native-incall-manager',
     'react-native-keychain',
     'react-native-linear-gradient',

@@ -1,14 +1,17 @@
 import type { Device } from '@meanwhile/mobile/src/device/device';
 import type { Permission } from '@meanwhile/mobile/src/device/permissions';
+import { Blur } from './Blur';
 import { calling } from './calling';
 import { DatePicker } from './DatePicker';
 import { documentPicker } from './documentPicker';
 import { Gradient } from './Gradient';
 import { keptFiles } from './keptFiles';
+import { links } from './links';
 import { locator, maps } from './location';
 import { mediaPicker } from './mediaPicker';
 import { network } from './network';
 import { push } from './push';
+import { PullToRefresh } from './PullToRefresh';
 import { soundPlayer } from './soundPlayer';
 import { soundRecorder } from './soundRecorder';
 import { thisPhone } from './thisPhone';
@@ -42,6 +45,7 @@ export const browserDevice: Device = {
   location: locator,
   maps,
   clipboard: { copy: (text) => navigator.clipboard.writeText(text) },
+  links,
   mediaPicker,
   documentPicker,
   uploader,
@@ -50,6 +54,8 @@ export const browserDevice: Device = {
   soundRecorder,
   soundPlayer,
   calling,
+  Blur,
+  PullToRefresh,
   Gradient,
   DatePicker,
 };

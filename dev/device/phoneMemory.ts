@@ -1,7 +1,7 @@
 import type { Permission } from '@meanwhile/mobile/src/device/permissions';
 
 export type PhoneSwitch = 'offline' | 'hold-push' | `deny-${Permission}`;
-type Slot = PhoneSwitch | 'refreshToken' | 'pushToken' | 'testLogin' | `app/${string}`;
+type Slot = PhoneSwitch | 'refreshToken' | 'pushToken' | 'testLogin' | 'link' | `app/${string}`;
 
 /** One phone's share of the browser's storage. The panel writes here too, and the phone hears it. */
 export interface PhoneMemory {

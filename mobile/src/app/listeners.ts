@@ -2,6 +2,7 @@ import { connectionListeners } from '../api/connectionListeners';
 import { wishListeners } from '../api/wishes/wishListeners';
 import { chatListeners } from '../features/chat/chatListeners';
 import { notificationListeners } from '../features/notifications/notificationListeners';
+import { postListeners } from '../features/posts/state/postListeners';
 import { selfListeners } from '../features/self/selfListeners';
 import { sessionListeners } from '../features/session/sessionListeners';
 import type { Listen } from './storeTypes';
@@ -12,6 +13,7 @@ export const listeners: ((listen: Listen) => void)[] = [
   connectionListeners,
   chatListeners,
   notificationListeners,
+  postListeners,
   selfListeners,
   sessionListeners,
   (listen: Listen): void => wishListeners(listen, wishSenders),

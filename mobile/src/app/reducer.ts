@@ -5,6 +5,8 @@ import { connectionSlice } from '../api/connectionSlice';
 import { offlineCache } from '../api/offlineCache';
 import type { KeyValueStorage } from '../device/storage';
 import { trimHistory } from '../features/chat/state/history';
+import { offlinePosts } from '../features/posts/state/offlinePosts';
+import { posts } from '../features/posts/state/posts';
 import { accountWiped } from '../features/session/sessionSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { passingSlices, savedSlices } from './slices';
@@ -13,6 +15,7 @@ const slices = {
   ...savedSlices,
   ...passingSlices,
   api: api.reducer,
+  posts: posts.reducer,
   connection: connectionSlice.reducer,
   preferences: preferencesSlice.reducer,
 };
@@ -25,13 +28,14 @@ export function createReducer(storage: KeyValueStorage): Reducer<RootState> {
   const combined = combineReducers({
     ...slices,
     api: persistReducer({ ...disk, ...offlineCache({ getHistory: trimHistory }) }, api.reducer),
+    posts: persistReducer({ ...disk, ...offlinePosts }, posts.reducer),
   });
 
   const wipeable: typeof combined = (state, action) => {
     if (!state || !accountWiped.match(action)) return combined(state, action);
     const { connection, preferences } = state;
-    // RTK Query empties its own slice, on `resetApiState`.
-    return combined({ api: state.api, connection, preferences }, action);
+    // The posts empty their own slice, and so does RTK Query, on `resetApiState`.
+    return combined({ api: state.api, posts: state.posts, connection, preferences }, action);
   };
 
   const whitelist = [...Object.keys(savedSlices), preferencesSlice.name];

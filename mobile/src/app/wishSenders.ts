@@ -1,5 +1,10 @@
 import type { WishSenders } from '../api/wishes/wishListeners';
 import { sendReadMark } from '../features/chat/state/readMarks';
 import { sendFollow } from '../features/people/peopleApi';
+import { reactionSenders } from '../features/posts/state/reactions';
 
-export const wishSenders: WishSenders = { readMark: sendReadMark, follow: sendFollow };
+export const wishSenders: WishSenders = {
+  readMark: sendReadMark,
+  follow: sendFollow,
+  ...reactionSenders,
+};

@@ -7,7 +7,7 @@ import type { Permissions } from './permissions';
 import type { PushGateway } from './push';
 import type { SoundPlayer, SoundRecorder } from './sound';
 import type { Keystore, KeyValueStorage } from './storage';
-import type { DatePickerProps, GradientProps } from './views';
+import type { BlurProps, DatePickerProps, GradientProps, PullToRefreshProps } from './views';
 
 export interface Network {
   /** Reports the present state, then each change. Returns a function that unsubscribes. */
@@ -16,6 +16,11 @@ export interface Network {
 
 export interface Clipboard {
   copy(text: string): Promise<void>;
+}
+
+export interface Links {
+  /** Reports the link that launched the app, then each one opened. Returns a function that unsubscribes. */
+  subscribe(listener: (url: string) => void): () => void;
 }
 
 /** All that the app needs from the phone. Each entry point builds one and hands it to `App`. */
@@ -27,6 +32,7 @@ export interface Device {
   location: Locator;
   maps: Maps;
   clipboard: Clipboard;
+  links: Links;
   mediaPicker: MediaPicker;
   documentPicker: DocumentPicker;
   uploader: FileUploader;
@@ -36,6 +42,8 @@ export interface Device {
   soundRecorder: SoundRecorder;
   soundPlayer: SoundPlayer;
   calling: Calling;
+  Blur: ComponentType<BlurProps>;
+  PullToRefresh: ComponentType<PullToRefreshProps>;
   Gradient: ComponentType<GradientProps>;
   DatePicker: ComponentType<DatePickerProps>;
 }

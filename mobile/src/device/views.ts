@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import type { RefreshControlProps, StyleProp, ViewStyle } from 'react-native';
 
 export interface GradientProps {
   colors: string[];
@@ -8,6 +8,18 @@ export interface GradientProps {
   end?: { x: number; y: number };
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
+}
+
+/** Fills its parent, and blurs what lies under it. */
+export interface BlurProps {
+  amount: number;
+}
+
+export interface PullToRefreshProps {
+  isRefreshing: boolean;
+  onRefresh(): void;
+  /** Draws the list, with the `refreshControl` that it should take. */
+  children(refreshControl?: ReactElement<RefreshControlProps>): ReactElement;
 }
 
 /** The platform's date picker, drawn inside a field's frame. Dates are `YYYY-MM-DD`. */

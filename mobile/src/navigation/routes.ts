@@ -2,14 +2,21 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type TabRoutes = {
+  Flow: undefined;
   Self: undefined;
   Messages: undefined;
+  Profile: undefined;
 };
 
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Chat: { conversationId: string };
   NewConversation: undefined;
+  Compose: undefined;
+  Post: { postId: string };
+  Saved: undefined;
+  UserProfile: { userId: string };
+  PeopleSearch: undefined;
   Notifications: undefined;
   AgentSetup: undefined;
   AgentStudio: undefined;

@@ -7,6 +7,10 @@ export interface WishValues {
   readMark: number;
   /** Of a person. */
   follow: boolean;
+  /** Of a post, like the next two. */
+  like: boolean;
+  save: boolean;
+  repost: boolean;
 }
 
 export type WishKind = keyof WishValues;

@@ -1,16 +1,19 @@
 import type { Device } from '../device';
 import { clipboard } from './clipboard';
+import { Blur } from './Blur';
 import { calling } from './calling';
 import { DatePicker } from './DatePicker';
 import { documentPicker } from './documentPicker';
 import { Gradient } from './Gradient';
 import { keptFiles } from './keptFiles';
 import { keystore } from './keystore';
+import { links } from './links';
 import { location } from './location';
 import { maps } from './maps';
 import { mediaPicker } from './mediaPicker';
 import { network } from './network';
 import { permissions } from './permissions';
+import { PullToRefresh } from './PullToRefresh';
 import { soundPlayer } from './soundPlayer';
 import { soundRecorder } from './soundRecorder';
 import { storage } from './storage';
@@ -24,6 +27,7 @@ export const nativeDevice: Device = {
   location,
   maps,
   clipboard,
+  links,
   mediaPicker,
   documentPicker,
   uploader,
@@ -31,6 +35,8 @@ export const nativeDevice: Device = {
   soundRecorder,
   soundPlayer,
   calling,
+  Blur,
+  PullToRefresh,
   Gradient,
   DatePicker,
 };

@@ -6,6 +6,9 @@ export const failures = {
   crashMessage: 'Meanwhile couldn’t show this screen. Your messages are safe.',
   wishes: {
     readMark: 'A chat couldn’t be marked as read. {{reason}}',
+    like: 'Your like didn’t change. {{reason}}',
+    save: 'Your saved posts didn’t change. {{reason}}',
+    repost: 'Your repost didn’t change. {{reason}}',
     follow: 'Who you follow didn’t change. {{reason}}',
   },
 };

@@ -10,6 +10,7 @@ import { notifications } from './notifications';
 import { onboarding } from './onboarding';
 import { people } from './people';
 import { permissions } from './permissions';
+import { posts } from './posts';
 import { rehearsal } from './rehearsal';
 import { self } from './self';
 import { studio } from './studio';
@@ -28,6 +29,7 @@ export const en = {
   onboarding,
   people,
   permissions,
+  posts,
   rehearsal,
   self,
   studio,

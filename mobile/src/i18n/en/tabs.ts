@@ -1,1 +1,1 @@
-export const tabs = { self: 'Self', messages: 'Messages' };
+export const tabs = { flow: 'Flow', self: 'Self', messages: 'Messages' };

@@ -1,0 +1,38 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext, type ReactElement, type Ref } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTabBarInset } from '../../components/useTabBarInset';
+import { PostCard } from './card/PostCard';
+import { EntryList, type ListHandle } from './list/EntryList';
+import { PostSkeleton } from './list/PostSkeleton';
+import { useEntries, type ListQuery } from './list/useEntries';
+
+interface Props {
+  ref?: Ref<ListHandle>;
+  query: ListQuery;
+  /** Scrolls with the posts, and brings its own gutters. */
+  header?: ReactElement;
+  empty: ReactElement;
+  /** In a feed, a post can be hidden. */
+  isFeed?: boolean;
+}
+
+/** Runs to the bottom of its screen, and ends clear of the tab bar or the home bar. */
+export function PostList({ empty, isFeed, ...list }: Props): ReactElement {
+  const entries = useEntries(list.query);
+  const isTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const tabBarInset = useTabBarInset();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <EntryList
+      {...list}
+      entries={entries}
+      renderEntry={({ id, repostedBy }) => (
+        <PostCard postId={id} repostedBy={repostedBy} isInFeed={isFeed} />
+      )}
+      skeleton={<PostSkeleton />}
+      empty={entries.length ? undefined : empty}
+      bottomInset={isTab ? tabBarInset : bottom}
+    />
+  );
+}
