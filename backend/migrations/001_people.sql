@@ -29,6 +29,7 @@ CREATE TABLE users (
 );
 CREATE INDEX users_search ON users
   USING gin ((' ' || folded_name || ' ' || handle || ' @' || handle) gin_trgm_ops);
+CREATE INDEX ON users (created_at);
 
 CREATE TABLE follows (
   follower_id uuid NOT NULL REFERENCES users,
@@ -36,6 +37,8 @@ CREATE TABLE follows (
   created_at timestamptz NOT NULL,
   PRIMARY KEY (follower_id, followee_id)
 );
+CREATE INDEX ON follows (followee_id, created_at, follower_id);
+CREATE INDEX ON follows (follower_id, created_at, followee_id);
 
 CREATE TABLE close_friends (
   owner_id uuid NOT NULL REFERENCES users,
@@ -50,3 +53,32 @@ CREATE TABLE blocks (
   PRIMARY KEY (blocker_id, blocked_id)
 );
 CREATE INDEX ON blocks (blocked_id, blocker_id);
+
+-- Apart from `users`, so that a new follower neither rewrites nor locks the account.
+CREATE TABLE follow_counts (
+  user_id uuid PRIMARY KEY REFERENCES users,
+  followers integer NOT NULL,
+  following integer NOT NULL
+);
+CREATE INDEX ON follow_counts (followers DESC, user_id);
+
+-- Rows are locked in the order of their ids, so two people can follow each other at once.
+CREATE FUNCTION count_follows() RETURNS trigger LANGUAGE plpgsql AS $$
+DECLARE
+  step integer := CASE TG_OP WHEN 'INSERT' THEN 1 ELSE -1 END;
+BEGIN
+  INSERT INTO follow_counts AS counts
+  SELECT side.user_id, sum(side.followers), sum(side.following)
+  FROM changed, LATERAL (VALUES (followee_id, step, 0), (follower_id, 0, step))
+    AS side (user_id, followers, following)
+  GROUP BY side.user_id ORDER BY side.user_id
+  ON CONFLICT (user_id) DO UPDATE SET
+    followers = counts.followers + excluded.followers,
+    following = counts.following + excluded.following;
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER count_new_follows AFTER INSERT ON follows
+  REFERENCING NEW TABLE AS changed EXECUTE FUNCTION count_follows();
+CREATE TRIGGER count_ended_follows AFTER DELETE ON follows
+  REFERENCING OLD TABLE AS changed EXECUTE FUNCTION count_follows();

@@ -7,6 +7,7 @@ export const limits = {
   handleLength: { min: 3, max: 30 },
   displayNameLength: 50,
   bioLength: 160,
+  countedPosts: 999,
   searchLength: 100,
   messageLength: 4000,
   postLength: 2000,

@@ -20,6 +20,28 @@ export const profile = person.extend({
 });
 export type Profile = z.infer<typeof profile>;
 
+/** All that the top of a profile shows. */
+export const fullProfile = profile.extend({
+  bio: z.string(),
+  counts: z.object({
+    /** Those that the viewer may see. Counting stops at one over `limits.countedPosts`. */
+    posts: z.int(),
+    followers: z.int(),
+    following: z.int(),
+  }),
+  /** Their Digital Self, while it is active. */
+  agent: z.object({ id, name: z.string(), openToChat: z.boolean() }).nullable(),
+});
+export type FullProfile = z.infer<typeof fullProfile>;
+
+export const suggestion = profile.extend({
+  /** How many of the people whom the viewer follows are known to follow them. */
+  sharedFollows: z.int(),
+});
+export type Suggestion = z.infer<typeof suggestion>;
+
+export type FollowList = 'followers' | 'following';
+
 export const peopleRoutes = {
   searchPeople: {
     method: 'GET',
@@ -33,7 +55,29 @@ export const peopleRoutes = {
     path: '/users/:id',
     summary: 'A profile, unless either of you blocks the other.',
     params: byId,
-    answer: profile,
+    answer: fullProfile,
+  },
+  listFollowers: {
+    method: 'GET',
+    path: '/users/:id/followers',
+    summary: 'Who follows this person, latest first.',
+    params: byId,
+    query: paging,
+    answer: pageOf(profile),
+  },
+  listFollowing: {
+    method: 'GET',
+    path: '/users/:id/following',
+    summary: 'Whom this person follows, latest first.',
+    params: byId,
+    query: paging,
+    answer: pageOf(profile),
+  },
+  suggestPeople: {
+    method: 'GET',
+    path: '/me/suggestions',
+    summary: 'One page of people whom you might like to follow.',
+    answer: pageOf(suggestion),
   },
   follow: { method: 'PUT', path: '/users/:id/follow', summary: 'Follows.', params: byId },
   unfollow: { method: 'DELETE', path: '/users/:id/follow', summary: 'Unfollows.', params: byId },

@@ -10,15 +10,16 @@ type SearchKey = z.infer<typeof searchKey>;
 
 const personId = sql`person.id`;
 
-function follows(follower: UserRef, followee: UserRef): Sql {
+export function follows(follower: UserRef, followee: UserRef): Sql {
   return sql`EXISTS (SELECT FROM follows WHERE follower_id = ${follower} AND followee_id = ${followee})`;
 }
 
-function visibleTo(viewerId: string): Sql {
+/** This and `profileColumns` read the `users` row with the alias `person`. */
+export function visibleTo(viewerId: string): Sql {
   return sql`person.status = 'active' AND NOT ${eitherBlocks(viewerId, personId)}`;
 }
 
-function profileColumns(viewerId: string): Sql {
+export function profileColumns(viewerId: string): Sql {
   return sql`
     person.id, person.handle, person.display_name, person.avatar_key,
     ${follows(viewerId, personId)} AS is_following,

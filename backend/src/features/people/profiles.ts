@@ -5,7 +5,7 @@ import type { Context } from '../../server/context';
 import { presentPerson } from './fragments';
 import { findProfile, searchKey, searchProfiles, type StoredProfile } from './profileRepository';
 
-function presentProfile(ctx: Context, profile: StoredProfile): Profile {
+export function presentProfile(ctx: Context, profile: StoredProfile): Profile {
   const { isFollowing, followsYou, isCloseFriend } = profile;
   return { ...presentPerson(ctx, profile), isFollowing, followsYou, isCloseFriend };
 }
@@ -18,14 +18,6 @@ export async function requireVisible(
   const profile = await findProfile(db, viewerId, personId);
   if (!profile) throw new Refusal('not_found');
   return profile;
-}
-
-export async function getProfile(
-  ctx: Context,
-  viewerId: string,
-  personId: string,
-): Promise<Profile> {
-  return presentProfile(ctx, await requireVisible(ctx.db, viewerId, personId));
 }
 
 export async function searchPeople(

@@ -1,0 +1,15 @@
+import { Refusal, type FullProfile } from '@meanwhile/contract';
+import type { Context } from '../../server/context';
+import { findFullProfile } from './fullProfileRepository';
+import { presentProfile } from './profiles';
+
+export async function getProfile(
+  ctx: Context,
+  viewerId: string,
+  personId: string,
+): Promise<FullProfile> {
+  const profile = await findFullProfile(ctx.db, viewerId, personId);
+  if (!profile) throw new Refusal('not_found');
+  const { bio, counts, agent } = profile;
+  return { ...presentProfile(ctx, profile), bio, counts, agent };
+}
