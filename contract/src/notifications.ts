@@ -3,11 +3,20 @@ import { id, instant } from './inputs';
 import { person } from './people';
 import { pageOf, paging, type Routes } from './route';
 
-export const notificationKind = z.enum(['needs_you', 'follow', 'missed_call']);
+export const notificationKind = z.enum([
+  'needs_you',
+  'follow',
+  'missed_call',
+  'like',
+  'reply_like',
+  'repost',
+  'reply',
+  'agent_reply',
+]);
 export type NotificationKind = z.infer<typeof notificationKind>;
 
 /** What a notification or a push opens. */
-export const destination = z.object({ kind: z.enum(['conversation', 'person']), id });
+export const destination = z.object({ kind: z.enum(['conversation', 'person', 'post']), id });
 export type Destination = z.infer<typeof destination>;
 
 /** One line of the list: all that happened of one kind, to one subject, on one day. */

@@ -122,7 +122,11 @@ export const feedRoutes = {
     method: 'GET',
     path: '/feed',
     summary: 'A page of Flow.',
-    query: paging.extend({ tab: z.enum(['following', 'forYou']).default('following') }),
+    query: z.object({
+      tab: z.enum(['following', 'forYou']).default('following'),
+      // Longer than other cursors, because that of For you carries a ranking.
+      cursor: z.string().max(4000).optional(),
+    }),
     answer: pageOf(listedPost),
   },
   listUserPosts: {

@@ -7,6 +7,7 @@ const refusals = {
   blocked: [403, 'You can’t reach this person.'],
   follow_to_call: [403, 'You can only call people you follow.'],
   callee_only: [403, 'Only the person being called can do that.'],
+  repost_not_public: [403, 'Only public posts can be reposted.'],
   not_yours: [403, 'Only its author can do that.'],
 
   not_found: [404, 'We couldn’t find that. It may have been removed.'],

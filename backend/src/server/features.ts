@@ -3,12 +3,15 @@ import { agentHandlers } from '../features/agents/handlers';
 import { replyJob } from '../features/agents/replies/replyJob';
 import { callEventHandlers, callHandlers } from '../features/calls/handlers';
 import { callWatchJob } from '../features/calls/watchJob';
+import { feedHandlers } from '../features/feeds/handlers';
+import { timelineJob } from '../features/feeds/sharing';
 import { knowledgeHandlers } from '../features/knowledge/handlers';
 import { embeddingJob } from '../features/knowledge/retrieval/embeddingJob';
 import { messageEventHandlers, messageHandlers } from '../features/messages/handlers';
 import { notificationHandlers } from '../features/notifications/handlers';
 import { pushJobs } from '../features/notifications/push/jobs';
 import { peopleHandlers } from '../features/people/handlers';
+import { postHandlers } from '../features/posts/handlers';
 import { discardJob } from '../features/uploads/discardJob';
 import { uploadHandlers } from '../features/uploads/handlers';
 import type { Job } from '../jobs/worker';
@@ -18,10 +21,12 @@ export const routeHandlers: RouteHandlers = {
   ...accountHandlers,
   ...agentHandlers,
   ...callHandlers,
+  ...feedHandlers,
   ...knowledgeHandlers,
   ...messageHandlers,
   ...notificationHandlers,
   ...peopleHandlers,
+  ...postHandlers,
   ...uploadHandlers,
 };
 
@@ -30,4 +35,11 @@ export const eventHandlers: EventHandlers = {
   ...messageEventHandlers,
 };
 
-export const jobs: Job[] = [replyJob, callWatchJob, embeddingJob, discardJob, ...pushJobs];
+export const jobs: Job[] = [
+  replyJob,
+  callWatchJob,
+  embeddingJob,
+  discardJob,
+  timelineJob,
+  ...pushJobs,
+];

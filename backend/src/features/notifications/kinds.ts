@@ -6,11 +6,14 @@ export interface NewNotification {
   kind: NotificationKind;
   /** Who did it. */
   actorId: string;
-  /** The conversation for `needs_you` and `missed_call`, and the followed person for `follow`. */
+  /** The conversation for `needs_you` and `missed_call`, the followed person for `follow`, or a post. */
   subjectId: string;
 }
 
-type Occasion = Omit<NewNotification, 'userId'>;
+export interface Occasion extends Omit<NewNotification, 'userId'> {
+  /** The post that the subject is under, if it is a reply. */
+  rootId: string | null;
+}
 
 interface KindRules {
   opens(occasion: Occasion): Destination;
@@ -23,12 +26,23 @@ const conversation: KindRules['opens'] = ({ subjectId }) => ({
   id: subjectId,
 });
 
+const post: KindRules['opens'] = ({ subjectId, rootId }) => ({
+  kind: 'post',
+  id: rootId ?? subjectId,
+});
+
 const rules: Record<NotificationKind, KindRules> = {
   needs_you: { opens: conversation },
   missed_call: { opens: conversation },
   follow: { opens: ({ actorId }) => ({ kind: 'person', id: actorId }), isToggle: true },
+  like: { opens: post, isToggle: true },
+  reply_like: { opens: post, isToggle: true },
+  repost: { opens: post, isToggle: true },
+  reply: { opens: post },
+  agent_reply: { opens: post },
 };
 
+export const postKinds = notificationKind.options.filter((kind) => rules[kind].opens === post);
 export const toggleKinds = notificationKind.options.filter((kind) => rules[kind].isToggle);
 
 export function destinationOf(occasion: Occasion): Destination {

@@ -1,7 +1,7 @@
 import { limits, type NotificationGroup } from '@meanwhile/contract';
 import { empty, sql, type Queries, type Sql, type Transaction } from '../../db/database';
 import { eitherBlocks, storedPerson, type StoredPerson } from '../people/fragments';
-import { isShown } from './fragments';
+import { isShown, rootOfSubject } from './fragments';
 import { toggleKinds, type NewNotification } from './kinds';
 
 export type NotificationMatch = Pick<NewNotification, 'kind' | 'subjectId'> &
@@ -9,6 +9,7 @@ export type NotificationMatch = Pick<NewNotification, 'kind' | 'subjectId'> &
 
 export interface StoredGroup extends Omit<NotificationGroup, 'actor' | 'others' | 'opens'> {
   subjectId: string;
+  rootId: string | null;
   actor: StoredPerson;
   others: StoredPerson[];
 }
@@ -73,7 +74,7 @@ const inSameGroup = sql`
 export function findGroups(db: Queries, userId: string, before?: number): Promise<StoredGroup[]> {
   const fromEarlier = sql`FROM notifications other WHERE ${inSameGroup} AND other.position < latest.position`;
   return db.rows(sql`
-    SELECT id, position, kind, subject_id, times, is_read, created_at,
+    SELECT id, position, kind, subject_id, times, is_read, created_at, ${rootOfSubject('latest')},
       (SELECT ${storedPerson('users')} FROM users WHERE id = latest.actor_id) AS actor,
       (SELECT count(*) ${fromEarlier}) AS other_count,
       ARRAY(

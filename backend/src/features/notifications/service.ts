@@ -12,13 +12,13 @@ export { countUnreadGroups } from './repository';
 
 function present(
   ctx: Context,
-  { subjectId, actor, others, ...group }: StoredGroup,
+  { subjectId, rootId, actor, others, ...group }: StoredGroup,
 ): NotificationGroup {
   return {
     ...group,
     actor: presentPerson(ctx, actor),
     others: others.map((other) => presentPerson(ctx, other)),
-    opens: destinationOf({ kind: group.kind, actorId: actor.id, subjectId }),
+    opens: destinationOf({ kind: group.kind, actorId: actor.id, subjectId, rootId }),
   };
 }
 

@@ -4,6 +4,7 @@ import type { Context } from '../../server/context';
 import { cancelForbiddenWaits } from '../agents/replies/endWaits';
 import { lockAgents } from '../agents/replies/locks';
 import { endCallBetween } from '../calls/ending';
+import { addToTimeline, dropFromTimeline } from '../feeds/sharing';
 import { notify, withdrawNotifications, type NewNotification } from '../notifications/notify';
 import { requireVisible } from './profiles';
 import {
@@ -44,7 +45,9 @@ function followNotification(followerId: string, followeeId: string): NewNotifica
 export function follow(ctx: Context, userId: string, personId: string): Promise<void> {
   return addTie(ctx, userId, personId, async (tx) => {
     const isNew = await insertFollow(tx, userId, personId, ctx.clock.now());
-    if (isNew) await notify(ctx, tx, [followNotification(userId, personId)]);
+    if (!isNew) return;
+    await addToTimeline(ctx, tx, userId, personId);
+    await notify(ctx, tx, [followNotification(userId, personId)]);
   });
 }
 
@@ -56,6 +59,7 @@ async function endFollow(
 ): Promise<void> {
   await Promise.all([
     deleteFollow(tx, followerId, followeeId),
+    dropFromTimeline(tx, followerId, followeeId),
     withdrawNotifications(ctx, tx, [followNotification(followerId, followeeId)]),
   ]);
 }

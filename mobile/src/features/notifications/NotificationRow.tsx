@@ -1,12 +1,16 @@
 import type { NotificationGroup, NotificationKind } from '@meanwhile/contract';
 import Flag from 'lucide-react-native/icons/flag';
+import Heart from 'lucide-react-native/icons/heart';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import PhoneMissed from 'lucide-react-native/icons/phone-missed';
+import Repeat2 from 'lucide-react-native/icons/repeat-2';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '../../components/Card';
 import type { Glyph } from '../../components/Icon';
+import { MarkIcon } from '../../components/MarkIcon';
 import { Row } from '../../components/Row';
 import { Stack } from '../../components/Stack';
 import { Tag } from '../../components/Tag';
@@ -20,6 +24,11 @@ const looks: Record<NotificationKind, { icon: Glyph; tone: Tone }> = {
   needs_you: { icon: Flag, tone: 'warning' },
   follow: { icon: UserPlus, tone: 'accent' },
   missed_call: { icon: PhoneMissed, tone: 'danger' },
+  like: { icon: Heart, tone: 'accent' },
+  reply_like: { icon: Heart, tone: 'accent' },
+  repost: { icon: Repeat2, tone: 'accent' },
+  reply: { icon: MessageCircle, tone: 'accent' },
+  agent_reply: { icon: MarkIcon, tone: 'self' },
 };
 
 interface Props {
@@ -36,10 +45,14 @@ export function NotificationRow({ group, isNew, onPress }: Props): ReactElement 
     others: [second],
     otherCount,
   } = group;
-  const names = { name: actor.displayName, other: second?.displayName, count: otherCount };
+  const name =
+    group.kind === 'agent_reply'
+      ? t('notifications.who.self', { name: actor.displayName })
+      : actor.displayName;
+  const names = { name, other: second?.displayName, count: otherCount };
   const who = second
     ? t(otherCount > 1 ? 'notifications.who.many' : 'notifications.who.two', names)
-    : names.name;
+    : name;
   const did = t(`notifications.did.${group.kind}`, { count: group.times });
   const kind = t(`notifications.kind.${group.kind}`, { count: otherCount + 1 });
   const time = formatTime(group.createdAt);

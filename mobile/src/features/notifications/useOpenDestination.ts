@@ -9,6 +9,7 @@ export function useOpenDestination(): (destination: Destination) => void {
   const openers: Record<Destination['kind'], (id: string) => unknown> = {
     conversation: showChat,
     person: useOpenChat(showChat),
+    post: (postId) => navigation.navigate('Post', { postId }),
   };
   return ({ kind, id }) => void openers[kind](id);
 }

@@ -50,7 +50,7 @@ const notificationPushJob: Job = {
       ctx,
       {
         recipientId: userId,
-        byAgent: false,
+        byAgent: kind === 'agent_reply',
         collapseKey: `${kind}:${subjectId}`,
         opens: destinationOf(notification),
       },

@@ -2,8 +2,8 @@ import type { Message } from '@meanwhile/contract';
 import { sql, type Queries, type Sql } from '../../../db/database';
 import { fromMessagesOf } from '../../messages/fragments';
 import { eitherBlocks, type UserRef } from '../../people/fragments';
-import { isShown } from '../fragments';
-import type { NewNotification } from '../kinds';
+import { isShown, rootOfSubject } from '../fragments';
+import type { Occasion } from '../kinds';
 
 export interface Burst extends Pick<
   Message,
@@ -44,9 +44,9 @@ export function findUnreadNotification(
   db: Queries,
   id: string,
   since: Date,
-): Promise<(NewNotification & { actorName: string }) | undefined> {
+): Promise<(Occasion & { userId: string; actorName: string }) | undefined> {
   return db.first(sql`
-    SELECT user_id, actor_id, kind, subject_id,
+    SELECT user_id, actor_id, kind, subject_id, ${rootOfSubject('told')},
       (SELECT display_name FROM users WHERE id = told.actor_id) AS actor_name
     FROM notifications told
     WHERE id = ${id} AND NOT is_read AND created_at > ${since} AND ${isShown('told')}`);

@@ -19,6 +19,11 @@ const english: Texts = {
     }),
     follow: (name) => ({ title: 'New follower', body: `${name} followed you` }),
     missed_call: (name) => ({ title: 'Missed call', body: `${name} called you` }),
+    like: (name) => ({ title: 'New like', body: `${name} liked your post` }),
+    reply_like: (name) => ({ title: 'New like', body: `${name} liked your reply` }),
+    repost: (name) => ({ title: 'New repost', body: `${name} reposted your post` }),
+    reply: (name) => ({ title: 'New reply', body: `${name} replied to you` }),
+    agent_reply: (name) => ({ title: english.badged(name), body: 'Replied to your comment' }),
   },
   attachments: {
     image: 'Photo',

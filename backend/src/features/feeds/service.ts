@@ -1,0 +1,53 @@
+import { limits, type ListedPost, type Page, type RouteRequest } from '@meanwhile/contract';
+import { mapPage, readCursor, toPage } from '../../db/paging';
+import type { Context } from '../../server/context';
+import { presentPerson } from '../people/fragments';
+import { requireVisible } from '../people/profiles';
+import { place } from '../posts/place';
+import { presentPost } from '../posts/present';
+import { viewerOf } from '../posts/service';
+import { pageForYou } from './forYou';
+import { findFollowing, findSaved, findSharedBy, type Entry } from './listRepository';
+
+function present(ctx: Context, page: Page<Omit<Entry, 'place'>>): Page<ListedPost> {
+  return mapPage(page, ({ post, repostedBy }) =>
+    Object.assign(presentPost(ctx, post), {
+      repostedBy: repostedBy ? presentPerson(ctx, repostedBy) : null,
+    }),
+  );
+}
+
+function byPlace(entries: Entry[]): Page<Entry> {
+  return toPage(entries, limits.pageSize, (entry) => entry.place);
+}
+
+export async function getFeed(
+  ctx: Context,
+  readerId: string,
+  { tab, cursor }: RouteRequest<'getFeed'>['query'],
+): Promise<Page<ListedPost>> {
+  if (tab === 'forYou') return present(ctx, await pageForYou(ctx, readerId, cursor));
+  return present(ctx, byPlace(await findFollowing(ctx.db, readerId, readCursor(place, cursor))));
+}
+
+export async function listUserPosts(
+  ctx: Context,
+  viewerId: string,
+  personId: string,
+  cursor?: string,
+): Promise<Page<ListedPost>> {
+  const before = readCursor(place, cursor);
+  const [viewer] = await Promise.all([
+    viewerOf(ctx, viewerId),
+    requireVisible(ctx.db, viewerId, personId),
+  ]);
+  return present(ctx, byPlace(await findSharedBy(ctx.db, viewer, personId, before)));
+}
+
+export async function listSavedPosts(
+  ctx: Context,
+  readerId: string,
+  cursor?: string,
+): Promise<Page<ListedPost>> {
+  return present(ctx, byPlace(await findSaved(ctx.db, readerId, readCursor(place, cursor))));
+}

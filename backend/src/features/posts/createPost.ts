@@ -1,0 +1,62 @@
+import { Refusal, type NewPost, type Post } from '@meanwhile/contract';
+import type { Transaction } from '../../db/database';
+import type { Context } from '../../server/context';
+import { share } from '../feeds/sharing';
+import { findOwnUploads, holdUploads, type StoredMedia } from '../uploads/service';
+import { showPost, viewerOf } from './reading';
+import { storeReply } from './replies';
+import { claimClientId, insertPost, type Draft, type PostFacts } from './repository';
+
+const topLevel = { rootId: null, replyToId: null, addresseeId: null };
+
+async function requirePhotosAndVideos(
+  tx: Transaction,
+  ownerId: string,
+  uploadIds: string[],
+): Promise<StoredMedia[]> {
+  const wanted = uploadIds.map((uploadId) => ({ ownerId, uploadId }));
+  return (await findOwnUploads(tx, wanted)).map((media) => {
+    if (media?.kind === 'image' || media?.kind === 'video') return media;
+    throw new Refusal(media ? 'upload_wrong_kind' : 'not_found', { field: 'uploadIds' });
+  });
+}
+
+async function publish(ctx: Context, tx: Transaction, draft: Draft): Promise<PostFacts> {
+  const post = await insertPost(tx, draft, topLevel, ctx.clock.now());
+  await share(ctx, tx, post.authorId, post.id);
+  return post;
+}
+
+async function replyInPerson(
+  ctx: Context,
+  tx: Transaction,
+  draft: Draft,
+  replyToId: string,
+): Promise<PostFacts> {
+  return storeReply(ctx, tx, { ...draft, replyToId });
+}
+
+export async function createPost(
+  ctx: Context,
+  authorId: string,
+  { uploadIds, replyToId, ...content }: NewPost,
+): Promise<Post> {
+  const author = await viewerOf(ctx, authorId);
+  if (content.ageRestricted && !author.isAdult) {
+    throw new Refusal('adults_only', { field: 'ageRestricted' });
+  }
+  const { id } = await ctx.db.transaction(async (tx) => {
+    const earlier = await claimClientId(tx, authorId, content.clientId);
+    if (earlier) return earlier;
+
+    const media = await requirePhotosAndVideos(tx, authorId, uploadIds);
+    const draft = { ...content, authorId, media, byAgent: false };
+    const post = await (replyToId
+      ? replyInPerson(ctx, tx, draft, replyToId)
+      : publish(ctx, tx, draft));
+    const holds = uploadIds.map((uploadId) => ({ uploadId, holderId: post.id }));
+    await holdUploads(tx, holds);
+    return post;
+  });
+  return showPost(ctx, author, id);
+}

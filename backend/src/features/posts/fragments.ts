@@ -1,0 +1,46 @@
+import { raw, sql, type Sql } from '../../db/database';
+import { closeness, eitherBlocks, type UserRef } from '../people/fragments';
+
+/** Every rule of one row but its age restriction. */
+function reaches(viewer: UserRef, alias: string): Sql {
+  const post = raw(alias);
+  const author = sql`${post}.author_id`;
+  return sql`(
+    ${post}.deleted_at IS NULL
+    AND (SELECT poster.status = 'active' FROM users poster WHERE poster.id = ${author})
+    AND (${author} = ${viewer} OR (
+      ${viewer} <> ALL (${post}.hidden_from)
+      AND NOT ${eitherBlocks(viewer, author)}
+      AND (${post}.audience = 'public' OR ${post}.audience <= ${closeness(author, viewer)}))))`;
+}
+
+export function suitsAgeOf(viewer: UserRef, alias: string): Sql {
+  const post = raw(alias);
+  return sql`(
+    NOT ${post}.age_restricted OR ${post}.author_id = ${viewer}
+    OR (SELECT onlooker.is_adult_confirmed FROM users onlooker WHERE onlooker.id = ${viewer}))`;
+}
+
+/** `visibleTo` without the look at what is above a reply, for lists that hold no replies. */
+export function visibleByItself(viewer: UserRef, alias: string): Sql {
+  return sql`(${reaches(viewer, alias)} AND ${suitsAgeOf(viewer, alias)})`;
+}
+
+function allAboveVisible(viewer: UserRef, alias: string): Sql {
+  const post = raw(alias);
+  return sql`(${post}.root_id IS NULL OR (
+    SELECT bool_and(${visibleByItself(viewer, 'above')}) FROM posts above
+    WHERE above.id = ANY (ARRAY[${post}.root_id, ${post}.reply_to_id])))`;
+}
+
+/** Whether the viewer may read the `posts` row with this alias. */
+export function visibleTo(viewer: UserRef, alias: string): Sql {
+  return sql`(${visibleByItself(viewer, alias)} AND ${allAboveVisible(viewer, alias)})`;
+}
+
+/** As `visibleTo`, and also what an adult gets blurred until they confirm their age. */
+export function visibleOrBlurredTo(viewer: UserRef, alias: string, isAdult: boolean): Sql {
+  return sql`(
+    ${reaches(viewer, alias)} AND (${isAdult} OR ${suitsAgeOf(viewer, alias)})
+    AND ${allAboveVisible(viewer, alias)})`;
+}

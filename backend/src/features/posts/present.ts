@@ -1,0 +1,51 @@
+import type { Post } from '@meanwhile/contract';
+import { raw, sql, type Sql } from '../../db/database';
+import type { Context } from '../../server/context';
+import { presentPerson, storedPerson, type StoredPerson, type UserRef } from '../people/fragments';
+import { presentMedia, type StoredMedia } from '../uploads/media';
+import { suitsAgeOf } from './fragments';
+
+export interface StoredPost extends Omit<Post, 'authorId' | 'author' | 'media' | 'counts'> {
+  author: StoredPerson;
+  media: StoredMedia[];
+  replies: number;
+  likes: number;
+  reposts: number;
+}
+
+/** A `StoredPost` from the `posts` row with this alias. One JSON value is the cheapest to read. */
+export function storedPost(viewer: UserRef, alias: string): Sql {
+  const post = raw(alias);
+  return sql`(SELECT row_to_json(fields) FROM (SELECT
+    ${post}.id, ${post}.type, ${post}.text, ${post}.media, ${post}.audience,
+    ${post}.by_agent AS "byAgent", ${post}.reply_to_id AS "replyToId",
+    ${post}.age_restricted AS "ageRestricted", NOT ${suitsAgeOf(viewer, alias)} AS "isBlurred",
+    ${post}.reply_count AS replies, ${post}.like_count AS likes, ${post}.repost_count AS reposts,
+    iso(${post}.created_at) AS "createdAt",
+    CASE WHEN ${post}.author_id = ${viewer} THEN ${post}.hidden_from ELSE '{}' END AS "hiddenFrom",
+    (SELECT ${storedPerson('poster')} FROM users poster WHERE poster.id = ${post}.author_id) AS author,
+    ARRAY(
+      SELECT kind FROM reactions WHERE user_id = ${viewer} AND post_id = ${post}.id ORDER BY kind
+    ) AS "yourReactions"
+  ) fields)`;
+}
+
+export function presentPost(ctx: Context, post: StoredPost): Post {
+  return {
+    id: post.id,
+    authorId: post.author.id,
+    author: presentPerson(ctx, post.author),
+    byAgent: post.byAgent,
+    type: post.type,
+    text: post.isBlurred ? '' : post.text,
+    media: post.isBlurred ? [] : post.media.map((media) => presentMedia(ctx, media)),
+    audience: post.audience,
+    hiddenFrom: post.hiddenFrom,
+    ageRestricted: post.ageRestricted,
+    isBlurred: post.isBlurred,
+    replyToId: post.replyToId,
+    counts: { replies: post.replies, likes: post.likes, reposts: post.reposts },
+    yourReactions: post.yourReactions,
+    createdAt: post.createdAt,
+  };
+}

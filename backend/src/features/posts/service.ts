@@ -1,0 +1,5 @@
+export { createPost } from './createPost';
+export { deletePost, removePost } from './deletePost';
+export { hidePost, react, unhidePost, unreact } from './reactions';
+export { getPost, listReplies, viewerOf } from './reading';
+export { storeReply } from './replies';
