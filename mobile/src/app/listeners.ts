@@ -1,8 +1,10 @@
 import { connectionListeners } from '../api/connectionListeners';
 import { wishListeners } from '../api/wishes/wishListeners';
 import { chatListeners } from '../features/chat/chatListeners';
+import { composeListeners } from '../features/compose/state/composeListeners';
 import { notificationListeners } from '../features/notifications/notificationListeners';
 import { postListeners } from '../features/posts/state/postListeners';
+import { profileListeners } from '../features/profile/profileListeners';
 import { selfListeners } from '../features/self/selfListeners';
 import { sessionListeners } from '../features/session/sessionListeners';
 import type { Listen } from './storeTypes';
@@ -12,8 +14,10 @@ import { wishSenders } from './wishSenders';
 export const listeners: ((listen: Listen) => void)[] = [
   connectionListeners,
   chatListeners,
+  composeListeners,
   notificationListeners,
   postListeners,
+  profileListeners,
   selfListeners,
   sessionListeners,
   (listen: Listen): void => wishListeners(listen, wishSenders),

@@ -5,6 +5,7 @@ import { makeStyles } from '../theme/makeStyles';
 import type { AvatarSize } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 import { initialsOf } from './initials';
+import { tintFor } from './tintFor';
 
 const INITIALS_SCALE = 0.35;
 const SMALLEST_INITIALS = 11;
@@ -45,11 +46,6 @@ export function Avatar({ name, url, size = 'md', ring }: Props): ReactElement {
       </View>
     </View>
   );
-}
-
-function tintFor(name: string, tints: string[]): string | undefined {
-  const sum = Array.from(name).reduce((total, letter) => total + letter.charCodeAt(0), 0);
-  return tints[sum % tints.length];
 }
 
 const useStyles = makeStyles(({ colors, fonts, radius, spacing }) => ({

@@ -3,13 +3,17 @@ import type { ReactElement } from 'react';
 import { AgentSetupScreen } from '../screens/AgentSetupScreen';
 import { AgentStudioScreen } from '../screens/AgentStudioScreen';
 import { ChatScreen } from '../screens/ChatScreen';
+import { EditProfileScreen } from '../screens/EditProfileScreen';
+import { FollowsScreen } from '../screens/FollowsScreen';
 import { NewConversationScreen } from '../screens/NewConversationScreen';
 import { NotificationsScreen } from '../screens/NotificationsScreen';
+import { PeopleSearchScreen } from '../screens/PeopleSearchScreen';
 import { RehearsalScreen } from '../screens/RehearsalScreen';
 import { StudioIdentityScreen } from '../screens/StudioIdentityScreen';
 import { StudioKnowledgeScreen } from '../screens/StudioKnowledgeScreen';
 import { StudioToneScreen } from '../screens/StudioToneScreen';
 import { StudioTopicsScreen } from '../screens/StudioTopicsScreen';
+import { UserProfileScreen } from '../screens/UserProfileScreen';
 import type { StackRoutes } from './routes';
 import { Tabs } from './Tabs';
 
@@ -25,6 +29,11 @@ export function MainStack(): ReactElement {
         getId={({ params }) => params.conversationId}
       />
       <Stack.Screen name="NewConversation" component={NewConversationScreen} />
+      <Stack.Screen name="UserProfile" component={UserProfileScreen} />
+      <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+      <Stack.Screen name="Followers" component={FollowsScreen} />
+      <Stack.Screen name="Following" component={FollowsScreen} />
+      <Stack.Screen name="PeopleSearch" component={PeopleSearchScreen} />
       <Stack.Screen name="Notifications" component={NotificationsScreen} />
       <Stack.Screen name="AgentSetup" component={AgentSetupScreen} />
       <Stack.Screen name="AgentStudio" component={AgentStudioScreen} />

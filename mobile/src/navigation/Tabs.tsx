@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Glyph, GlyphProps } from '../components/Icon';
@@ -8,6 +9,7 @@ import { TabBar } from '../components/TabBar';
 import { useUnreadConversations } from '../features/chat/useUnreadConversations';
 import { useThreadsNeedingYou } from '../features/self/useThreadsNeedingYou';
 import { MessagesScreen } from '../screens/MessagesScreen';
+import { ProfileScreen } from '../screens/ProfileScreen';
 import { SelfScreen } from '../screens/SelfScreen';
 import { sizes } from '../theme/tokens';
 import type { TabRoutes } from './routes';
@@ -42,6 +44,11 @@ export function Tabs(): ReactElement {
           tabBarIcon: tabIcon(MessageCircle),
           tabBarBadge: unread,
         }}
+      />
+      <Tab.Screen
+        name="Profile"
+        component={ProfileScreen}
+        options={{ title: t('profile.title'), tabBarIcon: tabIcon(UserRound) }}
       />
     </Tab.Navigator>
   );

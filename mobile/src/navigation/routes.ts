@@ -16,6 +16,9 @@ export type StackRoutes = {
   Post: { postId: string };
   Saved: undefined;
   UserProfile: { userId: string };
+  EditProfile: undefined;
+  Followers: { userId: string };
+  Following: { userId: string };
   PeopleSearch: undefined;
   Notifications: undefined;
   AgentSetup: undefined;

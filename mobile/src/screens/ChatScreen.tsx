@@ -3,8 +3,8 @@ import { useReason } from '../api/useReason';
 import { ErrorState } from '../components/ErrorState';
 import { Header } from '../components/Header';
 import { Screen } from '../components/Screen';
-import { CallButtons } from '../features/calls/CallButtons';
 import { chatApi } from '../features/chat/state/chatApi';
+import { ChatActions } from '../features/chat/thread/ChatActions';
 import { ChatSkeleton } from '../features/chat/thread/ChatSkeleton';
 import { PeerButton } from '../features/chat/thread/PeerButton';
 import { Thread } from '../features/chat/thread/Thread';
@@ -29,9 +29,9 @@ export function ChatScreen({ navigation, route }: ScreenProps<'Chat'>): ReactEle
       <Header
         divider
         onBack={navigation.goBack}
-        actions={conversation && <CallButtons person={conversation.peer} />}
+        actions={conversation && <ChatActions conversation={conversation} />}
       >
-        {conversation && <PeerButton conversation={conversation} />}
+        {conversation && <PeerButton peer={conversation.peer} />}
       </Header>
       {conversation ? <Thread key={conversation.id} conversation={conversation} /> : placeholder}
     </Screen>

@@ -10,7 +10,6 @@ import { Stack } from '../components/Stack';
 import { ConversationList } from '../features/chat/list/ConversationList';
 import { useSearch } from '../features/people/useSearch';
 import { SelfStatusBar } from '../features/self/SelfStatusBar';
-import { AccountButton } from '../features/session/AccountButton';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 
 export function MessagesScreen(): ReactElement {
@@ -24,10 +23,7 @@ export function MessagesScreen(): ReactElement {
       <Header
         title={t('chat.title')}
         actions={
-          <>
-            <IconButton icon={SquarePen} label={t('chat.newConversation')} onPress={findPeople} />
-            <AccountButton />
-          </>
+          <IconButton icon={SquarePen} label={t('chat.newConversation')} onPress={findPeople} />
         }
       />
       <Stack grow gap="sm">

@@ -16,7 +16,7 @@ export function NewConversationScreen({
   return (
     <Screen bleedBottom>
       <Header title={t('chat.newConversation')} onBack={navigation.goBack} />
-      <PeopleSearch onChoose={openChat} />
+      <PeopleSearch onMessage={openChat} />
     </Screen>
   );
 }

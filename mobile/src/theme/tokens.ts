@@ -20,6 +20,7 @@ export const sizes = {
   header: 60,
   tabBar: 68,
   conversationRow: 76,
+  cover: 104,
   narrowScreen: 360,
   iconStroke: 2.2,
   icon: { xs: 14, sm: 16, md: 20, lg: 24, xl: 30 },

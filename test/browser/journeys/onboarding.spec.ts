@@ -159,6 +159,7 @@ test('a member signs in, stays signed in offline, and signs out', async ({ openP
   await phone.goOnline();
   await expect(phone.getByText('You’re offline')).toBeHidden();
 
+  await phone.getByRole('tab', { name: 'Profile' }).click();
   await app.button('Your account').click();
   await app.button('Sign out').click();
   await expect(app.heading('Sign out?')).toBeVisible();

@@ -65,6 +65,7 @@ test('onboarding: handle and avatar', async ({ openPhone, world }) => {
 test('the account sheet', async ({ openPhone, world }) => {
   const phone = await openPhone('maya');
   const app = onboarding(phone, world);
+  await phone.getByRole('tab', { name: 'Profile' }).click();
   await app.button('Your account').click();
   await expect(app.heading('Your account')).toBeVisible();
   await shoot(phone, 'account');

@@ -1,6 +1,6 @@
 import type { Destination } from '@meanwhile/contract';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { useOpenChat } from '../chat/useOpenChat';
+import { useOpenProfile } from '../profile/useOpenProfile';
 
 export function useOpenDestination(): (destination: Destination) => void {
   const navigation = useAppNavigation();
@@ -8,7 +8,7 @@ export function useOpenDestination(): (destination: Destination) => void {
     navigation.navigate('Chat', { conversationId }, { pop: true });
   const openers: Record<Destination['kind'], (id: string) => unknown> = {
     conversation: showChat,
-    person: useOpenChat(showChat),
+    person: useOpenProfile(),
     post: (postId) => navigation.navigate('Post', { postId }),
   };
   return ({ kind, id }) => void openers[kind](id);

@@ -1,38 +1,40 @@
 import type { Profile } from '@meanwhile/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Row } from '../../components/Row';
 import { Stack } from '../../components/Stack';
 import { Tappable } from '../../components/Tappable';
+import { useOpenProfile } from '../profile/useOpenProfile';
+import { useMe } from '../session/useMe';
+import { FollowButton } from './FollowButton';
 import { PersonSummary } from './PersonSummary';
-import { useFollow } from './useFollow';
 
 interface Props {
   profile: Profile;
-  onChoose(userId: string): void;
+  /** Why this person is listed. */
+  note?: string;
+  /** Makes a tap start a conversation instead of opening the profile. */
+  onMessage?(userId: string): void;
 }
 
-export function PersonRow({ profile, onChoose }: Props): ReactElement {
+export function PersonRow({ profile, note, onMessage }: Props): ReactElement {
   const { t } = useTranslation();
-  const { isFollowing, toggle } = useFollow(profile);
+  const me = useMe();
+  const openProfile = useOpenProfile();
   const { id, displayName: name } = profile;
   return (
     <Card compact>
       <Row gap="sm">
         <Stack grow>
-          <Tappable aria-label={t('people.message', { name })} onPress={() => onChoose(id)}>
-            <PersonSummary person={profile} />
+          <Tappable
+            aria-label={t(onMessage ? 'people.message' : 'profile.open', { name })}
+            onPress={() => (onMessage ?? openProfile)(id)}
+          >
+            <PersonSummary person={profile} note={note} />
           </Tappable>
         </Stack>
-        <Button
-          compact
-          variant={isFollowing ? 'secondary' : 'primary'}
-          label={t(isFollowing ? 'people.following' : 'people.follow')}
-          aria-label={t(isFollowing ? 'people.followingName' : 'people.followName', { name })}
-          onPress={toggle}
-        />
+        {id !== me.id && <FollowButton profile={profile} />}
       </Row>
     </Card>
   );

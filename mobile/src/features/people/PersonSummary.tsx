@@ -7,12 +7,18 @@ import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { sizes } from '../../theme/tokens';
 
-export function PersonSummary({ person }: { person: Person }): ReactElement {
+interface Props {
+  person: Person;
+  note?: string;
+  hideAvatar?: boolean;
+}
+
+export function PersonSummary({ person, note, hideAvatar }: Props): ReactElement {
   const { t } = useTranslation();
   const { avatarUrl, displayName, handle } = person;
   return (
     <Row gap="md" style={{ minHeight: sizes.touch }}>
-      <Avatar name={displayName} url={avatarUrl} />
+      {!hideAvatar && <Avatar name={displayName} url={avatarUrl} />}
       <Stack grow align="flex-start">
         <Text variant="strong" numberOfLines={1}>
           {displayName}
@@ -20,6 +26,11 @@ export function PersonSummary({ person }: { person: Person }): ReactElement {
         <Text variant="small" tone="muted" numberOfLines={1}>
           {t('people.handle', { handle })}
         </Text>
+        {note ? (
+          <Text variant="caption" tone="accent">
+            {note}
+          </Text>
+        ) : null}
       </Stack>
     </Row>
   );

@@ -1,6 +1,4 @@
 import type { Profile } from '@meanwhile/contract';
-import Star from 'lucide-react-native/icons/star';
-import StarOff from 'lucide-react-native/icons/star-off';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactElement } from 'react';
@@ -11,6 +9,7 @@ import { Notice } from '../../components/Notice';
 import { SheetRow } from '../../components/SheetRow';
 import { Skeleton } from '../../components/Skeleton';
 import { sizes } from '../../theme/tokens';
+import { CloseFriendRow } from './CloseFriendRow';
 import { peopleApi } from './peopleApi';
 import { useFollow } from './useFollow';
 
@@ -24,12 +23,6 @@ export function RelationRows({ userId: id, onFailure }: Props): ReactElement | n
   const { t } = useTranslation();
   const reasonFor = useReason();
   const { data: profile, error, refetch } = peopleApi.useGetProfileQuery(id);
-  const [setCloseFriend, { isLoading }] = peopleApi.useSetCloseFriendMutation();
-
-  async function changeCloseness(isOn: boolean): Promise<void> {
-    const outcome = await setCloseFriend({ id, isOn });
-    if (outcome.error) onFailure(reasonFor(outcome.error));
-  }
 
   if (failedWith(error, 'not_found')) return null;
   if (!profile) {
@@ -47,17 +40,10 @@ export function RelationRows({ userId: id, onFailure }: Props): ReactElement | n
     );
   }
 
-  const { isCloseFriend } = profile;
   return (
     <>
       <FollowRow profile={profile} />
-      <SheetRow
-        icon={isCloseFriend ? StarOff : Star}
-        title={t(isCloseFriend ? 'people.removeCloseFriend' : 'people.addCloseFriend')}
-        subtitle={t('people.closeFriendHint')}
-        disabled={isLoading}
-        onPress={() => changeCloseness(!isCloseFriend)}
-      />
+      <CloseFriendRow profile={profile} onFailure={onFailure} />
     </>
   );
 }

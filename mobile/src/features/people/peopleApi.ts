@@ -1,4 +1,4 @@
-import type { Page, Profile } from '@meanwhile/contract';
+import type { FollowList, Page, Profile, Suggestion } from '@meanwhile/contract';
 import { api, byCursor, fromRoute, outcomeOf } from '../../api/api';
 import type { Services } from '../../api/services';
 import type { AppDispatch, AppThunk } from '../../app/storeTypes';
@@ -19,6 +19,26 @@ export const peopleApi = api.enhanceEndpoints({ addTagTypes: ['People'] }).injec
       })),
       infiniteQueryOptions: byCursor,
       keepUnusedDataFor: SEARCHES_LAST_SECONDS,
+      providesTags: ['People'],
+    }),
+
+    suggestPeople: build.infiniteQuery<Page<Suggestion>, void, string | null>({
+      ...fromRoute<'suggestPeople', unknown>('suggestPeople'),
+      infiniteQueryOptions: byCursor,
+      providesTags: ['People'],
+    }),
+
+    listFollows: build.infiniteQuery<
+      Page<Profile>,
+      { id: string; kind: FollowList },
+      string | null
+    >({
+      queryFn({ queryArg: { id, kind }, pageParam }, { extra }) {
+        const route = kind === 'followers' ? 'listFollowers' : 'listFollowing';
+        const input = { params: { id }, query: { cursor: pageParam ?? undefined } };
+        return outcomeOf((extra as Services).http.call(route, input));
+      },
+      infiniteQueryOptions: byCursor,
       providesTags: ['People'],
     }),
 
@@ -48,10 +68,20 @@ export const peopleApi = api.enhanceEndpoints({ addTagTypes: ['People'] }).injec
   }),
 });
 
+export function reloadProfile(id: string): AppThunk {
+  return (dispatch) => {
+    void dispatch(
+      peopleApi.endpoints.getProfile.initiate(id, { subscribe: false, forceRefetch: true }),
+    );
+  };
+}
+
 export function sendFollow(id: string, isOn: boolean): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { http }) => {
+  return async (dispatch, getState, { http }) => {
     await http.call(isOn ? 'follow' : 'unfollow', { params: { id } });
     dispatch(showEverywhere({ id, relation: 'isFollowing', isOn }));
+    // A follower may see more posts, and only the server can count them.
+    if (peopleApi.endpoints.getProfile.select(id)(getState()).data) dispatch(reloadProfile(id));
   };
 }
 
@@ -61,14 +91,21 @@ function showEverywhere({ id, relation, isOn }: RelationChange): AppThunk {
   const patch = (profile: Profile): void => {
     if (profile.id === id) profile[relation] = isOn;
   };
+  const patchList = ({ pages }: { pages: Page<Profile>[] }): void =>
+    pages.forEach((page) => page.items.forEach(patch));
+
   return (dispatch, getState) => {
-    dispatch(updateQueryData('getProfile', id, patch));
-    for (const query of selectCachedArgsForQuery(getState(), 'searchPeople')) {
-      dispatch(
-        updateQueryData('searchPeople', query, ({ pages }) =>
-          pages.forEach((page) => page.items.forEach(patch)),
-        ),
-      );
-    }
+    dispatch(
+      updateQueryData('getProfile', id, (profile) => {
+        const wasFollowing = profile.isFollowing;
+        patch(profile);
+        profile.counts.followers += Number(profile.isFollowing) - Number(wasFollowing);
+      }),
+    );
+    dispatch(updateQueryData('suggestPeople', undefined, patchList));
+    for (const query of selectCachedArgsForQuery(getState(), 'searchPeople'))
+      dispatch(updateQueryData('searchPeople', query, patchList));
+    for (const list of selectCachedArgsForQuery(getState(), 'listFollows'))
+      dispatch(updateQueryData('listFollows', list, patchList));
   };
 }

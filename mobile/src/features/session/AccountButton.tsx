@@ -1,20 +1,19 @@
+import Settings from 'lucide-react-native/icons/settings';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar } from '../../components/Avatar';
-import { Tappable } from '../../components/Tappable';
-import { sizes } from '../../theme/tokens';
+import { IconButton } from '../../components/IconButton';
 import { AccountSheet } from './AccountSheet';
-import { useMe } from './useMe';
 
 export function AccountButton(): ReactElement {
   const { t } = useTranslation();
-  const me = useMe();
   const [isOpen, setOpen] = useState(false);
   return (
     <>
-      <Tappable aria-label={t('onboarding.account.open')} onPress={() => setOpen(true)}>
-        <Avatar name={me.displayName} url={me.avatarUrl} size={sizes.touch} />
-      </Tappable>
+      <IconButton
+        icon={Settings}
+        label={t('onboarding.account.open')}
+        onPress={() => setOpen(true)}
+      />
       <AccountSheet visible={isOpen} onClose={() => setOpen(false)} />
     </>
   );

@@ -6,9 +6,7 @@ import { RowSummary } from '../../components/RowSummary';
 import { Sheet } from '../../components/Sheet';
 import { Stack } from '../../components/Stack';
 import { AppearanceChoice } from './AppearanceChoice';
-import { PhotoButtons } from './PhotoButtons';
 import { SignOutRow } from './SignOutRow';
-import { useAvatarUpload } from './useAvatarUpload';
 import { useMe } from './useMe';
 
 interface Props {
@@ -19,7 +17,6 @@ interface Props {
 export function AccountSheet(sheet: Props): ReactElement {
   const { t } = useTranslation();
   const { displayName, handle, avatarUrl } = useMe();
-  const upload = useAvatarUpload();
   return (
     <Sheet {...sheet} title={t('onboarding.account.open')}>
       <Stack gap="lg">
@@ -27,7 +24,6 @@ export function AccountSheet(sheet: Props): ReactElement {
           <Avatar name={displayName} url={avatarUrl} size="lg" />
           <RowSummary title={displayName} subtitle={t('onboarding.account.handle', { handle })} />
         </Row>
-        <PhotoButtons upload={upload} />
         <AppearanceChoice />
         <SignOutRow />
       </Stack>

@@ -3,13 +3,14 @@ import { useReason } from '../../api/useReason';
 import { useAppDispatch } from '../../app/hooks';
 import type { LocalFile } from '../../device/files';
 import type { PermissionGate } from '../permissions/usePermission';
-import { changeAvatar } from './sessionThunks';
+import { changeAvatar, updateMe } from './sessionThunks';
 
 export interface AvatarUpload {
   /** From 0 to 1 while a photo is on its way, and otherwise null. */
   progress: number | null;
   reason: string | null;
   start(gate: PermissionGate, pick: () => Promise<LocalFile | null>): Promise<void>;
+  remove(): Promise<void>;
 }
 
 export function useAvatarUpload(): AvatarUpload {
@@ -34,5 +35,10 @@ export function useAvatarUpload(): AvatarUpload {
         setProgress(null);
       }
     },
+    remove: () =>
+      dispatch(updateMe({ avatarUploadId: null })).then(
+        () => setReason(null),
+        (error: unknown) => setReason(reasonFor(error)),
+      ),
   };
 }

@@ -1,6 +1,5 @@
 import type { AgentChanges } from '@meanwhile/contract';
-import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { OfflineNotice } from '../../api/OfflineNotice';
@@ -11,6 +10,7 @@ import { Header } from '../../components/Header';
 import { Notice } from '../../components/Notice';
 import { useToast } from '../../components/useToast';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useDiscardGuard } from '../../navigation/useDiscardGuard';
 import { useSaveAgent, type AgentForm } from './useSaveAgent';
 
 interface Props<Values extends FieldValues, Changes extends AgentChanges> {
@@ -29,24 +29,12 @@ export function StudioForm<Values extends FieldValues, Changes extends AgentChan
   const navigation = useAppNavigation();
   const toast = useToast();
   const { isDirty } = useFormState({ control: form.control });
-  const [leaving, setLeaving] = useState<NavigationAction>();
-  const isSaved = useRef(false);
+  const { sheet, leaveSaved } = useDiscardGuard(isDirty);
 
   const { save, isSaving, failure } = useSaveAgent(form, () => {
-    isSaved.current = true;
     toast.show(t('studio.saved'));
-    if (navigation.isFocused()) navigation.goBack();
+    leaveSaved();
   });
-
-  usePreventRemove(isDirty, ({ data: { action } }) => {
-    if (isSaved.current) navigation.dispatch(action);
-    else setLeaving(action);
-  });
-
-  function discard(): void {
-    setLeaving(undefined);
-    if (leaving) navigation.dispatch(leaving);
-  }
 
   return (
     <FormScreen
@@ -63,11 +51,7 @@ export function StudioForm<Values extends FieldValues, Changes extends AgentChan
       }
     >
       {children}
-      <DiscardSheet
-        visible={leaving !== undefined}
-        onDiscard={discard}
-        onKeep={() => setLeaving(undefined)}
-      />
+      <DiscardSheet {...sheet} />
     </FormScreen>
   );
 }

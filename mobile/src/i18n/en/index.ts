@@ -2,6 +2,7 @@ import { refusalMessages } from '@meanwhile/contract';
 import { calls } from './calls';
 import { chat } from './chat';
 import { common } from './common';
+import { compose } from './compose';
 import { dates } from './dates';
 import { device } from './device';
 import { failures } from './failures';
@@ -11,6 +12,7 @@ import { onboarding } from './onboarding';
 import { people } from './people';
 import { permissions } from './permissions';
 import { posts } from './posts';
+import { profile } from './profile';
 import { rehearsal } from './rehearsal';
 import { self } from './self';
 import { studio } from './studio';
@@ -21,6 +23,7 @@ export const en = {
   calls,
   chat,
   common,
+  compose,
   dates,
   device,
   failures,
@@ -30,6 +33,7 @@ export const en = {
   people,
   permissions,
   posts,
+  profile,
   rehearsal,
   self,
   studio,

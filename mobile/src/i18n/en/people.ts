@@ -1,6 +1,9 @@
 export const people = {
   search: 'Search people',
   searchHint: 'Name or @handle',
+  find: 'Find people',
+  sharedFollows_one: 'Followed by a friend',
+  sharedFollows_other: 'Followed by {{count}} friends',
   suggested: 'Suggested',
   handle: '@{{handle}}',
   followsYou: 'They follow you',

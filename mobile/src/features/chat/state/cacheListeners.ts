@@ -2,6 +2,7 @@ import { isAnyOf } from '@reduxjs/toolkit';
 import { connected } from '../../../api/connectionSlice';
 import { serverEvent } from '../../../api/serverEvents';
 import type { Listen } from '../../../app/storeTypes';
+import { peopleApi } from '../../people/peopleApi';
 import {
   addToHistory,
   addToList,
@@ -64,6 +65,17 @@ export function cacheListeners(listen: Listen): void {
     actionCreator: serverEvent('thread:changed'),
     effect({ payload: { threadId, ...state } }, { dispatch }) {
       dispatch(conversationChanged({ id: threadId, ...state }));
+    },
+  });
+
+  listen({
+    matcher: peopleApi.endpoints.setBlocked.matchFulfilled,
+    effect({ meta }, { dispatch, getState }) {
+      const { id: personId, isBlocked } = meta.arg.originalArgs;
+      for (const id of chatApi.util.selectCachedArgsForQuery(getState(), 'getConversation')) {
+        if (selectConversation(getState(), id)?.peer.id === personId)
+          dispatch(conversationChanged({ id, blockedByYou: isBlocked }));
+      }
     },
   });
 

@@ -5,11 +5,11 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
-import { useBlock } from './useBlock';
+import { useBlockPerson } from '../../people/useBlockPerson';
 
 export function BlockedBar({ conversation }: { conversation: Conversation }): ReactElement {
   const { t } = useTranslation();
-  const { setBlocked, isPending, failure } = useBlock(conversation);
+  const { setBlocked, isPending, failure } = useBlockPerson(conversation.peer.id);
   return (
     <Card gap="md">
       <Text variant="small" tone="muted" align="center">

@@ -1,40 +1,25 @@
-import type { Conversation } from '@meanwhile/contract';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { useState, type ReactElement } from 'react';
+import type { Person } from '@meanwhile/contract';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconDisc } from '../../../components/IconDisc';
-import { Stack } from '../../../components/Stack';
+import { useWindowDimensions } from 'react-native';
 import { Tappable } from '../../../components/Tappable';
-import { makeStyles } from '../../../theme/makeStyles';
+import { sizes } from '../../../theme/tokens';
 import { PersonSummary } from '../../people/PersonSummary';
 import { useIsFollowing } from '../../people/useIsFollowing';
-import { PersonSheet } from './PersonSheet';
+import { useOpenProfile } from '../../profile/useOpenProfile';
 
 /** Who the chat is with, in its header. */
-export function PeerButton({ conversation }: { conversation: Conversation }): ReactElement {
+export function PeerButton({ peer }: { peer: Person }): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const [isOpen, setIsOpen] = useState(false);
-  const { peer } = conversation;
-  // The call buttons take the place of the dots, which leaves room for the name.
+  const openProfile = useOpenProfile();
+  const isNarrow = useWindowDimensions().width < sizes.narrowScreen;
   const hasCallButtons = useIsFollowing(peer.id);
   return (
-    <>
-      <Tappable
-        aria-label={t('chat.aboutPerson', { name: peer.displayName })}
-        onPress={() => setIsOpen(true)}
-        style={styles.button}
-      >
-        <Stack grow>
-          <PersonSummary person={peer} />
-        </Stack>
-        {!hasCallButtons && <IconDisc icon={Ellipsis} />}
-      </Tappable>
-      {isOpen && <PersonSheet conversation={conversation} onClose={() => setIsOpen(false)} />}
-    </>
+    <Tappable
+      aria-label={t('profile.open', { name: peer.displayName })}
+      onPress={() => openProfile(peer.id)}
+    >
+      <PersonSummary person={peer} hideAvatar={isNarrow && hasCallButtons} />
+    </Tappable>
   );
 }
-
-const useStyles = makeStyles(({ spacing }) => ({
-  button: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-}));

@@ -3,14 +3,14 @@ import Ban from 'lucide-react-native/icons/ban';
 import Hand from 'lucide-react-native/icons/hand';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { MarkIcon } from '../../../components/MarkIcon';
 import { Notice } from '../../../components/Notice';
 import { Sheet } from '../../../components/Sheet';
 import { SheetRow } from '../../../components/SheetRow';
+import { BlockRow } from '../../people/BlockRow';
 import { RelationRows } from '../../people/RelationRows';
+import { useBlockPerson } from '../../people/useBlockPerson';
 import { useTakeover } from '../useTakeover';
-import { useBlock } from './useBlock';
 
 interface Props {
   conversation: Conversation;
@@ -21,9 +21,8 @@ export function PersonSheet({ conversation, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const { id, blockedByYou, peer, takenOver } = conversation;
   const [failure, setFailure] = useState<string>();
-  const [isConfirming, setIsConfirming] = useState(false);
   const { takeOver, handBack, isPending } = useTakeover(id, setFailure);
-  const block = useBlock(conversation);
+  const block = useBlockPerson(peer.id);
   const problem = block.failure ?? failure;
 
   async function closeOnceDone(request: Promise<boolean>): Promise<void> {
@@ -51,25 +50,9 @@ export function PersonSheet({ conversation, onClose }: Props): ReactElement {
             disabled={isPending}
             onPress={() => closeOnceDone(takenOver ? handBack() : takeOver())}
           />
-          <SheetRow
-            icon={Ban}
-            tone="danger"
-            title={t('people.block')}
-            onPress={() => setIsConfirming(true)}
-          />
+          <BlockRow name={peer.displayName} block={block} onBlocked={onClose} />
         </>
       )}
-      <ConfirmSheet
-        visible={isConfirming}
-        danger
-        title={t('people.blockTitle', { name: peer.displayName })}
-        message={t('people.blockMessage')}
-        confirmLabel={t('people.block')}
-        loading={block.isPending}
-        error={block.failure}
-        onConfirm={() => closeOnceDone(block.setBlocked(true))}
-        onClose={() => setIsConfirming(false)}
-      />
     </Sheet>
   );
 }

@@ -1,0 +1,45 @@
+import type { FullProfile } from '@meanwhile/contract';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import Link from 'lucide-react-native/icons/link';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useMe } from '../session/useMe';
+import { ProfileCard } from './ProfileCard';
+import { StudioCard } from './StudioCard';
+import { useCopyProfileLink } from './useCopyProfileLink';
+
+export function OwnHeader({ profile }: { profile: FullProfile }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const me = useMe();
+  const copyLink = useCopyProfileLink(me.id);
+  return (
+    <>
+      <ProfileCard
+        profile={{ ...profile, ...me }}
+        shortcuts={<IconButton icon={Link} label={t('profile.copyLink')} onPress={copyLink} />}
+      >
+        <Button
+          grow
+          compact
+          icon={Pencil}
+          label={t('profile.edit.title')}
+          onPress={() => navigation.navigate('EditProfile')}
+        />
+        <Button
+          grow
+          compact
+          variant="secondary"
+          icon={Bookmark}
+          label={t('profile.saved')}
+          onPress={() => navigation.navigate('Saved')}
+        />
+      </ProfileCard>
+      <StudioCard />
+    </>
+  );
+}

@@ -1,0 +1,35 @@
+import type { Profile } from '@meanwhile/contract';
+import Link from 'lucide-react-native/icons/link';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../components/Notice';
+import { Sheet } from '../../components/Sheet';
+import { SheetRow } from '../../components/SheetRow';
+import { BlockRow } from '../people/BlockRow';
+import { CloseFriendRow } from '../people/CloseFriendRow';
+import type { Block } from '../people/useBlockPerson';
+import { useCopyProfileLink } from './useCopyProfileLink';
+
+interface Props {
+  profile: Profile;
+  block: Block;
+  onClose(): void;
+}
+
+export function ProfileMenu({ profile, block, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [failure, setFailure] = useState<string>();
+  const copyLink = useCopyProfileLink(profile.id);
+  return (
+    <Sheet visible title={profile.displayName} onClose={onClose}>
+      {failure ? <Notice tone="danger" message={failure} /> : null}
+      <CloseFriendRow profile={profile} onFailure={setFailure} />
+      <SheetRow
+        icon={Link}
+        title={t('profile.copyLink')}
+        onPress={() => copyLink().then(onClose)}
+      />
+      <BlockRow name={profile.displayName} block={block} onBlocked={onClose} />
+    </Sheet>
+  );
+}
