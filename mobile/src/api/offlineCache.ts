@@ -4,7 +4,7 @@ import { z } from 'zod';
 import type { api } from './api';
 
 /** Raise this when the shape of a cached answer changes. Older caches are then dropped. */
-const VERSION = 3;
+const VERSION = 4;
 
 export const cacheBounds = { queries: 150, pages: 2, characters: 600_000 };
 

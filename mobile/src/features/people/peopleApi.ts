@@ -77,11 +77,11 @@ export function reloadProfile(id: string): AppThunk {
 }
 
 export function sendFollow(id: string, isOn: boolean): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { http }) => {
+  return async (dispatch, _getState, { http }) => {
     await http.call(isOn ? 'follow' : 'unfollow', { params: { id } });
     dispatch(showEverywhere({ id, relation: 'isFollowing', isOn }));
     // A follower may see more posts, and only the server can count them.
-    if (peopleApi.endpoints.getProfile.select(id)(getState()).data) dispatch(reloadProfile(id));
+    dispatch(reloadProfile(id));
   };
 }
 

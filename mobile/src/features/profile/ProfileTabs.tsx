@@ -32,7 +32,7 @@ export function ProfileTabs({
           <OfflineNotice />
           {isOwn ? <OwnHeader profile={profile} /> : <VisitorHeader profile={profile} />}
           {options.length > 1 ? (
-            <Segmented
+            <Segmented<ProfileTab>
               label={t('profile.tabs.label')}
               options={options}
               value={tab}
