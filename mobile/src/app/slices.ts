@@ -4,6 +4,8 @@ import { outbox } from '../features/chat/state/outbox';
 import { typing } from '../features/chat/state/typing';
 import { uploadProgress } from '../features/chat/state/uploadProgress';
 import { translations } from '../features/chat/translation/translations';
+import { postDraft } from '../features/compose/state/postDraft';
+import { replyDrafts } from '../features/posts/replies/replyDrafts';
 import { sessionSlice } from '../features/session/sessionSlice';
 import { setupSlice } from '../features/studio/setup/setupSlice';
 import { playback } from '../features/voice/playback';
@@ -14,6 +16,8 @@ export const savedSlices = {
   outbox: outbox.reducer,
   wishes: wishes.reducer,
   drafts: drafts.reducer,
+  postDraft: postDraft.reducer,
+  replyDrafts: replyDrafts.reducer,
   agentSetup: setupSlice.reducer,
 };
 

@@ -3,12 +3,15 @@ import type { ReactElement } from 'react';
 import { AgentSetupScreen } from '../screens/AgentSetupScreen';
 import { AgentStudioScreen } from '../screens/AgentStudioScreen';
 import { ChatScreen } from '../screens/ChatScreen';
+import { ComposeScreen } from '../screens/ComposeScreen';
 import { EditProfileScreen } from '../screens/EditProfileScreen';
 import { FollowsScreen } from '../screens/FollowsScreen';
 import { NewConversationScreen } from '../screens/NewConversationScreen';
 import { NotificationsScreen } from '../screens/NotificationsScreen';
 import { PeopleSearchScreen } from '../screens/PeopleSearchScreen';
+import { PostScreen } from '../screens/PostScreen';
 import { RehearsalScreen } from '../screens/RehearsalScreen';
+import { SavedScreen } from '../screens/SavedScreen';
 import { StudioIdentityScreen } from '../screens/StudioIdentityScreen';
 import { StudioKnowledgeScreen } from '../screens/StudioKnowledgeScreen';
 import { StudioToneScreen } from '../screens/StudioToneScreen';
@@ -28,12 +31,15 @@ export function MainStack(): ReactElement {
         component={ChatScreen}
         getId={({ params }) => params.conversationId}
       />
+      <Stack.Screen name="Compose" component={ComposeScreen} />
       <Stack.Screen name="NewConversation" component={NewConversationScreen} />
       <Stack.Screen name="UserProfile" component={UserProfileScreen} />
       <Stack.Screen name="EditProfile" component={EditProfileScreen} />
       <Stack.Screen name="Followers" component={FollowsScreen} />
       <Stack.Screen name="Following" component={FollowsScreen} />
       <Stack.Screen name="PeopleSearch" component={PeopleSearchScreen} />
+      <Stack.Screen name="Post" component={PostScreen} getId={({ params }) => params.postId} />
+      <Stack.Screen name="Saved" component={SavedScreen} />
       <Stack.Screen name="Notifications" component={NotificationsScreen} />
       <Stack.Screen name="AgentSetup" component={AgentSetupScreen} />
       <Stack.Screen name="AgentStudio" component={AgentStudioScreen} />

@@ -1,4 +1,3 @@
-import { ageOn, limits } from '@meanwhile/contract';
 import { useOptimistic, useState, useTransition, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useReason } from '../../api/useReason';
@@ -6,8 +5,8 @@ import { useAppDispatch } from '../../app/hooks';
 import { FieldFrame } from '../../components/FieldFrame';
 import { ToggleCard } from '../../components/ToggleCard';
 import { updateMe } from '../session/sessionThunks';
+import { useIsAdult } from '../session/useIsAdult';
 import { useMe } from '../session/useMe';
-import { useToday } from './useToday';
 
 /** Draws nothing for someone under 18. */
 export function AdultToggle(): ReactElement | null {
@@ -15,7 +14,7 @@ export function AdultToggle(): ReactElement | null {
   const dispatch = useAppDispatch();
   const reasonFor = useReason();
   const me = useMe();
-  const today = useToday();
+  const isAdult = useIsAdult();
   const [isOn, showAs] = useOptimistic(me.isAdultConfirmed);
   const [isSaving, startSaving] = useTransition();
   const [reason, setReason] = useState<string>();
@@ -29,7 +28,7 @@ export function AdultToggle(): ReactElement | null {
     });
   }
 
-  if (ageOn(today, me.birthDate) < limits.adultAge) return null;
+  if (!isAdult) return null;
   return (
     <FieldFrame error={reason}>
       <ToggleCard

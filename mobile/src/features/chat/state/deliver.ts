@@ -1,20 +1,19 @@
 import type { OutgoingMessage } from '@meanwhile/contract';
 import { serverEvent } from '../../../api/serverEvents';
 import type { AppThunk } from '../../../app/storeTypes';
+import { uploadWithPoster } from '../../media/heldFile';
 import { outbox, type Unsent } from './outbox';
 import { uploadProgress } from './uploadProgress';
 
 function upload(unsent: Unsent, signal: AbortSignal): AppThunk<Promise<string | undefined>> {
-  return async (dispatch, _getState, { http }) => {
+  return async (dispatch) => {
     const { file, poster, uploadId } = unsent;
     if (!file || uploadId) return uploadId;
 
     const { clientId } = unsent.message;
     const onProgress = (fraction: number): void =>
       void dispatch(uploadProgress.actions.advanced({ clientId, fraction }));
-    onProgress(0);
-    const shown = poster && (await http.upload({ file: poster, signal }));
-    const { id } = await http.upload({ file, posterId: shown?.id, signal, onProgress });
+    const id = await dispatch(uploadWithPoster({ file, poster }, { signal, onProgress }));
     dispatch(outbox.actions.amended({ clientId, uploadId: id }));
     return id;
   };

@@ -2,11 +2,12 @@ import { isAnyOf, type ListenerEffectAPI } from '@reduxjs/toolkit';
 import { outcomeOf } from '../../../api/api';
 import { connected, selectIsConnected } from '../../../api/connectionSlice';
 import { mayPass, TRY_AGAIN_MS } from '../../../api/failure';
+import { sweepKeptFiles } from '../../../app/keptFiles';
 import type { AppDispatch, Listen, RootState } from '../../../app/storeTypes';
 import { accountWiped } from '../../session/sessionSlice';
 import { deliver } from './deliver';
 import { outbox, type Unsent } from './outbox';
-import { keepFiles, sweepKeptFiles } from './outboxFiles';
+import { keepFiles } from './outboxFiles';
 
 type Listener = ListenerEffectAPI<RootState, AppDispatch>;
 

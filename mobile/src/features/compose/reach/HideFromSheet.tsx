@@ -1,0 +1,59 @@
+import { limits, type Person } from '@meanwhile/contract';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { Button } from '../../../components/Button';
+import { Chip } from '../../../components/Chip';
+import { Row } from '../../../components/Row';
+import { SearchField } from '../../../components/SearchField';
+import { Sheet } from '../../../components/Sheet';
+import { Stack } from '../../../components/Stack';
+import { useSearch } from '../../people/useSearch';
+import { PeopleChoices } from './PeopleChoices';
+
+interface Props {
+  initial: Person[];
+  onDone(people: Person[]): void;
+  onClose(): void;
+}
+
+export function HideFromSheet({ initial, onDone, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { height } = useWindowDimensions();
+  const { query, field } = useSearch();
+  const [chosen, setChosen] = useState(initial);
+
+  function toggle(person: Person): void {
+    const others = chosen.filter(({ id }) => id !== person.id);
+    setChosen(others.length < chosen.length ? others : [...chosen, person]);
+  }
+
+  const footer = (
+    <Button
+      label={t('compose.hideFromCount', { count: chosen.length })}
+      disabled={!chosen.length}
+      onPress={() => onDone(chosen)}
+    />
+  );
+
+  return (
+    <Sheet visible title={t('compose.hideFrom')} footer={footer} onClose={onClose}>
+      <Stack gap="sm" style={{ minHeight: height / 2 }}>
+        <SearchField {...field} label={t('people.search')} placeholder={t('people.searchHint')} />
+        <Row wrap gap="xs">
+          {chosen.map((person) => (
+            <Chip
+              key={person.id}
+              icon={X}
+              label={person.displayName}
+              aria-label={t('compose.stopHiding', { name: person.displayName })}
+              onPress={() => toggle(person)}
+            />
+          ))}
+        </Row>
+        <PeopleChoices query={query} chosen={chosen} limit={limits.hiddenFrom} onToggle={toggle} />
+      </Stack>
+    </Sheet>
+  );
+}
