@@ -1,5 +1,6 @@
 import { Refusal, type FullProfile } from '@meanwhile/contract';
 import type { Context } from '../../server/context';
+import { viewerOf } from '../posts/service';
 import { findFullProfile } from './fullProfileRepository';
 import { presentProfile } from './profiles';
 
@@ -8,7 +9,7 @@ export async function getProfile(
   viewerId: string,
   personId: string,
 ): Promise<FullProfile> {
-  const profile = await findFullProfile(ctx.db, viewerId, personId);
+  const profile = await findFullProfile(ctx.db, await viewerOf(ctx, viewerId), personId);
   if (!profile) throw new Refusal('not_found');
   const { bio, counts, agent } = profile;
   return { ...presentProfile(ctx, profile), bio, counts, agent };

@@ -9,7 +9,7 @@ export interface Block {
   failure?: string;
 }
 
-export function useBlockPerson(id: string): Block {
+export function useBlockPerson(id: string, onChanged?: (isBlocked: boolean) => void): Block {
   const reasonFor = useReason();
   const [request, attempt] = peopleApi.useSetBlockedMutation();
   return {
@@ -17,6 +17,7 @@ export function useBlockPerson(id: string): Block {
     failure: attempt.error && reasonFor(attempt.error),
     async setBlocked(isBlocked) {
       const { error } = await request({ id, isBlocked });
+      if (!error) onChanged?.(isBlocked);
       return !error;
     },
   };
