@@ -1,0 +1,46 @@
+import { storeReply } from '@meanwhile/backend/src/features/posts/service';
+import { beforeEach, expect, test } from 'vitest';
+import { useServer } from '../../support/server';
+import { on, post, react, readAll, reply, unreact } from './steps';
+
+const app = useServer();
+let author, fan, subject, opens;
+beforeEach(async () => {
+  [author, fan] = await Promise.all([app.signUp(), app.signUp()]);
+  subject = await post(author);
+  opens = { kind: 'post', id: subject.id };
+});
+const toldTo = (person) => readAll(person, 'listNotifications');
+
+test('likes are grouped, saves stay private, and each leaves with its cause', async () => {
+  for (const person of [author, fan, await app.signUp()]) await react(person, subject, 'like');
+  for (const kind of ['save', 'repost']) await react(fan, subject, kind);
+  expect(await toldTo(author)).toMatchObject([
+    { kind: 'repost', opens },
+    { kind: 'like', otherCount: 1, opens },
+  ]);
+  for (const kind of ['like', 'repost']) await unreact(fan, subject, kind);
+  expect(await toldTo(author)).toMatchObject([{ kind: 'like', otherCount: 0 }]);
+  await author.call('deletePost', on(subject));
+  expect(await author.call('countUnreadNotifications')).toEqual({ count: 0 });
+});
+
+test('a person’s replies are told of while one of them can be seen', async () => {
+  const [first, second] = [await reply(fan, subject), await reply(fan, subject)];
+  await reply(fan, subject, { ageRestricted: true });
+  await fan.call('deletePost', on(first));
+  expect(await toldTo(author)).toMatchObject([{ kind: 'reply', opens }]);
+  await fan.call('deletePost', on(second));
+  expect(await toldTo(author)).toEqual([]);
+});
+
+test('a Digital Self’s reply is told as one, and a liked reply opens its post', async () => {
+  const comment = await reply(fan, subject);
+  const answer = { authorId: author.id, replyToId: comment.id, text: 'Thanks!', byAgent: true };
+  await app.ctx.db.transaction((tx) => storeReply(app.ctx, tx, answer));
+  await react(author, comment, 'like');
+  expect(await toldTo(fan)).toMatchObject([
+    { kind: 'reply_like', opens },
+    { kind: 'agent_reply', opens },
+  ]);
+});
