@@ -28,15 +28,15 @@ CREATE TABLE agent_waits (
   trigger text NOT NULL,
   thread_id uuid NOT NULL,
   source_id uuid NOT NULL,
-  first_seq integer NOT NULL,
-  -- Null until writing begins. Till then, each new message joins this wait.
-  last_seq integer,
+  first_seq bigint NOT NULL,
+  -- Null until writing begins. Till then, each new message from this person joins this wait.
+  last_seq bigint,
   due_at timestamptz NOT NULL,
   owner_types_until timestamptz,
   failing_since timestamptz,
   rewrites integer NOT NULL DEFAULT 0
 );
-CREATE UNIQUE INDEX ON agent_waits (owner_id, thread_id) WHERE last_seq IS NULL;
+CREATE UNIQUE INDEX ON agent_waits (owner_id, thread_id, person_id) WHERE last_seq IS NULL;
 CREATE INDEX ON agent_waits (owner_id, thread_id, first_seq);
 CREATE INDEX ON agent_waits (person_id);
 
@@ -44,6 +44,18 @@ CREATE TABLE takeovers (
   owner_id uuid NOT NULL REFERENCES users,
   thread_id uuid NOT NULL,
   PRIMARY KEY (owner_id, thread_id)
+);
+
+CREATE TABLE greetings (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  owner_id uuid NOT NULL REFERENCES users,
+  -- Null once another greeting has taken its place.
+  visitor_id uuid REFERENCES users,
+  -- Null until it is written, and once it is deleted.
+  text text,
+  is_deleted boolean NOT NULL DEFAULT false,
+  created_at timestamptz NOT NULL,
+  UNIQUE (visitor_id, owner_id)
 );
 
 -- How each wait ended. It points at messages and copies none, so a deletion reaches Activity too.
@@ -55,8 +67,8 @@ CREATE TABLE agent_actions (
   trigger text NOT NULL,
   thread_id uuid NOT NULL,
   source_id uuid NOT NULL,
-  first_seq integer NOT NULL,
-  last_seq integer NOT NULL,
+  first_seq bigint NOT NULL,
+  last_seq bigint NOT NULL,
   output_message_id uuid,
   silence text,
   knowledge_ids uuid[] NOT NULL DEFAULT '{}',

@@ -25,16 +25,23 @@ export type Silence = z.infer<typeof silence>;
 export const source = knowledgeItem.pick({ id: true, kind: true, title: true });
 export type Source = z.infer<typeof source>;
 
+/** What set the Digital Self off. */
+export const trigger = z.enum(['dm', 'comment', 'profile_visit']);
+export type Trigger = z.infer<typeof trigger>;
+
 export const agentAction = z.object({
   id,
   agentId: id,
-  trigger: z.enum(['dm']),
-  /** The conversation that it happened in. */
+  trigger,
+  /** The conversation, the top-level comment, or the greeting itself. */
   threadId: id,
-  /** The first message that it answered, or would have. */
+  /** The post that a comment is under. */
+  postId: id.nullable(),
+  /** The first message or comment that it answered, or would have. */
   sourceId: id,
   outputMessageId: id.nullable(),
-  person,
+  /** Null for a visitor: looking at a profile stays private. */
+  person: person.nullable(),
   /** What the person wrote or was heard to say, a line for each message that is not deleted. */
   question: z.string(),
   /** The kinds of thing that they sent besides text. A plain `voice` is a note that was not heard. */
@@ -53,7 +60,7 @@ export const agentAction = z.object({
 export type AgentAction = z.infer<typeof agentAction>;
 
 const awaySummary = z.object({
-  /** Replies since the owner last looked. */
+  /** Replies since the owner last looked. Greetings are not counted. */
   answered: z.int(),
   repliesToday: z.int(),
   threadsNeedingYou: z.int(),

@@ -10,4 +10,10 @@ export const greetingRoutes = {
     /** Null when it does not greet, or could not. */
     answer: z.object({ text: z.string().nullable() }),
   },
+  deleteGreeting: {
+    method: 'DELETE',
+    path: '/me/agent/greetings/:id',
+    summary: 'Deletes a greeting, named by its `outputMessageId`. That visitor gets no other.',
+    params: byId,
+  },
 } as const satisfies Routes;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { instant } from './inputs';
+import { id, instant } from './inputs';
 import { byId, type Routes } from './route';
 
 /** Where your own Digital Self stands in a thread. The other person never sees this. */
@@ -10,6 +10,9 @@ export const threadState = z.object({
   needsYou: z.boolean(),
 });
 export type ThreadState = z.infer<typeof threadState>;
+
+export const commentThread = threadState.extend({ threadId: id });
+export type CommentThread = z.infer<typeof commentThread>;
 
 export const threadRoutes = {
   takeOver: {
@@ -30,6 +33,27 @@ export const threadRoutes = {
     method: 'POST',
     path: '/conversations/:id/reply-now',
     summary: 'Has your Digital Self answer without waiting out the two minutes.',
+    params: byId,
+    answer: threadState,
+  },
+  listCommentThreads: {
+    method: 'GET',
+    path: '/posts/:id/threads',
+    summary: 'The threads under your post that await a reply, need you or are taken over.',
+    params: byId,
+    answer: z.object({ threads: z.array(commentThread) }),
+  },
+  takeOverComments: {
+    method: 'PUT',
+    path: '/posts/:id/takeover',
+    summary: 'Keeps your Digital Self out of the thread that this comment on your post began.',
+    params: byId,
+    answer: threadState,
+  },
+  handBackComments: {
+    method: 'DELETE',
+    path: '/posts/:id/takeover',
+    summary: 'Lets your Digital Self answer new comments in that thread again.',
     params: byId,
     answer: threadState,
   },

@@ -184,3 +184,28 @@ test('whatever is asked, its reply passes the output check', async () => {
     { seed: 13 },
   );
 });
+
+async function speakIn(setting, text, known) {
+  const model = standInModel();
+  const request = { briefing, setting, history: [], unanswered: [{ author: 'person', text }] };
+  const prompt = buildPrompt(outlinePrompt(request, model.contextTokens), known);
+  return checkOutput(await model.complete(prompt.chat), request, prompt.notes);
+}
+
+test('greets a visitor with the subjects that it may speak of', async () => {
+  const titles = ['Saturday classes', 'Politics', 'Opening hours', 'I have a dog'];
+  const known = titles.map((title) => ({ knowledgeId: title, title, text: 'Some details.' }));
+  expect(await speakIn({ kind: 'greeting' }, 'Hello!', known)).toMatchObject({
+    text: 'Hey! I’m Maya’s Digital Self. I can tell you about Saturday classes and opening hours. What would you like to know?',
+    knowledgeIds: ['Saturday classes', 'Opening hours'],
+  });
+});
+
+test('answers a comment from its post', async () => {
+  const setting = { kind: 'comment', post: 'New teapots! The teapots cost €60.' };
+  expect(await speakIn(setting, 'How much are the teapots?', [])).toMatchObject({
+    text: expect.stringContaining('€60'),
+    knowledgeIds: [],
+    needsOwner: false,
+  });
+});

@@ -2,6 +2,7 @@ import type { ChatModel } from '@meanwhile/backend/src/adapters/model/model';
 import { translationFormat } from '@meanwhile/backend/src/features/translation/prompt';
 import { compose } from './standIn/compose';
 import { consider } from './standIn/consider';
+import { greet } from './standIn/greet';
 import { readPrompt } from './standIn/readPrompt';
 import { translateByGlossary } from './standIn/translate';
 
@@ -19,6 +20,7 @@ export function standInModel(): ChatModel {
         return JSON.stringify({ translation: translateByGlossary(line) });
       }
       const situation = readPrompt(request);
+      if (situation.isGreeting) return JSON.stringify({ ...greet(situation), needsOwner: false });
       const points = consider(situation);
       const notes = [...new Set([...points.answers, ...points.related].map((fact) => fact.note))];
       const needsOwner = points.leftOver !== undefined || situation.unseen.length > 0;

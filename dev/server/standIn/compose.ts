@@ -5,11 +5,11 @@ import type { Situation } from './readPrompt';
 const firstPerson = /\b(?:i|im|me|my|mine|myself|we|our)\b/i;
 const greetingWord = /^(?:hey+a?|hiya|hi+|hello|howdy|yo|hola|ciao)\b/i;
 
-function firstName(name: string): string {
+export function firstName(name: string): string {
   return /^(?:the|dr|mrs?|ms|dj)\b/i.test(name) ? name : name.replace(/\s.*/s, '');
 }
 
-function asSentence(text: string): string {
+export function asSentence(text: string): string {
   const opened = text.replace(/^\p{Ll}(?=[\p{Ll}'’]*[\s:,!])/u, (letter) => letter.toUpperCase());
   return /[\p{L}\p{N}\p{Sc})%]$/u.test(opened) ? `${opened}.` : opened;
 }
@@ -19,12 +19,16 @@ function sentences(facts: Fact[]): string {
   return [...new Set(texts)].map(asSentence).join(' ');
 }
 
+export function helloOf(toneSamples: string[]): string {
+  return toneSamples.flatMap((sample) => sample.match(greetingWord) ?? [])[0] ?? 'Hi';
+}
+
 function opening(
   { courtesies }: Points,
   { scene, toneSamples }: Situation,
   owner: string,
 ): string[] {
-  const greeting = toneSamples.flatMap((sample) => sample.match(greetingWord) ?? [])[0] ?? 'Hi';
+  const greeting = helloOf(toneSamples);
   const parts: string[] = [];
   if (courtesies.has('greeting'))
     parts.push(asSentence(`${greeting} ${firstName(scene.personName)}!`));
@@ -70,7 +74,7 @@ function smallTalk({ courtesies }: Points, owner: string): string {
   return `${owner} is away just now. I’m their Digital Self: what can I help with?`;
 }
 
-const inWords = new Intl.ListFormat('en-GB');
+export const inWords = new Intl.ListFormat('en-GB');
 
 function acknowledgement({ unseen }: Situation, owner: string): string {
   const kinds = [...new Set(unseen)];

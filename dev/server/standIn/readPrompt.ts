@@ -1,6 +1,7 @@
 import type { ChatRequest } from '@meanwhile/backend/src/adapters/model/model';
 import {
   instructions,
+  settingRules,
   silenceAllowed,
 } from '@meanwhile/backend/src/features/agents/writing/instructions';
 import type {
@@ -21,6 +22,7 @@ export interface Situation {
   /** What came with the new messages. */
   unseen: Unseen[];
   mayStaySilent: boolean;
+  isGreeting: boolean;
 }
 
 export function readPrompt({ messages }: ChatRequest): Situation {
@@ -30,14 +32,19 @@ export function readPrompt({ messages }: ChatRequest): Situation {
   if (!scene) throw new Error('The stand-in model only writes a Digital Self’s replies.');
 
   const written = lines.filter((line) => 'from' in line).filter((line) => line.from === 'person');
+  // A post is read like a note, under a number that names none.
+  const posts = lines.flatMap((line) =>
+    'post' in line ? { note: 0, title: '', text: line.post } : [],
+  );
   return {
     scene,
     toneSamples: lines.flatMap((line) => ('toneSample' in line ? line.toneSample : [])),
     avoidTopics: lines.flatMap((line) => ('avoidTopic' in line ? line.avoidTopic : [])),
-    notes: lines.filter((line) => 'note' in line),
+    notes: [...lines.filter((line) => 'note' in line), ...posts],
     askedBefore: written.findLast((line) => !line.new)?.text ?? '',
     asked: written.flatMap((line) => (line.new ? line.text : [])).join('\n'),
     unseen: written.flatMap((line) => (line.new && line.unseen) ?? []),
     mayStaySilent: rows.includes(silenceAllowed),
+    isGreeting: rows.includes(settingRules.greeting),
   };
 }

@@ -2,7 +2,7 @@ import { Refusal, type Rehearsal, type RehearsalReply } from '@meanwhile/contrac
 import type { Context } from '../../server/context';
 import type { RateLimit } from '../../server/rateLimiter';
 import { findSources } from './activity/repository';
-import { findBriefing, historyLength, longestBurst } from './replies/briefing';
+import { findBriefing, historyLength, longestBurst, unnamedPerson } from './replies/briefing';
 import { writeReply } from './writing/writeReply';
 
 const rehearsals: RateLimit = { name: 'rehearsals', times: 30, seconds: 600 };
@@ -17,7 +17,7 @@ export async function rehearse(
   const answered = turns.findLastIndex((turn) => turn.author === 'agent') + 1;
 
   const draft = await writeReply(ctx, {
-    briefing: { ...briefing, closeness, personName: 'Visitor' },
+    briefing: { ...briefing, closeness, personName: unnamedPerson },
     history: turns.slice(0, answered).slice(-historyLength),
     unanswered: turns.slice(answered).slice(-longestBurst),
   }).catch((err: unknown) => {

@@ -6,7 +6,7 @@ export interface NewNotification {
   kind: NotificationKind;
   /** Who did it. */
   actorId: string;
-  /** The conversation for `needs_you` and `missed_call`, the followed person for `follow`, or a post. */
+  /** The thread for `needs_you` and `missed_call`, the followed person for `follow`, or a post. */
   subjectId: string;
 }
 
@@ -32,7 +32,7 @@ const post: KindRules['opens'] = ({ subjectId, rootId }) => ({
 });
 
 const rules: Record<NotificationKind, KindRules> = {
-  needs_you: { opens: conversation },
+  needs_you: { opens: (occasion) => (occasion.rootId ? post : conversation)(occasion) },
   missed_call: { opens: conversation },
   follow: { opens: ({ actorId }) => ({ kind: 'person', id: actorId }), isToggle: true },
   like: { opens: post, isToggle: true },

@@ -1,6 +1,7 @@
 import { Refusal, type NewPost, type Post } from '@meanwhile/contract';
 import type { Transaction } from '../../db/database';
 import type { Context } from '../../server/context';
+import { onCommentWritten } from '../agents/replies/commentThreads';
 import { share } from '../feeds/sharing';
 import { findOwnUploads, holdUploads, type StoredMedia } from '../uploads/service';
 import { showPost, viewerOf } from './reading';
@@ -33,7 +34,9 @@ async function replyInPerson(
   draft: Draft,
   replyToId: string,
 ): Promise<PostFacts> {
-  return storeReply(ctx, tx, { ...draft, replyToId });
+  const reply = await storeReply(ctx, tx, { ...draft, replyToId });
+  await onCommentWritten(ctx, tx, reply);
+  return reply;
 }
 
 export async function createPost(

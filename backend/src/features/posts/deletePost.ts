@@ -1,6 +1,7 @@
 import { Refusal } from '@meanwhile/contract';
 import type { Transaction } from '../../db/database';
 import type { Context } from '../../server/context';
+import { onPostsDeleted } from '../agents/replies/commentThreads';
 import { endShares } from '../feeds/sharing';
 import { postKinds } from '../notifications/kinds';
 import { announceNotifications, withdrawNotifications } from '../notifications/notify';
@@ -11,6 +12,7 @@ import { countRepliesAbove, lockPost, markDeleted, type PostFacts } from './repo
 export async function removePost(ctx: Context, tx: Transaction, post: PostFacts): Promise<void> {
   const removed = await markDeleted(tx, post.id, ctx.clock.now());
   const ids = removed.map(({ id }) => id);
+  await onPostsDeleted(ctx, tx, removed);
   await countRepliesAbove(tx, post, -removed.length);
   await endShares(tx, post.id);
   await releaseUploads(ctx, tx, ids);

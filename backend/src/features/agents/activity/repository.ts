@@ -1,19 +1,50 @@
-import { limits, type AgentAction, type AwaySummary, type Source } from '@meanwhile/contract';
+import {
+  limits,
+  type AgentAction,
+  type AwaySummary,
+  type Source,
+  type Trigger,
+} from '@meanwhile/contract';
 import { empty, sql, type Queries, type Sql } from '../../../db/database';
-import { fromMessagesOf, messageWords } from '../../messages/fragments';
+import { messageWords } from '../../messages/fragments';
 import { storedPerson, type StoredPerson } from '../../people/fragments';
 import { isTakenOver } from '../replies/threadState';
-import { fromUnansweredMessages } from '../replies/waitRepository';
+import { byTrigger, fromTurns, fromUnanswered, venues } from '../venues';
 
-export type StoredAction = Omit<AgentAction, 'person'> & { person: StoredPerson; position: number };
+export type StoredAction = Omit<AgentAction, 'person'> & {
+  person: StoredPerson | null;
+  position: number;
+};
 
 const questionLines = 10;
 
+function isAnonymous(): Sql {
+  return byTrigger((trigger) => sql`${venues[trigger].isAnonymous}::boolean`);
+}
+
 /** An action is an ended wait, and takes that alias to share its SQL. */
 function fromActionsOf(ownerId: string): Sql {
+  // An anonymous entry outlasts its person's account, as its going would tell whose it was.
   return sql`
-    FROM agent_actions wait JOIN users person ON person.id = wait.person_id AND person.status = 'active'
-    WHERE wait.owner_id = ${ownerId}`;
+    FROM agent_actions wait JOIN users person ON person.id = wait.person_id
+    WHERE wait.owner_id = ${ownerId} AND (person.status = 'active' OR ${isAnonymous()})`;
+}
+
+function questionOf(trigger: Trigger): Sql {
+  return sql`array_to_string(ARRAY(
+    SELECT ${messageWords} ${fromUnanswered(trigger)} AND ${messageWords} <> ''
+    ORDER BY seq LIMIT ${questionLines}
+  ), ${'\n'})`;
+}
+
+function attachmentsOf(trigger: Trigger): Sql {
+  return sql`ARRAY(
+    SELECT CASE WHEN transcript <> '' THEN 'heard_voice' ELSE kind END
+    ${fromUnanswered(trigger)} AND kind <> 'text' GROUP BY 1 ORDER BY min(seq))`;
+}
+
+function replyOf(trigger: Trigger): Sql {
+  return sql`(SELECT body ${fromTurns(trigger)} WHERE message.id = output_message_id)`;
 }
 
 function sourcesOf(knowledgeIds: Sql): Sql {
@@ -33,22 +64,17 @@ export async function findSources(db: Queries, knowledgeIds: string[]): Promise<
 function selectActions(ownerId: string): Sql {
   return sql`
     SELECT wait.id, position, trigger, thread_id, source_id, output_message_id, silence, needs_you,
-      wait.created_at, ${storedPerson('person')} AS person,
+      wait.created_at, CASE WHEN NOT ${isAnonymous()} THEN ${storedPerson('person')} END AS person,
       (SELECT id FROM agents WHERE owner_id = ${ownerId}) AS agent_id,
       ${isTakenOver(sql`wait.owner_id`, sql`wait.thread_id`)} AS taken_over,
       wait.id = ANY (ARRAY(
         SELECT action_id FROM knowledge_items JOIN agents ON agents.id = agent_id
         WHERE agents.owner_id = ${ownerId} AND action_id IS NOT NULL
       )) AS is_taught,
-      array_to_string(ARRAY(
-        SELECT ${messageWords} ${fromUnansweredMessages} AND ${messageWords} <> ''
-        ORDER BY seq LIMIT ${questionLines}
-      ), ${'\n'}) AS question,
-      ARRAY(
-        SELECT CASE WHEN transcript <> '' THEN 'heard_voice' ELSE kind END
-        ${fromUnansweredMessages} AND kind <> 'text' GROUP BY 1 ORDER BY min(seq)
-      ) AS attachments,
-      (SELECT body ${fromMessagesOf(sql`wait.thread_id`)} AND message.id = output_message_id) AS reply,
+      ${byTrigger((trigger) => venues[trigger].postId ?? sql`NULL`)} AS post_id,
+      ${byTrigger(questionOf)} AS question,
+      ${byTrigger(attachmentsOf)} AS attachments,
+      ${byTrigger(replyOf)} AS reply,
       ${sourcesOf(sql`knowledge_ids`)} AS sources
     ${fromActionsOf(ownerId)}`;
 }
@@ -84,7 +110,9 @@ export function countActions(
   ownerId: string,
   now: Date,
 ): Promise<Omit<AwaySummary, 'needsYou'>> {
-  const replies = sql`SELECT count(*) FROM agent_actions WHERE owner_id = owner.id AND silence IS NULL`;
+  const replies = sql`
+    SELECT count(*) FROM agent_actions wait
+    WHERE owner_id = owner.id AND silence IS NULL AND NOT ${isAnonymous()}`;
   return db.one(sql`
     SELECT (${replies} AND position > agent.seen_position) AS answered,
       (${replies} AND created_at >= date_trunc('day', ${now}::timestamptz, owner.time_zone)) AS replies_today,

@@ -17,7 +17,7 @@ function present(
   ctx: Context,
   { position, person, ...action }: repository.StoredAction,
 ): AgentAction {
-  return { ...action, person: presentPerson(ctx, person) };
+  return { ...action, person: person && presentPerson(ctx, person) };
 }
 
 export async function listActivity(

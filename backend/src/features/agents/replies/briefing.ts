@@ -1,13 +1,15 @@
 import { sql, type Queries } from '../../../db/database';
 import { isAdult } from '../../accounts/age';
-import { fromMessagesOf, isSent, messageWords } from '../../messages/fragments';
+import { messageWords } from '../../messages/fragments';
 import { closeness } from '../../people/fragments';
+import { fromTurns, fromUnanswered, venues } from '../venues';
 import type { Briefing, ReplyRequest, Turn } from '../writing/types';
 import { restsOnWithdrawnKnowledge } from './shownKnowledge';
-import { fromUnansweredMessages, type Wait } from './waitRepository';
+import type { Wait } from './waitRepository';
 
 export const historyLength = 20;
 export const longestBurst = 100;
+export const unnamedPerson = 'Visitor';
 
 type StoredBriefing = Omit<Briefing, 'involvesMinor'> & { births: Parameters<typeof isAdult>[1][] };
 
@@ -36,29 +38,46 @@ export async function findBriefing(
   return { ...briefing, involvesMinor: births.some((born) => !isAdult(now, born)) };
 }
 
+/** Leaves out whatever the venue's readers, or its owner, should not learn through the reply. */
+async function findBriefingFor(db: Queries, wait: Wait, now: Date): Promise<Briefing> {
+  const { isPublic, isAnonymous } = venues[wait.trigger];
+  // Even a language could give a visitor away, so the owner's stands in for it.
+  const personId = isAnonymous ? wait.ownerId : wait.personId;
+  return {
+    ...(await findBriefing(db, { ownerId: wait.ownerId, personId }, now)),
+    ...(isPublic && { closeness: 'public', involvesMinor: true }),
+    ...(isAnonymous && { personName: unnamedPerson }),
+  };
+}
+
 /** The owner's side counts to the present, as an earlier reply may have landed after this wait began. */
 function findHistory(db: Queries, wait: Wait, briefing: Briefing): Promise<Turn[]> {
   return db.rows(sql`
-    SELECT ${turnColumns},
-      CASE WHEN sender_id <> ${wait.ownerId} THEN 'person' WHEN by_agent THEN 'agent' ELSE 'owner' END AS author
-    ${fromMessagesOf(wait.threadId)} AND (seq < ${wait.firstSeq} OR sender_id = ${wait.ownerId})
-      AND ${isSent} AND NOT (by_agent AND ${restsOnWithdrawnKnowledge(briefing)})
-    ORDER BY seq DESC LIMIT ${historyLength}`);
+    SELECT turn.* FROM agent_waits wait, LATERAL (
+      SELECT ${turnColumns}, CASE
+        WHEN sender_id = wait.person_id THEN 'person' WHEN sender_id <> wait.owner_id THEN 'other'
+        WHEN by_agent THEN 'agent' ELSE 'owner' END AS author
+      ${fromTurns(wait.trigger)} WHERE (seq < wait.first_seq OR sender_id = wait.owner_id)
+        AND NOT (by_agent AND ${restsOnWithdrawnKnowledge(briefing)})
+      ORDER BY seq DESC LIMIT ${historyLength}
+    ) turn WHERE wait.id = ${wait.id}`);
 }
 
 function findUnanswered(db: Queries, wait: Wait): Promise<Turn[]> {
   return db.rows(sql`
     SELECT turn.* FROM agent_waits wait, LATERAL (
-      SELECT ${turnColumns}, 'person' AS author ${fromUnansweredMessages}
+      SELECT ${turnColumns}, 'person' AS author ${fromUnanswered(wait.trigger)}
       ORDER BY seq DESC LIMIT ${longestBurst}
     ) turn WHERE wait.id = ${wait.id}`);
 }
 
 export async function findReplyRequest(db: Queries, wait: Wait, now: Date): Promise<ReplyRequest> {
-  const briefing = await findBriefing(db, wait, now);
-  const [history, unanswered] = await Promise.all([
+  const { cue, findSetting } = venues[wait.trigger];
+  const briefing = await findBriefingFor(db, wait, now);
+  const [history, unanswered, setting] = await Promise.all([
     findHistory(db, wait, briefing),
-    findUnanswered(db, wait),
+    cue ? [cue] : findUnanswered(db, wait),
+    findSetting?.(db, wait),
   ]);
-  return { briefing, history: history.reverse(), unanswered: unanswered.reverse() };
+  return { briefing, setting, history: history.reverse(), unanswered: unanswered.reverse() };
 }

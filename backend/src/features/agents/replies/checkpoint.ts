@@ -2,14 +2,13 @@ import { minute, second, shifted } from '../../../adapters/clock';
 import type { Transaction } from '../../../db/database';
 import { stillHolds, type Timer } from '../../../jobs/timers';
 import type { Context } from '../../../server/context';
-import { lockConversations } from '../../messages/conversations';
 import { referralByPhrase } from '../crisis/referral';
+import { venues } from '../venues';
 import { findReplyRequest } from './briefing';
 import { endWait } from './endWaits';
 import { lockAgents } from './locks';
 import { findThreadOfWait, findWait, type Wait } from './waitRepository';
 
-const repliesPerHour = 30;
 const longestTypingHoldMs = minute;
 
 function heldUntil(wait: Wait, now: Date): Date | undefined {
@@ -23,10 +22,14 @@ function heldUntil(wait: Wait, now: Date): Date | undefined {
   return until > now.getTime() ? new Date(until) : undefined;
 }
 
-/** Crisis resources cost no model call, so they pass a reply that is stuck, and the hourly limit once. */
+function repliesLeft({ trigger, repliesInLastHour }: Wait): number {
+  return venues[trigger].hourlyLimit.replies - repliesInLastHour;
+}
+
+/** Crisis resources cost no model call, so they pass a reply that is stuck, and may pass the hourly limit. */
 async function goesAhead(tx: Transaction, wait: Wait, now: Date): Promise<boolean> {
-  if (wait.repliesInLastHour > repliesPerHour) return false;
-  if (wait.repliesInLastHour < repliesPerHour && !wait.isBehindAnother) return false;
+  if (repliesLeft(wait) + venues[wait.trigger].hourlyLimit.extraInCrisis <= 0) return false;
+  if (repliesLeft(wait) > 0 && !wait.isBehindAnother) return false;
   return referralByPhrase(await findReplyRequest(tx, wait, now)) !== undefined;
 }
 
@@ -45,17 +48,17 @@ export function checkpoint<Result>(
     if (!thread) return;
     const now = ctx.clock.now();
     const [, , isOurs, wait] = await Promise.all([
-      lockConversations(tx, [thread.threadId]),
+      venues[thread.trigger].lock(tx, thread),
       lockAgents(tx, [thread.ownerId], 'act'),
       stillHolds(tx, timer),
-      findWait(tx, timer.subjectId, now),
+      findWait(tx, thread, now),
     ]);
     if (!isOurs || !wait) return;
 
-    if (wait.forbiddenBecause) return endWait(ctx, tx, wait.id, { silence: wait.forbiddenBecause });
+    if (wait.forbiddenBecause) return endWait(ctx, tx, wait, { silence: wait.forbiddenBecause });
     if (await goesAhead(tx, wait, now)) return step(tx, wait);
-    if (wait.repliesInLastHour >= repliesPerHour) {
-      return endWait(ctx, tx, wait.id, { silence: 'hourly_limit', needsYou: true });
+    if (repliesLeft(wait) <= 0) {
+      return endWait(ctx, tx, wait, { silence: 'hourly_limit', needsYou: true });
     }
     return heldUntil(wait, now) ?? step(tx, wait);
   });

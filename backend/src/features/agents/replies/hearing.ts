@@ -3,7 +3,7 @@ import type { Context } from '../../../server/context';
 import { saveTranscript } from '../../messages/messageRepository';
 import { hear } from '../../speech/service';
 import type { StoredMedia } from '../../uploads/service';
-import { fromUnansweredMessages } from './waitRepository';
+import { fromUnanswered } from '../venues';
 
 /** Of a longer burst only the latest are heard, so that one sender cannot run up the bill. */
 const mostVoiceNotes = 5;
@@ -11,7 +11,7 @@ const mostVoiceNotes = 5;
 function findUnheard(db: Queries, waitId: string): Promise<{ id: string; media: StoredMedia }[]> {
   return db.rows(sql`
     SELECT note.id, note.media FROM agent_waits wait, LATERAL (
-      SELECT message.* ${fromUnansweredMessages} AND kind = 'voice'
+      SELECT message.* ${fromUnanswered('dm')} AND kind = 'voice'
       ORDER BY seq DESC LIMIT ${mostVoiceNotes}
     ) note WHERE wait.id = ${waitId} AND note.transcript IS NULL ORDER BY note.seq`);
 }

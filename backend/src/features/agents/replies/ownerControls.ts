@@ -7,13 +7,21 @@ import { lockAgents } from './locks';
 import { announceActivity, findThreadState, type Thread } from './threadState';
 import { bringWaitsForward } from './waitRepository';
 
+export async function requireConversation(
+  ctx: Context,
+  ownerId: string,
+  threadId: string,
+): Promise<Thread> {
+  await requireMembership(ctx.db, ownerId, threadId);
+  return { ownerId, threadId };
+}
+
 function changeThread(
   ctx: Context,
   thread: Thread,
   change: (tx: Transaction) => Promise<void>,
 ): Promise<ThreadState> {
   return ctx.db.transaction(async (tx) => {
-    await requireMembership(tx, thread.ownerId, thread.threadId);
     await lockAgents(tx, [thread.ownerId], 'change');
     await change(tx);
     const [state] = await Promise.all([

@@ -1,11 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { minute, second, shifted } from '../../../adapters/clock';
 import type { Transaction } from '../../../db/database';
 import type { Timer } from '../../../jobs/timers';
 import type { Job } from '../../../jobs/worker';
 import type { Context } from '../../../server/context';
-import { appendMessages } from '../../messages/append';
+import { venues } from '../venues';
 import type { Draft, ReplyRequest } from '../writing/types';
 import { writeReply } from '../writing/writeReply';
 import { findReplyRequest } from './briefing';
@@ -17,7 +16,7 @@ import { closeWait, countRewrite, markFailing, replyTimerKind, type Wait } from 
 const retries = { firstGapMs: 5 * second, longestGapMs: minute, giveUpAfterMs: 10 * minute };
 const mostRewrites = 4;
 
-/** What happens when the two minutes are up. The model writes between two transactions, never in one. */
+/** What happens when a wait is up. The model writes between two transactions, never in one. */
 export const replyJob: Job = {
   kind: replyTimerKind,
   concurrency: (ctx) => ctx.settings.modelConcurrency,
@@ -56,7 +55,7 @@ async function takeIn(
 
 async function begin(ctx: Context, tx: Transaction, wait: Wait): Promise<ReplyRequest> {
   const [, request] = await Promise.all([
-    closeWait(tx, wait.id),
+    closeWait(tx, wait),
     findReplyRequest(tx, wait, ctx.clock.now()),
   ]);
   return request;
@@ -73,21 +72,10 @@ async function deliver(
   const current = await findReplyRequest(tx, wait, ctx.clock.now());
   if (!draft.referral && !isDeepStrictEqual(writtenFrom, current))
     return rewriteOrGiveUp(ctx, tx, wait);
-  if (draft.text === null) return endWait(ctx, tx, wait.id, { silence: 'nothing_to_add' });
+  if (draft.text === null) return endWait(ctx, tx, wait, { silence: 'nothing_to_add' });
 
-  const { outcomes, deliveries } = await appendMessages(ctx, tx, [
-    {
-      clientId: randomUUID(),
-      conversationId: wait.threadId,
-      senderId: wait.ownerId,
-      byAgent: true,
-      kind: 'text',
-      body: draft.text,
-    },
-  ]);
-  if (!deliveries[0]) throw outcomes[0];
-  return endWait(ctx, tx, wait.id, {
-    outputMessageId: deliveries[0].message.id,
+  return endWait(ctx, tx, wait, {
+    outputMessageId: await venues[wait.trigger].store(ctx, tx, wait, draft.text),
     knowledgeIds: draft.knowledgeIds,
     promptKnowledgeIds: draft.promptKnowledgeIds,
     referral: draft.referral,
@@ -98,7 +86,7 @@ async function deliver(
 /** Bounded, or a sender could keep the model writing by deleting a message each time. */
 async function rewriteOrGiveUp(ctx: Context, tx: Transaction, wait: Wait): Promise<Date | void> {
   if (wait.rewrites >= mostRewrites) {
-    return endWait(ctx, tx, wait.id, { silence: 'kept_changing', needsYou: true });
+    return endWait(ctx, tx, wait, { silence: 'kept_changing', needsYou: true });
   }
   await countRewrite(tx, wait.id);
   return ctx.clock.now();
@@ -107,8 +95,8 @@ async function rewriteOrGiveUp(ctx: Context, tx: Transaction, wait: Wait): Promi
 async function retryOrGiveUp(ctx: Context, tx: Transaction, wait: Wait): Promise<Date | void> {
   const now = ctx.clock.now();
   const failingForMs = wait.failingSince ? now.getTime() - Date.parse(wait.failingSince) : 0;
-  if (failingForMs >= retries.giveUpAfterMs) {
-    return endWait(ctx, tx, wait.id, { silence: 'model_unavailable', needsYou: true });
+  if (!venues[wait.trigger].triesAgain || failingForMs >= retries.giveUpAfterMs) {
+    return endWait(ctx, tx, wait, { silence: 'model_unavailable', needsYou: true });
   }
   if (!wait.failingSince) await markFailing(tx, wait.id, now);
   // Waiting as long again as it has been failing doubles each gap.

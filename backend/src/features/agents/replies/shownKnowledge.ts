@@ -10,7 +10,10 @@ export function digestsOf(knowledgeIds: string[]): Sql {
 }
 
 /** Whether the row aliased `message` was written from text that this person may no longer hear. */
-export function restsOnWithdrawnKnowledge({ closeness, today }: Briefing): Sql {
+export function restsOnWithdrawnKnowledge({
+  closeness,
+  today,
+}: Pick<Briefing, 'closeness' | 'today'>): Sql {
   return sql`EXISTS (
     SELECT FROM agent_actions, jsonb_each_text(shown_knowledge) shown (item_id, digest)
     WHERE output_message_id = message.id AND NOT EXISTS (

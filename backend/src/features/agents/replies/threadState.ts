@@ -2,7 +2,7 @@ import type { ThreadState } from '@meanwhile/contract';
 import { sql, type Queries, type Sql, type Transaction } from '../../../db/database';
 import type { Context } from '../../../server/context';
 
-/** A conversation, from the side of one member's agent. */
+/** A conversation, a comment with its answers, or a greeting, from the side of one person's agent. */
 export interface Thread {
   ownerId: string;
   threadId: string;

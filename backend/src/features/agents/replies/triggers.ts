@@ -1,18 +1,14 @@
-import { timings } from '@meanwhile/contract';
+import { timings, type Trigger } from '@meanwhile/contract';
 import { shifted } from '../../../adapters/clock';
-import { sql, type Transaction } from '../../../db/database';
+import { sql, type Sql, type Transaction } from '../../../db/database';
 import type { Context } from '../../../server/context';
 import type { Delivery } from '../../messages/append';
+import { fromUnanswered } from '../venues';
 import { endWaits } from './endWaits';
 import { lockAgents } from './locks';
 import { clearNeedsYou } from './needsYou';
 import { announceThreads, selectThreads, type Thread } from './threadState';
-import {
-  fromUnansweredMessages,
-  insertWaits,
-  markOwnerTyping,
-  type NewWait,
-} from './waitRepository';
+import { insertWaits, markOwnerTyping, type NewWait } from './waitRepository';
 
 /** In each conversation, the first of the messages that no later one in the batch has answered. */
 function firstUnanswered(deliveries: Delivery[]): NewWait[] {
@@ -31,53 +27,69 @@ function firstUnanswered(deliveries: Delivery[]): NewWait[] {
 }
 
 /**
- * A person's message stands their own agent down and starts the other side's wait.
+ * What a person writes stands their own agent down in those threads, and starts the other side's wait.
  * What an agent writes never comes this way, so two agents cannot talk to each other.
  */
-export async function onMessagesSent(
+export async function onPeopleWrote(
   ctx: Context,
   tx: Transaction,
-  deliveries: Delivery[],
+  trigger: Trigger,
+  ownThreads: Thread[],
+  waits: NewWait[],
 ): Promise<void> {
-  const memberIds = deliveries.flatMap(({ message, recipientId }) => [
-    message.senderId,
-    recipientId,
-  ]);
-  const answered = selectThreads(
-    deliveries.map(({ message }) => ({
-      ownerId: message.senderId,
-      threadId: message.conversationId,
-    })),
-  );
+  const ownerIds = [...ownThreads, ...waits].map(({ ownerId }) => ownerId);
+  const answered = selectThreads(ownThreads);
   const dueAt = shifted(ctx.clock.now(), timings.replyWaitMs);
 
   // Old waits end first: a message that follows the owner's in the same batch needs a new one.
   const [, , started] = await Promise.all([
-    lockAgents(tx, memberIds, 'act'),
-    endWaits(ctx, tx, sql`(wait.owner_id, wait.thread_id) IN (${answered})`, {
+    lockAgents(tx, ownerIds, 'act'),
+    endWaits(ctx, tx, trigger, sql`(wait.owner_id, wait.thread_id) IN (${answered})`, {
       silence: 'owner_answered',
     }),
-    insertWaits(tx, firstUnanswered(deliveries), dueAt),
+    insertWaits(tx, trigger, waits, dueAt),
     clearNeedsYou(ctx, tx, answered),
   ]);
   await announceThreads(ctx, tx, started);
+}
+
+/** Of these owners' waits that match `which`, ends those with nothing left to answer. */
+export async function onWordsDeleted(
+  ctx: Context,
+  tx: Transaction,
+  trigger: Trigger,
+  ownerIds: string[],
+  which: Sql,
+): Promise<void> {
+  const nothingLeftToAnswer = sql`
+    wait.owner_id = ANY (${ownerIds}) AND ${which} AND NOT EXISTS (SELECT ${fromUnanswered(trigger)})`;
+  await lockAgents(tx, ownerIds, 'act');
+  await endWaits(ctx, tx, trigger, nothingLeftToAnswer, { silence: 'withdrawn' });
+  // Activity may have been showing the deleted words.
+  tx.afterCommit(() => ctx.live.tell(ownerIds, 'activity:changed', {}));
+}
+
+export function onMessagesSent(
+  ctx: Context,
+  tx: Transaction,
+  deliveries: Delivery[],
+): Promise<void> {
+  const ownThreads = deliveries.map(({ message }) => ({
+    ownerId: message.senderId,
+    threadId: message.conversationId,
+  }));
+  return onPeopleWrote(ctx, tx, 'dm', ownThreads, firstUnanswered(deliveries));
 }
 
 export function onOwnerTyping(ctx: Context, thread: Thread): Promise<void> {
   return markOwnerTyping(ctx.db, thread, shifted(ctx.clock.now(), timings.typingLastsMs));
 }
 
-export async function onMessageDeleted(
+export function onMessageDeleted(
   ctx: Context,
   tx: Transaction,
   threadId: string,
   memberIds: string[],
 ): Promise<void> {
-  const nothingLeftToAnswer = sql`
-    wait.owner_id = ANY (${memberIds}) AND wait.thread_id = ${threadId}
-    AND NOT EXISTS (SELECT ${fromUnansweredMessages})`;
-  await lockAgents(tx, memberIds, 'act');
-  await endWaits(ctx, tx, nothingLeftToAnswer, { silence: 'withdrawn' });
-  // Either member's Activity may have been showing the deleted words.
-  tx.afterCommit(() => ctx.live.tell(memberIds, 'activity:changed', {}));
+  return onWordsDeleted(ctx, tx, 'dm', memberIds, sql`wait.thread_id = ${threadId}`);
 }

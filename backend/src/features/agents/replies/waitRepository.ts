@@ -1,7 +1,7 @@
-import type { Silence } from '@meanwhile/contract';
+import type { Silence, Trigger } from '@meanwhile/contract';
 import { sql, type Queries, type Transaction } from '../../../db/database';
 import { setTimers } from '../../../jobs/timers';
-import { fromMessagesOf, isSent, lastSeqOf } from '../../messages/fragments';
+import { venues } from '../venues';
 import { reasonNotToAnswer } from './permission';
 import type { Thread } from './threadState';
 
@@ -15,6 +15,7 @@ export interface NewWait extends Thread {
 
 export interface Wait extends NewWait {
   id: string;
+  trigger: Trigger;
   dueAt: string;
   ownerTypesUntil: string | null;
   failingSince: string | null;
@@ -24,52 +25,64 @@ export interface Wait extends NewWait {
   repliesInLastHour: number;
 }
 
-/** `FROM` and `WHERE` for what the row aliased `wait` is to answer. */
-export const fromUnansweredMessages = sql`
-  ${fromMessagesOf(sql`wait.thread_id`)}
-  AND message.sender_id = wait.person_id AND NOT message.by_agent AND ${isSent}
-  AND message.seq BETWEEN wait.first_seq AND coalesce(wait.last_seq, ${lastSeqOf(sql`wait.thread_id`)})`;
+export type WaitKey = Pick<Wait, 'id' | 'trigger'>;
 
 const inSameThread = sql`owner_id = wait.owner_id AND thread_id = wait.thread_id`;
 
 /** Starts those that are allowed and have no open wait to join. */
-export function insertWaits(tx: Transaction, waits: NewWait[], dueAt: Date): Promise<Thread[]> {
+export function insertWaits(
+  tx: Transaction,
+  trigger: Trigger,
+  waits: NewWait[],
+  dueAt: Date,
+): Promise<Thread[]> {
   return tx.rows(sql`
     WITH started AS (
       INSERT INTO agent_waits (owner_id, thread_id, person_id, source_id, first_seq, trigger, due_at)
-      SELECT wait.*, 'dm', ${dueAt} FROM unnest(
+      SELECT wait.*, ${trigger}, ${dueAt} FROM unnest(
         ${waits.map((wait) => wait.ownerId)}::uuid[],
         ${waits.map((wait) => wait.threadId)}::uuid[],
         ${waits.map((wait) => wait.personId)}::uuid[],
         ${waits.map((wait) => wait.sourceId)}::uuid[],
-        ${waits.map((wait) => wait.firstSeq)}::int[]
+        ${waits.map((wait) => wait.firstSeq)}::bigint[]
       ) AS wait (owner_id, thread_id, person_id, source_id, first_seq)
       WHERE CASE
-        WHEN (SELECT true FROM agent_waits WHERE ${inSameThread} AND last_seq IS NULL) THEN false
-        ELSE ${reasonNotToAnswer} IS NULL END
+        WHEN (
+          SELECT true FROM agent_waits
+          WHERE ${inSameThread} AND person_id = wait.person_id AND last_seq IS NULL
+        ) THEN false
+        ELSE ${reasonNotToAnswer(trigger)} IS NULL END
       RETURNING *
     ), timed AS (${setTimers(replyTimerKind, sql`SELECT id, due_at FROM started`)})
     SELECT owner_id, thread_id FROM started`);
 }
 
-export function findThreadOfWait(db: Queries, id: string): Promise<Thread | undefined> {
-  return db.first(sql`SELECT owner_id, thread_id FROM agent_waits WHERE id = ${id}`);
+export function findThreadOfWait(db: Queries, id: string): Promise<(Thread & WaitKey) | undefined> {
+  return db.first(sql`SELECT id, trigger, owner_id, thread_id FROM agent_waits WHERE id = ${id}`);
 }
 
-export function findWait(tx: Transaction, id: string, now: Date): Promise<Wait | undefined> {
+export function findWait(
+  tx: Transaction,
+  { id, trigger }: WaitKey,
+  now: Date,
+): Promise<Wait | undefined> {
+  const underSameLimit =
+    venues[trigger].hourlyLimit.per === 'thread'
+      ? inSameThread
+      : sql`owner_id = wait.owner_id AND trigger = wait.trigger`;
   return tx.first(sql`
-    SELECT id, owner_id, thread_id, person_id, source_id, first_seq, due_at, owner_types_until, failing_since,
-      rewrites, ${reasonNotToAnswer} AS forbidden_because,
+    SELECT id, trigger, owner_id, thread_id, person_id, source_id, first_seq, due_at, owner_types_until,
+      failing_since, rewrites, ${reasonNotToAnswer(trigger)} AS forbidden_because,
       EXISTS (SELECT FROM agent_waits WHERE ${inSameThread} AND first_seq < wait.first_seq) AS is_behind_another,
-      (SELECT count(*) FROM agent_actions WHERE ${inSameThread} AND silence IS NULL
+      (SELECT count(*) FROM agent_actions WHERE ${underSameLimit} AND silence IS NULL
         AND created_at > ${now}::timestamptz - interval '1 hour') AS replies_in_last_hour
     FROM agent_waits wait WHERE id = ${id}`);
 }
 
 /** From here on, a new message starts a wait of its own. */
-export function closeWait(tx: Transaction, id: string): Promise<void> {
+export function closeWait(tx: Transaction, { id, trigger }: WaitKey): Promise<void> {
   return tx.run(sql`
-    UPDATE agent_waits wait SET last_seq = ${lastSeqOf(sql`wait.thread_id`)}
+    UPDATE agent_waits wait SET last_seq = ${venues[trigger].lastSeq}
     WHERE id = ${id} AND last_seq IS NULL`);
 }
 

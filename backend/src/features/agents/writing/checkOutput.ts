@@ -9,7 +9,8 @@ import type { Draft, ReplyRequest } from './types';
 
 /** Makes a draft of the model's whole output, or throws if a person should not see it. */
 export function checkOutput(output: string, request: ReplyRequest, notes: Passage[]): Draft {
-  if (flagsSelfHarm(output)) return referralByModel(request);
+  const hasPersonWritten = request.setting?.kind !== 'greeting';
+  if (hasPersonWritten && flagsSelfHarm(output)) return referralByModel(request);
   const { reply, noteNumbers, needsOwner } = parseAnswer(output);
   if (!reply) {
     if (!mayStaySilent(request)) throw new ModelFailure('The model left a message unanswered.');
@@ -18,5 +19,9 @@ export function checkOutput(output: string, request: ReplyRequest, notes: Passag
   if (echoesPrompt(reply, request, notes)) throw new ModelFailure('The model echoed its prompt.');
 
   const knowledgeIds = noteNumbers.flatMap((number) => notes[number - 1]?.knowledgeId ?? []);
-  return { text: fitMessage(reply), knowledgeIds: [...new Set(knowledgeIds)], needsOwner };
+  return {
+    text: fitMessage(reply, request.setting),
+    knowledgeIds: [...new Set(knowledgeIds)],
+    needsOwner,
+  };
 }

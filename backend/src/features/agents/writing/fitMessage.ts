@@ -1,14 +1,18 @@
 import { limits, storable } from '@meanwhile/contract';
+import type { Setting } from './types';
+
+const longestIn: Record<Setting['kind'], number> = { comment: limits.postLength, greeting: 500 };
 
 const segmenters = (['sentence', 'word', 'grapheme'] as const).map(
   (granularity) => new Intl.Segmenter(undefined, { granularity }),
 );
 
 /** Cuts an overlong reply after a sentence, or failing that after a word or a whole character. */
-export function fitMessage(text: string): string {
-  if (text.length <= limits.messageLength) return text;
+export function fitMessage(text: string, setting?: Setting): string {
+  const longest = setting ? longestIn[setting.kind] : limits.messageLength;
+  if (text.length <= longest) return text;
 
-  const last = limits.messageLength - 1;
+  const last = longest - 1;
   const end = segmenters
     .map((segmenter) => segmenter.segment(text).containing(last)?.index ?? 0)
     .find((boundary) => boundary > last / 2);

@@ -26,6 +26,7 @@ export type Line =
   | SceneLine
   | NoteLine
   | MessageLine
+  | { post: string }
   | { persona: string }
   | { toneSample: string }
   | { avoidTopic: string }

@@ -1,6 +1,6 @@
 import { ModelFailure } from '../../../adapters/model/modelFailure';
 import { estimateTokens } from '../../../adapters/model/tokens';
-import { instructions, silenceAllowed, unseenRule } from './instructions';
+import { instructions, settingRules, silenceAllowed, unseenRule } from './instructions';
 import {
   firstThatFit,
   shortenToFit,
@@ -29,7 +29,7 @@ const longestAnswer = 2048;
 // Some chat templates add a preamble of their own.
 const templateTokens = 64;
 // The most that each part takes of the room left by those before it. The notes get the rest.
-const shares = { answer: 0.2, unanswered: 0.6, topics: 0.6, voice: 0.4, history: 0.3 };
+const shares = { answer: 0.2, unanswered: 0.6, topics: 0.6, post: 0.3, voice: 0.4, history: 0.3 };
 
 const weekdays = new Intl.DateTimeFormat('en', { weekday: 'long', timeZone: 'UTC' });
 
@@ -57,8 +57,13 @@ function voiceOf({ persona, toneSamples }: Briefing, room: number): Line[] {
   return lines;
 }
 
+function postOf({ setting }: ReplyRequest, room: number): Line[] {
+  return setting?.kind === 'comment' ? shortenToFit(setting.post, (post) => ({ post }), room) : [];
+}
+
 function rulesFor(request: ReplyRequest): string {
   const rules = [instructions];
+  if (request.setting) rules.push(settingRules[request.setting.kind]);
   if ([...request.history, ...request.unanswered].some((turn) => turn.unseen))
     rules.push(unseenRule);
   if (mayStaySilent(request)) rules.push(silenceAllowed);
@@ -108,12 +113,15 @@ export function outlinePrompt(request: ReplyRequest, contextTokens: number): Out
   const topics = firstThatFit(allTopics, room * shares.topics);
   room -= tokensOf(topics);
 
+  const post = postOf(request, room * shares.post);
+  room -= tokensOf(post);
+
   const voice = voiceOf(briefing, room * shares.voice);
   room -= tokensOf(voice);
 
   return {
     rules,
-    about: [scene, ...topics, ...voice],
+    about: [scene, ...topics, ...voice, ...post],
     history,
     unanswered,
     isShortened: isShortened || topics.length < allTopics.length,

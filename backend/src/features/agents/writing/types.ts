@@ -8,7 +8,7 @@ export interface Briefing {
   persona: string;
   toneSamples: string[];
   avoidTopics: string[];
-  /** Either of the two is under 18. The model is not told which, so it cannot give that away. */
+  /** A reader may be under 18. The model is not told who, so it cannot give that away. */
   involvesMinor: boolean;
   ownerName: string;
   personName: string;
@@ -22,13 +22,18 @@ export interface Briefing {
 export type Unseen = 'photo' | 'video' | 'file' | 'location pin' | 'voice note';
 
 export interface Turn {
-  author: 'person' | 'owner' | 'agent';
+  /** `other` is a third person in a thread of comments. */
+  author: 'person' | 'owner' | 'agent' | 'other';
   text: string;
   unseen?: Unseen | null;
 }
 
+/** Where the reply will stand, if not in a private chat. */
+export type Setting = { kind: 'comment'; post: string } | { kind: 'greeting' };
+
 export interface ReplyRequest {
   briefing: Briefing;
+  setting?: Setting;
   /** Oldest first. */
   history: Turn[];
   unanswered: Turn[];

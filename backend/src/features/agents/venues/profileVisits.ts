@@ -1,0 +1,31 @@
+import { sql } from '../../../db/database';
+import { lockHourlyLimit } from '../replies/locks';
+import type { Venue } from './venue';
+
+/** A greeting is a thread of its own, with one turn. */
+export const profileVisits: Venue = {
+  isSwitchedOn: sql`agent.greeter`,
+  isInAudience: sql`wait.person_id <> wait.owner_id`,
+  turns: sql`
+    SELECT id, 1 AS seq, owner_id AS sender_id, true AS by_agent, 'text' AS kind, text AS body,
+      NULL AS transcript
+    FROM greetings WHERE id = wait.thread_id AND text IS NOT NULL`,
+  lastSeq: sql`0`,
+  cue: {
+    author: 'person',
+    text: 'Hello! Whose profile is this, what do they do, and what can I ask you about?',
+  },
+  hourlyLimit: { replies: 60, per: 'agent', extraInCrisis: 0 },
+  triesAgain: false,
+  isPublic: true,
+  isAnonymous: true,
+
+  lock: (tx, { ownerId }) => lockHourlyLimit(tx, ownerId),
+
+  findSetting: async () => ({ kind: 'greeting' }),
+
+  async store(_ctx, tx, { threadId }, text) {
+    await tx.run(sql`UPDATE greetings SET text = ${text} WHERE id = ${threadId}`);
+    return threadId;
+  },
+};

@@ -1,0 +1,31 @@
+import type { Queries, Sql, Transaction } from '../../../db/database';
+import type { Context } from '../../../server/context';
+import type { Thread } from '../replies/threadState';
+import type { Wait } from '../replies/waitRepository';
+import type { Setting, Turn } from '../writing/types';
+
+/** All that differs between the places where an agent speaks. Its SQL reads the row aliased `wait`. */
+export interface Venue {
+  /** This and the next also read the row aliased `agent`. */
+  isSwitchedOn: Sql;
+  isInAudience: Sql;
+  /** Selects the thread's undeleted turns: `id, seq, sender_id, by_agent, kind, body, transcript`. */
+  turns: Sql;
+  lastSeq: Sql;
+  /** The post that the thread is under. */
+  postId?: Sql;
+  /** What there is to answer where people write nothing. */
+  cue?: Turn;
+  hourlyLimit: { replies: number; per: 'thread' | 'agent'; extraInCrisis: number };
+  /** Whether a reply is still of use minutes after the model has failed. */
+  triesAgain: boolean;
+  /** Anyone may read the reply, so it draws only on notes meant for everyone. */
+  isPublic: boolean;
+  /** Neither the model nor the owner learns who the person is, so nothing here needs the owner. */
+  isAnonymous: boolean;
+  /** Keeps out others who would write in the thread or count against the same limit. */
+  lock(tx: Transaction, thread: Thread): Promise<unknown>;
+  findSetting?(db: Queries, thread: Thread): Promise<Setting>;
+  /** Answers with the id of the stored reply. */
+  store(ctx: Context, tx: Transaction, wait: Wait, text: string): Promise<string>;
+}
