@@ -47,6 +47,13 @@ export function PhoneControls({ phone, title, logins, onSwitch }: Props): ReactE
           ))}
         </select>
         <button onClick={() => onSwitch(null)}>Sign up afresh</button>
+        <button
+          aria-label="Open a link"
+          title="Open a link"
+          onClick={() => phone.memory.write('link', prompt('Paste a meanwhile:// link'))}
+        >
+          Link
+        </button>
       </div>
       <div className="row switches">
         {(Object.keys(switchLabels) as PhoneSwitch[]).map((switchName) => (

@@ -5,10 +5,12 @@ import { CallProvider } from '../features/calls/CallProvider';
 import { PushReceiver } from '../features/notifications/PushReceiver';
 import { selectMyId, selectWelcomeStep, welcomeMovedTo } from '../features/session/sessionSlice';
 import { PhotoScreen } from '../screens/onboarding/PhotoScreen';
+import { LinkOpener } from './LinkOpener';
 import { MainStack } from './MainStack';
 import { OnboardingStack } from './OnboardingStack';
 import type { StackRoutes } from './routes';
 import { useNavigationTheme } from './useNavigationTheme';
+import { useWaitingLink } from './useWaitingLink';
 
 const setupOverTabs: { routes: { name: keyof StackRoutes }[] } = {
   routes: [{ name: 'Tabs' }, { name: 'AgentSetup' }],
@@ -18,6 +20,7 @@ export function Navigation(): ReactElement {
   const dispatch = useAppDispatch();
   const myId = useAppSelector(selectMyId);
   const welcomeStep = useAppSelector(selectWelcomeStep);
+  const link = useWaitingLink();
   const shared = { theme: useNavigationTheme(), documentTitle: { enabled: false } };
 
   if (!myId) {
@@ -40,6 +43,7 @@ export function Navigation(): ReactElement {
       <CallProvider>
         <MainStack />
         <PushReceiver />
+        {link.url ? <LinkOpener url={link.url} onOpened={link.clear} /> : null}
       </CallProvider>
     </NavigationContainer>
   );

@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import House from 'lucide-react-native/icons/house';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
@@ -8,6 +9,7 @@ import { MarkIcon } from '../components/MarkIcon';
 import { TabBar } from '../components/TabBar';
 import { useUnreadConversations } from '../features/chat/useUnreadConversations';
 import { useThreadsNeedingYou } from '../features/self/useThreadsNeedingYou';
+import { FlowScreen } from '../screens/FlowScreen';
 import { MessagesScreen } from '../screens/MessagesScreen';
 import { ProfileScreen } from '../screens/ProfileScreen';
 import { SelfScreen } from '../screens/SelfScreen';
@@ -26,11 +28,16 @@ export function Tabs(): ReactElement {
   const unread = useUnreadConversations();
   return (
     <Tab.Navigator
-      initialRouteName="Messages"
+      initialRouteName="Flow"
       backBehavior="initialRoute"
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false }}
     >
+      <Tab.Screen
+        name="Flow"
+        component={FlowScreen}
+        options={{ title: t('tabs.flow'), tabBarIcon: tabIcon(House) }}
+      />
       <Tab.Screen
         name="Self"
         component={SelfScreen}

@@ -8,7 +8,6 @@ import { Header } from '../components/Header';
 import { IconButton } from '../components/IconButton';
 import { Screen } from '../components/Screen';
 import { Stack } from '../components/Stack';
-import { NotificationsButton } from '../features/notifications/NotificationsButton';
 import { ActivityFeed } from '../features/self/activity/ActivityFeed';
 import { ActivitySkeleton } from '../features/self/activity/ActivitySkeleton';
 import { useGetMyAgentQuery } from '../features/self/agentApi';
@@ -31,15 +30,7 @@ export function SelfScreen(): ReactElement {
 
   return (
     <Screen>
-      <Header
-        title={t('self.title')}
-        actions={
-          <>
-            <NotificationsButton />
-            {studioButton}
-          </>
-        }
-      />
+      <Header title={t('self.title')} actions={studioButton} />
       {agent ? (
         <>
           <Stack gutter gap="sm">

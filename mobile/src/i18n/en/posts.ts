@@ -46,7 +46,6 @@ export const posts = {
     copied: 'Link copied',
     hide: 'Hide post',
     hideHint: 'Takes it out of your Flow',
-    delete: 'Delete',
     deleteTitle: 'Delete this post?',
     deleteReplyTitle: 'Delete this reply?',
     deleteMessage: 'It goes for everyone, along with its replies. This can’t be undone.',

@@ -24,6 +24,7 @@ const viewability = { itemVisiblePercentThreshold: 55 };
 
 export interface ListHandle {
   scrollToTop(): void;
+  scrollToEnd(): void;
   refresh(): void;
 }
 
@@ -75,6 +76,8 @@ export function EntryList({
   useImperativeHandle(ref, () => ({
     refresh,
     scrollToTop: () => void list.current?.scrollToOffset({ offset: 0, animated: false }),
+    // A frame later, so that a row that was just added is there to scroll to.
+    scrollToEnd: () => requestAnimationFrame(() => void list.current?.scrollToEnd()),
   }));
 
   function footer(): ReactElement | undefined {

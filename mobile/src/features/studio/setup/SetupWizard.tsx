@@ -29,7 +29,7 @@ export function SetupWizard({ agent }: { agent: Agent }): ReactElement {
 
   function goOn(): void {
     if (next) dispatch(setupProgressed({ step: next }));
-    else navigation.popTo('Tabs');
+    else navigation.popTo('Tabs', { screen: 'Flow' });
   }
 
   return <StepView agent={agent} onDone={goOn} />;

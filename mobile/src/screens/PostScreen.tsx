@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Header } from '../components/Header';
+import { Screen } from '../components/Screen';
+import { OpenPost } from '../features/posts/OpenPost';
+import { usePost } from '../features/posts/usePost';
+import type { ScreenProps } from '../navigation/routes';
+
+export function PostScreen({ navigation, route }: ScreenProps<'Post'>): ReactElement {
+  const { t } = useTranslation();
+  const { postId } = route.params;
+  const isReply = Boolean(usePost(postId)?.replyToId);
+  return (
+    <Screen>
+      <Header title={t(isReply ? 'posts.replies.one' : 'posts.title')} onBack={navigation.goBack} />
+      <OpenPost postId={postId} />
+    </Screen>
+  );
+}
