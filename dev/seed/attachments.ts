@@ -1,7 +1,7 @@
 import type { OutgoingMessage } from '@meanwhile/contract';
-import sharp from 'sharp';
 import { recordTune } from './art/tune';
 import type { Handle } from './cast';
+import { drawing } from './media';
 import type { Stage } from './stage';
 
 type Unaddressed<Kind> = Kind extends unknown ? Omit<Kind, 'clientId' | 'conversationId'> : never;
@@ -11,7 +11,7 @@ export type Attachment = (stage: Stage, sender: Handle) => Promise<Unaddressed<O
 
 export function photo(draw: () => string, caption: string): Attachment {
   return async (stage, sender) => {
-    const { id } = await stage.upload(sender, await sharp(Buffer.from(draw())).png().toBuffer());
+    const { id } = await drawing(draw)(stage, sender);
     return { kind: 'image', uploadId: id, body: caption };
   };
 }

@@ -8,9 +8,10 @@ import { readPrompt } from '../server/standIn/readPrompt';
 import type { Attachment } from './attachments';
 import type { Handle } from './cast';
 import type { Scene } from './scene';
+import type { Stage } from './stage';
 
 /** What a Digital Self wrote when the wait was up, and the titles of the notes that it drew on. */
-interface SelfLine {
+export interface SelfLine {
   reply: string | null;
   sources?: string[];
   needsOwner?: boolean;
@@ -26,6 +27,10 @@ function modelOutput(request: ChatRequest, line: SelfLine): string {
   return JSON.stringify({ reply, notes: used.map(({ note }) => note), needsOwner });
 }
 
+export function selfWrites(stage: Stage, line: SelfLine): Promise<void> {
+  return stage.wait(timings.replyWaitMs, async (request) => modelOutput(request, line));
+}
+
 /** Whoever writes has read the thread up to there. */
 export function chat(one: Handle, other: Handle, lines: Line[]): Scene['play'] {
   return async (stage) => {
@@ -33,7 +38,7 @@ export function chat(one: Handle, other: Handle, lines: Line[]): Scene['play'] {
     const { id } = await stage.call(one, 'openConversation', { body: { userId: ids[other] } });
     for (const line of lines) {
       if (!Array.isArray(line)) {
-        await stage.wait(timings.replyWaitMs, async (request) => modelOutput(request, line));
+        await selfWrites(stage, line);
         continue;
       }
       const [speaker, sent] = line;

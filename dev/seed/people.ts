@@ -1,9 +1,20 @@
 import { createAccount } from '@meanwhile/backend/src/features/accounts/signUp';
-import sharp from 'sharp';
 import { drawAvatar } from './art/avatars';
 import { addressOf, cast, handles, type Handle } from './cast';
+import { drawing } from './media';
 import { daysAgo, scene } from './scene';
 import type { Stage } from './stage';
+
+const bios: Record<Handle, string> = {
+  maya: 'Potter behind the blue door on Dock Street. Wheel class on Saturdays. Wobbly is welcome.',
+  theo: 'Beginner at pottery, bread, the oud and Spanish. Expert at signing up for things.',
+  ines: 'I run Café Andorinha. Strong coffee, warm pastéis, dogs served first.',
+  kofi: 'Baker on Mill Lane. Awake since three. The rye is gone by nine.',
+  yuna: 'Mountain guide. Early starts, light packs, big views.',
+  omar: 'I play and teach the oud. Slowly first.',
+  greta: 'Retired librarian. I now keep dahlias in order instead.',
+  sami: 'learning the oud. my cat is not a fan',
+};
 
 const follows: Record<Handle, Handle[]> = {
   maya: ['theo', 'ines', 'kofi', 'yuna', 'omar'],
@@ -34,11 +45,8 @@ async function join(stage: Stage, handle: Handle): Promise<void> {
   });
   stage.ids[handle] = user.id;
 
-  const picture = await sharp(Buffer.from(drawAvatar(handle)))
-    .png()
-    .toBuffer();
-  const upload = await stage.upload(handle, picture);
-  await stage.call(handle, 'updateMe', { body: { avatarUploadId: upload.id } });
+  const upload = await drawing(() => drawAvatar(handle))(stage, handle);
+  await stage.call(handle, 'updateMe', { body: { avatarUploadId: upload.id, bio: bios[handle] } });
 }
 
 async function findFriends(stage: Stage, handle: Handle): Promise<void> {
@@ -52,7 +60,7 @@ async function findFriends(stage: Stage, handle: Handle): Promise<void> {
 
 export const people = [
   scene(daysAgo(30, '12:00'), async (stage) => {
-    for (const handle of handles) await join(stage, handle);
+    await Promise.all(handles.map((handle) => join(stage, handle)));
     for (const handle of handles) await findFriends(stage, handle);
   }),
 ];

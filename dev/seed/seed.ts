@@ -1,12 +1,22 @@
 import { sql, type Database } from '@meanwhile/backend/src/db/database';
 import { activity } from './activity';
 import { conversations } from './conversations';
+import { latestPosts } from './latestPosts';
 import { notifications } from './notifications';
+import { olderPosts } from './olderPosts';
 import { people } from './people';
 import { selves } from './selves';
 import { Stage, type SeedDependencies } from './stage';
 
-const scenes = [...people, ...conversations, ...selves, ...activity, ...notifications];
+const scenes = [
+  ...people,
+  ...conversations,
+  ...selves,
+  ...activity,
+  ...notifications,
+  ...olderPosts,
+  ...latestPosts,
+];
 
 export async function seedIfEmpty(dependencies: SeedDependencies, db: Database): Promise<void> {
   if (await db.first(sql`SELECT id FROM users LIMIT 1`)) return;

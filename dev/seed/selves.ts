@@ -34,6 +34,8 @@ const kofi = setsUpSelf('kofi', {
     'Come early. The rye is gone by nine.',
     'Every bad loaf is still good toast.',
   ],
+  autoComment: true,
+  greeter: true,
 });
 
 const yuna = setsUpSelf('yuna', {
@@ -44,6 +46,7 @@ const yuna = setsUpSelf('yuna', {
     'Easy trail, big view. Go.',
     'Rain tomorrow. The hill will wait.',
   ],
+  autoComment: true,
 });
 
 const omar = setsUpSelf('omar', {

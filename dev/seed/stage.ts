@@ -50,12 +50,12 @@ export class Stage {
     return routeHandlers[name](this.ctx, call as never);
   }
 
-  async upload(who: Handle, content: Buffer): Promise<Upload> {
+  async upload(who: Handle, content: Buffer, posterId?: string): Promise<Upload> {
     const folder = await mkdtemp(path.join(tmpdir(), 'meanwhile-seed-'));
     const file = path.join(folder, 'upload');
     try {
       await writeFile(file, content);
-      return await storeUpload(this.ctx, this.ids[who], file);
+      return await storeUpload(this.ctx, this.ids[who], file, '', posterId);
     } finally {
       await rm(folder, { recursive: true });
     }

@@ -1,21 +1,7 @@
+import { gradient, repeat, scatter } from './drawing';
+
 const width = 1600;
 const height = 1200;
-
-function gradient(id: string, colors: string[]): string {
-  const stops = colors.map(
-    (color, at) => `<stop offset="${at / (colors.length - 1)}" stop-color="${color}"/>`,
-  );
-  return `<linearGradient id="${id}" x2="0" y2="1">${stops.join('')}</linearGradient>`;
-}
-
-function repeat(count: number, draw: (index: number) => string): string {
-  return Array.from({ length: count }, (_, index) => draw(index)).join('');
-}
-
-/** From 0 to 1. It looks random, and is the same on every run. */
-function scatter(index: number): number {
-  return Math.abs(Math.sin(index * 127.1 + 3) * 43_758.5) % 1;
-}
 
 function ridge(horizon: number, rise: number, phase: number, color: string): string {
   const points = repeat(81, (step) => {
