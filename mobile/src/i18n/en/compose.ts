@@ -28,7 +28,7 @@ export const compose = {
   audience: { public: 'Everyone', followers: 'Followers', close_friends: 'Close friends' },
   audienceHint: {
     public: 'Anyone on Meanwhile',
-    followers: 'Only people who follow you',
+    followers: 'Your followers and close friends',
     close_friends: 'Only people on your list',
   },
   hideFrom: 'Hide from…',
