@@ -11,6 +11,7 @@ import {
   write,
 } from '../support/chat';
 import { expect, test } from '../support/fixtures';
+import { openTab } from '../support/phone';
 
 test('typing shows, and a message is read only while its chat is open', async ({
   world,
@@ -79,6 +80,7 @@ test('messages written offline survive a reload, and go once and in order', asyn
   await phone.waitForFunction(() => Object.values(localStorage).join().includes('isKept'));
   await write(phone, 'Three');
   await phone.reload();
+  await openTab(phone, 'Messages');
   await openChat(phone, 'Maya Rao');
   await expect(bubble(phone, ', pending: ')).toHaveCount(3);
 
@@ -165,6 +167,7 @@ test('a draft is kept, and one over the limit says so and is not cut', async ({ 
 
   await button(maya, 'Back').click();
   await maya.reload();
+  await openTab(maya, 'Messages');
   await expect(row(maya, 'Omar Haddad')).toContainText('Draft');
   await openChat(maya, 'Omar Haddad');
   await expect(composer(maya)).toHaveValue(draft);

@@ -1,6 +1,7 @@
 import { timings } from '@meanwhile/contract';
 import { bubble, button, openChat, question, robinAsksMaya, row, write } from '../support/chat';
 import { expect, test, type Phone } from '../support/fixtures';
+import { openTab } from '../support/phone';
 
 const countdown = (phone: Phone) =>
   phone.getByRole('progressbar', { name: /^Replies in \d:\d\d$/ });
@@ -72,6 +73,7 @@ test('a takeover lasts through messages and a reload, until the thread is handed
   await robin.send(thread, 'Oh, hello!');
   await world.skip(timings.replyWaitMs);
   await maya.reload();
+  await openTab(maya, 'Messages');
   await expect(row(maya, 'Robin Ellis')).toContainText(/Taken over.*Oh, hello!/);
 
   await openChat(maya, 'Robin Ellis');

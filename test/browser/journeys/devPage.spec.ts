@@ -1,10 +1,14 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from '../support/fixtures';
+import { openTab } from '../support/phone';
 
 const laptop = { viewport: { width: 1280, height: 800 } };
 
 async function openDesk(page: Page) {
   await page.goto('/');
+  await page.locator('iframe').first().waitFor();
+  for (const frame of await page.locator('iframe').all())
+    await openTab(frame.contentFrame(), 'Messages');
   return {
     page,
     owner: page.frameLocator('[title="Owner’s phone"]'),
@@ -19,7 +23,7 @@ test('two phones and the panel show the core job on one laptop screen', async ({
   await expect(page.getByRole('figure').first()).toBeInViewport({ ratio: 1 });
   await expect(page.getByRole('region', { name: 'Model' })).toContainText('stand-in');
 
-  await visitor.getByText('Maya Rao').click();
+  await visitor.getByRole('button', { name: /^Maya Rao/ }).click();
   await visitor.getByRole('textbox', { name: 'Message' }).fill('How much do mugs cost?');
   await visitor.getByRole('button', { name: 'Send', exact: true }).click();
   await expect(owner.getByText(/Replies in \d:\d\d/)).toBeVisible();
@@ -32,6 +36,8 @@ test('two phones and the panel show the core job on one laptop screen', async ({
 test('the panel switches one phone’s login and shows its sign-in code', async ({ openPage }) => {
   const { page, owner, visitor, visitorControls } = await openDesk(await openPage(laptop));
   await visitorControls.getByLabel('Test login').selectOption('Kofi Mensah');
+  await expect(visitor.getByRole('tab', { name: 'Flow', selected: true })).toBeVisible();
+  await openTab(visitor, 'Messages');
   await expect(visitor.getByText('Open until 6 today.')).toBeVisible();
 
   await visitorControls.getByRole('button', { name: 'Sign up afresh' }).click();
@@ -41,7 +47,7 @@ test('the panel switches one phone’s login and shows its sign-in code', async 
   await visitor.getByLabel('Sign-in code').fill(code);
 
   await expect(visitor.getByText('When were you born?')).toBeVisible();
-  await expect(owner.getByText('Theo Marsh')).toBeVisible();
+  await expect(owner.getByRole('button', { name: /^Theo Marsh/ })).toBeVisible();
 });
 
 test('a phone that goes offline neither sends nor receives', async ({ openPage, world }) => {
@@ -61,7 +67,7 @@ test('a phone that goes offline neither sends nor receives', async ({ openPage, 
       const fetched = fetch(`${url}/health`).then(Boolean, () => false);
       return Promise.all([fetched, succeeds(request, 'load'), succeeds(socket, 'open')]);
     }, world.site.url);
-  await expect(visitor.getByText('Maya Rao')).toBeVisible();
+  await expect(visitor.getByRole('button', { name: /^Maya Rao/ })).toBeVisible();
 
   await offlineSwitch.click();
   expect(await reachesServer()).toEqual([false, false, false]);
@@ -76,7 +82,7 @@ test('a phone that goes offline neither sends nor receives', async ({ openPage, 
 
 test('at phone width the panel is behind a handle clear of the app', async ({ openPage }) => {
   const { page, owner } = await openDesk(await openPage());
-  await expect(owner.getByText('Theo Marsh')).toBeVisible();
+  await expect(owner.getByRole('button', { name: /^Theo Marsh/ })).toBeVisible();
 
   const handle = page.getByRole('button', { name: 'Dev panel' });
   const handleEnd = await handle.evaluate((element) => element.getBoundingClientRect().bottom);

@@ -2,15 +2,14 @@ import { follow } from '../../api/notifications/steps';
 import { bubble, composer, write } from '../support/chat';
 import { expect, test } from '../support/fixtures';
 import { awaitPushes, banner, bell, expectBanner } from '../support/notifications';
-import { ask, button, newOwner, selfTab } from '../support/self';
+import { ask, button, newOwner } from '../support/self';
 
 test('notifications arrive live, open their subjects, and stay readable offline', async ({
   world,
   openPhone,
 }) => {
   const owner = await newOwner(world);
-  const phone = await openPhone(owner);
-  await selfTab(phone).click();
+  const phone = await openPhone(owner, 'Flow');
   for (const fan of ['kofi', 'yuna', 'theo'] as const) await follow(await world.person(fan), owner);
   await ask(world, 'greta', owner, 'Where can I park my van?');
   await expect(bell(phone)).toHaveAccessibleName('Notifications, 2 new');

@@ -1,12 +1,11 @@
 import { follow, tellOfMissedCall } from '../../api/notifications/steps';
 import { expect, shoot, test } from '../support/fixtures';
 import { awaitPushes, bell, expectBanner, openNotifications } from '../support/notifications';
-import { button, selfTab } from '../support/self';
+import { button } from '../support/self';
 
 test('notifications', async ({ world, openPhone }) => {
   const [maya, theo] = await Promise.all([world.person('maya'), world.person('theo')]);
-  const phone = await openPhone(maya);
-  await selfTab(phone).click();
+  const phone = await openPhone(maya, 'Flow');
   await expect(bell(phone)).toHaveAccessibleName(/new$/);
   await shoot(phone, 'notifications-bell');
 

@@ -6,7 +6,7 @@ import {
   type Page,
 } from '@playwright/test';
 import { createTestDatabase } from '../../support/database';
-import { launchApp, pageStorage, phoneStorage, type Phone } from './phone';
+import { launchApp, pageStorage, phoneStorage, type Phone, type TabName } from './phone';
 import { addSafeArea } from './shoot';
 import { serveSite } from './site';
 import { World, type Someone } from './world';
@@ -19,7 +19,7 @@ interface Fixtures {
   /** A page in a browser profile of its own. Anything wrong in its console fails the test. */
   openPage(options?: BrowserContextOptions): Promise<Page>;
   /** The app, signed in as a seeded handle or as `await world.signUp()`, or else signed out. */
-  openPhone(who?: Someone): Promise<Phone>;
+  openPhone(who?: Someone, tab?: TabName): Promise<Phone>;
 }
 
 const refusedOrOffline =
@@ -66,10 +66,10 @@ export const test = base.extend<Fixtures>({
   },
 
   async openPhone({ openPage, world }, use, { project }) {
-    await use(async (who) => {
+    await use(async (who, tab = 'Messages') => {
       const page = await openPage({ storageState: await phoneStorage(world, who) });
       if (project.name === 'screens') await addSafeArea(page);
-      return launchApp(page);
+      return launchApp(page, who && tab);
     });
   },
 });

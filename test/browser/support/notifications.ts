@@ -2,13 +2,14 @@ import { pushDelayMs } from '@meanwhile/backend/src/features/notifications/push/
 import { findRecipient } from '@meanwhile/backend/src/features/notifications/push/repository';
 import type { TestPerson } from '../../support/person';
 import { expect, type Phone, type World } from './fixtures';
-import { button, selfTab } from './self';
+import { openTab } from './phone';
+import { button } from './self';
 
 export const bell = (phone: Phone) => button(phone, /^Notifications/);
 export const banner = (phone: Phone) => phone.getByRole('complementary', { name: 'Push' });
 
 export async function openNotifications(phone: Phone): Promise<void> {
-  await selfTab(phone).click();
+  await openTab(phone, 'Flow');
   await bell(phone).click();
 }
 

@@ -1,17 +1,24 @@
 import { startSession } from '@meanwhile/backend/src/features/accounts/sessions';
 import { storageKey, type PhoneSwitch } from '@meanwhile/dev/device/phoneMemory';
 import type { Permission } from '@meanwhile/mobile/src/device/permissions';
-import type { Page } from '@playwright/test';
+import type { TabRoutes } from '@meanwhile/mobile/src/navigation/routes';
+import type { FrameLocator, Page } from '@playwright/test';
 import type { Someone, World } from './world';
 
 /** A page that holds the app alone. */
 export interface Phone extends Page {
   goOffline(): Promise<void>;
   goOnline(): Promise<void>;
+  openLink(url: string): Promise<void>;
   showPushes(): Promise<void>;
   deny(permission: Permission): Promise<void>;
   allow(permission: Permission): Promise<void>;
 }
+
+export type TabName = keyof TabRoutes;
+
+export const openTab = (phone: Page | FrameLocator, tab: TabName) =>
+  phone.getByRole('tab', { name: tab }).click();
 
 const name = 'test';
 
@@ -41,18 +48,20 @@ export async function phoneStorage(world: World, who?: Someone) {
   return pageStorage(world, localStorage);
 }
 
-export async function launchApp(page: Page): Promise<Phone> {
-  const turn = (phoneSwitch: PhoneSwitch, isOn: boolean) =>
+export async function launchApp(page: Page, tab: TabName = 'Flow'): Promise<Phone> {
+  const turn = (slot: PhoneSwitch | 'link', to: boolean | string) =>
     page.evaluate(
       ({ key, value }) => {
         localStorage.setItem(key, value);
         dispatchEvent(new StorageEvent('storage'));
       },
-      { key: storageKey(name, phoneSwitch), value: String(isOn) },
+      { key: storageKey(name, slot), value: String(to) },
     );
 
   await page.goto(`/phone.html?phone=${name}`);
+  if (tab !== 'Flow') await openTab(page, tab);
   return Object.assign(page, {
+    openLink: (url: string) => turn('link', url),
     goOffline: () => turn('offline', true),
     goOnline: () => turn('offline', false),
     showPushes: () => turn('hold-push', false),
