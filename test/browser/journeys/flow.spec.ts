@@ -1,15 +1,19 @@
 import { timings } from '@meanwhile/contract';
 import { addressOf } from '@meanwhile/dev/seed/cast';
-import { photo, sheetRow } from '../support/attachments';
+import { clip, photo, sheetRow } from '../support/attachments';
 import { expect, test, type Phone } from '../support/fixtures';
 import { card, drag, feedTab, newFollower, publish, reaction, replyField } from '../support/flow';
 import { onboarding } from '../support/onboarding';
 import { openTab } from '../support/phone';
 import { button, field } from '../support/self';
 
-async function startPost(phone: Phone, text: string): Promise<void> {
+async function startPost(phone: Phone, text: string, ...files: ReturnType<typeof photo>[]) {
   await button(phone, 'New post').click();
   await field(phone, 'Your post').fill(text);
+  if (!files.length) return;
+  const chooser = phone.waitForEvent('filechooser');
+  await button(phone, 'Library').click();
+  await (await chooser).setFiles(await Promise.all(files));
 }
 
 test('acceptance check 2: a 15-year-old gets no adult toggle and no restricted post', async ({
@@ -53,10 +57,7 @@ test('acceptance check 3: three photos swipe in place, without opening the post'
   openPhone,
 }) => {
   const phone = await openPhone(await world.signUp(), 'Flow');
-  await startPost(phone, 'Three evenings at the lake.');
-  const chooser = phone.waitForEvent('filechooser');
-  await button(phone, 'Library').click();
-  await (await chooser).setFiles(await Promise.all([photo(), photo(), photo()]));
+  await startPost(phone, 'Three evenings at the lake.', photo(), photo(), photo());
   await button(phone, 'Post').click();
 
   const post = card(phone, 'Three evenings');
@@ -83,6 +84,14 @@ test('acceptance check 3: three photos swipe in place, without opening the post'
   await button(phone, 'Go to Flow').click();
   await expect(phone.getByRole('article').first()).toBeVisible();
   await expect(post).toBeHidden();
+
+  await startPost(phone, 'And the water moving.', clip());
+  await button(phone, 'Post').click();
+  const video = card(phone, 'water moving').locator('video');
+  await expect(video).toHaveJSProperty('paused', false);
+  await expect(video).toHaveJSProperty('muted', true);
+  await openTab(phone, 'Messages');
+  await expect(phone.locator('video')).toHaveCount(0);
 });
 
 test('acceptance check 4: a post hidden from one follower reaches the other', async ({

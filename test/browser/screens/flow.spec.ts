@@ -11,7 +11,8 @@ test('Flow and Saved', async ({ openPhone }) => {
   await reaction(first, 'Like').check();
   await reaction(first, 'Save').check();
   await shoot(phone, 'flow');
-  await phone.mouse.wheel(0, 700);
+  await first.hover();
+  await phone.mouse.wheel(0, 1100);
   await shoot(phone, 'flow-further');
   await openTab(phone, 'Flow');
   await button(first, 'Post options').click();

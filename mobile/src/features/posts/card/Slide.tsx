@@ -30,8 +30,12 @@ function SilentClip({ postId, media }: Omit<Props, 'isCurrent'>): ReactElement |
   const isOnScreen = useContext(InViewContext).includes(postId);
   const isInFront = useIsInView();
   const isOnline = useIsOnline();
-  const [hasFailed, setFailed] = useState(false);
-  if (!isOnScreen || !isInFront || !isOnline || hasFailed) return null;
+  return isOnScreen && isInFront && isOnline ? <Loop media={media} /> : null;
+}
+
+function Loop({ media }: { media: Media }): ReactElement | null {
+  const [state, setState] = useState<'loading' | 'ready' | 'failed'>('loading');
+  if (state === 'failed') return null;
   return (
     <Video
       url={media.url}
@@ -39,7 +43,9 @@ function SilentClip({ postId, media }: Omit<Props, 'isCurrent'>): ReactElement |
       fit="cover"
       muted
       repeat
-      onError={() => setFailed(true)}
+      paused={state === 'loading'}
+      onLoad={() => setState('ready')}
+      onError={() => setState('failed')}
     />
   );
 }

@@ -20,7 +20,7 @@ import { InViewContext } from './InViewContext';
 import type { ListQuery } from './useEntries';
 
 const SHORTEST_ROW = 120;
-const viewability = { itemVisiblePercentThreshold: 55 };
+const viewability = { itemVisiblePercentThreshold: 55, minimumViewTime: 250 };
 
 export interface ListHandle {
   scrollToTop(): void;
