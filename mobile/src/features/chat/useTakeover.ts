@@ -1,6 +1,7 @@
 import { useReason } from '../../api/useReason';
 import { useAppDispatch } from '../../app/hooks';
 import { useToast } from '../../components/useToast';
+import { commentThreadsApi } from '../self/commentThreadsApi';
 import { useStillRunning } from '../self/useStillRunning';
 import { conversationChanged } from './state/cache';
 import { chatApi } from './state/chatApi';
@@ -12,14 +13,27 @@ export interface Takeover {
   isPending: boolean;
 }
 
-/** A failure goes to a toast, unless a sheet that would cover it passes `onFailure`. */
-export function useTakeover(threadId: string, onFailure?: (message: string) => void): Takeover {
+const { takeOverComments, handBackComments } = commentThreadsApi.endpoints;
+const endpoints = {
+  dm: chatApi.endpoints,
+  comment: { takeOver: takeOverComments, handBack: handBackComments },
+};
+
+/**
+ * `threadId` names a conversation, or for `comment` a top-level comment on your own post.
+ * A failure goes to a toast, unless a sheet that would cover it passes `onFailure`.
+ */
+export function useTakeover(
+  threadId: string,
+  onFailure?: (message: string) => void,
+  trigger: keyof typeof endpoints = 'dm',
+): Takeover {
   const dispatch = useAppDispatch();
   const toast = useToast();
   const reasonFor = useReason();
   const stillRunning = useStillRunning();
-  const [requestTakeOver, takingOver] = chatApi.useTakeOverMutation();
-  const [requestHandBack, handingBack] = chatApi.useHandBackMutation();
+  const [requestTakeOver, takingOver] = endpoints[trigger].takeOver.useMutation();
+  const [requestHandBack, handingBack] = endpoints[trigger].handBack.useMutation();
   const say = onFailure ?? toast.error;
 
   return {

@@ -20,6 +20,9 @@ export const activityApi = api
         ...fromRoute('markSummarySeen'),
         invalidatesTags: ['AwaySummary'],
       }),
+      deleteGreeting: build.mutation<void, string>(
+        fromRoute('deleteGreeting', (id: string) => ({ params: { id } })),
+      ),
       dismissNeedsYou: build.mutation<void, string>({
         ...fromRoute('dismissNeedsYou', (id: string) => ({ params: { id } })),
         invalidatesTags: ['Activity'],
@@ -31,5 +34,6 @@ export const {
   useListActivityInfiniteQuery,
   useGetAwaySummaryQuery,
   useMarkSummarySeenMutation,
+  useDeleteGreetingMutation,
   useDismissNeedsYouMutation,
 } = activityApi;

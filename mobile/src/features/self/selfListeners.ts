@@ -1,9 +1,11 @@
 import { serverEvent } from '../../api/serverEvents';
 import type { Listen } from '../../app/storeTypes';
 import { conversationChanged } from '../chat/state/cache';
+import { posts } from '../posts/state/posts';
 import { forgetReply, showTakeover } from './activity/changeEntries';
 import { activityApi } from './activityApi';
 import { agentConfirmed } from './agentApi';
+import { commentThreadsApi } from './commentThreadsApi';
 
 export function selfListeners(listen: Listen): void {
   listen({
@@ -18,8 +20,10 @@ export function selfListeners(listen: Listen): void {
 
   listen({
     actionCreator: serverEvent('thread:changed'),
-    effect: ({ payload }, { dispatch }) =>
-      dispatch(showTakeover(payload.threadId, payload.takenOver)),
+    effect({ payload }, { dispatch }) {
+      dispatch(showTakeover(payload.threadId, payload.takenOver));
+      dispatch(commentThreadsApi.util.invalidateTags(['CommentThreads']));
+    },
   });
 
   listen({
@@ -32,5 +36,15 @@ export function selfListeners(listen: Listen): void {
   listen({
     actionCreator: serverEvent('message:deleted'),
     effect: ({ payload }, { dispatch }) => dispatch(forgetReply(payload.messageId)),
+  });
+
+  listen({
+    actionCreator: posts.actions.removed,
+    effect: ({ payload }, { dispatch }) => dispatch(forgetReply(payload)),
+  });
+
+  listen({
+    matcher: activityApi.endpoints.deleteGreeting.matchFulfilled,
+    effect: ({ meta }, { dispatch }) => dispatch(forgetReply(meta.arg.originalArgs)),
   });
 }

@@ -18,17 +18,17 @@ import { DeleteReplySheet } from './DeleteReplySheet';
 import { EntryCard } from './EntryCard';
 import { EntryMenu } from './EntryMenu';
 import { buildFeed, type FeedRow } from './feed';
+import { GreetingCard } from './GreetingCard';
 import { NoActivity } from './NoActivity';
 import { SilenceLine } from './SilenceLine';
 import { TeachSheet } from './TeachSheet';
+import { hasThread, type ThreadEntry } from './threadEntry';
 import { useMarkSeenOnLeaving } from './useMarkSeenOnLeaving';
 
 const SHORTEST_ROW = 52;
 
-interface OpenSheet {
-  name: 'menu' | 'teach' | 'delete';
-  entry: AgentAction;
-}
+type OpenSheet =
+  { name: 'menu' | 'teach'; entry: ThreadEntry } | { name: 'delete'; entry: AgentAction };
 
 export function ActivityFeed({ agent }: { agent: Agent }): ReactElement {
   const { t } = useTranslation();
@@ -64,6 +64,8 @@ export function ActivityFeed({ agent }: { agent: Agent }): ReactElement {
     if (row.kind === 'away') return <AwayTitle answered={row.answered} waiting={row.waiting} />;
     if (row.kind === 'earlier') return <SectionTitle title={t('self.activity.title')} />;
     const { entry } = row;
+    if (!hasThread(entry))
+      return <GreetingCard entry={entry} onDelete={() => setSheet({ name: 'delete', entry })} />;
     if (entry.silence && !entry.needsYou)
       return <SilenceLine entry={entry} silence={entry.silence} />;
     return (

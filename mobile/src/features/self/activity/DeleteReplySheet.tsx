@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { useToast } from '../../../components/useToast';
-import { useDeleteMessage } from '../../chat/useDeleteMessage';
+import { useDeleteReply } from './useDeleteReply';
 
 interface Props {
   entry: AgentAction;
@@ -13,12 +13,12 @@ interface Props {
 export function DeleteReplySheet({ entry, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const toast = useToast();
-  const { outputMessageId: messageId, threadId, person } = entry;
-  const { remove, isPending, failure } = useDeleteMessage(threadId);
+  const { outputMessageId: messageId, trigger, person } = entry;
+  const { remove, isPending, failure } = useDeleteReply(entry);
 
   async function confirm(): Promise<void> {
     if (!messageId || !(await remove(messageId))) return;
-    toast.show(t('self.entry.deleted'));
+    toast.show(t(`self.deletion.${trigger}.done`));
     onClose();
   }
 
@@ -26,8 +26,8 @@ export function DeleteReplySheet({ entry, onClose }: Props): ReactElement {
     <ConfirmSheet
       visible
       danger
-      title={t('self.entry.deleteTitle')}
-      message={t('self.entry.deleteMessage', { name: person.displayName })}
+      title={t(`self.deletion.${trigger}.title`)}
+      message={t(`self.deletion.${trigger}.message`, { name: person?.displayName })}
       confirmLabel={t('common.delete')}
       loading={isPending}
       error={failure}

@@ -1,4 +1,3 @@
-import type { AgentAction } from '@meanwhile/contract';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import type { ReactElement } from 'react';
@@ -9,20 +8,20 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Row';
-import { Stack } from '../../../components/Stack';
 import { Tag } from '../../../components/Tag';
 import { Tappable } from '../../../components/Tappable';
-import { Text } from '../../../components/Text';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { makeStyles } from '../../../theme/makeStyles';
 import { sizes } from '../../../theme/tokens';
 import { EntryOutcome } from './EntryOutcome';
 import { EntryQuestion } from './EntryQuestion';
+import { EntryTitle } from './EntryTitle';
 import { TakeoverButton } from './TakeoverButton';
+import type { ThreadEntry } from './threadEntry';
 import { useAgo } from './useAgo';
+import { useOpenThread } from './useOpenThread';
 
 interface Props {
-  entry: AgentAction;
+  entry: ThreadEntry;
   onOptions(): void;
   onTeach(): void;
 }
@@ -30,7 +29,7 @@ interface Props {
 export function EntryCard({ entry, onOptions, onTeach }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const navigation = useAppNavigation();
+  const open = useOpenThread(entry);
   const isNarrow = useWindowDimensions().width < sizes.narrowScreen;
   const ago = useAgo(entry.createdAt);
   const { displayName: name, avatarUrl } = entry.person;
@@ -44,25 +43,18 @@ export function EntryCard({ entry, onOptions, onTeach }: Props): ReactElement {
     <Card role="article" gap="sm">
       <Row>
         <Tappable
-          aria-label={t('self.activity.openThread', { name, ago })}
-          onPress={() => navigation.navigate('Chat', { conversationId: entry.threadId })}
+          aria-label={t(`self.activity.openThread.${entry.trigger}`, { name, ago })}
+          onPress={open}
           style={styles.person}
         >
           <Avatar name={name} url={avatarUrl} size="sm" />
-          <Stack grow>
-            <Text variant="strong" numberOfLines={1}>
-              {name}
-            </Text>
-            <Text variant="caption" tone="muted" numberOfLines={1}>
-              {t(`self.activity.when.${entry.trigger}`, { ago })}
-            </Text>
-          </Stack>
+          <EntryTitle entry={entry} />
         </Tappable>
         {!isNarrow && flag}
         <IconButton
           icon={Ellipsis}
           variant="ghost"
-          label={t('self.activity.options', { name })}
+          label={t(`self.activity.options.${entry.trigger}`, { name })}
           onPress={onOptions}
           style={styles.options}
         />

@@ -1,4 +1,3 @@
-import type { AgentAction } from '@meanwhile/contract';
 import FlagOff from 'lucide-react-native/icons/flag-off';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import Hand from 'lucide-react-native/icons/hand';
@@ -11,12 +10,13 @@ import { useReason } from '../../../api/useReason';
 import { Notice } from '../../../components/Notice';
 import { Sheet } from '../../../components/Sheet';
 import { SheetRow } from '../../../components/SheetRow';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useTakeover } from '../../chat/useTakeover';
 import { useDismissNeedsYouMutation } from '../activityApi';
+import type { ThreadEntry } from './threadEntry';
+import { useOpenThread } from './useOpenThread';
 
 interface Props {
-  entry: AgentAction;
+  entry: ThreadEntry;
   onTeach(): void;
   onDelete(): void;
   onClose(): void;
@@ -24,10 +24,10 @@ interface Props {
 
 export function EntryMenu({ entry, onTeach, onDelete, onClose }: Props): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
+  const openThread = useOpenThread(entry);
   const reasonFor = useReason();
   const [failure, setFailure] = useState<string>();
-  const takeover = useTakeover(entry.threadId, setFailure);
+  const takeover = useTakeover(entry.threadId, setFailure, entry.trigger);
   const [dismissNeedsYou, dismissal] = useDismissNeedsYouMutation();
   const handover = entry.takenOver ? 'handBack' : 'takeOver';
   // The sheet stays until the server has answered, since it is where a failure shows.
@@ -35,7 +35,7 @@ export function EntryMenu({ entry, onTeach, onDelete, onClose }: Props): ReactEl
 
   function open(): void {
     onClose();
-    navigation.navigate('Chat', { conversationId: entry.threadId });
+    openThread();
   }
 
   async function changeHands(): Promise<void> {
@@ -53,7 +53,7 @@ export function EntryMenu({ entry, onTeach, onDelete, onClose }: Props): ReactEl
       {failure ? <Notice tone="danger" message={failure} /> : null}
       <SheetRow
         icon={MessageCircle}
-        title={t('self.entry.open')}
+        title={t(`self.entry.open.${entry.trigger}`)}
         disabled={isBusy}
         onPress={open}
       />
@@ -69,7 +69,7 @@ export function EntryMenu({ entry, onTeach, onDelete, onClose }: Props): ReactEl
       <SheetRow
         icon={entry.takenOver ? Undo2 : Hand}
         title={t(`chat.takeover.${handover}`)}
-        subtitle={t(`chat.takeover.${handover}Hint`)}
+        subtitle={t(entry.takenOver ? 'chat.takeover.handBackHint' : 'self.entry.takeOverHint')}
         disabled={isBusy}
         onPress={changeHands}
       />
@@ -86,8 +86,8 @@ export function EntryMenu({ entry, onTeach, onDelete, onClose }: Props): ReactEl
         <SheetRow
           icon={Trash}
           tone="danger"
-          title={t('self.entry.delete')}
-          subtitle={t('self.entry.deleteHint')}
+          title={t(`self.deletion.${entry.trigger}.action`)}
+          subtitle={t(`self.deletion.${entry.trigger}.hint`)}
           disabled={isBusy}
           onPress={onDelete}
         />

@@ -19,13 +19,13 @@ export function EntryOutcome({ entry }: { entry: AgentAction }): ReactElement {
   const styles = useStyles();
   const { silence, reply, sources, person } = entry;
 
-  if (silence) return <SilenceReason silence={silence} name={person.displayName} />;
+  if (silence && person) return <SilenceReason silence={silence} name={person.displayName} />;
   if (reply === null) {
     return (
       <Row gap="sm">
         <Icon icon={Trash} size="sm" tone="muted" />
         <Text variant="small" tone="muted">
-          {t('self.activity.replyDeleted')}
+          {t(`self.activity.replyDeleted.${entry.trigger}`)}
         </Text>
       </Row>
     );

@@ -10,6 +10,7 @@ import { Icon, type Glyph } from '../../../components/Icon';
 import { Row } from '../../../components/Row';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
+import type { ThreadEntry } from './threadEntry';
 
 const QUESTION_LINES = 5;
 
@@ -22,11 +23,11 @@ const glyphs: Record<AgentAction['attachments'][number], Glyph> = {
   heard_voice: Mic,
 };
 
-export function EntryQuestion({ entry }: { entry: AgentAction }): ReactElement {
+export function EntryQuestion({ entry }: { entry: ThreadEntry }): ReactElement {
   const { t } = useTranslation();
   const { question, attachments } = entry;
   if (!question && attachments.length === 0) {
-    return <Text tone="muted">{t('self.activity.questionDeleted')}</Text>;
+    return <Text tone="muted">{t(`self.activity.questionDeleted.${entry.trigger}`)}</Text>;
   }
 
   return (

@@ -1,27 +1,25 @@
-import type { AgentAction, Silence } from '@meanwhile/contract';
+import type { Silence } from '@meanwhile/contract';
 import type { ReactElement } from 'react';
 import { Stack } from '../../../components/Stack';
 import { Tappable } from '../../../components/Tappable';
 import { Text } from '../../../components/Text';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { makeStyles } from '../../../theme/makeStyles';
 import { SilenceReason } from './SilenceReason';
+import type { ThreadEntry } from './threadEntry';
 import { useAgo } from './useAgo';
+import { useOpenThread } from './useOpenThread';
 
 interface Props {
-  entry: AgentAction;
+  entry: ThreadEntry;
   silence: Silence;
 }
 
 export function SilenceLine({ entry, silence }: Props): ReactElement {
   const styles = useStyles();
-  const navigation = useAppNavigation();
+  const open = useOpenThread(entry);
   const ago = useAgo(entry.createdAt);
   return (
-    <Tappable
-      onPress={() => navigation.navigate('Chat', { conversationId: entry.threadId })}
-      style={styles.line}
-    >
+    <Tappable onPress={open} style={styles.line}>
       <Stack grow>
         <SilenceReason silence={silence} name={entry.person.displayName} />
       </Stack>

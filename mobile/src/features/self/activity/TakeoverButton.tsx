@@ -1,19 +1,19 @@
-import type { AgentAction } from '@meanwhile/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useTakeover } from '../../chat/useTakeover';
+import type { ThreadEntry } from './threadEntry';
+import { useOpenThread } from './useOpenThread';
 
 /** Taking over a thread that needs you leads straight to it. */
-export function TakeoverButton({ entry }: { entry: AgentAction }): ReactElement {
+export function TakeoverButton({ entry }: { entry: ThreadEntry }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const { takenOver, threadId } = entry;
-  const { takeOver, handBack, isPending } = useTakeover(threadId);
+  const open = useOpenThread(entry);
+  const { takenOver, threadId, trigger } = entry;
+  const { takeOver, handBack, isPending } = useTakeover(threadId, undefined, trigger);
 
   async function takeOverAndOpen(): Promise<void> {
-    if (await takeOver()) navigation.navigate('Chat', { conversationId: threadId });
+    if (await takeOver()) open();
   }
 
   return (

@@ -1,4 +1,5 @@
 import type { AgentAction, AwaySummary } from '@meanwhile/contract';
+import { hasThread } from './threadEntry';
 
 export type FeedRow =
   | { kind: 'away'; key: string; answered: number; waiting: number }
@@ -9,7 +10,7 @@ export type FeedRow =
 export function buildFeed(entries: AgentAction[], summary?: AwaySummary): FeedRow[] {
   const { answered = 0, threadsNeedingYou: waiting = 0, needsYou = [] } = summary ?? {};
   const oldestNew = entries
-    .filter(({ silence }) => !silence)
+    .filter((entry) => !entry.silence && hasThread(entry))
     .slice(0, answered)
     .at(-1);
   const newEntries = oldestNew ? entries.slice(0, entries.indexOf(oldestNew) + 1) : [];
