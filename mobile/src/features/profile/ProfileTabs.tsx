@@ -39,7 +39,7 @@ export function ProfileTabs({
               onChange={setTab}
             />
           ) : (
-            <SectionTitle title={t(`profile.tabs.${tab}.title`)} />
+            profile.counts.posts > 0 && <SectionTitle title={t(`profile.tabs.${tab}.title`)} />
           )}
         </Stack>
       }
