@@ -30,7 +30,8 @@ test('acceptance check 2: a 15-year-old gets no adult toggle and no restricted p
   await app.giveName();
   await expect(app.heading('Add a photo')).toBeVisible();
   await expect(app.adultToggle).toBeHidden();
-  await app.button('Continue').click();
+  await app.button('Continue without a photo').click();
+  await expect(app.heading('Add a photo')).toBeHidden();
   await app.button('Skip').click();
   await expect(feedTab(teen, 'For you')).toBeChecked();
   await expect(teen.getByRole('article').first()).toBeVisible();

@@ -26,7 +26,9 @@ const refusedOrOffline =
   /^Failed to load resource: .*(status of (4\d\d|502)|ERR_INTERNET_DISCONNECTED)/;
 
 function watchConsole(context: BrowserContext, serverUrl: string, problems: string[]): void {
-  context.on('weberror', (failure) => problems.push(failure.error().stack ?? 'Uncaught error'));
+  context.on('weberror', (failure) =>
+    problems.push(failure.error().stack || failure.error().message),
+  );
   context.on('console', (line) => {
     if (!['error', 'warning'].includes(line.type())) return;
     const { url } = line.location();

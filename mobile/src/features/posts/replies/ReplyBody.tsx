@@ -1,4 +1,3 @@
-import type { Post } from '@meanwhile/contract';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +13,7 @@ import { usePost } from '../usePost';
 
 interface Props {
   replyId: string;
-  onAnswer(reply: Post): void;
+  onAnswer(): void;
 }
 
 export function ReplyBody({ replyId, onAnswer }: Props): ReactElement | null {
@@ -41,7 +40,7 @@ export function ReplyBody({ replyId, onAnswer }: Props): ReactElement | null {
           label={t('posts.replies.answer', { name })}
           count={reply.counts.replies}
           isBare
-          onPress={() => onAnswer(reply)}
+          onPress={onAnswer}
         />
       </Row>
     </Stack>
@@ -50,7 +49,6 @@ export function ReplyBody({ replyId, onAnswer }: Props): ReactElement | null {
 
 const useStyles = makeStyles(({ colors, radius, sizes, spacing }) => ({
   bySelf: {
-    marginBottom: spacing.sm,
     paddingHorizontal: spacing.md,
     paddingTop: spacing.sm,
     borderRadius: radius.row,

@@ -1,4 +1,3 @@
-import type { Post } from '@meanwhile/contract';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
@@ -32,7 +31,6 @@ export const ReplyThread = memo(function ReplyThread({
   );
   const unshown = (usePost(id)?.counts.replies ?? 0) - shownIds.length;
   const open = (postId: string): void => navigation.navigate('Post', { postId });
-  const carryOn = (answer: Post): void => (answer.counts.replies ? open(answer.id) : onAnswer(id));
 
   return (
     <Card style={styles.card}>
@@ -40,7 +38,7 @@ export const ReplyThread = memo(function ReplyThread({
       {shownIds.length > 0 && (
         <Stack style={styles.answers}>
           {shownIds.map((answerId) => (
-            <ReplyBody key={answerId} replyId={answerId} onAnswer={carryOn} />
+            <ReplyBody key={answerId} replyId={answerId} onAnswer={() => open(answerId)} />
           ))}
         </Stack>
       )}
@@ -59,8 +57,9 @@ export const ReplyThread = memo(function ReplyThread({
 const useStyles = makeStyles(({ colors, spacing }) => ({
   card: { paddingTop: spacing.md, paddingBottom: spacing.xs },
   answers: {
+    gap: spacing.sm,
     marginLeft: spacing.sm,
-    marginBottom: spacing.xs,
+    marginBottom: spacing.md,
     paddingLeft: spacing.md,
     borderLeftWidth: spacing.xxs,
     borderLeftColor: colors.border,
