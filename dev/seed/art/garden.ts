@@ -1,4 +1,4 @@
-import { dot, fill, glow, line, oval, picture, place, repeat, rounded, scatter } from './drawing';
+import { dot, fill, glow, line, picture, place, repeat, rounded, scatter } from './drawing';
 
 export function sprig(color: string): string {
   const leaf = fill('M0 0Q-19 -26 0 -54Q19 -26 0 0Z', color);
