@@ -12,6 +12,7 @@ import { Tag } from '../../../components/Tag';
 import { Tappable } from '../../../components/Tappable';
 import { makeStyles } from '../../../theme/makeStyles';
 import { sizes } from '../../../theme/tokens';
+import { useOpenProfile } from '../../profile/useOpenProfile';
 import { EntryOutcome } from './EntryOutcome';
 import { EntryQuestion } from './EntryQuestion';
 import { EntryTitle } from './EntryTitle';
@@ -30,9 +31,11 @@ export function EntryCard({ entry, onOptions, onTeach }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const open = useOpenThread(entry);
+  const openProfile = useOpenProfile();
   const isNarrow = useWindowDimensions().width < sizes.narrowScreen;
   const ago = useAgo(entry.createdAt);
   const { displayName: name, avatarUrl } = entry.person;
+  const attached = entry.attachments.map((kind) => t(`self.activity.attachments.${kind}`));
   const flag = entry.needsYou ? (
     <Tag tone="warning" label={t('common.needsYou')} />
   ) : (
@@ -43,8 +46,8 @@ export function EntryCard({ entry, onOptions, onTeach }: Props): ReactElement {
     <Card role="article" gap="sm">
       <Row>
         <Tappable
-          aria-label={t(`self.activity.openThread.${entry.trigger}`, { name, ago })}
-          onPress={open}
+          aria-label={t('profile.open', { name })}
+          onPress={() => openProfile(entry.person.id)}
           style={styles.person}
         >
           <Avatar name={name} url={avatarUrl} size="sm" />
@@ -60,7 +63,14 @@ export function EntryCard({ entry, onOptions, onTeach }: Props): ReactElement {
         />
       </Row>
       {isNarrow && flag}
-      <EntryQuestion entry={entry} />
+      <Tappable
+        aria-label={t(`self.activity.openThread.${entry.trigger}`, { name, ago })}
+        accessibilityHint={[...attached, entry.question].join('. ')}
+        onPress={open}
+        style={styles.question}
+      >
+        <EntryQuestion entry={entry} />
+      </Tappable>
       <EntryOutcome entry={entry} />
       {entry.isTaught && <Tag tone="accent" icon={GraduationCap} label={t('self.entry.taught')} />}
       {entry.needsYou && (
@@ -90,6 +100,12 @@ const useStyles = makeStyles(({ spacing }) => ({
     alignItems: 'center',
     gap: spacing.md,
     marginRight: spacing.sm,
+  },
+  question: {
+    minHeight: sizes.touch,
+    justifyContent: 'center',
+    marginVertical: -spacing.sm,
+    paddingVertical: spacing.sm,
   },
   options: { marginRight: -spacing.md },
   actions: { marginTop: spacing.xs },
