@@ -9,6 +9,8 @@ import { Row } from '../../../components/Row';
 import { SearchField } from '../../../components/SearchField';
 import { Sheet } from '../../../components/Sheet';
 import { Stack } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import { sizes } from '../../../theme/tokens';
 import { useSearch } from '../../people/useSearch';
 import { PeopleChoices } from './PeopleChoices';
 
@@ -41,7 +43,12 @@ export function HideFromSheet({ initial, onDone, onClose }: Props): ReactElement
     <Sheet visible title={t('compose.hideFrom')} footer={footer} onClose={onClose}>
       <Stack gap="sm" style={{ minHeight: height / 2 }}>
         <SearchField {...field} label={t('people.search')} placeholder={t('people.searchHint')} />
-        <Row wrap gap="xs">
+        <Row wrap gap="xs" style={{ minHeight: sizes.touch, alignContent: 'center' }}>
+          {!chosen.length && (
+            <Text variant="small" tone="muted">
+              {t('compose.hideFromHint')}
+            </Text>
+          )}
           {chosen.map((person) => (
             <Chip
               key={person.id}
