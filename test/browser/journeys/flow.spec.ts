@@ -14,6 +14,7 @@ async function startPost(phone: Phone, text: string, ...files: ReturnType<typeof
   const chooser = phone.waitForEvent('filechooser');
   await button(phone, 'Library').click();
   await (await chooser).setFiles(await Promise.all(files));
+  await expect(button(phone, /^Remove /)).toHaveCount(files.length);
 }
 
 test('acceptance check 2: a 15-year-old gets no adult toggle and no restricted post', async ({
