@@ -12,6 +12,7 @@ import { SectionTitle } from '../../../components/SectionTitle';
 import { Stack } from '../../../components/Stack';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { PeopleSkeleton } from '../../people/PeopleSkeleton';
+import { CommentThreadBar } from '../../self/CommentThreadBar';
 import { PostCard } from '../card/PostCard';
 import { EntryList, type ListHandle } from '../list/EntryList';
 import { useEntries } from '../list/useEntries';
@@ -55,6 +56,7 @@ export function Discussion({ post: { id, replyToId } }: { post: Post }): ReactEl
           />
         ) : null}
         <PostCard postId={id} onReply={() => answer(id)} />
+        {replyToId ? <CommentThreadBar commentId={id} /> : null}
         <SectionTitle title={t('posts.replies.title')} />
       </Stack>
     );

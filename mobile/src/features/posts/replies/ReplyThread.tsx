@@ -7,6 +7,7 @@ import { Card } from '../../../components/Card';
 import { Stack } from '../../../components/Stack';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { makeStyles } from '../../../theme/makeStyles';
+import { CommentThreadBar } from '../../self/CommentThreadBar';
 import { selectPost } from '../state/posts';
 import type { Entry } from '../state/readPosts';
 import { usePost } from '../usePost';
@@ -50,6 +51,7 @@ export const ReplyThread = memo(function ReplyThread({
           onPress={() => open(id)}
         />
       )}
+      <CommentThreadBar commentId={id} />
     </Card>
   );
 });
