@@ -2,6 +2,7 @@ import { api, byCursor, fromRoute } from '@meanwhile/mobile/src/api/api';
 import { cacheBounds } from '@meanwhile/mobile/src/api/offlineCache';
 import { appearanceChosen } from '@meanwhile/mobile/src/app/preferencesSlice';
 import { drafts } from '@meanwhile/mobile/src/features/chat/state/drafts';
+import { greetingApi } from '@meanwhile/mobile/src/features/profile/greetingApi';
 import { signOut } from '@meanwhile/mobile/src/features/session/sessionThunks';
 import { expect, it, onTestFinished, vi } from 'vitest';
 import { aUser, eventually, launch, signedInClient } from './client';
@@ -169,4 +170,19 @@ it('never trims what the person typed, and wipes it at sign-out', async () => {
 
   await next.dispatch(signOut());
   expect(device.diskText().includes('unsent')).toBe(false);
+});
+
+it('keeps a greeting only while it is shown, since its owner may withdraw it', async () => {
+  const { device, dispatch, flush, search, server, state, user } = await clientThatFinds();
+  const { greet } = greetingApi.endpoints;
+  server.answers.greet = () => ({ text: 'Welcome to the bakery' });
+  const visit = dispatch(greet.initiate(user.id));
+  expect((await visit).data?.text).toBe('Welcome to the bakery');
+  await search('y');
+  await flush();
+  expect(device.diskText()).toContain('Yuna');
+  expect(device.diskText()).not.toContain('bakery');
+
+  visit.unsubscribe();
+  await expect.poll(() => greet.select(user.id)(state()).data).toBeUndefined();
 });

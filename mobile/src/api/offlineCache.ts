@@ -4,7 +4,10 @@ import { z } from 'zod';
 import type { api } from './api';
 
 /** Raise this when the shape of a cached answer changes. Older caches are then dropped. */
-const VERSION = 4;
+const VERSION = 5;
+
+/** Endpoints whose answer may be withdrawn, and must not show again from an old copy. */
+const neverKept = new Set(['greet']);
 
 export const cacheBounds = { queries: 150, pages: 2, characters: 600_000 };
 
@@ -28,7 +31,7 @@ function firstPagesOf(data: unknown): unknown {
 /** The latest answers that fit. One whose refetch is failing or under way keeps its last data. */
 function worthKeeping(queries: Queries, trimmers: Trimmers): Record<string, unknown> {
   const latestFirst = Object.entries(queries)
-    .filter(([, query]) => query?.data !== undefined)
+    .filter(([, query]) => query?.data !== undefined && !neverKept.has(query.endpointName))
     .sort(([, a], [, b]) => (b?.fulfilledTimeStamp ?? 0) - (a?.fulfilledTimeStamp ?? 0))
     .slice(0, cacheBounds.queries);
 

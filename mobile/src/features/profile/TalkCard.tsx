@@ -7,7 +7,7 @@ import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { makeStyles } from '../../theme/makeStyles';
 import { AgentSummary } from './AgentSummary';
-import { useGreetQuery } from './greetingApi';
+import { greetingApi } from './greetingApi';
 import { useTalkToAgent } from './useTalkToAgent';
 
 interface Props {
@@ -20,7 +20,7 @@ export function TalkCard({ owner, agent: { name, openToChat } }: Props): ReactEl
   const { t } = useTranslation();
   const styles = useStyles();
   const talk = useTalkToAgent(owner);
-  const greeting = useGreetQuery(owner.id).currentData?.text;
+  const greeting = greetingApi.useGreetQuery(owner.id).currentData?.text;
   if (!openToChat && !greeting) return null;
 
   return (

@@ -1,7 +1,11 @@
 import { api, fromRoute } from '../../api/api';
 
-export const { useGreetQuery } = api.injectEndpoints({
+export const greetingApi = api.injectEndpoints({
   endpoints: (build) => ({
-    greet: build.query(fromRoute('greet', (id: string) => ({ params: { id } }))),
+    greet: build.query({
+      ...fromRoute('greet', (id: string) => ({ params: { id } })),
+      // The owner may withdraw a greeting between two visits.
+      keepUnusedDataFor: 0,
+    }),
   }),
 });
