@@ -18,6 +18,7 @@ export function aUser(handle: string): User {
     handle,
     displayName: handle,
     avatarUrl: null,
+    bio: '',
     birthDate: '1990-01-01',
     isAdultConfirmed: false,
     language: 'en',
