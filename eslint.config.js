@@ -22,6 +22,7 @@ const nativeOnly = {
     'react-native-linear-gradient',
     'react-native-nitro-*',
     'react-native-permissions',
+    'react-native-vision-camera',
     'react-native-webrtc',
   ],
 };

@@ -2,6 +2,7 @@ import type { Device } from '@meanwhile/mobile/src/device/device';
 import type { Permission } from '@meanwhile/mobile/src/device/permissions';
 import { Blur } from './Blur';
 import { calling } from './calling';
+import { Camera } from './Camera';
 import { DatePicker } from './DatePicker';
 import { documentPicker } from './documentPicker';
 import { Gradient } from './Gradient';
@@ -54,6 +55,7 @@ export const browserDevice: Device = {
   soundRecorder,
   soundPlayer,
   calling,
+  Camera,
   Blur,
   PullToRefresh,
   Gradient,

@@ -26,7 +26,14 @@ const measure: Record<PickedMedia['kind'], (src: string) => Promise<Measures>> =
   },
 };
 
-async function toMedia(file: File): Promise<PickedMedia> {
+export async function frameOf(video: HTMLVideoElement, name: string): Promise<File> {
+  const canvas = new OffscreenCanvas(video.videoWidth, video.videoHeight);
+  canvas.getContext('2d')?.drawImage(video, 0, 0);
+  const jpeg = { type: 'image/jpeg' };
+  return new File([await canvas.convertToBlob(jpeg)], name, jpeg);
+}
+
+export async function toMedia(file: File): Promise<PickedMedia> {
   const kind = file.type.startsWith('video/') ? 'video' : 'image';
   const local = toLocalFile(file);
   // The server reads formats that a browser cannot, such as HEIC.
@@ -49,11 +56,5 @@ export const mediaPicker: MediaPicker = {
     return Promise.all(files.slice(0, limit).map(toMedia));
   },
 
-  async posterOf({ uri }) {
-    const video = await loadFirstFrame(uri);
-    const canvas = new OffscreenCanvas(video.videoWidth, video.videoHeight);
-    canvas.getContext('2d')?.drawImage(video, 0, 0);
-    const jpeg = { type: 'image/jpeg' };
-    return toLocalFile(new File([await canvas.convertToBlob(jpeg)], 'poster.jpg', jpeg));
-  },
+  posterOf: async ({ uri }) => toLocalFile(await frameOf(await loadFirstFrame(uri), 'poster.jpg')),
 };

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import type { Calling } from './calling';
+import type { CameraProps } from './camera';
 import type { DocumentPicker, FileUploader, MediaPicker } from './files';
 import type { KeptFiles } from './keptFiles';
 import type { Locator, Maps } from './location';
@@ -42,6 +43,7 @@ export interface Device {
   soundRecorder: SoundRecorder;
   soundPlayer: SoundPlayer;
   calling: Calling;
+  Camera: ComponentType<CameraProps>;
   Blur: ComponentType<BlurProps>;
   PullToRefresh: ComponentType<PullToRefreshProps>;
   Gradient: ComponentType<GradientProps>;

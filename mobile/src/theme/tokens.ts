@@ -21,6 +21,8 @@ export const sizes = {
   tabBar: 68,
   conversationRow: 76,
   cover: 104,
+  shutter: 76,
+  storyRing: 66,
   narrowScreen: 360,
   iconStroke: 2.2,
   icon: { xs: 14, sm: 16, md: 20, lg: 24, xl: 30 },

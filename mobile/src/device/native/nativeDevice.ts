@@ -2,6 +2,7 @@ import type { Device } from '../device';
 import { clipboard } from './clipboard';
 import { Blur } from './Blur';
 import { calling } from './calling';
+import { Camera } from './Camera';
 import { DatePicker } from './DatePicker';
 import { documentPicker } from './documentPicker';
 import { Gradient } from './Gradient';
@@ -35,6 +36,7 @@ export const nativeDevice: Device = {
   soundRecorder,
   soundPlayer,
   calling,
+  Camera,
   Blur,
   PullToRefresh,
   Gradient,

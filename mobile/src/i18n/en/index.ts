@@ -1,5 +1,6 @@
 import { refusalMessages } from '@meanwhile/contract';
 import { calls } from './calls';
+import { camera } from './camera';
 import { chat } from './chat';
 import { common } from './common';
 import { compose } from './compose';
@@ -21,6 +22,7 @@ import { voice } from './voice';
 
 export const en = {
   calls,
+  camera,
   chat,
   common,
   compose,

@@ -4,7 +4,7 @@ export const permissions = {
   notNow: 'Not now',
   camera: {
     title: 'Allow the camera',
-    why: 'Meanwhile uses the camera only when you take a photo or join a video call. You can allow it in your phone’s settings.',
+    why: 'Meanwhile uses the camera only when you take a photo, record a clip or join a video call. You can allow it in your phone’s settings.',
     off: 'Camera access is off.',
   },
   microphone: {

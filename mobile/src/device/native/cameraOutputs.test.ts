@@ -1,0 +1,28 @@
+import { expect, it, vi } from 'vitest';
+import { recordClip, takePhoto } from './cameraOutputs';
+
+function videoOutput() {
+  const startRecording = vi.fn(async () => undefined);
+  const stopRecording = async () => startRecording.mock.lastCall[0]('/tmp/a clip.mp4', 'stopped');
+  return { startRecording, createRecorder: async () => ({ startRecording, stopRecording }) };
+}
+
+it('gives a photo as a URI', async () => {
+  const output = { capturePhotoToFile: async () => ({ filePath: '/tmp/1.jpg' }) };
+  expect(await takePhoto(output)).toMatchObject({ kind: 'image', uri: 'file:///tmp/1.jpg' });
+});
+
+it.each(['before', 'after'])('gives a clip that is stopped %s it has started', async (when) => {
+  const output = videoOutput();
+  const stop = new AbortController();
+  const clip = recordClip(output, stop.signal);
+  if (when === 'after') await vi.waitFor(() => expect(output.startRecording).toHaveBeenCalled());
+  stop.abort();
+  expect(await clip).toMatchObject({ kind: 'video', uri: 'file:///tmp/a%20clip.mp4' });
+});
+
+it('fails when the recording does', async () => {
+  const output = videoOutput();
+  output.startRecording.mockImplementation(async (_finish, fail) => fail(new Error('Disk full')));
+  await expect(recordClip(output, new AbortController().signal)).rejects.toThrow('Disk full');
+});
