@@ -7,7 +7,7 @@ CREATE TABLE posts (
   client_id uuid NOT NULL,
   author_id uuid NOT NULL REFERENCES users,
   by_agent boolean NOT NULL DEFAULT false,
-  type text NOT NULL DEFAULT 'post',
+  type text NOT NULL DEFAULT 'post' CHECK (type IN ('post', 'moment', 'story')),
   audience audience NOT NULL DEFAULT 'public',
   hidden_from uuid[] NOT NULL DEFAULT '{}',
   age_restricted boolean NOT NULL DEFAULT false,
@@ -22,18 +22,36 @@ CREATE TABLE posts (
   like_count integer NOT NULL DEFAULT 0 CHECK (like_count >= 0),
   repost_count integer NOT NULL DEFAULT 0 CHECK (repost_count >= 0),
   created_at timestamptz(3) NOT NULL,
+  expires_at timestamptz(3),
+  is_highlight boolean NOT NULL DEFAULT false,
   -- A deleted post keeps an empty row, so that a late retry cannot post it again.
   deleted_at timestamptz,
   text text NOT NULL,
   -- Copies of the uploads' rows, so that a page needs no join.
   media jsonb NOT NULL DEFAULT '[]',
+  music_track_id text,
+  -- A Moment's filter, texts and stickers.
+  edits jsonb,
   UNIQUE (author_id, client_id),
+  CHECK ((type = 'story') = (expires_at IS NOT NULL)),
+  CHECK (type = 'story' OR NOT is_highlight),
   CHECK ((root_id IS NULL) = (reply_to_id IS NULL))
 ) WITH (fillfactor = 90);
 CREATE INDEX ON posts (reply_to_id, created_at, position) WHERE reply_to_id IS NOT NULL;
 CREATE INDEX ON posts (root_id, author_id) WHERE root_id IS NOT NULL;
 CREATE INDEX posts_for_everyone ON posts (created_at, position)
   WHERE type = 'post' AND audience = 'public' AND root_id IS NULL AND deleted_at IS NULL;
+CREATE INDEX moments ON posts (created_at, position) WHERE type = 'moment' AND deleted_at IS NULL;
+CREATE INDEX ON posts (author_id, created_at, position) WHERE type = 'moment';
+CREATE INDEX ON posts (author_id, created_at, position) WHERE is_highlight;
+CREATE INDEX ON posts (author_id, expires_at) WHERE type = 'story';
+
+CREATE TABLE story_views (
+  story_id uuid NOT NULL REFERENCES posts,
+  user_id uuid NOT NULL REFERENCES users,
+  position bigint GENERATED ALWAYS AS IDENTITY,
+  PRIMARY KEY (story_id, user_id)
+);
 
 CREATE TABLE reactions (
   user_id uuid NOT NULL REFERENCES users,

@@ -13,6 +13,10 @@ export const limits = {
   postLength: 2000,
   postMedia: 10,
   hiddenFrom: 200,
+  momentSec: { min: 3, max: 60 },
+  overlays: 20,
+  overlayTextLength: 200,
+  overlayScale: { min: 0.25, max: 5 },
   waveformLevels: 64,
   voiceNoteSec: 300,
   agentNameLength: 60,
@@ -39,4 +43,5 @@ export const timings = {
   typingRepeatMs: 3000,
   /** ...and counts as typing for this long afterwards. */
   typingLastsMs: 6000,
+  storyLastsMs: 24 * 60 * 60 * 1000,
 } as const;

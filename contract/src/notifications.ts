@@ -32,6 +32,8 @@ export const notificationGroup = z.object({
   otherCount: z.int(),
   /** How often `actor` did it before it was read. */
   times: z.int(),
+  /** The start of the latest reply, or of what was liked or reposted, if it has words. */
+  quote: z.string().nullable(),
   opens: destination,
   isRead: z.boolean(),
   createdAt: instant,

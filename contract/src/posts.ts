@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { audience, because, id, instant, typedText } from './inputs';
 import { limits } from './limits';
+import { edits, musicTrackId } from './moments';
 import { person } from './people';
 import { byId, pageOf, paging, type Routes } from './route';
 import { media } from './uploads';
@@ -8,9 +9,10 @@ import { media } from './uploads';
 export const reactionKind = z.enum(['like', 'save', 'repost']);
 export type ReactionKind = z.infer<typeof reactionKind>;
 
-const postType = z.enum(['post']);
+export const postType = z.enum(['post', 'moment', 'story']);
+export type PostType = z.infer<typeof postType>;
 
-/** A post or a reply, as the signed-in person sees it. */
+/** A post, Moment, story or reply, as the signed-in person sees it. */
 export const post = z.object({
   id,
   authorId: id,
@@ -20,15 +22,20 @@ export const post = z.object({
   type: postType,
   text: z.string(),
   media: z.array(media),
+  musicTrackId: musicTrackId.nullable(),
+  edits: edits.nullable(),
   audience,
   /** Empty for everyone but the author. */
   hiddenFrom: z.array(id),
   ageRestricted: z.boolean(),
-  /** For an adult who has not confirmed their age. The text and media are then left out. */
+  /** For an adult who has not confirmed their age. The text, media and edits are then left out. */
   isBlurred: z.boolean(),
   replyToId: id.nullable(),
   counts: z.object({ replies: z.int(), likes: z.int(), reposts: z.int() }),
   yourReactions: z.array(reactionKind),
+  /** When a story goes, unless it is a highlight. Null for the other types. */
+  expiresAt: instant.nullable(),
+  isHighlight: z.boolean(),
   createdAt: instant,
 });
 export type Post = z.infer<typeof post>;
@@ -53,13 +60,30 @@ export const newPost = z
     hiddenFrom: z.array(id).max(limits.hiddenFrom).default([]),
     ageRestricted: z.boolean().default(false),
     replyToId: id.optional(),
+    isHighlight: z.boolean().default(false),
+    musicTrackId: musicTrackId.nullable().default(null),
+    edits: edits.nullable().default(null),
   })
-  .refine(({ text, uploadIds }) => text !== '' || uploadIds.length > 0, {
+  .refine(({ type, text, uploadIds }) => type === 'moment' || text !== '' || uploadIds.length > 0, {
     ...because('text_missing'),
     path: ['text'],
+  })
+  .refine(({ type, replyToId }) => type === 'post' || !replyToId, {
+    error: 'A reply has the type "post".',
+    path: ['type'],
+  })
+  .refine(({ type, isHighlight }) => type === 'story' || !isHighlight, {
+    ...because('highlight_not_story'),
+    path: ['isHighlight'],
+  })
+  .refine((given) => given.type === 'moment' || !(given.edits || given.musicTrackId), {
+    ...because('edits_not_moment'),
+    path: ['edits'],
   });
 export type NewPost = z.infer<typeof newPost>;
 
+// Longer than other cursors, because it carries a ranking.
+const rankedPaging = z.object({ cursor: z.string().max(4000).optional() });
 const byReaction = byId.extend({ kind: reactionKind });
 
 export const postRoutes = {
@@ -75,6 +99,14 @@ export const postRoutes = {
     path: '/posts/:id',
     summary: 'One post or reply.',
     params: byId,
+    answer: post,
+  },
+  updatePost: {
+    method: 'PATCH',
+    path: '/posts/:id',
+    summary: 'Keeps your story as a highlight, or removes it from your highlights.',
+    params: byId,
+    body: z.object({ isHighlight: z.boolean() }),
     answer: post,
   },
   deletePost: {
@@ -122,11 +154,14 @@ export const feedRoutes = {
     method: 'GET',
     path: '/feed',
     summary: 'A page of Flow.',
-    query: z.object({
-      tab: z.enum(['following', 'forYou']).default('following'),
-      // Longer than other cursors, because that of For you carries a ranking.
-      cursor: z.string().max(4000).optional(),
-    }),
+    query: rankedPaging.extend({ tab: z.enum(['following', 'forYou']).default('following') }),
+    answer: pageOf(listedPost),
+  },
+  listMoments: {
+    method: 'GET',
+    path: '/moments',
+    summary: 'The Moments that you may see, ranked like For you.',
+    query: rankedPaging,
     answer: pageOf(listedPost),
   },
   listUserPosts: {
@@ -134,7 +169,7 @@ export const feedRoutes = {
     path: '/users/:id/posts',
     summary: 'A tab of a profile, newest first.',
     params: byId,
-    query: paging.extend({ tab: z.enum(['posts']).default('posts') }),
+    query: paging.extend({ tab: z.enum(['posts', 'moments', 'highlights']).default('posts') }),
     answer: pageOf(listedPost),
   },
   listSavedPosts: {

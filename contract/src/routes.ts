@@ -10,6 +10,7 @@ import { notificationRoutes } from './notifications';
 import { peopleRoutes } from './people';
 import { feedRoutes, postRoutes } from './posts';
 import { rehearsalRoutes } from './rehearsal';
+import { storyRoutes } from './stories';
 import { threadRoutes } from './threads';
 import { uploadRoutes } from './uploads';
 
@@ -26,6 +27,7 @@ export const routes = {
   ...greetingRoutes,
   ...postRoutes,
   ...feedRoutes,
+  ...storyRoutes,
   ...rehearsalRoutes,
   ...notificationRoutes,
 };

@@ -13,7 +13,7 @@ export const media = z.object({
   width: z.number().nullable(),
   height: z.number().nullable(),
   durationSec: z.number().nullable(),
-  /** At most 640 pixels a side, in the same shape. A video has one if it was sent with a poster. */
+  /** At most 1,080 pixels a side, in the same shape. A video has one if it was sent with a poster. */
   thumbnailUrl: z.string().nullable(),
   /** A tiny picture in a data URI, to show while the thumbnail loads. */
   placeholder: z.string().nullable(),

@@ -12,6 +12,8 @@ import { notificationHandlers } from '../features/notifications/handlers';
 import { pushJobs } from '../features/notifications/push/jobs';
 import { peopleHandlers } from '../features/people/handlers';
 import { postHandlers } from '../features/posts/handlers';
+import { storyExpiryJob } from '../features/stories/expiry';
+import { storyHandlers } from '../features/stories/handlers';
 import { discardJob } from '../features/uploads/discardJob';
 import { uploadHandlers } from '../features/uploads/handlers';
 import type { Job } from '../jobs/worker';
@@ -27,6 +29,7 @@ export const routeHandlers: RouteHandlers = {
   ...notificationHandlers,
   ...peopleHandlers,
   ...postHandlers,
+  ...storyHandlers,
   ...uploadHandlers,
 };
 
@@ -39,6 +42,7 @@ export const jobs: Job[] = [
   replyJob,
   callWatchJob,
   embeddingJob,
+  storyExpiryJob,
   discardJob,
   timelineJob,
   ...pushJobs,

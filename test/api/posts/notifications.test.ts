@@ -44,3 +44,18 @@ test('a Digital Self’s reply is told as one, and a liked reply opens its post'
     { kind: 'agent_reply', opens },
   ]);
 });
+
+test('a like quotes what was liked, and replies quote the latest one that can be seen', async () => {
+  await react(fan, subject, 'like');
+  await reply(fan, subject, { text: 'Lovely' });
+  const question = await reply(fan, subject, { text: 'Which glaze?' });
+  await reply(fan, subject, { text: 'Not for the author', hiddenFrom: [author.id] });
+  await react(author, question, 'like');
+  await fan.call('follow', on(author));
+  expect(await toldTo(author)).toMatchObject([
+    { kind: 'follow', quote: null },
+    { kind: 'reply', quote: 'Which glaze?' },
+    { kind: 'like', quote: subject.text },
+  ]);
+  expect(await toldTo(fan)).toMatchObject([{ kind: 'reply_like', quote: 'Which glaze?' }]);
+});

@@ -6,12 +6,15 @@ import {
   feed,
   idsOf,
   minor,
+  moment,
   notFound,
   on,
   post,
+  profileTab,
   react,
   readAll,
   reply,
+  setHighlight,
   setStatus,
 } from './steps';
 
@@ -29,6 +32,19 @@ const deleted = ({ author, subject }) => author.call('deletePost', on(subject));
 const banned = ({ author }) => setStatus(app, author, 'banned');
 const gone = ({ author }) => setStatus(app, author, 'deleted');
 
+/** With no timer left to erase the story, only the rule can hide it. */
+async function expired({ subject }) {
+  await app.dropPendingWork();
+  app.clock.set(subject.expiresAt);
+}
+
+async function noLongerKept({ author, subject }) {
+  await expired({ subject });
+  await setHighlight(author, subject, false);
+}
+
+const story = { type: 'story' };
+const highlight = { ...story, isHighlight: true };
 const followers = { audience: 'followers' };
 const friends = { audience: 'close_friends' };
 const restricted = { ageRestricted: true };
@@ -48,6 +64,8 @@ const direct = [
 const followed = [...direct, 'following'];
 const everywhere = [...followed, 'forYou', 'repost'];
 const blurred = ['link blurred', 'profile blurred', 'repost blurred'];
+const asMoment = [...direct.filter((name) => name !== 'profile'), 'player', 'momentsTab'];
+const asStory = [...direct.filter((name) => !['profile', 'saved'].includes(name)), 'seeing'];
 
 const table = {
   'public, to a stranger': { shows: everywhere },
@@ -85,6 +103,42 @@ const table = {
   'post deleted': { before: [follows], after: deleted },
   'author banned': { before: [follows], after: banned },
   'account deleted': { before: [follows], after: gone },
+  'Moment, to a stranger': { make: moment, shows: [...asMoment, 'following', 'repost'] },
+  'Moment for followers, to a stranger': { make: moment, body: followers },
+  'Moment for followers, to one': {
+    make: moment,
+    body: followers,
+    before: [follows],
+    shows: asMoment,
+  },
+  'Moment, author blocked': { make: moment, after: blocks },
+  'Moment restricted, to a minor': { make: moment, body: restricted, account: minor },
+  'Moment restricted, unconfirmed': {
+    make: moment,
+    body: restricted,
+    shows: ['link blurred', 'momentsTab blurred', 'repost blurred'],
+  },
+  'story, to a stranger': { body: story, shows: asStory },
+  'story, to a follower': { body: story, before: [follows], shows: [...asStory, 'rings'] },
+  'story, expired': { body: story, before: [follows], after: expired },
+  'highlight, expired': {
+    body: highlight,
+    before: [follows],
+    after: expired,
+    shows: [...asStory, 'highlights'],
+  },
+  'highlight, expired and removed': { body: highlight, before: [follows], after: noLongerKept },
+  'highlight, deleted': { body: highlight, before: [follows], after: deleted },
+  'highlight for close friends, to a follower': {
+    body: { ...highlight, ...friends },
+    before: [follows],
+  },
+  'highlight hidden from this follower': { body: highlight, hideFrom: 'viewer', before: [follows] },
+  'highlight restricted, to a minor': {
+    body: { ...highlight, ...restricted },
+    account: minor,
+    before: [follows],
+  },
 };
 
 function unlessMissing(attempt) {
@@ -99,6 +153,11 @@ async function surfacesShowing({ viewer, author, friend, subject, comment, answe
     repost: () => find(readAll(viewer, 'listUserPosts', on(friend)), subject),
     following: () => find(feed(viewer), subject),
     forYou: () => find(feed(viewer, 'forYou'), subject),
+    player: () => find(readAll(viewer, 'listMoments'), subject),
+    momentsTab: () => find(profileTab(viewer, author, 'moments'), subject),
+    rings: () => find(readAll(viewer, 'listStories'), subject),
+    highlights: () => find(profileTab(viewer, author, 'highlights'), subject),
+    seeing: () => viewer.call('markStorySeen', on(subject)).then(() => subject),
     saved: () => find(readAll(viewer, 'listSavedPosts'), subject),
     notifications: () => find(readAll(viewer, 'listNotifications'), subject),
     replies: () => find(readAll(viewer, 'listReplies', on(subject)), comment),
@@ -117,7 +176,7 @@ async function surfacesShowing({ viewer, author, friend, subject, comment, answe
 }
 
 test.each(Object.entries(table))('%s', async (_, row) => {
-  const { account, body, hideFrom, before = [], after, shows = [] } = row;
+  const { make = post, account, body, hideFrom, before = [], after, shows = [] } = row;
   const [viewer, author, friend, other] = await Promise.all(
     [account, {}, {}, {}].map((details) => app.signUp(details)),
   );
@@ -129,11 +188,13 @@ test.each(Object.entries(table))('%s', async (_, row) => {
   ]);
   for (const step of before) await step(people);
 
-  const subject = await post(author, { ...body, hiddenFrom: hideFrom && [people[hideFrom].id] });
+  const subject = await make(author, { ...body, hiddenFrom: hideFrom && [people[hideFrom].id] });
   const comment = await reply(friend, subject);
   const answer = await reply(friend, comment);
-  if (subject.audience === 'public') await react(friend, subject, 'repost');
-  await unlessMissing(react(viewer, subject, 'save'));
+  if (subject.type !== 'story') {
+    if (subject.audience === 'public') await react(friend, subject, 'repost');
+    await unlessMissing(react(viewer, subject, 'save'));
+  }
   const own = await unlessMissing(reply(viewer, subject));
   if (own) await Promise.all([reply(friend, own), react(friend, own, 'like')]);
   await after?.({ ...people, subject });

@@ -51,7 +51,7 @@ test('a photo is measured, with a thumbnail and a placeholder of the same shape'
   const thumbnail = await (await pictureAt(photo.thumbnailUrl)).metadata();
   expect([photo, thumbnail, tiny]).toMatchObject([
     { kind: 'image', name: null, width: 2000, height: 1000, durationSec: null },
-    { width: 640, height: 320 },
+    { width: 1080, height: 540 },
     { width: 16, height: 8 },
   ]);
 });

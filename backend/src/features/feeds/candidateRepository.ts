@@ -6,9 +6,20 @@ import type { Candidate } from './ranking';
 /** How many posts are ranked together, newest first. */
 export const roundSize = 60;
 
-// Matches the index `posts_for_everyone`.
-const isForEveryone = sql`
-  post.type = 'post' AND post.audience = 'public' AND post.root_id IS NULL AND post.deleted_at IS NULL`;
+// These match the indexes `posts_for_everyone` and `moments`.
+export const pools = {
+  posts: sql`
+    post.type = 'post' AND post.audience = 'public' AND post.root_id IS NULL AND post.deleted_at IS NULL`,
+  // Moments have no Following tab, so those for a narrower audience are ranked too.
+  moments: sql`post.type = 'moment' AND post.deleted_at IS NULL`,
+};
+
+/** Whose list is ranked, and from what. */
+export interface Ranking {
+  readerId: string;
+  pool: keyof typeof pools;
+}
+
 const columns = sql`
   post.id, post.author_id, post.created_at, post.position,
   post.like_count + 2 * post.reply_count + 3 * post.repost_count AS engagement`;
@@ -23,10 +34,10 @@ function circleOf(readerId: string): Sql {
     GROUP BY theirs.followee_id`;
 }
 
-const liveliestOfEachAuthor = sql`
+const liveliestOfEachAuthor = (isInPool: Sql): Sql => sql`
   SELECT id FROM (
     SELECT DISTINCT ON (author_id) *
-    FROM (SELECT ${columns} FROM posts post WHERE ${isForEveryone} ${newestFirst} LIMIT 1000) recent
+    FROM (SELECT ${columns} FROM posts post WHERE ${isInPool} ${newestFirst} LIMIT 1000) recent
     ORDER BY author_id, engagement DESC, position DESC
   ) best ORDER BY engagement DESC, position DESC LIMIT 20`;
 
@@ -39,21 +50,23 @@ const latestOfCircle = sql`
 /** The next round. The first also has picks: older posts that deserve a place near the top. */
 export function findCandidates(
   db: Queries,
-  readerId: string,
+  { readerId, pool }: Ranking,
+  now: Date,
   before?: Place,
 ): Promise<(Candidate & { isPick: boolean })[]> {
+  const isInPool = pools[pool];
   return db.rows(sql`
     WITH circle AS (${circleOf(readerId)}),
     newest AS (
-      SELECT ${columns} FROM ${readerRow(readerId)}, posts post
-      WHERE ${isForEveryone} AND ${isBefore('post', before)} AND (${belongsInFlow}) IS TRUE
+      SELECT ${columns} FROM ${readerRow(readerId, now)}, posts post
+      WHERE ${isInPool} AND ${isBefore('post', before)} AND (${belongsInFlow}) IS TRUE
       ${newestFirst} LIMIT ${raw(String(roundSize))}
     ), picks AS (
-      SELECT post.* FROM ${readerRow(readerId)},
-        ((${liveliestOfEachAuthor}) UNION (${latestOfCircle}) EXCEPT SELECT id FROM newest) pick,
+      SELECT post.* FROM ${readerRow(readerId, now)},
+        ((${liveliestOfEachAuthor(isInPool)}) UNION (${latestOfCircle}) EXCEPT SELECT id FROM newest) pick,
         LATERAL (
           SELECT ${columns} FROM posts post
-          WHERE post.id = pick.id AND (${isForEveryone} AND ${belongsInFlow}) IS TRUE LIMIT 1
+          WHERE post.id = pick.id AND (${isInPool} AND ${belongsInFlow}) IS TRUE LIMIT 1
         ) post
       WHERE ${before === undefined}
     )

@@ -4,7 +4,7 @@ import { readCursor, toPage } from '../../db/paging';
 import type { Context } from '../../server/context';
 import { place, type Place } from '../posts/place';
 import type { StoredPost } from '../posts/present';
-import { findCandidates, roundSize } from './candidateRepository';
+import { findCandidates, roundSize, type Ranking } from './candidateRepository';
 import { findQueued } from './listRepository';
 import { rank, type Candidate } from './ranking';
 
@@ -23,11 +23,11 @@ const positionOf = (candidate: Candidate): number => candidate.place[1];
 
 async function rankRound(
   ctx: Context,
-  readerId: string,
+  ranking: Ranking,
   { queue, picked }: Omit<Progress, 'before'>,
   before?: Place,
 ): Promise<Progress> {
-  const candidates = await findCandidates(ctx.db, readerId, before);
+  const candidates = await findCandidates(ctx.db, ranking, ctx.clock.now(), before);
   const unranked = candidates.filter((candidate) => !picked.includes(positionOf(candidate)));
   return {
     queue: [...queue, ...rank(unranked, ctx.clock.now()).map(positionOf)],
@@ -38,15 +38,15 @@ async function rankRound(
 
 export async function pageForYou(
   ctx: Context,
-  readerId: string,
+  ranking: Ranking,
   cursor?: string,
 ): Promise<Page<{ post: StoredPost }>> {
   let ranked =
-    readCursor(progress, cursor) ?? (await rankRound(ctx, readerId, { queue: [], picked: [] }));
+    readCursor(progress, cursor) ?? (await rankRound(ctx, ranking, { queue: [], picked: [] }));
   for (;;) {
     // A full queue falls short only if its posts were deleted or hidden since they were ranked.
     if (ranked.queue.length > limits.pageSize || !ranked.before) {
-      const rows = await findQueued(ctx.db, readerId, ranked.queue);
+      const rows = await findQueued(ctx.db, ranking, ctx.clock.now(), ranked.queue);
       if (rows.length > limits.pageSize || !ranked.before) {
         return toPage(rows, limits.pageSize, ({ turn }) => ({
           ...ranked,
@@ -54,6 +54,6 @@ export async function pageForYou(
         }));
       }
     }
-    ranked = await rankRound(ctx, readerId, ranked, ranked.before);
+    ranked = await rankRound(ctx, ranking, ranked, ranked.before);
   }
 }

@@ -7,7 +7,7 @@ import { place } from '../posts/place';
 import { presentPost } from '../posts/present';
 import { viewerOf } from '../posts/service';
 import { pageForYou } from './forYou';
-import { findFollowing, findSaved, findSharedBy, type Entry } from './listRepository';
+import { findFollowing, findMadeBy, findSaved, findSharedBy, type Entry } from './listRepository';
 
 function present(ctx: Context, page: Page<Omit<Entry, 'place'>>): Page<ListedPost> {
   return mapPage(page, ({ post, repostedBy }) =>
@@ -26,22 +26,36 @@ export async function getFeed(
   readerId: string,
   { tab, cursor }: RouteRequest<'getFeed'>['query'],
 ): Promise<Page<ListedPost>> {
-  if (tab === 'forYou') return present(ctx, await pageForYou(ctx, readerId, cursor));
-  return present(ctx, byPlace(await findFollowing(ctx.db, readerId, readCursor(place, cursor))));
+  if (tab === 'forYou') {
+    return present(ctx, await pageForYou(ctx, { readerId, pool: 'posts' }, cursor));
+  }
+  const before = readCursor(place, cursor);
+  return present(ctx, byPlace(await findFollowing(ctx.db, readerId, ctx.clock.now(), before)));
+}
+
+export async function listMoments(
+  ctx: Context,
+  readerId: string,
+  cursor?: string,
+): Promise<Page<ListedPost>> {
+  return present(ctx, await pageForYou(ctx, { readerId, pool: 'moments' }, cursor));
 }
 
 export async function listUserPosts(
   ctx: Context,
   viewerId: string,
   personId: string,
-  cursor?: string,
+  { tab, cursor }: RouteRequest<'listUserPosts'>['query'],
 ): Promise<Page<ListedPost>> {
   const before = readCursor(place, cursor);
   const [viewer] = await Promise.all([
     viewerOf(ctx, viewerId),
     requireVisible(ctx.db, viewerId, personId),
   ]);
-  return present(ctx, byPlace(await findSharedBy(ctx.db, viewer, personId, before)));
+  const entries = await (tab === 'posts'
+    ? findSharedBy(ctx.db, viewer, personId, before)
+    : findMadeBy(ctx.db, viewer, personId, tab, before));
+  return present(ctx, byPlace(entries));
 }
 
 export async function listSavedPosts(
@@ -49,5 +63,6 @@ export async function listSavedPosts(
   readerId: string,
   cursor?: string,
 ): Promise<Page<ListedPost>> {
-  return present(ctx, byPlace(await findSaved(ctx.db, readerId, readCursor(place, cursor))));
+  const before = readCursor(place, cursor);
+  return present(ctx, byPlace(await findSaved(ctx.db, readerId, ctx.clock.now(), before)));
 }

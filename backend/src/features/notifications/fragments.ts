@@ -7,23 +7,41 @@ export function rootOfSubject(alias: string): Sql {
   return sql`(SELECT root_id FROM posts WHERE id = ${raw(alias)}.subject_id) AS root_id`;
 }
 
-function isSubjectVisible(row: Sql): Sql {
-  const isVisible = visibleTo(sql`${row}.user_id`, 'post');
+const isOfReply = (row: Sql): Sql => sql`${row}.kind IN ('reply', 'agent_reply')`;
+
+/** The replies, aliased `post`, that a notification stands for and its reader may see. */
+function fromRepliesOf(row: Sql, now: Date): Sql {
+  return sql`
+    FROM posts post
+    WHERE post.root_id = ${row}.subject_id AND post.author_id = ${row}.actor_id
+      AND post.addressee_id = ${row}.user_id AND post.by_agent = (${row}.kind = 'agent_reply')
+      AND ${visibleTo(sql`${row}.user_id`, 'post', now)}`;
+}
+
+function isSubjectVisible(row: Sql, now: Date): Sql {
   return sql`(CASE
-    WHEN ${row}.kind IN ('reply', 'agent_reply') THEN (
-      SELECT true FROM posts post
-      WHERE post.root_id = ${row}.subject_id AND post.author_id = ${row}.actor_id
-        AND post.addressee_id = ${row}.user_id AND post.by_agent = (${row}.kind = 'agent_reply')
-        AND ${isVisible} LIMIT 1) IS TRUE
-    ELSE (SELECT ${isVisible} FROM posts post WHERE post.id = ${row}.subject_id) IS NOT FALSE END)`;
+    WHEN ${isOfReply(row)} THEN (SELECT true ${fromRepliesOf(row, now)} LIMIT 1) IS TRUE
+    ELSE (
+      SELECT ${visibleTo(sql`${row}.user_id`, 'post', now)} FROM posts post
+      WHERE post.id = ${row}.subject_id) IS NOT FALSE END)`;
+}
+
+/** For a row that `isShown`: the text of the latest reply, or of what was liked or reposted. */
+export function quoteOf(alias: string, now: Date): Sql {
+  const row = raw(alias);
+  return sql`(CASE
+    WHEN ${isOfReply(row)} THEN (
+      SELECT post.text ${fromRepliesOf(row, now)} ORDER BY post.created_at DESC, post.position DESC LIMIT 1)
+    WHEN ${row}.kind IN ('like', 'reply_like', 'repost') THEN (
+      SELECT post.text FROM posts post WHERE post.id = ${row}.subject_id) END)`;
 }
 
 /** Whether the `notifications` row with this alias may be listed, counted or pushed. */
-export function isShown(alias: string): Sql {
+export function isShown(alias: string, now: Date): Sql {
   const row = raw(alias);
   return sql`(
     NOT ${row}.is_withdrawn
     AND (SELECT status = 'active' FROM users WHERE id = ${row}.actor_id)
     AND NOT ${eitherBlocks(sql`${row}.user_id`, sql`${row}.actor_id`)}
-    AND ${isSubjectVisible(row)})`;
+    AND ${isSubjectVisible(row, now)})`;
 }

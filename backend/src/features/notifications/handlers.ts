@@ -9,7 +9,7 @@ import {
 
 export const notificationHandlers: HandlersOf<typeof notificationRoutes> = {
   listNotifications: (ctx, { userId, query }) => listNotifications(ctx, userId, query.cursor),
-  countUnreadNotifications: (ctx, { userId }) => countUnreadGroups(ctx.db, userId),
+  countUnreadNotifications: (ctx, { userId }) => countUnreadGroups(ctx.db, userId, ctx.clock.now()),
   markNotificationsRead: (ctx, { userId, body }) => markNotificationsRead(ctx, userId, body.upTo),
   registerPushToken: (ctx, { sessionId, body }) => registerPushToken(ctx, sessionId, body.token),
 };

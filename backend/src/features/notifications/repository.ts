@@ -1,7 +1,7 @@
 import { limits, type NotificationGroup } from '@meanwhile/contract';
 import { empty, sql, type Queries, type Sql, type Transaction } from '../../db/database';
 import { eitherBlocks, storedPerson, type StoredPerson } from '../people/fragments';
-import { isShown, rootOfSubject } from './fragments';
+import { isShown, quoteOf, rootOfSubject } from './fragments';
 import { toggleKinds, type NewNotification } from './kinds';
 
 export type NotificationMatch = Pick<NewNotification, 'kind' | 'subjectId'> &
@@ -65,16 +65,22 @@ export function markWithdrawn(
     RETURNING id, told.user_id`);
 }
 
-const inSameGroup = sql`
+const inSameGroup = (now: Date): Sql => sql`
   (other.user_id, other.kind, other.subject_id, other.day)
     = (latest.user_id, latest.kind, latest.subject_id, latest.day)
-  AND ${isShown('other')}`;
+  AND ${isShown('other', now)}`;
 
 /** A group takes the place of its latest row, so it is never split between pages. */
-export function findGroups(db: Queries, userId: string, before?: number): Promise<StoredGroup[]> {
-  const fromEarlier = sql`FROM notifications other WHERE ${inSameGroup} AND other.position < latest.position`;
+export function findGroups(
+  db: Queries,
+  userId: string,
+  now: Date,
+  before?: number,
+): Promise<StoredGroup[]> {
+  const fromEarlier = sql`FROM notifications other WHERE ${inSameGroup(now)} AND other.position < latest.position`;
   return db.rows(sql`
     SELECT id, position, kind, subject_id, times, is_read, created_at, ${rootOfSubject('latest')},
+      ${quoteOf('latest', now)} AS quote,
       (SELECT ${storedPerson('users')} FROM users WHERE id = latest.actor_id) AS actor,
       (SELECT count(*) ${fromEarlier}) AS other_count,
       ARRAY(
@@ -82,17 +88,21 @@ export function findGroups(db: Queries, userId: string, before?: number): Promis
         ORDER BY other.position DESC LIMIT ${limits.pageSize}
       ) AS others
     FROM notifications latest
-    WHERE user_id = ${userId} AND ${isShown('latest')}
+    WHERE user_id = ${userId} AND ${isShown('latest', now)}
       ${before === undefined ? empty : sql`AND position < ${before}`}
       AND NOT EXISTS (
-        SELECT FROM notifications other WHERE ${inSameGroup} AND other.position > latest.position)
+        SELECT FROM notifications other WHERE ${inSameGroup(now)} AND other.position > latest.position)
     ORDER BY position DESC LIMIT ${limits.pageSize + 1}`);
 }
 
-export function countUnreadGroups(db: Queries, userId: string): Promise<{ count: number }> {
+export function countUnreadGroups(
+  db: Queries,
+  userId: string,
+  now: Date,
+): Promise<{ count: number }> {
   return db.one(sql`
     SELECT count(DISTINCT (kind, subject_id, day)) FROM notifications told
-    WHERE user_id = ${userId} AND NOT is_read AND ${isShown('told')}`);
+    WHERE user_id = ${userId} AND NOT is_read AND ${isShown('told', now)}`);
 }
 
 export function markReadUpTo(tx: Transaction, userId: string, position: number): Promise<void> {

@@ -5,6 +5,7 @@ import type { Context } from '../../server/context';
 import { presentPerson } from '../people/fragments';
 import { destinationOf } from './kinds';
 import { announceNotifications } from './notify';
+import { previewOf } from './preview';
 import { saveToken } from './push/repository';
 import { findGroups, markReadUpTo, type StoredGroup } from './repository';
 
@@ -16,6 +17,7 @@ function present(
 ): NotificationGroup {
   return {
     ...group,
+    quote: group.quote ? previewOf(group.quote) : null,
     actor: presentPerson(ctx, actor),
     others: others.map((other) => presentPerson(ctx, other)),
     opens: destinationOf({ kind: group.kind, actorId: actor.id, subjectId, rootId }),
@@ -27,7 +29,7 @@ export async function listNotifications(
   userId: string,
   cursor?: string,
 ): Promise<Page<NotificationGroup>> {
-  const rows = await findGroups(ctx.db, userId, readCursor(z.int(), cursor));
+  const rows = await findGroups(ctx.db, userId, ctx.clock.now(), readCursor(z.int(), cursor));
   const page = toPage(rows, limits.pageSize, (row) => row.position);
   return mapPage(page, (row) => present(ctx, row));
 }

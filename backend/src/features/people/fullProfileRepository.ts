@@ -1,7 +1,6 @@
 import { limits, type FullProfile } from '@meanwhile/contract';
 import { sql, type Queries, type Sql } from '../../db/database';
-import { visibleOrBlurredTo } from '../posts/fragments';
-import type { Viewer } from '../posts/readRepository';
+import { visibleOrBlurredTo, type Viewer } from '../posts/fragments';
 import { profileColumns, visibleTo, type StoredProfile } from './profileRepository';
 
 /** Bounds the work where nearly all of a long history is hidden from the viewer. */
@@ -13,7 +12,7 @@ function postCount(viewer: Viewer): Sql {
     SELECT FROM (
       SELECT post_id FROM shares WHERE sharer_id = person.id
       ORDER BY created_at DESC LIMIT ${sharesRead}) latest
-    WHERE (SELECT ${visibleOrBlurredTo(viewer.id, 'post', viewer.isAdult)}
+    WHERE (SELECT ${visibleOrBlurredTo(viewer, 'post')}
       FROM posts post WHERE post.id = latest.post_id)
     LIMIT ${limits.countedPosts + 1}) counted)`;
 }

@@ -3,28 +3,19 @@ import type { Transaction } from '../../db/database';
 import type { Context } from '../../server/context';
 import { onCommentWritten } from '../agents/replies/commentThreads';
 import { share } from '../feeds/sharing';
-import { findOwnUploads, holdUploads, type StoredMedia } from '../uploads/service';
+import { scheduleExpiry } from '../stories/expiry';
+import { holdUploads } from '../uploads/service';
+import { requireMedia } from './mediaRules';
 import { showPost, viewerOf } from './reading';
 import { storeReply } from './replies';
 import { claimClientId, insertPost, type Draft, type PostFacts } from './repository';
 
 const topLevel = { rootId: null, replyToId: null, addresseeId: null };
 
-async function requirePhotosAndVideos(
-  tx: Transaction,
-  ownerId: string,
-  uploadIds: string[],
-): Promise<StoredMedia[]> {
-  const wanted = uploadIds.map((uploadId) => ({ ownerId, uploadId }));
-  return (await findOwnUploads(tx, wanted)).map((media) => {
-    if (media?.kind === 'image' || media?.kind === 'video') return media;
-    throw new Refusal(media ? 'upload_wrong_kind' : 'not_found', { field: 'uploadIds' });
-  });
-}
-
 async function publish(ctx: Context, tx: Transaction, draft: Draft): Promise<PostFacts> {
   const post = await insertPost(tx, draft, topLevel, ctx.clock.now());
-  await share(ctx, tx, post.authorId, post.id);
+  if (post.type === 'post') await share(ctx, tx, post.authorId, post.id);
+  if (post.expiresAt) await scheduleExpiry(tx, post.id, post.expiresAt);
   return post;
 }
 
@@ -52,7 +43,7 @@ export async function createPost(
     const earlier = await claimClientId(tx, authorId, content.clientId);
     if (earlier) return earlier;
 
-    const media = await requirePhotosAndVideos(tx, authorId, uploadIds);
+    const media = await requireMedia(tx, authorId, content.type, uploadIds);
     const draft = { ...content, authorId, media, byAgent: false };
     const post = await (replyToId
       ? replyInPerson(ctx, tx, draft, replyToId)

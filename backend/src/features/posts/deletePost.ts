@@ -26,7 +26,7 @@ export async function removePost(ctx: Context, tx: Transaction, post: PostFacts)
 
 export function deletePost(ctx: Context, userId: string, id: string): Promise<void> {
   return ctx.db.transaction(async (tx) => {
-    const post = await lockPost(tx, userId, id);
+    const post = await lockPost(tx, userId, id, ctx.clock.now());
     if (post?.authorId !== userId) throw new Refusal(post?.isVisible ? 'not_yours' : 'not_found');
     await removePost(ctx, tx, post);
   });

@@ -1,7 +1,15 @@
 import { raw, sql, type Sql } from '../../db/database';
 import { closeness, eitherBlocks, type UserRef } from '../people/fragments';
 
-/** Every rule of one row but its age restriction. */
+/** The injected clock's time, or a column that holds it. */
+export type TimeRef = Date | Sql;
+
+function isUnexpired(alias: string, now: TimeRef): Sql {
+  const post = raw(alias);
+  return sql`(${post}.expires_at IS NULL OR ${post}.is_highlight OR ${post}.expires_at > ${now})`;
+}
+
+/** Every rule of one row but its age restriction and its expiry. */
 function reaches(viewer: UserRef, alias: string): Sql {
   const post = raw(alias);
   const author = sql`${post}.author_id`;
@@ -21,26 +29,38 @@ export function suitsAgeOf(viewer: UserRef, alias: string): Sql {
     OR (SELECT onlooker.is_adult_confirmed FROM users onlooker WHERE onlooker.id = ${viewer}))`;
 }
 
-/** `visibleTo` without the look at what is above a reply, for lists that hold no replies. */
-export function visibleByItself(viewer: UserRef, alias: string): Sql {
+/** The rules of one row that time does not change. */
+export function isMeantFor(viewer: UserRef, alias: string): Sql {
   return sql`(${reaches(viewer, alias)} AND ${suitsAgeOf(viewer, alias)})`;
 }
 
-function allAboveVisible(viewer: UserRef, alias: string): Sql {
+/** `visibleTo` without the look at what is above a reply, for lists that hold no replies. */
+export function visibleByItself(viewer: UserRef, alias: string, now: TimeRef): Sql {
+  return sql`(${isUnexpired(alias, now)} AND ${isMeantFor(viewer, alias)})`;
+}
+
+function allAboveVisible(viewer: UserRef, alias: string, now: TimeRef): Sql {
   const post = raw(alias);
   return sql`(${post}.root_id IS NULL OR (
-    SELECT bool_and(${visibleByItself(viewer, 'above')}) FROM posts above
+    SELECT bool_and(${visibleByItself(viewer, 'above', now)}) FROM posts above
     WHERE above.id = ANY (ARRAY[${post}.root_id, ${post}.reply_to_id])))`;
 }
 
 /** Whether the viewer may read the `posts` row with this alias. */
-export function visibleTo(viewer: UserRef, alias: string): Sql {
-  return sql`(${visibleByItself(viewer, alias)} AND ${allAboveVisible(viewer, alias)})`;
+export function visibleTo(viewer: UserRef, alias: string, now: TimeRef): Sql {
+  return sql`(${visibleByItself(viewer, alias, now)} AND ${allAboveVisible(viewer, alias, now)})`;
+}
+
+/** Who is looking, and when. */
+export interface Viewer {
+  id: string;
+  isAdult: boolean;
+  now: Date;
 }
 
 /** As `visibleTo`, and also what an adult gets blurred until they confirm their age. */
-export function visibleOrBlurredTo(viewer: UserRef, alias: string, isAdult: boolean): Sql {
+export function visibleOrBlurredTo({ id, isAdult, now }: Viewer, alias: string): Sql {
   return sql`(
-    ${reaches(viewer, alias)} AND (${isAdult} OR ${suitsAgeOf(viewer, alias)})
-    AND ${allAboveVisible(viewer, alias)})`;
+    ${isUnexpired(alias, now)} AND ${reaches(id, alias)} AND (${isAdult} OR ${suitsAgeOf(id, alias)})
+    AND ${allAboveVisible(id, alias, now)})`;
 }

@@ -1,5 +1,6 @@
 import type { postRoutes } from '@meanwhile/contract';
 import type { HandlersOf } from '../../server/handlerTypes';
+import { setHighlight } from '../stories/highlights';
 import {
   createPost,
   deletePost,
@@ -14,6 +15,8 @@ import {
 export const postHandlers: HandlersOf<typeof postRoutes> = {
   createPost: (ctx, { userId, body }) => createPost(ctx, userId, body),
   getPost: (ctx, { userId, params }) => getPost(ctx, userId, params.id),
+  updatePost: (ctx, { userId, params, body }) =>
+    setHighlight(ctx, userId, params.id, body.isHighlight),
   deletePost: (ctx, { userId, params }) => deletePost(ctx, userId, params.id),
   listReplies: (ctx, { userId, params, query }) =>
     listReplies(ctx, userId, params.id, query.cursor),

@@ -18,6 +18,8 @@ export function storedPost(viewer: UserRef, alias: string): Sql {
   const post = raw(alias);
   return sql`(SELECT row_to_json(fields) FROM (SELECT
     ${post}.id, ${post}.type, ${post}.text, ${post}.media, ${post}.audience,
+    ${post}.edits, ${post}.music_track_id AS "musicTrackId",
+    iso(${post}.expires_at) AS "expiresAt", ${post}.is_highlight AS "isHighlight",
     ${post}.by_agent AS "byAgent", ${post}.reply_to_id AS "replyToId",
     ${post}.age_restricted AS "ageRestricted", NOT ${suitsAgeOf(viewer, alias)} AS "isBlurred",
     ${post}.reply_count AS replies, ${post}.like_count AS likes, ${post}.repost_count AS reposts,
@@ -39,6 +41,8 @@ export function presentPost(ctx: Context, post: StoredPost): Post {
     type: post.type,
     text: post.isBlurred ? '' : post.text,
     media: post.isBlurred ? [] : post.media.map((media) => presentMedia(ctx, media)),
+    musicTrackId: post.isBlurred ? null : post.musicTrackId,
+    edits: post.isBlurred ? null : post.edits,
     audience: post.audience,
     hiddenFrom: post.hiddenFrom,
     ageRestricted: post.ageRestricted,
@@ -46,6 +50,8 @@ export function presentPost(ctx: Context, post: StoredPost): Post {
     replyToId: post.replyToId,
     counts: { replies: post.replies, likes: post.likes, reposts: post.reposts },
     yourReactions: post.yourReactions,
+    expiresAt: post.expiresAt,
+    isHighlight: post.isHighlight,
     createdAt: post.createdAt,
   };
 }

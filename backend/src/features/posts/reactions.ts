@@ -12,6 +12,11 @@ function newsOf(actorId: string, post: PostFacts, reaction: ReactionKind): NewNo
   return [{ userId: post.authorId, kind, actorId, subjectId: post.id }];
 }
 
+/** A post is in its author's Flow from the start. A Moment gets there only by a repost. */
+function isSharedByPosting(userId: string, post: PostFacts): boolean {
+  return post.type === 'post' && post.authorId === userId;
+}
+
 export function react(
   ctx: Context,
   userId: string,
@@ -19,13 +24,14 @@ export function react(
   kind: ReactionKind,
 ): Promise<void> {
   return ctx.db.transaction(async (tx) => {
-    const post = await lockPost(tx, userId, postId);
+    const post = await lockPost(tx, userId, postId, ctx.clock.now());
     if (!post?.isVisible) throw new Refusal('not_found');
+    if (post.type === 'story' && kind !== 'like') throw new Refusal('story_not_kept');
     if (kind === 'repost' && (post.audience !== 'public' || post.rootId)) {
       throw new Refusal('repost_not_public');
     }
     if (!(await insertReaction(tx, { userId, postId, kind }, ctx.clock.now()))) return;
-    if (kind === 'repost' && post.authorId !== userId) await share(ctx, tx, userId, postId);
+    if (kind === 'repost' && !isSharedByPosting(userId, post)) await share(ctx, tx, userId, postId);
     await notify(ctx, tx, newsOf(userId, post, kind));
   });
 }
@@ -39,12 +45,12 @@ export function unreact(
 ): Promise<void> {
   return ctx.db.transaction(async (tx) => {
     const [post, hadReacted] = await Promise.all([
-      lockPost(tx, userId, postId),
+      lockPost(tx, userId, postId, ctx.clock.now()),
       deleteReaction(tx, { userId, postId, kind }),
     ]);
     if (!post || !(post.isVisible || hadReacted)) throw new Refusal('not_found');
     if (!hadReacted) return;
-    if (kind === 'repost' && post.authorId !== userId) await unshare(tx, userId, postId);
+    if (kind === 'repost' && !isSharedByPosting(userId, post)) await unshare(tx, userId, postId);
     await withdrawNotifications(ctx, tx, newsOf(userId, post, kind));
   });
 }

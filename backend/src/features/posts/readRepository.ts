@@ -1,13 +1,8 @@
 import { limits } from '@meanwhile/contract';
 import { sql, type Queries } from '../../db/database';
-import { visibleOrBlurredTo } from './fragments';
+import { visibleOrBlurredTo, type Viewer } from './fragments';
 import { isAfter, placeOf, type Place } from './place';
 import { storedPost, type StoredPost } from './present';
-
-export interface Viewer {
-  id: string;
-  isAdult: boolean;
-}
 
 const answersShown = 3;
 
@@ -18,7 +13,7 @@ export function findPost(
 ): Promise<{ post: StoredPost } | undefined> {
   return db.first(sql`
     SELECT ${storedPost(viewer.id, 'post')} AS post FROM posts post
-    WHERE post.id = ${id} AND ${visibleOrBlurredTo(viewer.id, 'post', viewer.isAdult)}`);
+    WHERE post.id = ${id} AND ${visibleOrBlurredTo(viewer, 'post')}`);
 }
 
 export function findReplies(
@@ -32,11 +27,11 @@ export function findReplies(
       to_json(ARRAY(
         SELECT ${storedPost(viewer.id, 'answer')} FROM posts answer
         WHERE answer.reply_to_id = reply.id
-          AND ${visibleOrBlurredTo(viewer.id, 'answer', viewer.isAdult)}
+          AND ${visibleOrBlurredTo(viewer, 'answer')}
         ORDER BY answer.created_at, answer.position LIMIT ${answersShown}
       )) AS answers
     FROM posts reply
     WHERE reply.reply_to_id = ${id} AND ${isAfter('reply', after)}
-      AND ${visibleOrBlurredTo(viewer.id, 'reply', viewer.isAdult)}
+      AND ${visibleOrBlurredTo(viewer, 'reply')}
     ORDER BY reply.created_at, reply.position LIMIT ${limits.pageSize + 1}`);
 }

@@ -3,12 +3,14 @@ import { mapPage, readCursor, toPage } from '../../db/paging';
 import type { Context } from '../../server/context';
 import { isAdult } from '../accounts/age';
 import { getUser } from '../accounts/repository';
+import type { Viewer } from './fragments';
 import { place } from './place';
 import { presentPost } from './present';
-import { findPost, findReplies, type Viewer } from './readRepository';
+import { findPost, findReplies } from './readRepository';
 
 export async function viewerOf(ctx: Context, id: string): Promise<Viewer> {
-  return { id, isAdult: isAdult(ctx.clock.now(), await getUser(ctx.db, id)) };
+  const now = ctx.clock.now();
+  return { id, now, isAdult: isAdult(now, await getUser(ctx.db, id)) };
 }
 
 export async function showPost(ctx: Context, viewer: Viewer, id: string): Promise<Post> {

@@ -14,7 +14,7 @@ export async function storeReply(
   tx: Transaction,
   { replyToId, ...given }: NewReply,
 ): Promise<ReplyFacts> {
-  const answered = await lockPost(tx, given.authorId, replyToId);
+  const answered = await lockPost(tx, given.authorId, replyToId, ctx.clock.now());
   if (!answered?.isVisible) throw new Refusal('not_found');
 
   const draft: Draft = {
@@ -23,6 +23,9 @@ export async function storeReply(
     audience: 'public',
     hiddenFrom: [],
     ageRestricted: false,
+    isHighlight: false,
+    musicTrackId: null,
+    edits: null,
     ...given,
     type: 'post',
   };

@@ -12,7 +12,7 @@ export const photoTypes = [
   'image/avif',
 ];
 
-const longestSide = { photo: 4096, thumbnail: 640, placeholder: 16 };
+const longestSide = { photo: 4096, thumbnail: 1080, placeholder: 16 };
 
 // Each file is read once and then deleted, and the cache would hold it open.
 sharp.cache(false);

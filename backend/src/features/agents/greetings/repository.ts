@@ -10,12 +10,16 @@ export interface Visit {
 const isBeingWritten = sql`EXISTS (
   SELECT FROM agent_waits WHERE owner_id = message.owner_id AND thread_id = message.id)`;
 
-export async function mayGreet(db: Queries, { ownerId, personId }: Visit): Promise<boolean> {
+export async function mayGreet(
+  db: Queries,
+  { ownerId, personId }: Visit,
+  now: Date,
+): Promise<boolean> {
   const allowed = await db.first(sql`
     SELECT owner_id FROM (
       SELECT owner_id, ${personId}::uuid AS person_id, NULL::uuid AS thread_id
       FROM agents WHERE owner_id = ${ownerId}
-    ) wait WHERE ${reasonNotToAnswer('profile_visit')} IS NULL`);
+    ) wait WHERE ${reasonNotToAnswer('profile_visit', now)} IS NULL`);
   return Boolean(allowed);
 }
 

@@ -47,7 +47,7 @@ async function awaitGreeting(
 }
 
 export async function greet(ctx: Context, visit: repository.Visit): Promise<RouteAnswer<'greet'>> {
-  if (!(await repository.mayGreet(ctx.db, visit))) return { text: null };
+  if (!(await repository.mayGreet(ctx.db, visit, ctx.clock.now()))) return { text: null };
   await ctx.rateLimiter.spend(visits, visit.personId);
   const { today } = await findBriefing(ctx.db, visit, ctx.clock.now());
   await startGreeting(ctx, visit, today);

@@ -83,7 +83,7 @@ export async function cancelForbiddenWaits(
 ): Promise<void> {
   await Promise.all(
     triggers.options.map((trigger) => {
-      const silence = reasonNotToAnswer(trigger);
+      const silence = reasonNotToAnswer(trigger, ctx.clock.now());
       const forbidden = sql`wait.owner_id = ${ownerId} AND ${silence} IS NOT NULL`;
       return endWaits(ctx, tx, trigger, forbidden, { silence });
     }),

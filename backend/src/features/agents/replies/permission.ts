@@ -11,7 +11,7 @@ const person = sql`wait.person_id`;
  * Why the agent may not answer the row aliased `wait`, as a `Silence`, or null if it may.
  * This one test starts a wait, cancels one, and lets a reply be stored.
  */
-export function reasonNotToAnswer(trigger: Trigger): Sql {
+export function reasonNotToAnswer(trigger: Trigger, now: Date): Sql {
   const { isSwitchedOn, isInAudience } = venues[trigger];
   return sql`(
     SELECT CASE
@@ -22,7 +22,7 @@ export function reasonNotToAnswer(trigger: Trigger): Sql {
       WHEN NOT (${isSwitchedOn}) THEN 'switched_off'
       WHEN ${eitherBlocks(owner, person)} THEN 'blocked'
       WHEN ${isTakenOver(owner, sql`wait.thread_id`)} THEN 'taken_over'
-      WHEN NOT (${isInAudience}) THEN 'not_in_audience'
+      WHEN NOT (${isInAudience(now)}) THEN 'not_in_audience'
     END
     FROM agents agent WHERE agent.owner_id = ${owner})`;
 }

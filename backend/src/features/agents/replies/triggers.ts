@@ -39,7 +39,8 @@ export async function onPeopleWrote(
 ): Promise<void> {
   const ownerIds = [...ownThreads, ...waits].map(({ ownerId }) => ownerId);
   const answered = selectThreads(ownThreads);
-  const dueAt = shifted(ctx.clock.now(), timings.replyWaitMs);
+  const now = ctx.clock.now();
+  const dueAt = shifted(now, timings.replyWaitMs);
 
   // Old waits end first: a message that follows the owner's in the same batch needs a new one.
   const [, , started] = await Promise.all([
@@ -47,7 +48,7 @@ export async function onPeopleWrote(
     endWaits(ctx, tx, trigger, sql`(wait.owner_id, wait.thread_id) IN (${answered})`, {
       silence: 'owner_answered',
     }),
-    insertWaits(tx, trigger, waits, dueAt),
+    insertWaits(tx, trigger, waits, now, dueAt),
     clearNeedsYou(ctx, tx, answered),
   ]);
   await announceThreads(ctx, tx, started);

@@ -34,7 +34,8 @@ export function insertWaits(
   tx: Transaction,
   trigger: Trigger,
   waits: NewWait[],
-  dueAt: Date,
+  now: Date,
+  dueAt: Date = now,
 ): Promise<Thread[]> {
   return tx.rows(sql`
     WITH started AS (
@@ -51,7 +52,7 @@ export function insertWaits(
           SELECT true FROM agent_waits
           WHERE ${inSameThread} AND person_id = wait.person_id AND last_seq IS NULL
         ) THEN false
-        ELSE ${reasonNotToAnswer(trigger)} IS NULL END
+        ELSE ${reasonNotToAnswer(trigger, now)} IS NULL END
       RETURNING *
     ), timed AS (${setTimers(replyTimerKind, sql`SELECT id, due_at FROM started`)})
     SELECT owner_id, thread_id FROM started`);
@@ -72,7 +73,7 @@ export function findWait(
       : sql`owner_id = wait.owner_id AND trigger = wait.trigger`;
   return tx.first(sql`
     SELECT id, trigger, owner_id, thread_id, person_id, source_id, first_seq, due_at, owner_types_until,
-      failing_since, rewrites, ${reasonNotToAnswer(trigger)} AS forbidden_because,
+      failing_since, rewrites, ${reasonNotToAnswer(trigger, now)} AS forbidden_because,
       EXISTS (SELECT FROM agent_waits WHERE ${inSameThread} AND first_seq < wait.first_seq) AS is_behind_another,
       (SELECT count(*) FROM agent_actions WHERE ${underSameLimit} AND silence IS NULL
         AND created_at > ${now}::timestamptz - interval '1 hour') AS replies_in_last_hour

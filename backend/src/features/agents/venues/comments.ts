@@ -1,7 +1,7 @@
 import { sql } from '../../../db/database';
-import { visibleByItself, visibleTo } from '../../posts/fragments';
+import { isMeantFor, visibleTo } from '../../posts/fragments';
 import { storeReply } from '../../posts/replies';
-import { lockPost } from '../../posts/repository';
+import { lockRoot } from '../../posts/repository';
 import { lockHourlyLimit } from '../replies/locks';
 import type { Venue } from './venue';
 
@@ -21,13 +21,13 @@ const turns = sql`
     coalesce(media -> 0 ->> 'kind', 'text') AS kind
   ${fromThread} AND deleted_at IS NULL AND ${isForWholeThread} AND (
     author_id IN (${owner}, ${person})
-    OR (${visibleByItself(owner, 'comment')} AND ${visibleByItself(person, 'comment')}))`;
+    OR (${isMeantFor(owner, 'comment')} AND ${isMeantFor(person, 'comment')}))`;
 
 /** A thread is a top-level comment on the owner's post, with its answers. */
 export const comments: Venue = {
   isSwitchedOn: sql`agent.auto_comment`,
-  isInAudience: sql`(
-    SELECT ${visibleTo(owner, 'head')} AND ${visibleTo(person, 'head')} AND ${isForWholeThread}
+  isInAudience: (now) => sql`(
+    SELECT ${visibleTo(owner, 'head', now)} AND ${visibleTo(person, 'head', now)} AND ${isForWholeThread}
     FROM posts head, posts comment WHERE head.id = wait.thread_id AND comment.id = wait.source_id)`,
   turns,
   lastSeq: sql`(SELECT max(comment.position) ${fromThread})`,
@@ -38,7 +38,7 @@ export const comments: Venue = {
   isAnonymous: false,
 
   lock: (tx, { ownerId, threadId }) =>
-    Promise.all([lockPost(tx, ownerId, threadId), lockHourlyLimit(tx, ownerId)]),
+    Promise.all([lockRoot(tx, threadId), lockHourlyLimit(tx, ownerId)]),
 
   findSetting: (db, { threadId }) =>
     db.one(sql`

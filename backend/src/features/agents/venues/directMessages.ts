@@ -8,7 +8,7 @@ import type { Venue } from './venue';
 
 export const directMessages: Venue = {
   isSwitchedOn: sql`agent.auto_dm`,
-  isInAudience: sql`
+  isInAudience: () => sql`
     agent.answers = 'public' OR agent.answers <= ${closeness(sql`wait.owner_id`, sql`wait.person_id`)}`,
   turns: sql`SELECT message.* ${fromMessagesOf(sql`wait.thread_id`)} AND ${isSent}`,
   lastSeq: lastSeqOf(sql`wait.thread_id`),

@@ -8,7 +8,7 @@ import type { Setting, Turn } from '../writing/types';
 export interface Venue {
   /** This and the next also read the row aliased `agent`. */
   isSwitchedOn: Sql;
-  isInAudience: Sql;
+  isInAudience(now: Date): Sql;
   /** Selects the thread's undeleted turns: `id, seq, sender_id, by_agent, kind, body, transcript`. */
   turns: Sql;
   lastSeq: Sql;

@@ -3,6 +3,7 @@ import { hour, shifted } from '../../../adapters/clock';
 import type { Job } from '../../../jobs/worker';
 import type { Context } from '../../../server/context';
 import { destinationOf } from '../kinds';
+import { previewOf } from '../preview';
 import { messagePushKind, notificationPushKind } from './queue';
 import {
   findBurstEndingAt,
@@ -16,7 +17,6 @@ import { textsIn, type Texts, type Wording } from './texts';
 const pushesAtOnce = 16;
 /** Older news is not worth a push. This also ends the tries when the gateway stays down. */
 const freshForMs = hour;
-const beyondPreview = /(?<=^.{160}).+/su;
 
 async function push(
   ctx: Context,
@@ -29,8 +29,7 @@ async function push(
 }
 
 function wordBurst({ senderName, byAgent, kind, body, count }: Burst, texts: Texts): Wording {
-  const words = body.replace(/\s+/g, ' ').replace(beyondPreview, '…');
-  const preview = words || texts.attachments[kind] || texts.newMessage;
+  const preview = previewOf(body) || texts.attachments[kind] || texts.newMessage;
   return {
     title: byAgent ? texts.badged(senderName) : senderName,
     body: count > 1 ? texts.andMore(preview, count - 1) : preview,
@@ -42,8 +41,9 @@ const notificationPushJob: Job = {
   concurrency: () => pushesAtOnce,
 
   async run(ctx, timer) {
-    const since = shifted(ctx.clock.now(), -freshForMs);
-    const notification = await findUnreadNotification(ctx.db, timer.subjectId, since);
+    const now = ctx.clock.now();
+    const since = shifted(now, -freshForMs);
+    const notification = await findUnreadNotification(ctx.db, timer.subjectId, since, now);
     if (!notification) return;
     const { userId, kind, subjectId, actorName } = notification;
     await push(

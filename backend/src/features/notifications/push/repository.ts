@@ -44,12 +44,13 @@ export function findUnreadNotification(
   db: Queries,
   id: string,
   since: Date,
+  now: Date,
 ): Promise<(Occasion & { userId: string; actorName: string }) | undefined> {
   return db.first(sql`
     SELECT user_id, actor_id, kind, subject_id, ${rootOfSubject('told')},
       (SELECT display_name FROM users WHERE id = told.actor_id) AS actor_name
     FROM notifications told
-    WHERE id = ${id} AND NOT is_read AND created_at > ${since} AND ${isShown('told')}`);
+    WHERE id = ${id} AND NOT is_read AND created_at > ${since} AND ${isShown('told', now)}`);
 }
 
 /** What is still unread and untold up to this message. Nothing if a later one will speak for it. */

@@ -1,0 +1,30 @@
+import { limits, Refusal, type Page, type Story } from '@meanwhile/contract';
+import { z } from 'zod';
+import { readCursor, toPage } from '../../db/paging';
+import type { Context } from '../../server/context';
+import { presentPost } from '../posts/present';
+import { getPost } from '../posts/service';
+import { findRings, insertView, type RingPlace } from './repository';
+
+const ringPlace: z.ZodType<RingPlace> = z.tuple([z.int(), z.int(), z.int()]);
+
+export async function listStories(
+  ctx: Context,
+  readerId: string,
+  cursor?: string,
+): Promise<Page<Story>> {
+  const rings = await findRings(ctx.db, readerId, ctx.clock.now(), readCursor(ringPlace, cursor));
+  const { items, nextCursor } = toPage(rings, limits.pageSize, (ring) => ring.place);
+  return {
+    items: items
+      .flatMap((ring) => ring.stories)
+      .map(({ post, isSeen }) => ({ ...presentPost(ctx, post), isSeen })),
+    nextCursor,
+  };
+}
+
+export async function markStorySeen(ctx: Context, userId: string, storyId: string): Promise<void> {
+  const { type } = await getPost(ctx, userId, storyId);
+  if (type !== 'story') throw new Refusal('not_found');
+  await insertView(ctx.db, userId, storyId);
+}
