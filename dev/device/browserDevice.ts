@@ -17,6 +17,7 @@ import { soundPlayer } from './soundPlayer';
 import { soundRecorder } from './soundRecorder';
 import { thisPhone } from './thisPhone';
 import { uploader } from './uploader';
+import { WheelArea } from './WheelArea';
 
 async function isGranted(permission: Permission): Promise<boolean> {
   return !thisPhone.isOn(`deny-${permission}`);
@@ -60,4 +61,5 @@ export const browserDevice: Device = {
   PullToRefresh,
   Gradient,
   DatePicker,
+  WheelArea,
 };

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Appearance } from '../theme/ThemeProvider';
 
-const initialState: { appearance: Appearance } = { appearance: 'dark' };
+const initialState: { appearance: Appearance; areMomentsMuted?: boolean } = { appearance: 'dark' };
 
 /** Choices that belong to the phone, whoever is signed in. */
 export const preferencesSlice = createSlice({
@@ -11,9 +11,15 @@ export const preferencesSlice = createSlice({
     appearanceChosen(state, { payload }: PayloadAction<Appearance>) {
       state.appearance = payload;
     },
+    momentsMuted(state, { payload }: PayloadAction<boolean>) {
+      state.areMomentsMuted = payload;
+    },
   },
-  selectors: { selectAppearance: (state) => state.appearance },
+  selectors: {
+    selectAppearance: (state) => state.appearance,
+    selectAreMomentsMuted: (state) => state.areMomentsMuted ?? false,
+  },
 });
 
-export const { appearanceChosen } = preferencesSlice.actions;
-export const { selectAppearance } = preferencesSlice.selectors;
+export const { appearanceChosen, momentsMuted } = preferencesSlice.actions;
+export const { selectAppearance, selectAreMomentsMuted } = preferencesSlice.selectors;

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -15,11 +15,18 @@ export interface SheetPanelProps {
   title?: string;
   /** Pinned under the content that scrolls. */
   footer?: ReactNode;
+  scrollRef?: Ref<ScrollView>;
   onClose(): void;
   children?: ReactNode;
 }
 
-export function SheetPanel({ title, footer, onClose, children }: SheetPanelProps): ReactElement {
+export function SheetPanel({
+  title,
+  footer,
+  scrollRef,
+  onClose,
+  children,
+}: SheetPanelProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -62,6 +69,7 @@ export function SheetPanel({ title, footer, onClose, children }: SheetPanelProps
             </View>
           </GestureDetector>
           <ScrollView
+            ref={scrollRef}
             keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}
             contentContainerStyle={styles.content}

@@ -8,7 +8,13 @@ import type { Permissions } from './permissions';
 import type { PushGateway } from './push';
 import type { SoundPlayer, SoundRecorder } from './sound';
 import type { Keystore, KeyValueStorage } from './storage';
-import type { BlurProps, DatePickerProps, GradientProps, PullToRefreshProps } from './views';
+import type {
+  BlurProps,
+  DatePickerProps,
+  GradientProps,
+  PullToRefreshProps,
+  WheelAreaProps,
+} from './views';
 
 export interface Network {
   /** Reports the present state, then each change. Returns a function that unsubscribes. */
@@ -48,4 +54,6 @@ export interface Device {
   PullToRefresh: ComponentType<PullToRefreshProps>;
   Gradient: ComponentType<GradientProps>;
   DatePicker: ComponentType<DatePickerProps>;
+  /** Only where there is a mouse wheel. */
+  WheelArea?: ComponentType<WheelAreaProps>;
 }

@@ -22,6 +22,12 @@ export interface PullToRefreshProps {
   children(refreshControl?: ReactElement<RefreshControlProps>): ReactElement;
 }
 
+export interface WheelAreaProps {
+  /** 1 for a turn down the page, and -1 for one up. */
+  onTurn(step: number): void;
+  children: ReactNode;
+}
+
 /** The platform's date picker, drawn inside a field's frame. Dates are `YYYY-MM-DD`. */
 export interface DatePickerProps {
   label: string;

@@ -6,6 +6,7 @@ import { ChatScreen } from '../screens/ChatScreen';
 import { ComposeScreen } from '../screens/ComposeScreen';
 import { EditProfileScreen } from '../screens/EditProfileScreen';
 import { FollowsScreen } from '../screens/FollowsScreen';
+import { MomentPlayerScreen } from '../screens/MomentPlayerScreen';
 import { NewConversationScreen } from '../screens/NewConversationScreen';
 import { NotificationsScreen } from '../screens/NotificationsScreen';
 import { PeopleSearchScreen } from '../screens/PeopleSearchScreen';
@@ -39,6 +40,7 @@ export function MainStack(): ReactElement {
       <Stack.Screen name="Following" component={FollowsScreen} />
       <Stack.Screen name="PeopleSearch" component={PeopleSearchScreen} />
       <Stack.Screen name="Post" component={PostScreen} getId={({ params }) => params.postId} />
+      <Stack.Screen name="MomentPlayer" component={MomentPlayerScreen} />
       <Stack.Screen name="Saved" component={SavedScreen} />
       <Stack.Screen name="Notifications" component={NotificationsScreen} />
       <Stack.Screen name="AgentSetup" component={AgentSetupScreen} />

@@ -1,4 +1,5 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import House from 'lucide-react-native/icons/house';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import UserRound from 'lucide-react-native/icons/user-round';
@@ -11,15 +12,29 @@ import { useUnreadConversations } from '../features/chat/useUnreadConversations'
 import { useThreadsNeedingYou } from '../features/self/useThreadsNeedingYou';
 import { FlowScreen } from '../screens/FlowScreen';
 import { MessagesScreen } from '../screens/MessagesScreen';
+import { MomentsScreen } from '../screens/MomentsScreen';
 import { ProfileScreen } from '../screens/ProfileScreen';
 import { SelfScreen } from '../screens/SelfScreen';
+import { themes } from '../theme/theme';
 import { sizes } from '../theme/tokens';
+import { ThemeContext, useTheme } from '../theme/useTheme';
 import type { TabRoutes } from './routes';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 function tabIcon(Shape: Glyph): (props: GlyphProps) => ReactElement {
   return ({ color, size }) => <Shape color={color} size={size} strokeWidth={sizes.iconStroke} />;
+}
+
+/** Moments are dark in every appearance, and so is the bar that floats over them. */
+function MatchingTabBar(props: BottomTabBarProps): ReactElement {
+  const theme = useTheme();
+  const isOverMoments = props.state.routes[props.state.index]?.name === 'Moments';
+  return (
+    <ThemeContext value={isOverMoments ? themes.dark : theme}>
+      <TabBar {...props} />
+    </ThemeContext>
+  );
 }
 
 export function Tabs(): ReactElement {
@@ -30,13 +45,18 @@ export function Tabs(): ReactElement {
     <Tab.Navigator
       initialRouteName="Flow"
       backBehavior="initialRoute"
-      tabBar={(props) => <TabBar {...props} />}
+      tabBar={(props) => <MatchingTabBar {...props} />}
       screenOptions={{ headerShown: false }}
     >
       <Tab.Screen
         name="Flow"
         component={FlowScreen}
         options={{ title: t('tabs.flow'), tabBarIcon: tabIcon(House) }}
+      />
+      <Tab.Screen
+        name="Moments"
+        component={MomentsScreen}
+        options={{ title: t('tabs.moments'), tabBarIcon: tabIcon(Clapperboard) }}
       />
       <Tab.Screen
         name="Self"

@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type TabRoutes = {
   Flow: undefined;
+  Moments: undefined;
   Self: undefined;
   Messages: undefined;
   Profile: undefined;
@@ -14,6 +15,7 @@ export type StackRoutes = {
   NewConversation: undefined;
   Compose: undefined;
   Post: { postId: string };
+  MomentPlayer: { authorId: string; postId: string };
   Saved: undefined;
   UserProfile: { userId: string };
   EditProfile: undefined;

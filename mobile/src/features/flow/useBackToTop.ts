@@ -7,11 +7,13 @@ import type { TabRoutes } from '../../navigation/routes';
 import type { ListHandle } from '../posts/list/EntryList';
 import { posts } from '../posts/state/posts';
 
+export type TopHandle = Pick<ListHandle, 'scrollToTop' | 'refresh'>;
+
 /** Takes a feed to its top on returning from a new post, and refreshes it when its tab is tapped again. */
-export function useBackToTop(): Ref<ListHandle> {
+export function useBackToTop<Handle extends TopHandle = ListHandle>(): Ref<Handle> {
   const dispatch = useAppDispatch();
   const tabs = useNavigation<BottomTabNavigationProp<TabRoutes>>();
-  const list = useRef<ListHandle>(null);
+  const list = useRef<Handle>(null);
 
   useEffect(
     () =>

@@ -3,7 +3,15 @@ import { StyleSheet } from 'react-native';
 import Player, { ViewType, type ReactVideoProps, type VideoRef } from 'react-native-video';
 
 type Playback =
-  'paused' | 'muted' | 'repeat' | 'onLoad' | 'onProgress' | 'onBuffer' | 'onEnd' | 'onError';
+  | 'paused'
+  | 'muted'
+  | 'repeat'
+  | 'onLoad'
+  | 'onReadyForDisplay'
+  | 'onProgress'
+  | 'onBuffer'
+  | 'onEnd'
+  | 'onError';
 
 interface Props extends Pick<ReactVideoProps, Playback> {
   url: string;

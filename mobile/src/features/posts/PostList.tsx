@@ -1,7 +1,5 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, type ReactElement, type Ref } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useTabBarInset } from '../../components/useTabBarInset';
+import { type ReactElement, type Ref } from 'react';
+import { useBottomInset } from '../../components/useTabBarInset';
 import { PostCard } from './card/PostCard';
 import { EntryList, type ListHandle } from './list/EntryList';
 import { PostSkeleton } from './list/PostSkeleton';
@@ -20,9 +18,7 @@ interface Props {
 /** Runs to the bottom of its screen, and ends clear of the tab bar or the home bar. */
 export function PostList({ empty, isFeed, ...list }: Props): ReactElement {
   const entries = useEntries(list.query);
-  const isTab = useContext(BottomTabBarHeightContext) !== undefined;
-  const tabBarInset = useTabBarInset();
-  const { bottom } = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
   return (
     <EntryList
       {...list}
@@ -32,7 +28,7 @@ export function PostList({ empty, isFeed, ...list }: Props): ReactElement {
       )}
       skeleton={<PostSkeleton />}
       empty={entries.length ? undefined : empty}
-      bottomInset={isTab ? tabBarInset : bottom}
+      bottomInset={bottomInset}
     />
   );
 }

@@ -44,6 +44,16 @@ export const postsApi = api
         providesTags: tags,
       }),
 
+      listMoments: build.infiniteQuery<Page<Entry>, void, string | null>({
+        queryFn: ({ pageParam }, context) =>
+          run(
+            context,
+            readPage(pageParam, (http, query) => http.call('listMoments', { query })),
+          ),
+        infiniteQueryOptions: byCursor,
+        providesTags: tags,
+      }),
+
       listSavedPosts: build.infiniteQuery<Page<Entry>, void, string | null>({
         queryFn: ({ pageParam }, context) =>
           run(

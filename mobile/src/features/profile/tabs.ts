@@ -1,7 +1,11 @@
 import type { ComponentType } from 'react';
+import { MomentsTab } from '../moments/grid/MomentsTab';
 import type { ProfileTab } from '../posts/postsApi';
 import { PostsTab, type TabProps } from './PostsTab';
 
-export const profileTabs: Record<ProfileTab, ComponentType<TabProps>> = { posts: PostsTab };
+export const profileTabs: Record<ProfileTab, ComponentType<TabProps>> = {
+  posts: PostsTab,
+  moments: MomentsTab,
+};
 
 export const tabNames = Object.keys(profileTabs) as ProfileTab[];

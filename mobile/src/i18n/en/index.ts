@@ -8,6 +8,7 @@ import { dates } from './dates';
 import { device } from './device';
 import { failures } from './failures';
 import { media } from './media';
+import { moments } from './moments';
 import { notifications } from './notifications';
 import { onboarding } from './onboarding';
 import { people } from './people';
@@ -30,6 +31,7 @@ export const en = {
   device,
   failures,
   media,
+  moments,
   notifications,
   onboarding,
   people,

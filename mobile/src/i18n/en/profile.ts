@@ -22,6 +22,7 @@ export const profile = {
   },
   tabs: {
     label: 'What to show',
+    moments: { title: 'Moments' },
     posts: {
       title: 'Posts',
       emptyTitle: 'No posts yet',

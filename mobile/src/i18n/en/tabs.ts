@@ -1,1 +1,1 @@
-export const tabs = { flow: 'Flow', self: 'Self', messages: 'Messages' };
+export const tabs = { flow: 'Flow', moments: 'Moments', self: 'Self', messages: 'Messages' };

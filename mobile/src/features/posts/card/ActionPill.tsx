@@ -20,6 +20,8 @@ interface Props {
   isSolid?: boolean;
   /** Draws no pill behind the icon. */
   isBare?: boolean;
+  /** For a rail: a larger icon, with no pill and the count beneath. */
+  isUpright?: boolean;
   onPress(): void;
 }
 
@@ -31,6 +33,7 @@ export function ActionPill({
   onTone = 'accent',
   isSolid,
   isBare,
+  isUpright,
   onPress,
 }: Props): ReactElement {
   const { t } = useTranslation();
@@ -49,16 +52,24 @@ export function ActionPill({
     >
       <Row
         justify="center"
-        style={[styles.pill, !isBare && { backgroundColor: colors[toneFills[tone]] }]}
+        style={
+          isUpright
+            ? styles.upright
+            : [styles.pill, !isBare && { backgroundColor: colors[toneFills[tone]] }]
+        }
       >
         <Shape
-          size={sizes.icon.md}
+          size={sizes.icon[isUpright ? 'lg' : 'md']}
           color={color}
           fill={isOn && isSolid ? color : 'none'}
           strokeWidth={sizes.iconStroke}
         />
         {count ? (
-          <Text variant="label" tone={tone} maxFontSizeMultiplier={FIXED_SHAPE_FONT_SCALE}>
+          <Text
+            variant={isUpright ? 'tag' : 'label'}
+            tone={tone}
+            maxFontSizeMultiplier={FIXED_SHAPE_FONT_SCALE}
+          >
             {t('posts.count', { value: count })}
           </Text>
         ) : null}
@@ -69,6 +80,7 @@ export function ActionPill({
 
 const useStyles = makeStyles(({ radius, sizes, spacing }) => ({
   target: { minWidth: sizes.touch, minHeight: sizes.touch, justifyContent: 'center' },
+  upright: { flexDirection: 'column', gap: spacing.xxs, paddingVertical: spacing.sm },
   pill: {
     gap: spacing.xs + spacing.xxs,
     paddingHorizontal: spacing.md,

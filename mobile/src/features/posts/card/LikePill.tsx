@@ -5,7 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { useReaction } from '../useReaction';
 import { ActionPill } from './ActionPill';
 
-export function LikePill({ post, isBare }: { post: Post; isBare?: boolean }): ReactElement {
+interface Props {
+  post: Post;
+  isBare?: boolean;
+  isUpright?: boolean;
+}
+
+export function LikePill({ post, ...shape }: Props): ReactElement {
   const { t } = useTranslation();
   const { counts, isOn, toggle } = useReaction(post, 'like');
   return (
@@ -16,7 +22,7 @@ export function LikePill({ post, isBare }: { post: Post; isBare?: boolean }): Re
       isOn={isOn}
       onTone="danger"
       isSolid
-      isBare={isBare}
+      {...shape}
       onPress={toggle}
     />
   );

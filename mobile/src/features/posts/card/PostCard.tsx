@@ -7,6 +7,7 @@ import { Card } from '../../../components/Card';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { spacing } from '../../../theme/tokens';
 import { MediaViewer } from '../../media/viewer/MediaViewer';
+import { MomentPreview } from '../../moments/grid/MomentPreview';
 import { selectIsHidden } from '../state/posts';
 import { usePost } from '../usePost';
 import { Byline } from './Byline';
@@ -55,7 +56,8 @@ export const PostCard = memo(function PostCard({
       <Byline post={post} canHide={isInFeed} />
       <PostTags post={post} />
       {post.text ? <PostText text={post.text} onOpen={isOpen ? undefined : open} /> : null}
-      {post.media.length > 0 && (
+      {post.type === 'moment' && !post.isBlurred && <MomentPreview post={post} />}
+      {post.type !== 'moment' && post.media.length > 0 && (
         <Carousel
           postId={postId}
           media={post.media}

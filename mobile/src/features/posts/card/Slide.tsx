@@ -26,7 +26,7 @@ export function Slide({ postId, media, isCurrent }: Props): ReactElement {
 }
 
 /** Holds a player only while its post can be seen. */
-function SilentClip({ postId, media }: Omit<Props, 'isCurrent'>): ReactElement | null {
+export function SilentClip({ postId, media }: Omit<Props, 'isCurrent'>): ReactElement | null {
   const isOnScreen = useContext(InViewContext).includes(postId);
   const isInFront = useIsInView();
   const isOnline = useIsOnline();

@@ -4,12 +4,7 @@ import { useCompetingGestures, usePanGesture, useTapGesture } from 'react-native
 import { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { motion } from '../../../theme/motion';
-
-const SLOP = 10;
-/** How long a flick is taken to carry on. */
-const GLIDE_SECONDS = 0.2;
-const TURNING_SHARE = 0.2;
-const OVERPULL_SHARE = 0.08;
+import { draggedTo, pagesTurned, SLOP } from '../../media/paging';
 
 interface Swipe {
   page: number;
@@ -40,13 +35,11 @@ export function useSwipe(pages: number, onTap: (page: number) => void): Swipe {
     failOffsetY: [-SLOP, SLOP],
     onUpdate: ({ translationX }) => {
       'worklet';
-      const dragged = resting.get() - translationX / width.get();
-      position.set(clamp(dragged, -OVERPULL_SHARE, pages - 1 + OVERPULL_SHARE));
+      position.set(draggedTo(resting.get() - translationX / width.get(), pages));
     },
     onDeactivate: ({ translationX, velocityX }) => {
       'worklet';
-      const travel = -(translationX + velocityX * GLIDE_SECONDS) / width.get();
-      turnTo(resting.get() + (Math.abs(travel) > TURNING_SHARE ? Math.sign(travel) : 0));
+      turnTo(resting.get() + pagesTurned(translationX, velocityX, width.get()));
     },
   });
 
