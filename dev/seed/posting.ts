@@ -14,7 +14,7 @@ type Thread = [Comment, ...(Comment | SelfLine)[]];
 
 interface Posting
   extends
-    Partial<Pick<NewPost, 'type' | 'audience' | 'ageRestricted'>>,
+    Partial<Omit<NewPost, 'clientId' | 'uploadIds'>>,
     Partial<Record<ReactionKind, Handle[]>> {
   text: string;
   media?: Medium[];
@@ -28,12 +28,12 @@ async function reply(stage: Stage, replyToId: string, [speaker, text]: Comment):
 }
 
 export function posts(author: Handle, posting: Posting): Scene['play'] {
-  const { type, text, audience, ageRestricted, media = [], threads = [] } = posting;
+  const { media = [], threads = [] } = posting;
   return async (stage) => {
     const uploads = await Promise.all(media.map((upload) => upload(stage, author)));
     const uploadIds = uploads.map((upload) => upload.id);
     const { id } = await stage.call(author, 'createPost', {
-      body: { clientId: randomUUID(), type, text, audience, ageRestricted, uploadIds },
+      body: { ...posting, clientId: randomUUID(), uploadIds },
     });
     for (const kind of reactionKind.options) {
       for (const who of posting[kind] ?? [])

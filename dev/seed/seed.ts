@@ -2,11 +2,13 @@ import { sql, type Database } from '@meanwhile/backend/src/db/database';
 import { activity } from './activity';
 import { conversations } from './conversations';
 import { latestPosts } from './latestPosts';
+import { moments } from './moments';
 import { notifications } from './notifications';
 import { olderPosts } from './olderPosts';
 import { people } from './people';
 import { selves } from './selves';
 import { Stage, type SeedDependencies } from './stage';
+import { stories } from './stories';
 
 const scenes = [
   ...people,
@@ -16,6 +18,8 @@ const scenes = [
   ...notifications,
   ...olderPosts,
   ...latestPosts,
+  ...moments,
+  ...stories,
 ];
 
 export async function seedIfEmpty(dependencies: SeedDependencies, db: Database): Promise<void> {
