@@ -56,17 +56,19 @@ export function NotificationRow({ group, isNew, onPress }: Props): ReactElement 
   const did = t(`notifications.did.${group.kind}`, { count: group.times });
   const kind = t(`notifications.kind.${group.kind}`, { count: otherCount + 1 });
   const time = formatTime(group.createdAt);
+  const label = t(isNew ? 'notifications.newLabel' : 'notifications.label', {
+    kind,
+    who,
+    did,
+    time,
+  });
+  const quote = group.quote && t('notifications.quote', { words: group.quote });
 
   return (
     <Card
       compact
       selected={isNew}
-      aria-label={t(isNew ? 'notifications.newLabel' : 'notifications.label', {
-        kind,
-        who,
-        did,
-        time,
-      })}
+      aria-label={quote ? t('notifications.quotingLabel', { label, quote }) : label}
       onPress={onPress}
     >
       <Row gap="md">
@@ -75,6 +77,11 @@ export function NotificationRow({ group, isNew, onPress }: Props): ReactElement 
           <Text variant="small" tone="muted" align="left" style={styles.sentence}>
             <Text variant="label">{who}</Text> {did}
           </Text>
+          {quote ? (
+            <Text variant="small" align="left" numberOfLines={2}>
+              {quote}
+            </Text>
+          ) : null}
           <Row gap="sm" wrap>
             <Tag {...looks[group.kind]} label={kind} />
             <Text variant="caption" tone="muted">

@@ -35,6 +35,8 @@ export const notifications = {
     reply_other: 'Replies',
     agent_reply: 'Digital Self',
   },
+  quote: '“{{words}}”',
+  quotingLabel: '{{label}}. {{quote}}',
   label: '{{kind}}: {{who}} {{did}}, {{time}}',
   newLabel: 'New. {{kind}}: {{who}} {{did}}, {{time}}',
   unlisted_one: 'And {{count}} other',
