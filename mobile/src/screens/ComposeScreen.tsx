@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OfflineNotice } from '../api/OfflineNotice';
 import { useAppSelector } from '../app/hooks';
@@ -21,6 +21,7 @@ export function ComposeScreen({ navigation }: ScreenProps<'Compose'>): ReactElem
     toast.show(t('compose.posted'));
     if (navigation.isFocused()) navigation.popTo('Tabs', { screen: 'Flow' });
   });
+  const [isPicking, setIsPicking] = useState(false);
   const holdsDraft = !isBlank && !isPosting;
 
   function leave(): void {
@@ -43,14 +44,14 @@ export function ComposeScreen({ navigation }: ScreenProps<'Compose'>): ReactElem
           {problem && holdsDraft ? <Notice tone="danger" message={problem} /> : null}
           <Button
             label={t('compose.post')}
-            disabled={!isReady}
+            disabled={!isReady || isPicking}
             loading={isPosting}
             onPress={publish}
           />
         </>
       }
     >
-      <DraftEditor isLocked={isPosting} />
+      <DraftEditor isLocked={isPosting} isPicking={isPicking} onPickingChange={setIsPicking} />
     </FormScreen>
   );
 }

@@ -19,7 +19,13 @@ import { postDraft, selectAttachments } from './state/postDraft';
 
 const fits = ({ bytes = 0 }: PickedMedia): boolean => bytes <= limits.uploadBytes;
 
-export function AddMedia(): ReactElement {
+export interface Picking {
+  /** The picker is open, or still reading what was picked. */
+  isPicking: boolean;
+  onPickingChange(isPicking: boolean): void;
+}
+
+export function AddMedia({ isPicking, onPickingChange }: Picking): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { mediaPicker } = useDevice();
@@ -36,6 +42,7 @@ export function AddMedia(): ReactElement {
 
   async function add(gate: PermissionGate, choose: () => Promise<PickedMedia[]>): Promise<void> {
     setProblem(undefined);
+    onPickingChange(true);
     try {
       const picked = (await gate.ask()) ? await choose() : [];
       const attachments = picked
@@ -47,6 +54,8 @@ export function AddMedia(): ReactElement {
       }
     } catch {
       setProblem(t('compose.pickFailed'));
+    } finally {
+      onPickingChange(false);
     }
   }
 
@@ -56,13 +65,13 @@ export function AddMedia(): ReactElement {
         <Chip
           icon={Images}
           label={t('compose.library')}
-          disabled={!room || photos.isDenied}
+          disabled={!room || isPicking || photos.isDenied}
           onPress={() => add(photos, fromLibrary)}
         />
         <Chip
           icon={Camera}
           label={t('compose.camera')}
-          disabled={!room || camera.isDenied}
+          disabled={!room || isPicking || camera.isDenied}
           onPress={() => add(camera, fromCamera)}
         />
         {length > 0 && (

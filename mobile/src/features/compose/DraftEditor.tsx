@@ -7,14 +7,17 @@ import { Stack } from '../../components/Stack';
 import { TextField } from '../../components/TextField';
 import { PersonSummary } from '../people/PersonSummary';
 import { useMe } from '../session/useMe';
-import { AddMedia } from './AddMedia';
+import { AddMedia, type Picking } from './AddMedia';
 import { Attachments } from './Attachments';
 import { ReachControls } from './reach/ReachControls';
 import { postDraft, selectPostDraft } from './state/postDraft';
 
 const { edited } = postDraft.actions;
 
-export function DraftEditor({ isLocked }: { isLocked: boolean }): ReactElement {
+export function DraftEditor({
+  isLocked,
+  ...picking
+}: Picking & { isLocked: boolean }): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const me = useMe();
@@ -39,7 +42,7 @@ export function DraftEditor({ isLocked }: { isLocked: boolean }): ReactElement {
         onChangeText={(typed) => dispatch(edited({ text: typed }))}
       />
       <Attachments />
-      <AddMedia />
+      <AddMedia {...picking} />
       <ReachControls value={reach} onChange={(chosen) => dispatch(edited({ reach: chosen }))} />
     </Stack>
   );
