@@ -98,7 +98,7 @@ test('a teenager meets the limits, has no age flag, and discards a draft', async
   const phone = await openPhone('sami', 'Flow');
   await openCompose(phone);
   await postField(phone).fill('a'.repeat(2001));
-  await expect(phone.getByText('2001 / 2000')).toBeVisible();
+  await expect(phone.getByText('2,001 / 2,000')).toBeVisible();
   await expect(button(phone, 'Post')).toBeDisabled();
   await expect(phone.getByRole('switch')).toHaveCount(0);
 

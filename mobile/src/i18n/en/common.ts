@@ -19,7 +19,7 @@ export const common = {
   tryAgain: 'Try again',
   offline: 'You’re offline. We’ll catch up when you’re back.',
   step: 'Step {{step}} of {{total}}',
-  counter: '{{length}} / {{limit}}',
+  counter: '{{length, number}} / {{limit, number}}',
   countOverflow: '{{limit}}+',
   tabWithBadge: '{{label}}, {{waiting}} new',
   discard: {
