@@ -16,7 +16,7 @@ export interface ToastProps {
   tone: 'accent' | 'danger';
 }
 
-/** Sits at the top, clear of the keyboard, and lets touches through. */
+/** Sits under the header, clear of its buttons and of the keyboard, and lets touches through. */
 export function Toast({ message, tone }: ToastProps): ReactElement {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
@@ -40,7 +40,7 @@ const useStyles = makeStyles(({ colors, floatingShadow, radius, sizes, spacing }
     position: 'absolute',
     left: spacing.md,
     right: spacing.md,
-    paddingTop: spacing.xs,
+    paddingTop: sizes.header + spacing.xs,
     pointerEvents: 'none',
   },
   toast: {
