@@ -1,4 +1,5 @@
 import { defineConfig } from '@playwright/test';
+import { cameraFile } from './test/browser/support/camera';
 import { findChromium } from './test/browser/support/chromium';
 
 // Workers inherit this, so runs that share the folder keep out of each other's way.
@@ -18,6 +19,7 @@ export default defineConfig({
       executablePath: findChromium(),
       args: [
         '--use-fake-device-for-media-stream',
+        `--use-file-for-fake-video-capture=${cameraFile(run)}`,
         '--use-fake-ui-for-media-stream',
         '--allow-loopback-in-peer-connection',
       ],

@@ -7,6 +7,7 @@ import { postListeners } from '../features/posts/state/postListeners';
 import { profileListeners } from '../features/profile/profileListeners';
 import { selfListeners } from '../features/self/selfListeners';
 import { sessionListeners } from '../features/session/sessionListeners';
+import { storyListeners } from '../features/stories/storiesApi';
 import type { Listen } from './storeTypes';
 import { wishSenders } from './wishSenders';
 
@@ -20,5 +21,6 @@ export const listeners: ((listen: Listen) => void)[] = [
   profileListeners,
   selfListeners,
   sessionListeners,
+  storyListeners,
   (listen: Listen): void => wishListeners(listen, wishSenders),
 ];

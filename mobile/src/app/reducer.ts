@@ -29,6 +29,11 @@ export function createReducer(storage: KeyValueStorage): Reducer<RootState> {
     ...slices,
     api: persistReducer({ ...disk, ...offlineCache({ getHistory: trimHistory }) }, api.reducer),
     posts: persistReducer({ ...disk, ...offlinePosts }, posts.reducer),
+    // Stories end by the server's clock, also when the app starts offline.
+    connection: persistReducer(
+      { ...disk, key: 'clock', whitelist: ['clockLeadMs'] },
+      connectionSlice.reducer,
+    ),
   });
 
   const wipeable: typeof combined = (state, action) => {

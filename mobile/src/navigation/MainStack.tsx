@@ -8,11 +8,13 @@ import { EditProfileScreen } from '../screens/EditProfileScreen';
 import { FollowsScreen } from '../screens/FollowsScreen';
 import { MomentPlayerScreen } from '../screens/MomentPlayerScreen';
 import { NewConversationScreen } from '../screens/NewConversationScreen';
+import { NewStoryScreen } from '../screens/NewStoryScreen';
 import { NotificationsScreen } from '../screens/NotificationsScreen';
 import { PeopleSearchScreen } from '../screens/PeopleSearchScreen';
 import { PostScreen } from '../screens/PostScreen';
 import { RehearsalScreen } from '../screens/RehearsalScreen';
 import { SavedScreen } from '../screens/SavedScreen';
+import { StoriesScreen } from '../screens/StoriesScreen';
 import { StudioIdentityScreen } from '../screens/StudioIdentityScreen';
 import { StudioKnowledgeScreen } from '../screens/StudioKnowledgeScreen';
 import { StudioToneScreen } from '../screens/StudioToneScreen';
@@ -42,6 +44,12 @@ export function MainStack(): ReactElement {
       <Stack.Screen name="Post" component={PostScreen} getId={({ params }) => params.postId} />
       <Stack.Screen name="MomentPlayer" component={MomentPlayerScreen} />
       <Stack.Screen name="Saved" component={SavedScreen} />
+      <Stack.Screen
+        name="Stories"
+        component={StoriesScreen}
+        options={{ animation: 'fade', gestureEnabled: false }}
+      />
+      <Stack.Screen name="NewStory" component={NewStoryScreen} />
       <Stack.Screen name="Notifications" component={NotificationsScreen} />
       <Stack.Screen name="AgentSetup" component={AgentSetupScreen} />
       <Stack.Screen name="AgentStudio" component={AgentStudioScreen} />

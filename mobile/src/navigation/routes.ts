@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Reels } from '../features/stories/reels';
 
 export type TabRoutes = {
   Flow: undefined;
@@ -17,6 +18,8 @@ export type StackRoutes = {
   Post: { postId: string };
   MomentPlayer: { authorId: string; postId: string };
   Saved: undefined;
+  Stories: { reels: Reels; startId: string };
+  NewStory: undefined;
   UserProfile: { userId: string };
   EditProfile: undefined;
   Followers: { userId: string };

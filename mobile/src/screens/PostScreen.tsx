@@ -4,12 +4,15 @@ import { Header } from '../components/Header';
 import { Screen } from '../components/Screen';
 import { OpenPost } from '../features/posts/OpenPost';
 import { usePost } from '../features/posts/usePost';
+import { StoryViewer } from '../features/stories/viewer/StoryViewer';
 import type { ScreenProps } from '../navigation/routes';
 
 export function PostScreen({ navigation, route }: ScreenProps<'Post'>): ReactElement {
   const { t } = useTranslation();
   const { postId } = route.params;
-  const isReply = Boolean(usePost(postId)?.replyToId);
+  const post = usePost(postId);
+  const isReply = Boolean(post?.replyToId);
+  if (post?.type === 'story') return <StoryViewer reels={[[postId]]} startId={postId} />;
   return (
     <Screen>
       <Header title={t(isReply ? 'posts.replies.one' : 'posts.title')} onBack={navigation.goBack} />

@@ -4,6 +4,7 @@ import path from 'node:path';
 import { pageConfig } from '@meanwhile/dev/pageConfig';
 import { build } from 'vite';
 import { createTestDatabase } from '../../support/database';
+import { cameraFile, filmScenery } from './camera';
 import { serveSite } from './site';
 
 /** A development build, so that React's warnings reach the console. */
@@ -21,11 +22,14 @@ async function buildPage(outDir: string): Promise<void> {
 export default async function prepareRun() {
   const seeded = await createTestDatabase();
   const folder = await mkdtemp(path.join(tmpdir(), 'meanwhile-browser-'));
-  const cleanUp = () => Promise.all([seeded.drop(), rm(folder, { recursive: true })]);
+  const film = cameraFile(process.env.BROWSER_RUN);
+  const cleanUp = () =>
+    Promise.all([seeded.drop(), rm(folder, { recursive: true }), rm(film, { force: true })]);
   process.env.BROWSER_RUN_FOLDER = folder;
   process.env.BROWSER_RUN_DATABASE = seeded.url;
 
   const outcomes = await Promise.allSettled([
+    filmScenery(film),
     buildPage(path.join(folder, 'page')),
     serveSite(seeded.url).then((site) => site.stop()),
   ]);

@@ -11,6 +11,8 @@ export interface WishValues {
   like: boolean;
   save: boolean;
   repost: boolean;
+  /** Of a story. */
+  storySeen: true;
 }
 
 export type WishKind = keyof WishValues;

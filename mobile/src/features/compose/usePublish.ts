@@ -21,7 +21,7 @@ interface Publishing {
 }
 
 /** An attempt whose answer was lost may have made the post before the draft's latest edits. */
-function isAsSent(post: Post, sent: NewPost): boolean {
+export function isAsSent(post: Post, sent: NewPost): boolean {
   return (
     post.text === sent.text &&
     post.media.length === sent.uploadIds.length &&

@@ -2,10 +2,13 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAppDispatch } from '../../app/hooks';
 import { EmptyState } from '../../components/EmptyState';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { PostList } from '../posts/PostList';
 import { postsApi, type FeedTab } from '../posts/postsApi';
+import { RingRow } from '../stories/RingRow';
+import { storiesOutdated } from '../stories/storiesApi';
 import { useBackToTop } from './useBackToTop';
 
 const whenEmpty = {
@@ -16,15 +19,22 @@ const whenEmpty = {
 export function Feed({ tab }: { tab: FeedTab }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const dispatch = useAppDispatch();
   const list = useBackToTop();
   const query = postsApi.useGetFeedInfiniteQuery(tab);
   const { icon, leadsTo } = whenEmpty[tab];
+
+  const refetch: typeof query.refetch = (options) => {
+    dispatch(storiesOutdated);
+    return query.refetch(options);
+  };
 
   return (
     <PostList
       ref={list}
       isFeed
-      query={query}
+      query={{ ...query, refetch }}
+      header={<RingRow />}
       empty={
         <EmptyState
           icon={icon}

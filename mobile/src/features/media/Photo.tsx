@@ -14,7 +14,8 @@ interface Props {
   fit?: 'cover' | 'contain';
   /** By default it fills its parent, which must have a size of its own. */
   style?: StyleProp<ViewStyle>;
-  /** Keep its identity: a new function loads the picture again. */
+  /** Keep the identity of these two: a new function loads the picture again. */
+  onLoad?(): void;
   onError?(): void;
 }
 
@@ -24,6 +25,7 @@ export function Photo({
   placeholder,
   fit = 'cover',
   style = StyleSheet.absoluteFill,
+  onLoad,
   onError,
 }: Props): ReactElement {
   const isOnline = useIsOnline();
@@ -31,7 +33,10 @@ export function Photo({
   const [failure, setFailure] = useState<{ url: Props['url']; wasOnline: boolean }>();
   if (failure && (failure.url !== url || failure.wasOnline !== isOnline)) setFailure(undefined);
 
-  const succeed = useCallback(() => setLoaded(true), []);
+  const succeed = useCallback(() => {
+    setLoaded(true);
+    onLoad?.();
+  }, [onLoad]);
   const fail = useCallback(() => {
     setLoaded(false);
     setFailure({ url, wasOnline: isOnline });

@@ -6,6 +6,7 @@ export const failures = {
   crashMessage: 'Meanwhile couldn’t show this screen. Your messages are safe.',
   wishes: {
     readMark: 'A chat couldn’t be marked as read. {{reason}}',
+    storySeen: 'A story couldn’t be marked as seen. {{reason}}',
     like: 'Your like didn’t change. {{reason}}',
     save: 'Your saved posts didn’t change. {{reason}}',
     repost: 'Your repost didn’t change. {{reason}}',

@@ -17,6 +17,7 @@ import { posts } from './posts';
 import { profile } from './profile';
 import { rehearsal } from './rehearsal';
 import { self } from './self';
+import { stories } from './stories';
 import { studio } from './studio';
 import { tabs } from './tabs';
 import { voice } from './voice';
@@ -40,6 +41,7 @@ export const en = {
   profile,
   rehearsal,
   self,
+  stories,
   studio,
   tabs,
   voice,

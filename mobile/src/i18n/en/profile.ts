@@ -30,6 +30,14 @@ export const profile = {
       emptyOwn: 'Share a thought, a photo or a video.',
       create: 'Write a post',
     },
+    highlights: {
+      title: 'Highlights',
+      open: 'Highlight from {{date}}. {{text}}',
+      emptyTitle: 'No highlights yet',
+      empty: 'Stories that {{name}} keeps show up here.',
+      emptyOwn: 'Keep a story as a highlight, and it stays here after its 24 hours.',
+      create: 'Add a story',
+    },
   },
   lists: {
     followers: {

@@ -9,11 +9,9 @@ import { useAppSelector } from '../../../app/hooks';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { Sheet } from '../../../components/Sheet';
 import { SheetRow } from '../../../components/SheetRow';
-import { useToast } from '../../../components/useToast';
-import { useDevice } from '../../../device/DeviceContext';
-import { linkTo } from '../../../navigation/links';
 import { selectMyId } from '../../session/sessionSlice';
 import { postsApi } from '../postsApi';
+import { useCopyPostLink } from './useCopyPostLink';
 import { useHidePost } from './useHidePost';
 
 interface Props {
@@ -24,21 +22,12 @@ interface Props {
 
 export function PostMenu({ post, canHide, onClose }: Props): ReactElement {
   const { t } = useTranslation();
-  const { clipboard } = useDevice();
-  const toast = useToast();
   const reasonFor = useReason();
   const isMine = useAppSelector(selectMyId) === post.authorId;
+  const copyLink = useCopyPostLink(post.id, onClose);
   const setHidden = useHidePost(post.id);
   const [deletePost, deletion] = postsApi.useDeletePostMutation();
   const [isAsking, setAsking] = useState(false);
-
-  function copyLink(): void {
-    onClose();
-    clipboard.copy(linkTo('posts', post.id)).then(
-      () => toast.show(t('posts.menu.copied')),
-      (error: unknown) => toast.error(reasonFor(error)),
-    );
-  }
 
   function hide(): void {
     onClose();

@@ -18,11 +18,12 @@ const shownFields = ['isAdultConfirmed', 'displayName', 'handle'] as const;
 const find = ({ pages }: List, id: string): Entry | undefined =>
   pages.flatMap((page) => page.items).find((entry) => entry.id === id);
 
-function listPost({ id, authorId }: Post): AppThunk {
+function listPost({ id, authorId, type }: Post): AppThunk {
   const putFirst = (list: List): void => {
     if (!find(list, id)) list.pages[0]?.items.unshift({ id });
   };
   return (dispatch) => {
+    if (type === 'story') return;
     dispatch(updateQueryData('getFeed', 'following', putFirst));
     dispatch(updateQueryData('getFeed', 'forYou', putFirst));
     dispatch(updateQueryData('listUserPosts', { userId: authorId, tab: 'posts' }, putFirst));

@@ -1,4 +1,4 @@
-import type { ListedPost, Page, Person, Post, Reply } from '@meanwhile/contract';
+import type { ListedPost, Page, Person, Post, Reply, Story } from '@meanwhile/contract';
 import { outcomeOf } from '../../../api/api';
 import { failedWith } from '../../../api/failure';
 import type { HttpClient } from '../../../api/httpClient';
@@ -10,9 +10,10 @@ export interface Entry {
   id: string;
   repostedBy?: Person | null;
   answerIds?: string[];
+  isSeen?: boolean;
 }
 
-type Listed = Post & Partial<ListedPost & Reply>;
+type Listed = Post & Partial<ListedPost & Reply & Story>;
 
 /** Runs a thunk as a `queryFn`. */
 export function run<Data>(
@@ -30,9 +31,9 @@ export function readPage(
     const askedIn = getState().posts.revision;
     const page = await ask(http, { cursor: cursor ?? undefined });
     const found: Post[] = [];
-    const items = page.items.map(({ repostedBy, answers, ...post }) => {
+    const items = page.items.map(({ repostedBy, answers, isSeen, ...post }) => {
       found.push(post, ...(answers ?? []));
-      return { id: post.id, repostedBy, answerIds: answers?.map(({ id }) => id) };
+      return { id: post.id, repostedBy, isSeen, answerIds: answers?.map(({ id }) => id) };
     });
     dispatch(
       posts.actions.read({ posts: found, askedIn, onTopAt: cursor ? undefined : Date.now() }),

@@ -1,0 +1,43 @@
+import { button } from '../support/chat';
+import { expect, shoot, test } from '../support/fixtures';
+import { openTab } from '../support/phone';
+import { highlights, keepSwitch, rings, shareStory } from '../support/stories';
+
+test('stories', async ({ openPhone }) => {
+  const phone = await openPhone('maya', 'Flow');
+  await expect(rings(phone, 'new').first()).toBeVisible();
+  await shoot(phone, 'stories-row');
+  await rings(phone, 'new').first().click();
+  await button(phone, 'Pause story').click({ delay: 1000 });
+  await shoot(phone, 'story');
+  await button(phone, 'Close').click();
+
+  await button(phone, 'Add to your story').click();
+  await expect(button(phone, 'Take photo')).toBeEnabled();
+  await shoot(phone, 'camera');
+  await phone.getByRole('radio', { name: 'Video' }).click();
+  await button(phone, 'Start recording').click();
+  await expect(button(phone, 'Stop recording')).toBeEnabled();
+  await shoot(phone, 'camera-recording');
+  await button(phone, 'Stop recording').click();
+  await phone.getByRole('textbox', { name: 'Caption' }).fill('This is the glaze I’m after.');
+  await keepSwitch(phone).click();
+  await shoot(phone, 'story-creator');
+  await shareStory(phone);
+
+  await phone.deny('camera');
+  await button(phone, 'Add to your story').click();
+  await button(phone, 'Not now').click();
+  await shoot(phone, 'camera-denied');
+  await button(phone, 'Close').click();
+
+  await openTab(phone, 'Profile');
+  await phone.getByRole('radio', { name: 'Highlights' }).click();
+  await highlights(phone).first().hover();
+  await shoot(phone, 'profile-highlights');
+  await highlights(phone).first().click();
+  await button(phone, 'Pause story').click();
+  await shoot(phone, 'story-own');
+  await button(phone, 'Story options').click();
+  await shoot(phone, 'story-menu');
+});
