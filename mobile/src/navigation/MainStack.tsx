@@ -6,6 +6,7 @@ import { ChatScreen } from '../screens/ChatScreen';
 import { ComposeScreen } from '../screens/ComposeScreen';
 import { EditProfileScreen } from '../screens/EditProfileScreen';
 import { FollowsScreen } from '../screens/FollowsScreen';
+import { MomentCreatorScreen } from '../screens/MomentCreatorScreen';
 import { MomentPlayerScreen } from '../screens/MomentPlayerScreen';
 import { NewConversationScreen } from '../screens/NewConversationScreen';
 import { NewStoryScreen } from '../screens/NewStoryScreen';
@@ -42,6 +43,11 @@ export function MainStack(): ReactElement {
       <Stack.Screen name="Following" component={FollowsScreen} />
       <Stack.Screen name="PeopleSearch" component={PeopleSearchScreen} />
       <Stack.Screen name="Post" component={PostScreen} getId={({ params }) => params.postId} />
+      <Stack.Screen
+        name="MomentCreator"
+        component={MomentCreatorScreen}
+        options={{ gestureEnabled: false }}
+      />
       <Stack.Screen name="MomentPlayer" component={MomentPlayerScreen} />
       <Stack.Screen name="Saved" component={SavedScreen} />
       <Stack.Screen

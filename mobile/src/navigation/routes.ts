@@ -16,6 +16,7 @@ export type StackRoutes = {
   NewConversation: undefined;
   Compose: undefined;
   Post: { postId: string };
+  MomentCreator: undefined;
   MomentPlayer: { authorId: string; postId: string };
   Saved: undefined;
   Stories: { reels: Reels; startId: string };

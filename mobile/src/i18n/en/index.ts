@@ -9,6 +9,8 @@ import { device } from './device';
 import { failures } from './failures';
 import { media } from './media';
 import { moments } from './moments';
+import { momentCreator } from './momentCreator';
+import { music } from './music';
 import { notifications } from './notifications';
 import { onboarding } from './onboarding';
 import { people } from './people';
@@ -33,6 +35,8 @@ export const en = {
   failures,
   media,
   moments,
+  momentCreator,
+  music,
   notifications,
   onboarding,
   people,

@@ -1,10 +1,11 @@
+import type { MusicTrackId } from '@meanwhile/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Player from 'react-native-video';
-import { trackSources, type TrackId } from './trackSources';
+import { trackSources } from './trackSources';
 
 interface Props {
-  trackId: TrackId;
+  trackId: MusicTrackId;
   isPlaying: boolean;
 }
 
