@@ -18,25 +18,24 @@ import { handleOf } from './moves';
 import { useGrip } from './useGrip';
 
 const TAP_SLOP = 8;
-// Each move goes straight into the draft, so what is posted is always what is drawn.
-const inReact = { disableReanimated: true };
 
 /** The overlays of a `Stage`, which fingers or a mouse can drag, scale and turn. */
 export function Canvas({ draft, dispatch }: DraftProps): ReactElement {
   const styles = useStyles();
   const stage = useStageSize();
   const grip = useGrip({ draft, dispatch });
+  // Each move goes straight into the draft, so what is posted is always what is drawn.
   const gesture = useSimultaneousGestures(
     usePanGesture({
-      ...inReact,
+      disableReanimated: true,
       minDistance: 1,
       averageTouches: true,
       onBegin: grip.take,
       onUpdate: grip.drag,
     }),
-    usePinchGesture({ ...inReact, onUpdate: grip.pinch }),
-    useRotationGesture({ ...inReact, onUpdate: grip.twist }),
-    useTapGesture({ ...inReact, maxDistance: TAP_SLOP, onActivate: grip.tap }),
+    usePinchGesture({ disableReanimated: true, onUpdate: grip.pinch }),
+    useRotationGesture({ disableReanimated: true, onUpdate: grip.twist }),
+    useTapGesture({ disableReanimated: true, maxDistance: TAP_SLOP, onActivate: grip.tap }),
   );
   const selected = selectedLayer(draft);
   const handle = selected && handleOf(selected.art, selected.overlay, stage);
