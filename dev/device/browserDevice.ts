@@ -10,6 +10,7 @@ import { keptFiles } from './keptFiles';
 import { links } from './links';
 import { locator, maps } from './location';
 import { mediaPicker } from './mediaPicker';
+import { MousePaging } from './MousePaging';
 import { network } from './network';
 import { push } from './push';
 import { PullToRefresh } from './PullToRefresh';
@@ -17,7 +18,6 @@ import { soundPlayer } from './soundPlayer';
 import { soundRecorder } from './soundRecorder';
 import { thisPhone } from './thisPhone';
 import { uploader } from './uploader';
-import { WheelArea } from './WheelArea';
 
 async function isGranted(permission: Permission): Promise<boolean> {
   return !thisPhone.isOn(`deny-${permission}`);
@@ -61,5 +61,5 @@ export const browserDevice: Device = {
   PullToRefresh,
   Gradient,
   DatePicker,
-  WheelArea,
+  MousePaging,
 };

@@ -13,7 +13,7 @@ import type {
   DatePickerProps,
   GradientProps,
   PullToRefreshProps,
-  WheelAreaProps,
+  MousePagingProps,
 } from './views';
 
 export interface Network {
@@ -54,6 +54,6 @@ export interface Device {
   PullToRefresh: ComponentType<PullToRefreshProps>;
   Gradient: ComponentType<GradientProps>;
   DatePicker: ComponentType<DatePickerProps>;
-  /** Only where there is a mouse wheel. */
-  WheelArea?: ComponentType<WheelAreaProps>;
+  /** Only where there is a mouse. */
+  MousePaging?: ComponentType<MousePagingProps>;
 }

@@ -22,7 +22,7 @@ export interface PullToRefreshProps {
   children(refreshControl?: ReactElement<RefreshControlProps>): ReactElement;
 }
 
-export interface WheelAreaProps {
+export interface MousePagingProps {
   /** 1 for a turn down the page, and -1 for one up. */
   onTurn(step: number): void;
   children: ReactNode;

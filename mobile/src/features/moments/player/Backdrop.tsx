@@ -3,14 +3,14 @@ import type { ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { FilterLayer } from '../stage/FilterLayer';
 
-const BLUR = 28;
+const BLUR = 20;
 
 /** Carries a Moment's colours to the edges of a screen that is not 9:16. */
 export function Backdrop({ post: { media, edits } }: { post: Post }): ReactElement {
-  const uri = media[0]?.placeholder ?? media[0]?.thumbnailUrl;
+  const uri = media[0]?.thumbnailUrl;
   return (
     <View aria-hidden style={styles.backdrop}>
-      {uri ? <Image source={{ uri }} blurRadius={BLUR} style={styles.picture} /> : null}
+      {uri ? <Image source={{ uri }} blurRadius={BLUR} resizeMode="stretch" style={styles.picture} /> : null}
       <FilterLayer filter={edits?.filter} />
     </View>
   );

@@ -24,7 +24,7 @@ interface Props {
 export function Pager({ ids, page, height, renderPage, onTurn }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { WheelArea } = useDevice();
+  const { MousePaging } = useDevice();
   const { top } = usePlayerInsets();
   const { drag, movement, turnBy } = usePager({ page, count: ids.length, height, onTurn });
   const first = Math.max(page - 1, 0);
@@ -49,7 +49,7 @@ export function Pager({ ids, page, height, renderPage, onTurn }: Props): ReactEl
 
   return (
     <View style={StyleSheet.absoluteFill}>
-      {WheelArea ? <WheelArea onTurn={turnBy}>{pages}</WheelArea> : pages}
+      {MousePaging ? <MousePaging onTurn={turnBy}>{pages}</MousePaging> : pages}
       {ids.length > 1 && (
         <View style={[styles.steps, { top }]}>
           <IconButton

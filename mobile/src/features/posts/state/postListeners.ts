@@ -23,7 +23,11 @@ function listPost({ id, authorId, type }: Post): AppThunk {
     if (!find(list, id)) list.pages[0]?.items.unshift({ id });
   };
   return (dispatch) => {
-    if (type === 'story') return;
+    if (type === 'moment') {
+      dispatch(updateQueryData('listMoments', undefined, putFirst));
+      dispatch(updateQueryData('listUserPosts', { userId: authorId, tab: 'moments' }, putFirst));
+    }
+    if (type !== 'post') return;
     dispatch(updateQueryData('getFeed', 'following', putFirst));
     dispatch(updateQueryData('getFeed', 'forYou', putFirst));
     dispatch(updateQueryData('listUserPosts', { userId: authorId, tab: 'posts' }, putFirst));
