@@ -61,5 +61,6 @@ export const momentCreator = {
   offline: 'You’re offline. Keep editing, and post it when you’re back.',
   kept: '{{reason}} Your edits are kept.',
   unreadable: 'We couldn’t read that file as a video.',
+  noPreview: 'This phone can’t play that clip.',
   changeClip: 'Choose another clip',
 };

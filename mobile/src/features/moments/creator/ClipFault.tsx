@@ -5,6 +5,7 @@ import { useReason } from '../../../api/useReason';
 import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { Stack } from '../../../components/Stack';
+import { isNotVideo } from './useClip';
 
 interface Props {
   fault: Failure;
@@ -14,9 +15,7 @@ interface Props {
 export function ClipFault({ fault, onChangeClip }: Props): ReactElement {
   const { t } = useTranslation();
   const reasonFor = useReason();
-  // One file was sent, so a missing clip means that the server found no video in it.
-  const reason =
-    fault.code === 'moment_needs_clip' ? t('momentCreator.unreadable') : reasonFor(fault);
+  const reason = isNotVideo(fault) ? t('momentCreator.unreadable') : reasonFor(fault);
   return (
     <Stack gap="sm">
       <Notice tone="danger" message={t('momentCreator.kept', { reason })} />

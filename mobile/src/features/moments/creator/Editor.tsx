@@ -13,11 +13,11 @@ import { useIsInView } from '../../../navigation/useIsInView';
 import { spacing } from '../../../theme/tokens';
 import { DarkScreen } from '../../camera/DarkScreen';
 import { TallFrame } from '../../camera/TallFrame';
-import { Video } from '../../media/Video';
 import { Soundtrack } from '../music/Soundtrack';
 import { Stage } from '../stage/Stage';
 import { Canvas } from './Canvas';
 import { ClipFault } from './ClipFault';
+import { ClipPreview } from './ClipPreview';
 import { selectedLayer, type DraftProps } from './draft';
 import { LayerActions } from './LayerActions';
 import { Tools } from './Tools';
@@ -81,12 +81,10 @@ export function Editor({
         <Stage
           filter={filter}
           picture={
-            <Video
+            <ClipPreview
               url={clip.file.uri}
-              fit="cover"
-              repeat
-              paused={!isInView}
-              muted={isMuted || Boolean(musicTrackId)}
+              isPlaying={isInView}
+              isMuted={isMuted || Boolean(musicTrackId)}
             />
           }
         >

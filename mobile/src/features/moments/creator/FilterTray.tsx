@@ -28,7 +28,7 @@ export function FilterTray({ clip, value, onChange, onClose }: Props): ReactElem
           onPress={() => onChange(id)}
         >
           <Photo url={clip.poster?.uri ?? null} />
-          {id === value && <Video url={clip.file.uri} fit="cover" muted repeat />}
+          {id === value && clip.poster && <Video url={clip.file.uri} fit="cover" muted repeat />}
           <FilterLayer filter={id} />
         </Choice>
       ))}

@@ -1,6 +1,6 @@
 import { limits } from '@meanwhile/contract';
 import { useEffect, useRef, useState } from 'react';
-import { mayPass, RequestFailed, toFailure, type Failure } from '../../../api/failure';
+import { failedWith, mayPass, RequestFailed, toFailure, type Failure } from '../../../api/failure';
 import { useAppDispatch } from '../../../app/hooks';
 import { useDevice } from '../../../device/DeviceContext';
 import type { PickedMedia } from '../../../device/files';
@@ -13,6 +13,11 @@ export interface Clip extends HeldFile {
   /** Resolves with the upload's id. It joins the upload under way, or repeats one that failed. */
   upload(): Promise<string>;
   refuse(reason: unknown): void;
+}
+
+/** Whether the server stored the file, but found no video in it. */
+export function isNotVideo(error: unknown): boolean {
+  return failedWith(error, 'moment_needs_clip', 'upload_wrong_kind');
 }
 
 /** Spares the upload of a clip that is plainly the wrong length. The server judges the rest. */

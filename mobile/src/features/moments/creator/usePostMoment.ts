@@ -7,7 +7,7 @@ import { useReason } from '../../../api/useReason';
 import { isAsSent } from '../../compose/usePublish';
 import { postsApi } from '../../posts/postsApi';
 import { toMomentFields, type Draft } from './draft';
-import type { Clip } from './useClip';
+import { isNotVideo, type Clip } from './useClip';
 
 export interface Posting {
   isPosting: boolean;
@@ -43,8 +43,9 @@ export function usePostMoment(onPosted: (moment: Post) => void): Posting {
         setProblem(t('compose.postedEarlier'));
       } else onPosted(moment);
     } catch (error) {
-      if (failedWith(error, 'clip_too_short', 'clip_too_long', 'moment_needs_clip'))
-        clip.refuse(error);
+      const isClipAtFault =
+        isNotVideo(error) || failedWith(error, 'clip_too_short', 'clip_too_long');
+      if (isClipAtFault) clip.refuse(error);
       else setProblem(t('momentCreator.kept', { reason: reasonFor(error) }));
     }
     setPosting(false);
