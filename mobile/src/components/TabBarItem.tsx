@@ -60,7 +60,14 @@ export function TabBarItem({ name, options, focused, onPress }: Props): ReactEle
 }
 
 const useStyles = makeStyles(({ colors, radius, sizes, spacing }) => ({
-  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xxs },
+  // Sized from its label, so that the longest still fits on a narrow phone.
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xxs,
+  },
   pill: {
     width: 52,
     height: 30,

@@ -10,7 +10,9 @@ export function Backdrop({ post: { media, edits } }: { post: Post }): ReactEleme
   const uri = media[0]?.thumbnailUrl;
   return (
     <View aria-hidden style={styles.backdrop}>
-      {uri ? <Image source={{ uri }} blurRadius={BLUR} resizeMode="stretch" style={styles.picture} /> : null}
+      {uri ? (
+        <Image source={{ uri }} blurRadius={BLUR} resizeMode="stretch" style={styles.picture} />
+      ) : null}
       <FilterLayer filter={edits?.filter} />
     </View>
   );

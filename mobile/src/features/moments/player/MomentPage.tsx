@@ -17,7 +17,8 @@ import { Playback } from './Playback';
 import { Rail } from './Rail';
 import { usePlayerInsets } from './usePlayerInsets';
 
-const CAPTION_SCRIM = 200;
+const HEADER_SCRIM = 120;
+const CAPTION_SCRIM = 240;
 
 interface Props {
   postId: string;
@@ -53,7 +54,10 @@ export const MomentPage = memo(function MomentPage({
       <View style={[StyleSheet.absoluteFill, insets]}>
         <Playback post={post} {...playback} />
       </View>
-      <Gradient colors={[colors.scrim, colors.clear]} style={[styles.scrim, styles.top]} />
+      <Gradient
+        colors={[colors.background, colors.clear]}
+        style={[styles.scrim, styles.top, { height: insets.top + HEADER_SCRIM }]}
+      />
       <Row
         gap="md"
         align="flex-end"
@@ -72,7 +76,7 @@ export const MomentPage = memo(function MomentPage({
 
 const styles = StyleSheet.create({
   scrim: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
-  top: { top: 0, height: '20%' },
+  top: { top: 0 },
   bottom: { bottom: 0 },
   controls: {
     flex: 1,
