@@ -20,5 +20,6 @@ const useStyles = makeStyles(({ colors, radius }) => ({
   track: { height: 5, borderRadius: radius.pill, backgroundColor: colors.track },
   fill: { height: '100%', borderRadius: radius.pill },
   accent: { backgroundColor: colors.accent },
+  danger: { backgroundColor: colors.danger },
   self: { backgroundColor: colors.self },
 }));

@@ -5,7 +5,7 @@ export interface ProgressProps {
   label: string;
   /** From 0 to 1. */
   value: number;
-  tone?: 'accent' | 'self';
+  tone?: 'accent' | 'self' | 'danger';
 }
 
 export function toPercent(value: number): number {

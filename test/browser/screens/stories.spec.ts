@@ -28,12 +28,14 @@ test('stories', async ({ openPhone }) => {
   await phone.deny('camera');
   await button(phone, 'Add to your story').click();
   await button(phone, 'Not now').click();
+  await expect(phone.getByText('Story shared')).toBeHidden();
   await shoot(phone, 'camera-denied');
   await button(phone, 'Close').click();
 
   await openTab(phone, 'Profile');
   await phone.getByRole('radio', { name: 'Highlights' }).click();
   await highlights(phone).first().hover();
+  await phone.mouse.wheel(0, 400);
   await shoot(phone, 'profile-highlights');
   await highlights(phone).first().click();
   await button(phone, 'Pause story').click();

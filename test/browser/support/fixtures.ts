@@ -42,7 +42,7 @@ export const test = base.extend<Fixtures>({
   async world({}, use) {
     const database = await createTestDatabase(process.env.BROWSER_RUN_DATABASE);
     try {
-      const site = await serveSite(database.url);
+      const site = await serveSite(database.url, { isCopy: true });
       await use(new World(site));
       await site.stop();
     } finally {

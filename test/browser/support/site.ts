@@ -1,4 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
+import { cp, rm } from 'node:fs/promises';
 import type { AddressInfo } from 'node:net';
 import path from 'node:path';
 import { createLogger } from '@meanwhile/backend/src/config/logger';
@@ -10,8 +12,13 @@ import express from 'express';
 export type Site = Awaited<ReturnType<typeof serveSite>>;
 
 /** The built page and a dev server, each on a free port. */
-export async function serveSite(databaseUrl: string) {
+export async function serveSite(databaseUrl: string, { isCopy = false } = {}) {
   const folder = String(process.env.BROWSER_RUN_FOLDER);
+  // A test that moves the clock erases the files of expired stories, so each gets its own copy.
+  const seededMedia = path.join(folder, 'media');
+  const mediaFolder = isCopy ? path.join(folder, randomUUID()) : seededMedia;
+  if (isCopy) await cp(seededMedia, mediaFolder, { recursive: true });
+
   const app = express();
   const pages = app.listen(0, loopback).unref();
   await once(pages, 'listening');
@@ -22,7 +29,7 @@ export async function serveSite(databaseUrl: string) {
     pagePort,
     databaseUrl,
     hasRateLimits: false,
-    mediaFolder: path.join(folder, 'media'),
+    mediaFolder,
     log: createLogger('error'),
   });
   app.use(serverAddress(starting), express.static(path.join(folder, 'page')));
@@ -35,6 +42,7 @@ export async function serveSite(databaseUrl: string) {
     async stop() {
       pages.close().closeAllConnections();
       await stop();
+      if (isCopy) await rm(mediaFolder, { recursive: true });
     },
   };
 }

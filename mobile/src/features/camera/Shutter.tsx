@@ -27,7 +27,7 @@ export function Shutter({ action, progress, disabled, onPress }: Props): ReactEl
       {action === 'stop' ? (
         <ProgressRing
           label={t('camera.recorded')}
-          tone="accent"
+          tone="danger"
           size={sizes.shutter}
           value={progress}
         >
