@@ -81,7 +81,7 @@ test('a recorded Moment with music, text, a filter and a sticker plays the same 
   const other = await openPhone(sam);
   await other.setViewportSize({ width: 320, height: 568 });
   await other.openLink(`meanwhile://posts/${moment?.id}`);
-  await other.getByRole('button', { name: /^Play Moment by Robin/ }).click();
+  await other.getByRole('link', { name: /^Play Moment by Robin/ }).click();
   await expect.poll(() => isSounding(other, 'harbour')).toBe(true);
   await expect
     .poll(() => lookOf(other, words))

@@ -30,8 +30,9 @@ export async function addSticker(phone: Phone, name: string) {
 
 async function centreOf(target: Locator) {
   await target.hover();
-  const { x, y, width, height } = (await target.boundingBox())!;
-  return { x: x + width / 2, y: y + height / 2 };
+  const box = await target.boundingBox();
+  if (!box) throw new Error('There is nothing to take hold of.');
+  return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
 }
 
 export async function dragBy(target: Locator, right: number, down: number) {
