@@ -26,7 +26,7 @@ export const source = knowledgeItem.pick({ id: true, kind: true, title: true });
 export type Source = z.infer<typeof source>;
 
 /** What set the Digital Self off. */
-export const trigger = z.enum(['dm', 'comment', 'profile_visit']);
+export const trigger = z.enum(['dm', 'comment', 'profile_visit', 'hub_chat']);
 export type Trigger = z.infer<typeof trigger>;
 
 export const agentAction = z.object({

@@ -3,6 +3,12 @@ import { audience, because, id, instant, typedText } from './inputs';
 import { limits } from './limits';
 import type { Routes } from './route';
 
+export const agentCategory = z.enum(['experts', 'creators', 'characters']);
+export type AgentCategory = z.infer<typeof agentCategory>;
+
+/** Credits for one message in Agent Chat. Zero is free. */
+export const price = z.int(because('price_invalid')).min(0).max(limits.agentPrice);
+
 export const agentSettings = z.object({
   name: typedText(limits.agentNameLength).min(1, because('name_missing')),
   persona: typedText(limits.personaLength),
@@ -21,6 +27,10 @@ export const agentSettings = z.object({
   autoComment: z.boolean(),
   greeter: z.boolean(),
   openToChat: z.boolean(),
+  /** The public line on its card in the Hub. */
+  tagline: typedText(limits.taglineLength),
+  category: agentCategory,
+  pricePerMessageCredits: price,
 });
 
 export const agent = agentSettings.extend({
@@ -28,6 +38,9 @@ export const agent = agentSettings.extend({
   ownerId: id,
   toneSamples: z.array(z.string()),
   state: z.enum(['draft', 'active', 'paused', 'suspended']),
+  /** Null until someone has rated it. */
+  ratingAvg: z.number().nullable(),
+  ratingCount: z.int(),
   createdAt: instant,
 });
 export type Agent = z.infer<typeof agent>;

@@ -5,6 +5,7 @@ export * from './agents';
 export * from './calls';
 export * from './events';
 export * from './greetings';
+export * from './hub';
 export * from './inputs';
 export * from './knowledge';
 export * from './limits';

@@ -76,7 +76,10 @@ export type OutgoingMessage = z.infer<typeof outgoingMessage>;
 /** A conversation as one of its members sees it. */
 export const conversation = threadState.extend({
   id,
-  kind: z.enum(['dm']),
+  kind: z.enum(['dm', 'agent']),
+  /** In an Agent Chat, the Digital Self that the visitor talks to. It is yours or the peer's. */
+  agentId: id.nullable(),
+  agentName: z.string().nullable(),
   memberIds: z.array(id),
   peer: person,
   lastMessage: message.nullable(),

@@ -4,6 +4,9 @@ const refusals = {
 
   account_banned: [403, 'This account has been banned.'],
   agent_suspended: [403, 'A moderator has suspended this Digital Self.'],
+  agent_paused: [403, 'This Digital Self isn’t taking messages right now. Nothing was charged.'],
+  agent_chat_only: [403, 'Write to this Digital Self from its own chat.'],
+  chat_to_rate: [403, 'You can rate a Digital Self once it has answered you.'],
   blocked: [403, 'You can’t reach this person.'],
   follow_to_call: [403, 'You can only call people you follow.'],
   callee_only: [403, 'Only the person being called can do that.'],
@@ -16,6 +19,7 @@ const refusals = {
   busy: [409, 'They are on another call.'],
   already_in_call: [409, 'You are already in a call.'],
   not_ringing: [409, 'That call is no longer ringing.'],
+  price_raised: [409, 'The price has gone up since you agreed to it. Nothing was charged.'],
   handle_taken: [409, 'Someone already has that handle.'],
 
   request_too_large: [413, 'That is more than we can take at once.'],
@@ -51,6 +55,7 @@ const refusals = {
   tone_samples_missing: [422, 'Write at least three sample replies.'],
   tone_samples_too_many: [422, 'Ten sample replies are the most it can hold.'],
   topics_too_many: [422, 'Twenty topics are the most it can hold.'],
+  price_invalid: [422, 'Choose a whole number from 0 to 1,000 credits.'],
   agent_not_set_up: [422, 'Finish setting up your Digital Self first.'],
   note_too_long: [422, 'Notes can be up to 20,000 characters.'],
   knowledge_full: [

@@ -4,6 +4,7 @@ import { activityRoutes } from './activity';
 import { agentRoutes } from './agents';
 import { callRoutes } from './calls';
 import { greetingRoutes } from './greetings';
+import { hubRoutes } from './hub';
 import { knowledgeRoutes } from './knowledge';
 import { messageRoutes } from './messages';
 import { notificationRoutes } from './notifications';
@@ -25,6 +26,7 @@ export const routes = {
   ...threadRoutes,
   ...activityRoutes,
   ...greetingRoutes,
+  ...hubRoutes,
   ...postRoutes,
   ...feedRoutes,
   ...storyRoutes,
