@@ -109,7 +109,7 @@ const useStyles = makeStyles(({ colors, radius, sizes, spacing }) => ({
   swatch: {
     flex: 1,
     borderRadius: radius.pill,
-    borderWidth: sizes.hairline,
-    borderColor: colors.accentBorder,
+    borderWidth: spacing.xxs,
+    borderColor: colors.muted,
   },
 }));

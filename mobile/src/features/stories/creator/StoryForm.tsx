@@ -1,4 +1,4 @@
-import { isRefusalCode, postText } from '@meanwhile/contract';
+import { isRefusalCode, limits, postText } from '@meanwhile/contract';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -64,13 +64,13 @@ export function StoryForm({
         <StoryPreview file={file} onRetake={onRetake} />
         <Stack gap="sm">
           <TextField
-            hideLabel
             multiline
             minLines={1}
             maxLines={4}
             readOnly={isSharing}
             label={t('stories.creator.caption')}
             placeholder={t('stories.creator.captionPlaceholder')}
+            limit={limits.postLength}
             error={fault && t(`refusals.${isRefusalCode(fault) ? fault : 'invalid_value'}`)}
             value={details.text}
             onChangeText={(text) => onChange({ ...details, text })}
