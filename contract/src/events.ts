@@ -64,6 +64,8 @@ export interface ServerEvents extends CallServerEvents {
   'activity:changed': Record<string, never>;
   /** One arrived, was read or was withdrawn. */
   'notifications:changed': Record<string, never>;
+  /** A balance, a transaction or a payout of yours changed. */
+  'wallet:changed': Record<string, never>;
 }
 
 export type ServerEventName = keyof ServerEvents;

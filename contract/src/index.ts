@@ -21,3 +21,4 @@ export * from './routes';
 export * from './stories';
 export * from './threads';
 export * from './uploads';
+export * from './wallet';

@@ -2,6 +2,8 @@
 const refusals = {
   signed_out: [401, 'Please sign in again.'],
 
+  top_up_needed: [402, 'You don’t have enough credits. Top up to go on.'],
+
   account_banned: [403, 'This account has been banned.'],
   agent_suspended: [403, 'A moderator has suspended this Digital Self.'],
   agent_paused: [403, 'This Digital Self isn’t taking messages right now. Nothing was charged.'],
@@ -13,6 +15,7 @@ const refusals = {
   repost_not_public: [403, 'Only public posts can be reposted.'],
   story_not_kept: [403, 'Stories can’t be reposted or saved.'],
   not_yours: [403, 'Only its author can do that.'],
+  receipt_not_yours: [403, 'That purchase was made for another account.'],
 
   not_found: [404, 'We couldn’t find that. It may have been removed.'],
 
@@ -21,6 +24,11 @@ const refusals = {
   not_ringing: [409, 'That call is no longer ringing.'],
   price_raised: [409, 'The price has gone up since you agreed to it. Nothing was charged.'],
   handle_taken: [409, 'Someone already has that handle.'],
+  purchase_pending: [
+    409,
+    'The store hasn’t confirmed your payment yet. Your credits come once it does.',
+  ],
+  payout_pending: [409, 'You already have a payout on its way.'],
 
   request_too_large: [413, 'That is more than we can take at once.'],
   upload_too_large: [413, 'Files can be up to 100 MB.'],
@@ -76,12 +84,15 @@ const refusals = {
   file_damaged: [422, 'That file is damaged. Save or export it again.'],
   photo_unreadable: [422, 'We couldn’t read that file as a photo.'],
   recording_unreadable: [422, 'We couldn’t read that video or sound. Use MP4, MOV, WebM or M4A.'],
+  receipt_refused: [422, 'The store didn’t confirm that purchase, so no credits were added.'],
+  payout_too_small: [422, 'A payout needs at least 1,000 earned credits.'],
 
   rate_limited: [429, 'That was a lot at once. Wait a little and try again.'],
 
   server_error: [500, 'Something went wrong on our side. Please try again.'],
 
   code_not_sent: [502, 'We couldn’t send a code to that address. Try again, or use another.'],
+  store_unavailable: [502, 'We can’t check purchases with the store right now. Try again soon.'],
   translation_unavailable: [502, 'We couldn’t translate that right now. Try again soon.'],
   speech_unavailable: [502, 'We can’t turn speech into text right now. Try typing instead.'],
   model_unavailable: [502, 'The Digital Self can’t answer right now. Try again soon.'],

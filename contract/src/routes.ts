@@ -14,6 +14,7 @@ import { rehearsalRoutes } from './rehearsal';
 import { storyRoutes } from './stories';
 import { threadRoutes } from './threads';
 import { uploadRoutes } from './uploads';
+import { walletRoutes } from './wallet';
 
 export const routes = {
   ...accountRoutes,
@@ -32,6 +33,7 @@ export const routes = {
   ...storyRoutes,
   ...rehearsalRoutes,
   ...notificationRoutes,
+  ...walletRoutes,
 };
 
 export type RouteName = keyof typeof routes;
