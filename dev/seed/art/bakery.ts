@@ -84,14 +84,15 @@ function bun(): string {
   );
 }
 
-export function drawBuns(): string {
+export function drawBuns(turn = -6): string {
   const tray = `<rect x="-335" y="-230" width="670" height="460" rx="28" fill="#33303f"/>${fill('M-312 -204L306 -212L314 206L-306 212Z', '#f8ead0')}`;
   const buns = repeat(6, (at) =>
     place((at % 3) * 196 - 196, at < 3 ? -98 : 98, 1.28, bun(), at * 50),
   );
   return picture(
     ['#f4ede2', '#e9dfd2'],
-    repeat(11, (at) => line(`M${at * 80} 0V600M0 ${at * 80}H800`, '#3d6fb0', 38, 0.3)),
-    place(400, 300, 1, tray + buns, -6),
+    repeat(11, (at) => line(`M${at * 80} -400V1000`, '#3d6fb0', 38, 0.3)),
+    repeat(19, (at) => line(`M0 ${at * 80 - 400}H800`, '#3d6fb0', 38, 0.3)),
+    place(400, 300, 1, tray + buns, turn),
   );
 }

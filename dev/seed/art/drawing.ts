@@ -48,7 +48,18 @@ const lighting = `<radialGradient id="glow"><stop stop-color="#ffe9b0" stop-opac
 export function picture(ground: string[], ...layers: string[]): string {
   return `<svg xmlns="http://www.w3.org/2000/svg" width="960" height="720" viewBox="0 0 800 600">
     <defs>${gradient('ground', ground)}${lighting}</defs>
+    <rect y="-600" width="800" height="900" fill="${ground[0]}"/>
+    <rect y="300" width="800" height="900" fill="${ground.at(-1)}"/>
     <rect width="800" height="600" fill="url(#ground)"/>${layers.join('')}</svg>`;
+}
+
+/** Frames a drawing as 9:16, in its own units. Its ground runs on above and below. */
+export function upright(svg: string, left: number, width: number, bottom = 600): string {
+  const height = (width * 16) / 9;
+  return svg.replace(
+    /<svg[^>]*>/,
+    `<svg xmlns="http://www.w3.org/2000/svg" width="720" height="1280" viewBox="${left} ${bottom - height} ${width} ${height}">`,
+  );
 }
 
 export function table(top: number, wood: string): string {

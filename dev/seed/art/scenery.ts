@@ -33,6 +33,7 @@ function waterside(
   });
   return `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">
     <defs>${gradient('sky', sky)}${gradient('water', water)}</defs>
+    <rect y="${-height}" width="${width}" height="${height + horizon}" fill="${sky[0]}"/>
     <rect width="${width}" height="${horizon}" fill="url(#sky)"/>${land}
     <rect y="${horizon}" width="${width}" height="${height - horizon}" fill="url(#water)"/>
     <g transform="translate(0 ${horizon * 2}) scale(1 -1)" opacity=".3">${land}</g>
