@@ -1,3 +1,4 @@
+import type { Billing } from '../device/billing';
 import type { MediaPicker } from '../device/files';
 import type { KeptFiles } from '../device/keptFiles';
 import type { Credentials } from './credentials';
@@ -11,6 +12,7 @@ export interface Services {
   credentials: Credentials;
   keptFiles: KeptFiles;
   posterOf: MediaPicker['posterOf'];
+  billing?: Billing;
   /** Resolves once the store's saved slices are on disk. */
   flush(): Promise<void>;
 }

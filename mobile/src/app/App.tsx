@@ -7,6 +7,7 @@ import { RefusedWishes } from '../api/wishes/RefusedWishes';
 import { ToastProvider } from '../components/ToastProvider';
 import type { Device } from '../device/device';
 import { DeviceContext } from '../device/DeviceContext';
+import { RecoveredPurchases } from '../features/wallet/RecoveredPurchases';
 import { i18n } from '../i18n/i18n';
 import { Navigation } from '../navigation/Navigation';
 import { ThemeProvider } from '../theme/ThemeProvider';
@@ -47,6 +48,7 @@ function ThemedApp(): ReactElement {
       <ToastProvider>
         <Navigation />
         <RefusedWishes />
+        <RecoveredPurchases />
       </ToastProvider>
     </ThemeProvider>
   );

@@ -8,6 +8,7 @@ import { profileListeners } from '../features/profile/profileListeners';
 import { selfListeners } from '../features/self/selfListeners';
 import { sessionListeners } from '../features/session/sessionListeners';
 import { storyListeners } from '../features/stories/storiesApi';
+import { walletListeners } from '../features/wallet/walletListeners';
 import type { Listen } from './storeTypes';
 import { wishSenders } from './wishSenders';
 
@@ -22,5 +23,6 @@ export const listeners: ((listen: Listen) => void)[] = [
   selfListeners,
   sessionListeners,
   storyListeners,
+  walletListeners,
   (listen: Listen): void => wishListeners(listen, wishSenders),
 ];

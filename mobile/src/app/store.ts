@@ -30,7 +30,10 @@ export interface AppCore {
   run(): () => void;
 }
 
-type CoreDevice = Pick<Device, 'keystore' | 'storage' | 'network' | 'uploader' | 'keptFiles'> & {
+type CoreDevice = Pick<
+  Device,
+  'keystore' | 'storage' | 'network' | 'uploader' | 'keptFiles' | 'billing'
+> & {
   mediaPicker: Pick<Device['mediaPicker'], 'posterOf'>;
 };
 
@@ -56,6 +59,7 @@ export function createAppCore(
     realtime: createRealtime({ serverUrl, credentials, observer }),
     keptFiles: device.keptFiles,
     posterOf: device.mediaPicker.posterOf,
+    billing: device.billing,
     flush: () => persistor.flush(),
   };
 

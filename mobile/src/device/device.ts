@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { Billing } from './billing';
 import type { Calling } from './calling';
 import type { CameraProps } from './camera';
 import type { DocumentPicker, FileUploader, MediaPicker } from './files';
@@ -45,6 +46,8 @@ export interface Device {
   uploader: FileUploader;
   /** Without it, notifications show only in the app. */
   push?: PushGateway;
+  /** Without it, credits cannot be bought. */
+  billing?: Billing;
   keptFiles: KeptFiles;
   soundRecorder: SoundRecorder;
   soundPlayer: SoundPlayer;

@@ -4,6 +4,7 @@ import { AgentSetupScreen } from '../screens/AgentSetupScreen';
 import { AgentStudioScreen } from '../screens/AgentStudioScreen';
 import { ChatScreen } from '../screens/ChatScreen';
 import { ComposeScreen } from '../screens/ComposeScreen';
+import { CreditsScreen } from '../screens/CreditsScreen';
 import { EditProfileScreen } from '../screens/EditProfileScreen';
 import { FollowsScreen } from '../screens/FollowsScreen';
 import { MomentCreatorScreen } from '../screens/MomentCreatorScreen';
@@ -57,6 +58,7 @@ export function MainStack(): ReactElement {
       />
       <Stack.Screen name="NewStory" component={NewStoryScreen} />
       <Stack.Screen name="Notifications" component={NotificationsScreen} />
+      <Stack.Screen name="Credits" component={CreditsScreen} />
       <Stack.Screen name="AgentSetup" component={AgentSetupScreen} />
       <Stack.Screen name="AgentStudio" component={AgentStudioScreen} />
       <Stack.Screen name="StudioIdentity" component={StudioIdentityScreen} />

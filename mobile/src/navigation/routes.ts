@@ -15,7 +15,8 @@ export type StackRoutes = {
   Chat: { conversationId: string };
   NewConversation: undefined;
   Compose: undefined;
-  Post: { postId: string };
+  /** With `isPlayed`, a Moment opens in the player and not above its replies. */
+  Post: { postId: string; isPlayed?: boolean };
   MomentCreator: undefined;
   MomentPlayer: { authorId: string; postId: string };
   Saved: undefined;
@@ -27,6 +28,7 @@ export type StackRoutes = {
   Following: { userId: string };
   PeopleSearch: undefined;
   Notifications: undefined;
+  Credits: undefined;
   AgentSetup: undefined;
   AgentStudio: undefined;
   StudioIdentity: undefined;

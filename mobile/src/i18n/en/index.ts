@@ -23,6 +23,7 @@ import { stories } from './stories';
 import { studio } from './studio';
 import { tabs } from './tabs';
 import { voice } from './voice';
+import { wallet } from './wallet';
 
 export const en = {
   calls,
@@ -49,5 +50,6 @@ export const en = {
   studio,
   tabs,
   voice,
+  wallet,
   refusals: refusalMessages,
 };
