@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { Agent } from './agents';
 import { callEvents, type CallServerEvents } from './calls';
+import type { Gift } from './gifts';
 import { id } from './inputs';
 import { message, outgoingMessage, type Message } from './messages';
 import type { RefusalBody } from './refusals';
@@ -64,6 +65,8 @@ export interface ServerEvents extends CallServerEvents {
   'activity:changed': Record<string, never>;
   /** One arrived, was read or was withdrawn. */
   'notifications:changed': Record<string, never>;
+  /** To the owner of what it was sent to. */
+  'gift:received': Gift;
   /** A balance, a transaction or a payout of yours changed. */
   'wallet:changed': Record<string, never>;
 }

@@ -4,6 +4,7 @@ export * from './age';
 export * from './agents';
 export * from './calls';
 export * from './events';
+export * from './gifts';
 export * from './greetings';
 export * from './hub';
 export * from './inputs';

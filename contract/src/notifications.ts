@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { id, instant } from './inputs';
 import { person } from './people';
+import { postType } from './posts';
 import { pageOf, paging, type Routes } from './route';
 
 export const notificationKind = z.enum([
@@ -12,11 +13,15 @@ export const notificationKind = z.enum([
   'repost',
   'reply',
   'agent_reply',
+  'gift',
 ]);
 export type NotificationKind = z.infer<typeof notificationKind>;
 
 /** What a notification or a push opens. */
-export const destination = z.object({ kind: z.enum(['conversation', 'person', 'post']), id });
+export const destination = z.object({
+  kind: z.enum(['conversation', 'person', 'post', 'moment', 'gift']),
+  id,
+});
 export type Destination = z.infer<typeof destination>;
 
 /** One line of the list: all that happened of one kind, to one subject, on one day. */
@@ -34,6 +39,8 @@ export const notificationGroup = z.object({
   times: z.int(),
   /** The start of the latest reply, or of what was liked or reposted, if it has words. */
   quote: z.string().nullable(),
+  /** What it is about or was written under, if that is a post of any type. */
+  postType: postType.nullable(),
   opens: destination,
   isRead: z.boolean(),
   createdAt: instant,

@@ -31,7 +31,7 @@ export const post = z.object({
   /** For an adult who has not confirmed their age. The text, media and edits are then left out. */
   isBlurred: z.boolean(),
   replyToId: id.nullable(),
-  counts: z.object({ replies: z.int(), likes: z.int(), reposts: z.int() }),
+  counts: z.object({ replies: z.int(), likes: z.int(), reposts: z.int(), gifts: z.int() }),
   yourReactions: z.array(reactionKind),
   /** When a story goes, unless it is a highlight. Null for the other types. */
   expiresAt: instant.nullable(),

@@ -3,6 +3,7 @@ import { accountRoutes } from './accounts';
 import { activityRoutes } from './activity';
 import { agentRoutes } from './agents';
 import { callRoutes } from './calls';
+import { giftRoutes } from './gifts';
 import { greetingRoutes } from './greetings';
 import { hubRoutes } from './hub';
 import { knowledgeRoutes } from './knowledge';
@@ -33,6 +34,7 @@ export const routes = {
   ...storyRoutes,
   ...rehearsalRoutes,
   ...notificationRoutes,
+  ...giftRoutes,
   ...walletRoutes,
 };
 

@@ -5,6 +5,7 @@ import { callEventHandlers, callHandlers } from '../features/calls/handlers';
 import { callWatchJob } from '../features/calls/watchJob';
 import { feedHandlers } from '../features/feeds/handlers';
 import { timelineJob } from '../features/feeds/sharing';
+import { giftHandlers } from '../features/gifts/handlers';
 import { knowledgeHandlers } from '../features/knowledge/handlers';
 import { embeddingJob } from '../features/knowledge/retrieval/embeddingJob';
 import { messageEventHandlers, messageHandlers } from '../features/messages/handlers';
@@ -16,6 +17,8 @@ import { storyExpiryJob } from '../features/stories/expiry';
 import { storyHandlers } from '../features/stories/handlers';
 import { discardJob } from '../features/uploads/discardJob';
 import { uploadHandlers } from '../features/uploads/handlers';
+import { walletHandlers } from '../features/wallet/handlers';
+import { walletJobs } from '../features/wallet/jobs';
 import type { Job } from '../jobs/worker';
 import type { EventHandlers, RouteHandlers } from './handlerTypes';
 
@@ -24,6 +27,7 @@ export const routeHandlers: RouteHandlers = {
   ...agentHandlers,
   ...callHandlers,
   ...feedHandlers,
+  ...giftHandlers,
   ...knowledgeHandlers,
   ...messageHandlers,
   ...notificationHandlers,
@@ -31,6 +35,7 @@ export const routeHandlers: RouteHandlers = {
   ...postHandlers,
   ...storyHandlers,
   ...uploadHandlers,
+  ...walletHandlers,
 };
 
 export const eventHandlers: EventHandlers = {
@@ -46,4 +51,5 @@ export const jobs: Job[] = [
   discardJob,
   timelineJob,
   ...pushJobs,
+  ...walletJobs,
 ];

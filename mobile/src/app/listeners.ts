@@ -2,6 +2,7 @@ import { connectionListeners } from '../api/connectionListeners';
 import { wishListeners } from '../api/wishes/wishListeners';
 import { chatListeners } from '../features/chat/chatListeners';
 import { composeListeners } from '../features/compose/state/composeListeners';
+import { giftListeners } from '../features/gifts/giftsApi';
 import { notificationListeners } from '../features/notifications/notificationListeners';
 import { postListeners } from '../features/posts/state/postListeners';
 import { profileListeners } from '../features/profile/profileListeners';
@@ -17,6 +18,7 @@ export const listeners: ((listen: Listen) => void)[] = [
   connectionListeners,
   chatListeners,
   composeListeners,
+  giftListeners,
   notificationListeners,
   postListeners,
   profileListeners,

@@ -5,6 +5,7 @@ import { typing } from '../features/chat/state/typing';
 import { uploadProgress } from '../features/chat/state/uploadProgress';
 import { translations } from '../features/chat/translation/translations';
 import { postDraft } from '../features/compose/state/postDraft';
+import { celebrations } from '../features/gifts/celebrations';
 import { replyDrafts } from '../features/posts/replies/replyDrafts';
 import { sessionSlice } from '../features/session/sessionSlice';
 import { setupSlice } from '../features/studio/setup/setupSlice';
@@ -27,4 +28,5 @@ export const passingSlices = {
   translations: translations.reducer,
   uploadProgress: uploadProgress.reducer,
   playback: playback.reducer,
+  celebrations: celebrations.reducer,
 };

@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useAppDispatch, useAppSelector } from '../app/hooks';
 import { CallProvider } from '../features/calls/CallProvider';
+import { GiftCelebration } from '../features/gifts/GiftCelebration';
 import { PushReceiver } from '../features/notifications/PushReceiver';
 import { selectMyId, selectWelcomeStep, welcomeMovedTo } from '../features/session/sessionSlice';
 import { PhotoScreen } from '../screens/onboarding/PhotoScreen';
@@ -42,6 +43,7 @@ export function Navigation(): ReactElement {
     >
       <CallProvider>
         <MainStack />
+        <GiftCelebration />
         <PushReceiver />
         {link.url ? <LinkOpener url={link.url} onOpened={link.clear} /> : null}
       </CallProvider>

@@ -7,5 +7,6 @@ export const motion = {
   press: { ...settle, duration: 90 },
   quick: { ...settle, duration: 160 },
   gentle: { ...settle, duration: 260 },
+  burst: { ...settle, duration: 1400 },
   pulse: { ...settle, duration: 800, easing: Easing.inOut(Easing.quad) },
 } satisfies Record<string, WithTimingConfig>;

@@ -27,6 +27,7 @@ export const sizes = {
   iconStroke: 2.2,
   icon: { xs: 14, sm: 16, md: 20, lg: 24, xl: 30 },
   avatar: { xs: 28, sm: 36, md: 42, lg: 52, xl: 88 },
+  gift: { tile: 64, skeleton: 122, stage: 152, card: 272 },
   call: {
     avatar: 136,
     glow: 296,

@@ -1,10 +1,14 @@
 import { raw, sql, type Sql } from '../../db/database';
+import { giftedText } from '../gifts/fragments';
 import { eitherBlocks } from '../people/fragments';
 import { visibleTo } from '../posts/fragments';
 
-/** The `rootId` of an `Occasion`, from the `notifications` row with this alias. */
+/** The `rootId` and `postType` of an `Occasion`, from the `notifications` row with this alias. */
 export function rootOfSubject(alias: string): Sql {
-  return sql`(SELECT root_id FROM posts WHERE id = ${raw(alias)}.subject_id) AS root_id`;
+  const subject = sql`${raw(alias)}.subject_id`;
+  const root = sql`(SELECT root_id FROM posts WHERE id = ${subject})`;
+  return sql`${root} AS root_id,
+    (SELECT type FROM posts WHERE id = coalesce(${root}, ${subject})) AS post_type`;
 }
 
 const isOfReply = (row: Sql): Sql => sql`${row}.kind IN ('reply', 'agent_reply')`;
@@ -26,12 +30,13 @@ function isSubjectVisible(row: Sql, now: Date): Sql {
       WHERE post.id = ${row}.subject_id) IS NOT FALSE END)`;
 }
 
-/** For a row that `isShown`: the text of the latest reply, or of what was liked or reposted. */
+/** For a row that `isShown`: the text of the latest reply, or of what was liked, reposted or sent a gift. */
 export function quoteOf(alias: string, now: Date): Sql {
   const row = raw(alias);
   return sql`(CASE
     WHEN ${isOfReply(row)} THEN (
       SELECT post.text ${fromRepliesOf(row, now)} ORDER BY post.created_at DESC, post.position DESC LIMIT 1)
+    WHEN ${row}.kind = 'gift' THEN ${giftedText(sql`${row}.subject_id`)}
     WHEN ${row}.kind IN ('like', 'reply_like', 'repost') THEN (
       SELECT post.text FROM posts post WHERE post.id = ${row}.subject_id) END)`;
 }

@@ -1,4 +1,9 @@
-import { notificationKind, type Destination, type NotificationKind } from '@meanwhile/contract';
+import {
+  notificationKind,
+  type Destination,
+  type NotificationKind,
+  type PostType,
+} from '@meanwhile/contract';
 
 export interface NewNotification {
   /** Who is told. */
@@ -6,13 +11,14 @@ export interface NewNotification {
   kind: NotificationKind;
   /** Who did it. */
   actorId: string;
-  /** The thread for `needs_you` and `missed_call`, the followed person for `follow`, or a post. */
+  /** The thread for `needs_you` and `missed_call`, the followed person for `follow`, a post or a gift. */
   subjectId: string;
 }
 
 export interface Occasion extends Omit<NewNotification, 'userId'> {
   /** The post that the subject is under, if it is a reply. */
   rootId: string | null;
+  postType: PostType | null;
 }
 
 interface KindRules {
@@ -26,8 +32,8 @@ const conversation: KindRules['opens'] = ({ subjectId }) => ({
   id: subjectId,
 });
 
-const post: KindRules['opens'] = ({ subjectId, rootId }) => ({
-  kind: 'post',
+const post: KindRules['opens'] = ({ subjectId, rootId, postType }) => ({
+  kind: postType === 'moment' ? 'moment' : 'post',
   id: rootId ?? subjectId,
 });
 
@@ -40,6 +46,7 @@ const rules: Record<NotificationKind, KindRules> = {
   repost: { opens: post, isToggle: true },
   reply: { opens: post },
   agent_reply: { opens: post },
+  gift: { opens: ({ subjectId }) => ({ kind: 'gift', id: subjectId }) },
 };
 
 export const postKinds = notificationKind.options.filter((kind) => rules[kind].opens === post);

@@ -11,6 +11,7 @@ export interface StoredPost extends Omit<Post, 'authorId' | 'author' | 'media' |
   replies: number;
   likes: number;
   reposts: number;
+  gifts: number;
 }
 
 /** A `StoredPost` from the `posts` row with this alias. One JSON value is the cheapest to read. */
@@ -23,7 +24,7 @@ export function storedPost(viewer: UserRef, alias: string): Sql {
     ${post}.by_agent AS "byAgent", ${post}.reply_to_id AS "replyToId",
     ${post}.age_restricted AS "ageRestricted", NOT ${suitsAgeOf(viewer, alias)} AS "isBlurred",
     ${post}.reply_count AS replies, ${post}.like_count AS likes, ${post}.repost_count AS reposts,
-    iso(${post}.created_at) AS "createdAt",
+    ${post}.gift_count AS gifts, iso(${post}.created_at) AS "createdAt",
     CASE WHEN ${post}.author_id = ${viewer} THEN ${post}.hidden_from ELSE '{}' END AS "hiddenFrom",
     (SELECT ${storedPerson('poster')} FROM users poster WHERE poster.id = ${post}.author_id) AS author,
     ARRAY(
@@ -48,7 +49,7 @@ export function presentPost(ctx: Context, post: StoredPost): Post {
     ageRestricted: post.ageRestricted,
     isBlurred: post.isBlurred,
     replyToId: post.replyToId,
-    counts: { replies: post.replies, likes: post.likes, reposts: post.reposts },
+    counts: { replies: post.replies, likes: post.likes, reposts: post.reposts, gifts: post.gifts },
     yourReactions: post.yourReactions,
     expiresAt: post.expiresAt,
     isHighlight: post.isHighlight,

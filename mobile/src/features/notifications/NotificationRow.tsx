@@ -1,5 +1,6 @@
 import type { NotificationGroup, NotificationKind } from '@meanwhile/contract';
 import Flag from 'lucide-react-native/icons/flag';
+import Gift from 'lucide-react-native/icons/gift';
 import Heart from 'lucide-react-native/icons/heart';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import PhoneMissed from 'lucide-react-native/icons/phone-missed';
@@ -28,6 +29,7 @@ const looks: Record<NotificationKind, { icon: Glyph; tone: Tone }> = {
   reply_like: { icon: Heart, tone: 'accent' },
   repost: { icon: Repeat2, tone: 'accent' },
   reply: { icon: MessageCircle, tone: 'accent' },
+  gift: { icon: Gift, tone: 'accent' },
   agent_reply: { icon: MarkIcon, tone: 'self' },
 };
 
@@ -53,7 +55,10 @@ export function NotificationRow({ group, isNew, onPress }: Props): ReactElement 
   const who = second
     ? t(otherCount > 1 ? 'notifications.who.many' : 'notifications.who.two', names)
     : name;
-  const did = t(`notifications.did.${group.kind}`, { count: group.times });
+  const did = t(`notifications.did.${group.kind}`, {
+    count: group.times,
+    context: group.postType ?? undefined,
+  });
   const kind = t(`notifications.kind.${group.kind}`, { count: otherCount + 1 });
   const time = formatTime(group.createdAt);
   const label = t(isNew ? 'notifications.newLabel' : 'notifications.label', {

@@ -1,5 +1,6 @@
 import type { Destination } from '@meanwhile/contract';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useReplayGift } from '../gifts/useReplayGift';
 import { useOpenProfile } from '../profile/useOpenProfile';
 
 export function useOpenDestination(): (destination: Destination) => void {
@@ -9,7 +10,9 @@ export function useOpenDestination(): (destination: Destination) => void {
   const openers: Record<Destination['kind'], (id: string) => unknown> = {
     conversation: showChat,
     person: useOpenProfile(),
+    gift: useReplayGift(),
     post: (postId) => navigation.navigate('Post', { postId }),
+    moment: (postId) => navigation.navigate('Post', { postId, isPlayed: true }),
   };
   return ({ kind, id }) => void openers[kind](id);
 }

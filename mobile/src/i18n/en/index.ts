@@ -7,6 +7,7 @@ import { compose } from './compose';
 import { dates } from './dates';
 import { device } from './device';
 import { failures } from './failures';
+import { gifts } from './gifts';
 import { media } from './media';
 import { moments } from './moments';
 import { momentCreator } from './momentCreator';
@@ -34,6 +35,7 @@ export const en = {
   dates,
   device,
   failures,
+  gifts,
   media,
   moments,
   momentCreator,

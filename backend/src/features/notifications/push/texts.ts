@@ -1,15 +1,17 @@
-import type { MessageKind, NotificationKind, PushMessage } from '@meanwhile/contract';
+import type { MessageKind, NotificationKind, PostType, PushMessage } from '@meanwhile/contract';
 
 export type Wording = Pick<PushMessage, 'title' | 'body'>;
 
 export interface Texts {
-  notifications: Record<NotificationKind, (name: string) => Wording>;
+  notifications: Record<NotificationKind, (name: string, about: PostType) => Wording>;
   /** Stands for a message that has no words, by its kind. */
   attachments: Partial<Record<MessageKind, string>>;
   newMessage: string;
   badged(name: string): string;
   andMore(preview: string, count: number): string;
 }
+
+const nouns: Record<PostType, string> = { post: 'post', moment: 'Moment', story: 'story' };
 
 const english: Texts = {
   notifications: {
@@ -19,10 +21,18 @@ const english: Texts = {
     }),
     follow: (name) => ({ title: 'New follower', body: `${name} followed you` }),
     missed_call: (name) => ({ title: 'Missed call', body: `${name} called you` }),
-    like: (name) => ({ title: 'New like', body: `${name} liked your post` }),
+    like: (name, about) => ({ title: 'New like', body: `${name} liked your ${nouns[about]}` }),
     reply_like: (name) => ({ title: 'New like', body: `${name} liked your reply` }),
-    repost: (name) => ({ title: 'New repost', body: `${name} reposted your post` }),
-    reply: (name) => ({ title: 'New reply', body: `${name} replied to you` }),
+    repost: (name, about) => ({
+      title: 'New repost',
+      body: `${name} reposted your ${nouns[about]}`,
+    }),
+    reply: (name, about) => ({
+      title: 'New reply',
+      body:
+        about === 'post' ? `${name} replied to you` : `${name} replied to you on a ${nouns[about]}`,
+    }),
+    gift: (name) => ({ title: 'New gift', body: `${name} sent you a gift` }),
     agent_reply: (name) => ({ title: english.badged(name), body: 'Replied to your comment' }),
   },
   attachments: {

@@ -7,6 +7,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Stack } from '../../../components/Stack';
 import { makeStyles } from '../../../theme/makeStyles';
+import { GiftPill } from '../../gifts/GiftPill';
 import { ActionPill } from '../../posts/card/ActionPill';
 import { LikePill } from '../../posts/card/LikePill';
 import { PostMenu } from '../../posts/card/PostMenu';
@@ -43,6 +44,7 @@ export function Rail({ post, canHide }: { post: Post; canHide?: boolean }): Reac
             onPress={repost.toggle}
           />
         )}
+        <GiftPill post={post} isUpright />
         <ActionPill
           isUpright
           isSolid

@@ -1,5 +1,6 @@
 import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import type { GlyphProps } from '../../../components/Icon';
 import { Row } from '../../../components/Row';
 import { Tappable } from '../../../components/Tappable';
@@ -39,6 +40,7 @@ export function ActionPill({
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors, sizes } = useTheme();
+  const isNarrow = useWindowDimensions().width <= sizes.narrowScreen;
   const offTone = isBare ? 'muted' : 'default';
   const tone = isOn ? onTone : offTone;
   const color = colors[toneColors[tone]];
@@ -55,7 +57,11 @@ export function ActionPill({
         style={
           isUpright
             ? styles.upright
-            : [styles.pill, !isBare && { backgroundColor: colors[toneFills[tone]] }]
+            : [
+                styles.pill,
+                isNarrow && styles.narrow,
+                !isBare && { backgroundColor: colors[toneFills[tone]] },
+              ]
         }
       >
         <Shape
@@ -87,4 +93,5 @@ const useStyles = makeStyles(({ radius, sizes, spacing }) => ({
     paddingVertical: spacing.sm,
     borderRadius: radius.pill,
   },
+  narrow: { gap: spacing.xs, paddingHorizontal: spacing.sm },
 }));

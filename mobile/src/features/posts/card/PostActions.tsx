@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row } from '../../../components/Row';
 import { makeStyles } from '../../../theme/makeStyles';
+import { GiftPill } from '../../gifts/GiftPill';
 import { useReaction } from '../useReaction';
 import { ActionPill } from './ActionPill';
 import { LikePill } from './LikePill';
@@ -34,6 +35,7 @@ export function PostActions({ post, onReply }: { post: Post; onReply(): void }):
             onPress={repost.toggle}
           />
         )}
+        <GiftPill post={post} />
       </Row>
       <Row style={styles.save}>
         <ActionPill

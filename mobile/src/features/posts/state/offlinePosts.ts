@@ -2,7 +2,7 @@ import { createTransform, type PersistConfig } from 'redux-persist';
 import type { PostsState } from './posts';
 
 /** Raise this when the shape of a post changes. Older copies are then dropped. */
-const VERSION = 1;
+const VERSION = 2;
 const KEPT_CHARACTERS = 500_000;
 
 function worthKeeping(byId: PostsState['byId']): PostsState['byId'] {

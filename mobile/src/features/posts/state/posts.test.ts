@@ -5,7 +5,7 @@ import { accountWiped } from '../../session/sessionSlice';
 import { posts } from './posts';
 
 const { read, reacted, removed, written } = posts.actions;
-const counts = { replies: 0, likes: 5, reposts: 0 };
+const counts = { replies: 0, likes: 5, reposts: 0, gifts: 0 };
 const post = { id: 'kiln', replyToId: null, counts, yourReactions: [] } as unknown as Post;
 const firstRead = read({ posts: [post], askedIn: 0 });
 const like = reacted({ id: 'kiln', kind: 'like', isOn: true });

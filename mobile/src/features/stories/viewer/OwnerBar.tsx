@@ -11,6 +11,7 @@ import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import { MINUTE_MS } from '../../../i18n/dates';
 import { sizes, spacing } from '../../../theme/tokens';
+import { GiftPill } from '../../gifts/GiftPill';
 import { msLeft } from '../reels';
 
 const HOUR_MS = 60 * MINUTE_MS;
@@ -25,6 +26,7 @@ export function OwnerBar({ story }: { story: Post }): ReactElement {
       <Row gap="sm">
         <Icon icon={Heart} tone={counts.likes ? 'danger' : 'muted'} />
         <Text variant="label">{t('stories.viewer.likes', { count: counts.likes })}</Text>
+        <GiftPill post={story} />
       </Row>
       <Row gap="sm">
         <Icon icon={isHighlight ? Sparkles : Hourglass} size="sm" tone={tone} />

@@ -1,4 +1,5 @@
 import { messageBody, type Post } from '@meanwhile/contract';
+import Gift from 'lucide-react-native/icons/gift';
 import Heart from 'lucide-react-native/icons/heart';
 import Send from 'lucide-react-native/icons/send-horizontal';
 import type { ReactElement } from 'react';
@@ -24,10 +25,11 @@ interface Props {
   story: Post;
   isWriting: boolean;
   onWriting(isWriting: boolean): void;
+  onGift(): void;
 }
 
 /** A reply to a story is a direct message to its author. */
-export function ReplyBar({ story, isWriting, onWriting }: Props): ReactElement {
+export function ReplyBar({ story, isWriting, onWriting, onGift }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const dispatch = useAppDispatch();
@@ -81,6 +83,14 @@ export function ReplyBar({ story, isWriting, onWriting }: Props): ReactElement {
             isOn={like.isOn}
             onTone="danger"
             onPress={like.toggle}
+          />
+        )}
+        {!text && (
+          <ActionPill
+            icon={Gift}
+            label={t('gifts.open')}
+            count={story.counts.gifts}
+            onPress={onGift}
           />
         )}
       </Row>

@@ -10,6 +10,7 @@ import { useDevice } from '../../../device/DeviceContext';
 import { useIsInView } from '../../../navigation/useIsInView';
 import { makeStyles } from '../../../theme/makeStyles';
 import { useTheme } from '../../../theme/useTheme';
+import { GiftSheet } from '../../gifts/GiftSheet';
 import { RestrictedCover } from '../../posts/card/RestrictedCover';
 import { useMe } from '../../session/useMe';
 import type { Place } from '../reels';
@@ -52,13 +53,15 @@ export function StoryPage({
   const { loading, attempt, setLoading, retry } = useShowing(story);
   const [isMenuOpen, setMenuOpen] = useState(false);
   const [isWriting, setWriting] = useState(false);
+  const [isGifting, setGifting] = useState(false);
   const [isReading, setReading] = useState(false);
   const { gesture, movement, isHeld } = useStoryGestures(
     (move) => (isWriting ? Keyboard.dismiss() : onMove(move)),
     reachedBy,
   );
   const [media] = story.media;
-  const isPlaying = isInView && !(isPaused || isHeld || isMenuOpen || isWriting || isReading);
+  const isPlaying =
+    isInView && !(isPaused || isHeld || isMenuOpen || isWriting || isReading || isGifting);
   const goOn = (): void => onMove('next');
 
   return (
@@ -123,8 +126,21 @@ export function StoryPage({
       {isMine ? (
         <OwnerBar story={story} />
       ) : (
-        !story.isBlurred && <ReplyBar story={story} isWriting={isWriting} onWriting={setWriting} />
+        !story.isBlurred && (
+          <ReplyBar
+            story={story}
+            isWriting={isWriting}
+            onWriting={setWriting}
+            onGift={() => setGifting(true)}
+          />
+        )
       )}
+      <GiftSheet
+        visible={isGifting}
+        target={{ kind: 'story', id: story.id }}
+        recipient={story.author}
+        onClose={() => setGifting(false)}
+      />
       {isMenuOpen && (
         <StoryMenu story={story} isMine={isMine} onGone={goOn} onClose={() => setMenuOpen(false)} />
       )}

@@ -1,0 +1,76 @@
+import { Refusal, type Gift, type GiftType, type NewGift, type Page } from '@meanwhile/contract';
+import type { Transaction } from '../../db/database';
+import type { Context } from '../../server/context';
+import { notify } from '../notifications/notify';
+import { presentPerson } from '../people/fragments';
+import { lockPost } from '../posts/service';
+import { pay } from '../wallet/ledger';
+import {
+  countGift,
+  findAgentOwner,
+  findEarlierTry,
+  findGift,
+  findGiftTypes,
+  insertGift,
+  type StoredGift,
+} from './repository';
+
+function present(ctx: Context, gift: StoredGift): Gift {
+  return {
+    ...gift,
+    sender: presentPerson(ctx, gift.sender),
+    owner: presentPerson(ctx, gift.owner),
+  };
+}
+
+/** Undefined for what the sender cannot see, which covers a block. */
+async function ownerOfTarget(
+  tx: Transaction,
+  senderId: string,
+  { targetKind, targetId }: NewGift,
+  now: Date,
+): Promise<string | undefined> {
+  if (targetKind === 'agent') return (await findAgentOwner(tx, senderId, targetId))?.ownerId;
+  const post = await lockPost(tx, senderId, targetId, now);
+  return post?.isVisible && post.type === targetKind ? post.authorId : undefined;
+}
+
+export async function listGiftTypes(ctx: Context): Promise<Page<GiftType>> {
+  return { items: await findGiftTypes(ctx.db), nextCursor: null };
+}
+
+export async function getGift(ctx: Context, viewerId: string, id: string): Promise<Gift> {
+  const gift = await findGift(ctx.db, viewerId, id);
+  if (!gift) throw new Refusal('not_found');
+  return present(ctx, gift);
+}
+
+export function sendGift(ctx: Context, senderId: string, wanted: NewGift): Promise<Gift> {
+  return ctx.db.transaction(async (tx) => {
+    const earlier = await findEarlierTry(tx, senderId, wanted.clientId);
+    if (earlier) return present(ctx, earlier);
+
+    const now = ctx.clock.now();
+    const ownerId = await ownerOfTarget(tx, senderId, wanted, now);
+    if (!ownerId) throw new Refusal('not_found');
+    if (ownerId === senderId) throw new Refusal('not_yourself');
+    const stored = await insertGift(tx, { ...wanted, senderId, ownerId }, now);
+    if (!stored) throw new Refusal('not_found', { field: 'giftTypeId' });
+
+    const gift = present(ctx, stored);
+    const { id, giftTypeId, targetKind } = gift;
+    const credits = gift.giftType.costCredits;
+    await pay(ctx, tx, {
+      id,
+      payerId: senderId,
+      payeeId: ownerId,
+      credits,
+      giftTypeId,
+      targetKind,
+    });
+    if (targetKind !== 'agent') await countGift(tx, gift.targetId);
+    await notify(ctx, tx, [{ userId: ownerId, kind: 'gift', actorId: senderId, subjectId: id }]);
+    tx.afterCommit(() => ctx.live.tell([ownerId], 'gift:received', gift));
+    return gift;
+  });
+}
