@@ -48,6 +48,7 @@ CREATE TABLE payments (
   target_kind text,
   state transaction_state NOT NULL
 );
+CREATE INDEX ON payments (payee_id);
 
 CREATE TABLE payouts (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

@@ -109,4 +109,12 @@ export const walletRoutes = {
     body: z.object({ clientId: id }),
     answer: payout,
   },
+  receiveAppleNotification: {
+    method: 'POST',
+    path: '/stores/apple/notifications',
+    summary: 'Where the App Store tells of refunds. Its signature stands in for a token.',
+    isPublic: true,
+    body: z.object({ signedPayload: z.string() }),
+    answer: z.object({}),
+  },
 } as const satisfies Routes;

@@ -1,6 +1,7 @@
 import { sql, type Database } from '@meanwhile/backend/src/db/database';
 import { activity } from './activity';
 import { conversations } from './conversations';
+import { hub } from './hub';
 import { latestPosts } from './latestPosts';
 import { moments } from './moments';
 import { notifications } from './notifications';
@@ -9,12 +10,15 @@ import { people } from './people';
 import { selves } from './selves';
 import { Stage, type SeedDependencies } from './stage';
 import { stories } from './stories';
+import { wallets } from './wallets';
 
 const scenes = [
   ...people,
+  ...wallets,
   ...conversations,
   ...selves,
   ...activity,
+  ...hub,
   ...notifications,
   ...olderPosts,
   ...latestPosts,

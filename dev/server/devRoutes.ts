@@ -7,6 +7,7 @@ import { modelModes, type DevStatus } from '../devApi';
 import type { Inbox } from './inbox';
 import { clockMover, type MovableClock } from './movableClock';
 import type { PushRelay } from './pushRelay';
+import { receiptOrder, standInReceipt } from './standInStore';
 import type { SwitchableModel } from './switchableModel';
 import { listTestLogins, signInAs } from './testLogins';
 
@@ -48,6 +49,9 @@ export function devRoutes(server: RunningServer, standIns: StandIns): Router {
       model.mode = parseOrRefuse(modelChoice, body).mode;
       response.json(status());
     })
+    .post('/receipts', ({ body }, response) =>
+      response.json({ receipt: standInReceipt(parseOrRefuse(receiptOrder, body)) }),
+    )
     .get('/logins', async (_request, response) =>
       response.json({ items: await listTestLogins(server.ctx) }),
     )

@@ -15,6 +15,8 @@ import { loopback, originsOf, refuseOtherSites } from './loopback';
 import { loadClock, type MovableClock } from './movableClock';
 import { createPushRelay } from './pushRelay';
 import { standInModel } from './standInModel';
+import { standInStores } from './standInStore';
+import { standInSpeech } from './standInSpeech';
 import { switchableModel } from './switchableModel';
 
 export interface DevServerOptions {
@@ -68,6 +70,7 @@ export async function startDevServer(options: DevServerOptions): Promise<Running
     storage: folderStorage(options.mediaFolder),
     mail: inbox,
     sms: inbox,
+    stores: standInStores,
     rateLimiter: { spend: () => Promise.resolve() },
   };
   const clock = await prepareDatabase(basics);
@@ -81,7 +84,11 @@ export async function startDevServer(options: DevServerOptions): Promise<Running
       ...basics,
       clock,
       push,
-      models: { chat: model, embedding: options.embedding, speech: options.speech },
+      models: {
+        chat: model,
+        embedding: options.embedding,
+        speech: options.speech ?? standInSpeech,
+      },
       rateLimiter: options.hasRateLimits ? createRateLimiter() : basics.rateLimiter,
     },
     ownRoutes,

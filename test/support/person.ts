@@ -3,6 +3,7 @@ import {
   Refusal,
   type AgentChanges,
   type ClientEventName,
+  type CreditPack,
   type EventAnswer,
   type RouteName,
   type ServerEventName,
@@ -10,6 +11,7 @@ import {
   type SignedIn,
   type User,
 } from '@meanwhile/contract';
+import { standInReceipt } from '@meanwhile/dev/server/standInStore';
 import { io, type Socket } from 'socket.io-client';
 import { Caller, refused, type Input } from './caller';
 
@@ -106,6 +108,12 @@ export class TestPerson extends Caller {
   /** The newest page. */
   async activity() {
     return (await this.call('listActivity')).items;
+  }
+
+  /** Buys a pack, by default the smallest, from the stand-in store. */
+  buy(packId?: CreditPack['id'], state?: Parameters<typeof standInReceipt>[0]['state']) {
+    const receipt = standInReceipt({ userId: this.id, packId, state });
+    return this.call('addPurchase', { body: { receipt } });
   }
 
   setAgent(changes: AgentChanges) {

@@ -8,6 +8,7 @@ import type { Dependencies, ServerSettings } from '@meanwhile/backend/src/server
 import { createRateLimiter } from '@meanwhile/backend/src/server/rateLimiter';
 import { startServer, type RunningServer } from '@meanwhile/backend/src/server/startServer';
 import type { AgentChanges, SignedIn } from '@meanwhile/contract';
+import { standInStores } from '@meanwhile/dev/server/standInStore';
 import { inject } from 'vitest';
 import { Caller } from './caller';
 import { FrozenClock } from './clock';
@@ -75,6 +76,7 @@ export class TestApp {
       storage: folderStorage(this.folder),
       mail: this.inbox.mail,
       sms: this.inbox.sms,
+      stores: standInStores,
       rateLimiter: rateLimits ? createRateLimiter() : { spend: async () => undefined },
       ...replaced,
     });

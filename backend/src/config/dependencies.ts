@@ -8,6 +8,7 @@ import { modelSettings, modelsFromEnvironment } from './models';
 import { senderSettings, sendersFromEnvironment } from './senders';
 import { serverFromEnvironment, serverSettings } from './server';
 import { folderSettings, storageFromEnvironment, storageSettings } from './storage';
+import { storeSettings, storesFromEnvironment } from './stores';
 
 const logLevels = ['debug', 'info', 'warn', 'error'] as const;
 
@@ -16,6 +17,7 @@ export const allSettings = z.object({
   ...modelSettings.shape,
   ...senderSettings.shape,
   ...folderSettings.shape,
+  ...storeSettings.shape,
   LOG_LEVEL: z.enum(logLevels, `one of ${logLevels.join(', ')}`).default('info'),
 });
 
@@ -29,6 +31,7 @@ export function dependenciesFromEnvironment(env: Environment): Dependencies {
     models: modelsFromEnvironment(env),
     storage: storageFromEnvironment(env),
     ...sendersFromEnvironment(env),
+    stores: storesFromEnvironment(env),
     rateLimiter: createRateLimiter(),
   };
 }

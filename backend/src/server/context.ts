@@ -5,6 +5,7 @@ import type { Models } from '../adapters/model/model';
 import type { Push } from '../adapters/push/push';
 import type { Sms } from '../adapters/sms/sms';
 import type { Storage } from '../adapters/storage/storage';
+import type { Stores } from '../adapters/stores/store';
 import type { Database } from '../db/database';
 import type { LiveEvents } from './liveEvents';
 import type { RateLimiter } from './rateLimiter';
@@ -39,6 +40,8 @@ export interface Dependencies {
   sms: Sms;
   /** Without it, notifications show only in the app. */
   push?: Push;
+  /** Without them, nobody can buy credits. */
+  stores?: Stores;
   rateLimiter: RateLimiter;
 }
 
@@ -49,6 +52,8 @@ export interface Context extends Dependencies {
   live: LiveEvents;
   /** Looks for due timers at once, instead of at the next poll. */
   wakeWorker(): void;
+  /** Aborts when the server begins to stop. A request that waits for work gives up then. */
+  stopping: AbortSignal;
 }
 
 /** Gives each server its own lazily made instance of something, such as a cache or a queue. */

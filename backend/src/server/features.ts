@@ -1,4 +1,5 @@
 import { accountHandlers } from '../features/accounts/handlers';
+import { withdrawalJob } from '../features/agents/chats/withdrawal';
 import { agentHandlers } from '../features/agents/handlers';
 import { replyJob } from '../features/agents/replies/replyJob';
 import { callEventHandlers, callHandlers } from '../features/calls/handlers';
@@ -6,6 +7,7 @@ import { callWatchJob } from '../features/calls/watchJob';
 import { feedHandlers } from '../features/feeds/handlers';
 import { timelineJob } from '../features/feeds/sharing';
 import { giftHandlers } from '../features/gifts/handlers';
+import { hubHandlers } from '../features/hub/handlers';
 import { knowledgeHandlers } from '../features/knowledge/handlers';
 import { embeddingJob } from '../features/knowledge/retrieval/embeddingJob';
 import { messageEventHandlers, messageHandlers } from '../features/messages/handlers';
@@ -28,6 +30,7 @@ export const routeHandlers: RouteHandlers = {
   ...callHandlers,
   ...feedHandlers,
   ...giftHandlers,
+  ...hubHandlers,
   ...knowledgeHandlers,
   ...messageHandlers,
   ...notificationHandlers,
@@ -45,6 +48,7 @@ export const eventHandlers: EventHandlers = {
 
 export const jobs: Job[] = [
   replyJob,
+  withdrawalJob,
   callWatchJob,
   embeddingJob,
   storyExpiryJob,

@@ -3,7 +3,7 @@ import { sql, type Transaction } from '../../db/database';
 import type { Context } from '../../server/context';
 import { earnedCredits, type Balances } from './balances';
 
-export type LedgerContext = Pick<Context, 'clock'> & { live: Pick<Context['live'], 'tell'> };
+export type LedgerContext = Pick<Context, 'clock'> & Partial<Pick<Context, 'live'>>;
 
 interface Line {
   userId: string;
@@ -66,7 +66,7 @@ export async function openBooks(
       INSERT INTO ledger (user_id, kind, credits, cause_id, is_reversal, created_at)
       VALUES (${userId}, ${kind}, ${worth(after) - worth(before)}, ${causeId}, ${isReversal},
         ${ctx.clock.now()})`);
-    tx.afterCommit(() => ctx.live.tell([userId], 'wallet:changed', {}));
+    tx.afterCommit(() => ctx.live?.tell([userId], 'wallet:changed', {}));
   }
 
   return { of, enter };

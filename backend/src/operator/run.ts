@@ -1,0 +1,29 @@
+import { systemClock } from '../adapters/clock';
+import { readSettings, type Environment } from '../config/environment';
+import { createLogger } from '../config/logger';
+import { serverSettings } from '../config/server';
+import { openDatabase } from '../db/database';
+import { CommandError, type Command } from './command';
+import { payoutCommands } from './payouts';
+
+const commands: Command[] = [...payoutCommands];
+
+const help = [
+  'Usage: npm run operator -- COMMAND',
+  ...commands.map(({ name, takes = '', summary }) => `  ${name} ${takes}`.padEnd(30) + summary),
+].join('\n');
+
+/** Works on the database alone, so it needs no running server and no other setting. */
+export async function runOperator(words: string[], env: Environment): Promise<string> {
+  const [subject, verb, ...values] = words;
+  const command = commands.find(({ name }) => name === `${subject} ${verb}`);
+  if (!command) throw new CommandError(help);
+
+  const { DATABASE_URL } = readSettings(serverSettings.pick({ DATABASE_URL: true }), env);
+  const db = openDatabase(DATABASE_URL, 1, createLogger('error'));
+  try {
+    return await command.run({ db, clock: systemClock }, values);
+  } finally {
+    await db.pool.end();
+  }
+}
