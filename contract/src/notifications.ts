@@ -13,13 +13,15 @@ export const notificationKind = z.enum([
   'repost',
   'reply',
   'agent_reply',
+  'payout_settled',
+  'payout_failed',
   'gift',
 ]);
 export type NotificationKind = z.infer<typeof notificationKind>;
 
 /** What a notification or a push opens. */
 export const destination = z.object({
-  kind: z.enum(['conversation', 'person', 'post', 'moment', 'gift']),
+  kind: z.enum(['conversation', 'person', 'post', 'moment', 'earnings', 'gift']),
   id,
 });
 export type Destination = z.infer<typeof destination>;

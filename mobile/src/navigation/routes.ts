@@ -29,9 +29,12 @@ export type StackRoutes = {
   PeopleSearch: undefined;
   Notifications: undefined;
   Credits: undefined;
+  Earnings: undefined;
+  AgentChat: { agentId: string };
   AgentSetup: undefined;
   AgentStudio: undefined;
   StudioIdentity: undefined;
+  StudioListing: undefined;
   StudioTone: undefined;
   StudioKnowledge: undefined;
   StudioTopics: undefined;

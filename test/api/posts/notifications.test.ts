@@ -1,7 +1,7 @@
 import { storeReply } from '@meanwhile/backend/src/features/posts/service';
 import { beforeEach, expect, test } from 'vitest';
 import { useServer } from '../../support/server';
-import { on, post, react, readAll, reply, unreact } from './steps';
+import { moment, on, post, react, readAll, reply, unreact } from './steps';
 
 const app = useServer();
 let author, fan, subject, opens;
@@ -23,6 +23,14 @@ test('likes are grouped, saves stay private, and each leaves with its cause', as
   expect(await toldTo(author)).toMatchObject([{ kind: 'like', otherCount: 0 }]);
   await author.call('deletePost', on(subject));
   expect(await author.call('countUnreadNotifications')).toEqual({ count: 0 });
+});
+
+test('what happens under a Moment says so, and opens the player', async () => {
+  const clip = await moment(author);
+  await react(fan, clip, 'like');
+  await reply(fan, clip);
+  const about = { postType: 'moment', opens: { kind: 'moment', id: clip.id } };
+  expect(await toldTo(author)).toMatchObject([about, about]);
 });
 
 test('a person’s replies are told of while one of them can be seen', async () => {

@@ -37,6 +37,13 @@ test('acceptance check 5: after 25 hours a story is gone, and a highlight stays 
   expect(items.map(({ text }) => text)).toEqual(['Only today', 'One to keep']);
   const link = `meanwhile://posts/${items[0]?.id}`;
 
+  await sam.call('react', { params: { id: items[0]?.id ?? '', kind: 'like' } });
+  await author.getByRole('button', { name: /^Notifications/ }).click();
+  await author.getByRole('button', { name: /^New\. .*Sam Reed liked your story/ }).click();
+  await expect(storyPicture(author)).toBeVisible();
+  await button(author, 'Close').click();
+  await button(author, 'Back').click();
+
   const follower = await openPhone(sam, 'Flow');
   await expect(rings(follower, 'new')).toHaveCount(1);
   await follower.openLink(link);

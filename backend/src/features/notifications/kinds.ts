@@ -25,6 +25,8 @@ interface KindRules {
   opens(occasion: Occasion): Destination;
   /** It can be undone and done again at will, so a repeat is no news. */
   isToggle?: true;
+  /** No other person is behind it, so its reader stands as its actor. */
+  isOwn?: true;
 }
 
 const conversation: KindRules['opens'] = ({ subjectId }) => ({
@@ -37,6 +39,11 @@ const post: KindRules['opens'] = ({ subjectId, rootId, postType }) => ({
   id: rootId ?? subjectId,
 });
 
+const payout: KindRules = {
+  opens: ({ actorId }) => ({ kind: 'earnings', id: actorId }),
+  isOwn: true,
+};
+
 const rules: Record<NotificationKind, KindRules> = {
   needs_you: { opens: (occasion) => (occasion.rootId ? post : conversation)(occasion) },
   missed_call: { opens: conversation },
@@ -46,10 +53,13 @@ const rules: Record<NotificationKind, KindRules> = {
   repost: { opens: post, isToggle: true },
   reply: { opens: post },
   agent_reply: { opens: post },
+  payout_settled: payout,
+  payout_failed: payout,
   gift: { opens: ({ subjectId }) => ({ kind: 'gift', id: subjectId }) },
 };
 
 export const postKinds = notificationKind.options.filter((kind) => rules[kind].opens === post);
+export const ownKinds = notificationKind.options.filter((kind) => rules[kind].isOwn);
 export const toggleKinds = notificationKind.options.filter((kind) => rules[kind].isToggle);
 
 export function destinationOf(occasion: Occasion): Destination {

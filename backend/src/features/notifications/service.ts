@@ -20,7 +20,7 @@ function present(
     quote: group.quote ? previewOf(group.quote) : null,
     actor: presentPerson(ctx, actor),
     others: others.map((other) => presentPerson(ctx, other)),
-    opens: destinationOf({ kind: group.kind, actorId: actor.id, subjectId, rootId }),
+    opens: destinationOf({ ...group, actorId: actor.id, subjectId, rootId }),
   };
 }
 

@@ -1,4 +1,5 @@
 import type { NotificationGroup, NotificationKind } from '@meanwhile/contract';
+import Banknote from 'lucide-react-native/icons/banknote';
 import Flag from 'lucide-react-native/icons/flag';
 import Gift from 'lucide-react-native/icons/gift';
 import Heart from 'lucide-react-native/icons/heart';
@@ -31,6 +32,8 @@ const looks: Record<NotificationKind, { icon: Glyph; tone: Tone }> = {
   reply: { icon: MessageCircle, tone: 'accent' },
   gift: { icon: Gift, tone: 'accent' },
   agent_reply: { icon: MarkIcon, tone: 'self' },
+  payout_settled: { icon: Banknote, tone: 'accent' },
+  payout_failed: { icon: Banknote, tone: 'danger' },
 };
 
 interface Props {
@@ -50,7 +53,9 @@ export function NotificationRow({ group, isNew, onPress }: Props): ReactElement 
   const name =
     group.kind === 'agent_reply'
       ? t('notifications.who.self', { name: actor.displayName })
-      : actor.displayName;
+      : group.kind.startsWith('payout_')
+        ? t('notifications.who.payout')
+        : actor.displayName;
   const names = { name, other: second?.displayName, count: otherCount };
   const who = second
     ? t(otherCount > 1 ? 'notifications.who.many' : 'notifications.who.two', names)

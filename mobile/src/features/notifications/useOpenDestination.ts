@@ -10,6 +10,7 @@ export function useOpenDestination(): (destination: Destination) => void {
   const openers: Record<Destination['kind'], (id: string) => unknown> = {
     conversation: showChat,
     person: useOpenProfile(),
+    earnings: () => navigation.navigate('Earnings'),
     gift: useReplayGift(),
     post: (postId) => navigation.navigate('Post', { postId }),
     moment: (postId) => navigation.navigate('Post', { postId, isPlayed: true }),

@@ -5,6 +5,7 @@ export const notifications = {
   button_other: 'Notifications, {{count}} new',
   who: {
     self: '{{name}}’s Digital Self',
+    payout: 'Your payout',
     two: '{{name}} and {{other}}',
     many_one: '{{name}} and {{count}} other',
     many_other: '{{name}} and {{count}} others',
@@ -26,6 +27,8 @@ export const notifications = {
     reply_story: 'replied to you on a story',
     agent_reply: 'replied to you',
     agent_reply_moment: 'replied to you on a Moment',
+    payout_settled: 'was sent',
+    payout_failed: 'didn’t go through. The credits are back in your earnings',
   },
   kind: {
     needs_you: 'Needs you',
@@ -41,6 +44,8 @@ export const notifications = {
     reply_one: 'Reply',
     reply_other: 'Replies',
     agent_reply: 'Digital Self',
+    payout_settled: 'Payout',
+    payout_failed: 'Payout failed',
     gift: 'Gift',
   },
   quote: '“{{words}}”',

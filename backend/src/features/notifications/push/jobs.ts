@@ -45,7 +45,7 @@ const notificationPushJob: Job = {
     const since = shifted(now, -freshForMs);
     const notification = await findUnreadNotification(ctx.db, timer.subjectId, since, now);
     if (!notification) return;
-    const { userId, kind, subjectId, actorName } = notification;
+    const { userId, kind, subjectId, actorName, postType } = notification;
     await push(
       ctx,
       {
@@ -54,7 +54,7 @@ const notificationPushJob: Job = {
         collapseKey: `${kind}:${subjectId}`,
         opens: destinationOf(notification),
       },
-      (texts) => texts.notifications[kind](actorName),
+      (texts) => texts.notifications[kind](actorName, postType ?? 'post'),
     );
   },
 };

@@ -34,6 +34,11 @@ const english: Texts = {
     }),
     gift: (name) => ({ title: 'New gift', body: `${name} sent you a gift` }),
     agent_reply: (name) => ({ title: english.badged(name), body: 'Replied to your comment' }),
+    payout_settled: () => ({ title: 'Payout sent', body: 'Your payout was sent.' }),
+    payout_failed: () => ({
+      title: 'Payout failed',
+      body: 'The credits are back in your earnings.',
+    }),
   },
   attachments: {
     image: 'Photo',
