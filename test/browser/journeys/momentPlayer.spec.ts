@@ -82,7 +82,7 @@ test('a Moment keeps its edits on a card, in the grid and at any size', async ({
   openPhone,
 }) => {
   const author = await world.signUp();
-  await publishMoment(author, 'The oldest.');
+  const oldest = await publishMoment(author, 'The oldest.');
   const { id } = await publishMoment(author, 'The edited one.', { edits });
   await publishMoment(author, 'The newest.');
   const phone = await openPhone(author, 'Profile');
@@ -104,7 +104,17 @@ test('a Moment keeps its edits on a card, in the grid and at any size', async ({
   await button(phone, 'Back').click();
   await button(phone, 'Back').click();
 
-  await phone.getByRole('radio', { name: 'Moments' }).click();
+  const tab = (name: string) => phone.getByRole('radio', { name });
+  const topOfTabs = async () => (await tab('Posts').boundingBox())?.y ?? NaN;
+  const unscrolled = await topOfTabs();
+  await tab('Posts').evaluate((element) => element.scrollIntoView());
+  const scrolled = await topOfTabs();
+  expect(scrolled).toBeLessThan(unscrolled);
+  await tab('Highlights').click();
+  await expect(phone.getByText('No highlights yet')).toBeInViewport();
+  await tab('Moments').click();
+  await expect(link).toBeInViewport({ ratio: 0.99 });
+  expect(await topOfTabs()).toBeCloseTo(scrolled, -1);
   await expect.poll(() => placeOfWords(link)).toEqual(onCard);
   await link.click();
   await expect(moment).toContainText('The edited one.');
@@ -114,4 +124,10 @@ test('a Moment keeps its edits on a card, in the grid and at any size', async ({
   await expect(moment).toContainText('The oldest.');
   await button(phone, 'Back').click();
   await expect(phone.getByRole('link', { name: /^Play Moment/ })).toHaveCount(2);
+
+  await (await world.signUp()).call('react', { params: { id: oldest.id, kind: 'like' } });
+  await openTab(phone, 'Flow');
+  await phone.getByRole('button', { name: /^Notifications/ }).click();
+  await phone.getByRole('button', { name: /^New\. .*liked your Moment/ }).click();
+  await expect(moment).toContainText('The oldest.');
 });

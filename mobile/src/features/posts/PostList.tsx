@@ -1,9 +1,10 @@
 import { type ReactElement, type Ref } from 'react';
 import { useBottomInset } from '../../components/useTabBarInset';
 import { PostCard } from './card/PostCard';
-import { EntryList, type ListHandle } from './list/EntryList';
+import { EntryList, type ListHandle, type Rows } from './list/EntryList';
 import { PostSkeleton } from './list/PostSkeleton';
 import { useEntries, type ListQuery } from './list/useEntries';
+import type { Entry } from './state/readPosts';
 
 interface Props {
   ref?: Ref<ListHandle>;
@@ -15,6 +16,16 @@ interface Props {
   isFeed?: boolean;
 }
 
+export function cardRows(entries: Entry[], isFeed?: boolean): Rows {
+  return {
+    entries,
+    renderEntry: ({ id, repostedBy }) => (
+      <PostCard postId={id} repostedBy={repostedBy} isInFeed={isFeed} />
+    ),
+    skeleton: <PostSkeleton />,
+  };
+}
+
 /** Runs to the bottom of its screen, and ends clear of the tab bar or the home bar. */
 export function PostList({ empty, isFeed, ...list }: Props): ReactElement {
   const entries = useEntries(list.query);
@@ -22,11 +33,7 @@ export function PostList({ empty, isFeed, ...list }: Props): ReactElement {
   return (
     <EntryList
       {...list}
-      entries={entries}
-      renderEntry={({ id, repostedBy }) => (
-        <PostCard postId={id} repostedBy={repostedBy} isInFeed={isFeed} />
-      )}
-      skeleton={<PostSkeleton />}
+      {...cardRows(entries, isFeed)}
       empty={entries.length ? undefined : empty}
       bottomInset={bottomInset}
     />

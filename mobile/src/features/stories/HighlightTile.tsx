@@ -13,13 +13,13 @@ import { usePost } from '../posts/usePost';
 /** All of a profile's highlights. It is a context because a list keeps the rows that it has drawn. */
 export const HighlightIds = createContext<string[]>([]);
 
-export function HighlightTile({ id }: { id: string }): ReactElement | null {
+export function HighlightTile({ postId }: { postId: string }): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
   const reel = useContext(HighlightIds);
   const now = useNow(MINUTE_MS);
-  const story = usePost(id);
+  const story = usePost(postId);
   if (!story) return null;
   const [media] = story.media;
   const date = formatDate(story.createdAt, now);
@@ -27,7 +27,7 @@ export function HighlightTile({ id }: { id: string }): ReactElement | null {
   return (
     <Tappable
       aria-label={t('profile.tabs.highlights.open', { date, text: story.text })}
-      onPress={() => navigation.push('Stories', { reels: [reel], startId: id })}
+      onPress={() => navigation.push('Stories', { reels: [reel], startId: postId })}
       style={styles.tile}
     >
       <OnDark>

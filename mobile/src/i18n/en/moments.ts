@@ -13,7 +13,6 @@ export const moments = {
   empty: {
     title: 'No Moments yet',
     own: 'Film a few seconds of your day, then add music, words and stickers.',
-    other: 'When {{name}} shares a Moment, it shows up here.',
     action: 'Make a Moment',
   },
 };

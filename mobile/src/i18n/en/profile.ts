@@ -1,3 +1,5 @@
+import { moments } from './moments';
+
 export const profile = {
   title: 'Profile',
   open: 'Open {{name}}’s profile',
@@ -22,7 +24,13 @@ export const profile = {
   },
   tabs: {
     label: 'What to show',
-    moments: { title: 'Moments' },
+    moments: {
+      title: 'Moments',
+      emptyTitle: moments.empty.title,
+      emptyOwn: moments.empty.own,
+      empty: 'When {{name}} shares a Moment, it shows up here.',
+      create: moments.empty.action,
+    },
     posts: {
       title: 'Posts',
       emptyTitle: 'No posts yet',

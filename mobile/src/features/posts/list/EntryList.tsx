@@ -26,15 +26,20 @@ export interface ListHandle {
   scrollToTop(): void;
   scrollToEnd(): void;
   refresh(): void;
+  /** Keeps the list long enough to stay where it is when its rows give way to fewer. */
+  holdPlace(): void;
 }
 
-interface Props {
-  ref?: Ref<ListHandle>;
-  query: ListQuery;
+export interface Rows {
   entries: Entry[];
   renderEntry(entry: Entry): ReactElement;
-  header?: ReactElement;
   skeleton: ReactElement;
+}
+
+interface Props extends Rows {
+  ref?: Ref<ListHandle>;
+  query: ListQuery;
+  header?: ReactElement;
   /** Given only while there is nothing to list. */
   empty?: ReactElement;
   bottomInset: number;
@@ -58,6 +63,7 @@ export function EntryList({
   const list = useRef<LegendListRef>(null);
   const [isRefreshing, setRefreshing] = useState(false);
   const [inView, setInView] = useState<string[]>([]);
+  const [minHeight, setMinHeight] = useState<number>();
   const { currentData, error, hasNextPage, isFetching } = query;
 
   const noteInView = useCallback(
@@ -73,7 +79,13 @@ export function EntryList({
     if (outcome.error && isOnline) toast.error(reasonFor(outcome.error));
   }
 
+  function holdPlace(): void {
+    const place = list.current?.getState();
+    setMinHeight(place && place.scroll + place.scrollLength);
+  }
+
   useImperativeHandle(ref, () => ({
+    holdPlace,
     refresh,
     scrollToTop: () => void list.current?.scrollToOffset({ offset: 0, animated: false }),
     // A frame later, so that a row that was just added is there to scroll to.
@@ -105,7 +117,7 @@ export function EntryList({
             ListHeaderComponent={header}
             ListFooterComponent={footer()}
             style={styles.list}
-            contentContainerStyle={{ paddingBottom: bottomInset }}
+            contentContainerStyle={{ minHeight, paddingBottom: bottomInset }}
           />
         )}
       </PullToRefresh>

@@ -1,4 +1,4 @@
-import type { Page } from '@meanwhile/contract';
+import type { Page, Post } from '@meanwhile/contract';
 import { shallowEqual } from 'react-redux';
 import { useAppSelector } from '../../../app/hooks';
 import { selectPost } from '../state/posts';
@@ -16,11 +16,15 @@ export interface ListQuery {
 }
 
 /** Each post of a list once, without those that have gone since it was read. */
-export function useEntries({ currentData }: ListQuery): Entry[] {
+export function useEntries(
+  { currentData }: ListQuery,
+  belongs: (post: Post) => boolean = () => true,
+): Entry[] {
   return useAppSelector((state) => {
     const entries = new Map<string, Entry>();
     for (const entry of currentData?.pages.flatMap((page) => page.items) ?? []) {
-      if (!entries.has(entry.id) && selectPost(state, entry.id)) entries.set(entry.id, entry);
+      const post = selectPost(state, entry.id);
+      if (post && belongs(post) && !entries.has(entry.id)) entries.set(entry.id, entry);
     }
     return [...entries.values()];
   }, shallowEqual);
