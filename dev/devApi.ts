@@ -1,4 +1,4 @@
-import type { Person, PushMessage, SignedIn } from '@meanwhile/contract';
+import type { CreditPack, Person, PushMessage, SignedIn } from '@meanwhile/contract';
 
 export const modelModes = ['ok', 'slow', 'fail'] as const;
 export type ModelMode = (typeof modelModes)[number];
@@ -26,6 +26,7 @@ export interface DevApi {
   logins(): Promise<{ items: TestLogin[] }>;
   startSession(handle: string): Promise<SignedIn>;
   collectPushes(token: string): Promise<{ items: PushMessage[] }>;
+  receipt(userId: string, packId: CreditPack['id']): Promise<{ receipt: string }>;
   skip(advanceMs: number): Promise<DevStatus>;
   setModel(mode: ModelMode): Promise<DevStatus>;
 }
@@ -51,6 +52,7 @@ export function createDevApi(serverUrl: string): DevApi {
     logins: () => ask('logins'),
     startSession: (handle) => ask('sessions', { handle }),
     collectPushes: (token) => ask('pushes', { token }),
+    receipt: (userId, packId) => ask('receipts', { userId, packId }),
     skip: (advanceMs) => ask('clock', { advanceMs }),
     setModel: (mode) => ask('model', { mode }),
   };

@@ -1,5 +1,6 @@
 import type { Device } from '@meanwhile/mobile/src/device/device';
 import type { Permission } from '@meanwhile/mobile/src/device/permissions';
+import { billing } from './billing';
 import { Blur } from './Blur';
 import { calling } from './calling';
 import { Camera } from './Camera';
@@ -52,6 +53,7 @@ export const browserDevice: Device = {
   documentPicker,
   uploader,
   push,
+  billing,
   keptFiles,
   soundRecorder,
   soundPlayer,

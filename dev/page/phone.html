@@ -9,6 +9,7 @@
     <link rel="stylesheet" href="./fonts.css" />
     <link rel="stylesheet" href="./phone.css" />
     <link rel="stylesheet" href="./push.css" />
+    <link rel="stylesheet" href="./store.css" />
   </head>
   <body>
     <div id="root"></div>

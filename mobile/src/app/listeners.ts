@@ -3,6 +3,7 @@ import { wishListeners } from '../api/wishes/wishListeners';
 import { chatListeners } from '../features/chat/chatListeners';
 import { composeListeners } from '../features/compose/state/composeListeners';
 import { giftListeners } from '../features/gifts/giftsApi';
+import { earningsListeners } from '../features/earnings/earningsListeners';
 import { notificationListeners } from '../features/notifications/notificationListeners';
 import { postListeners } from '../features/posts/state/postListeners';
 import { profileListeners } from '../features/profile/profileListeners';
@@ -18,6 +19,7 @@ export const listeners: ((listen: Listen) => void)[] = [
   connectionListeners,
   chatListeners,
   composeListeners,
+  earningsListeners,
   giftListeners,
   notificationListeners,
   postListeners,

@@ -1,10 +1,12 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { AgentChatScreen } from '../screens/AgentChatScreen';
 import { AgentSetupScreen } from '../screens/AgentSetupScreen';
 import { AgentStudioScreen } from '../screens/AgentStudioScreen';
 import { ChatScreen } from '../screens/ChatScreen';
 import { ComposeScreen } from '../screens/ComposeScreen';
 import { CreditsScreen } from '../screens/CreditsScreen';
+import { EarningsScreen } from '../screens/EarningsScreen';
 import { EditProfileScreen } from '../screens/EditProfileScreen';
 import { FollowsScreen } from '../screens/FollowsScreen';
 import { MomentCreatorScreen } from '../screens/MomentCreatorScreen';
@@ -19,6 +21,7 @@ import { SavedScreen } from '../screens/SavedScreen';
 import { StoriesScreen } from '../screens/StoriesScreen';
 import { StudioIdentityScreen } from '../screens/StudioIdentityScreen';
 import { StudioKnowledgeScreen } from '../screens/StudioKnowledgeScreen';
+import { StudioListingScreen } from '../screens/StudioListingScreen';
 import { StudioToneScreen } from '../screens/StudioToneScreen';
 import { StudioTopicsScreen } from '../screens/StudioTopicsScreen';
 import { UserProfileScreen } from '../screens/UserProfileScreen';
@@ -59,9 +62,16 @@ export function MainStack(): ReactElement {
       <Stack.Screen name="NewStory" component={NewStoryScreen} />
       <Stack.Screen name="Notifications" component={NotificationsScreen} />
       <Stack.Screen name="Credits" component={CreditsScreen} />
+      <Stack.Screen name="Earnings" component={EarningsScreen} />
+      <Stack.Screen
+        name="AgentChat"
+        component={AgentChatScreen}
+        getId={({ params }) => params.agentId}
+      />
       <Stack.Screen name="AgentSetup" component={AgentSetupScreen} />
       <Stack.Screen name="AgentStudio" component={AgentStudioScreen} />
       <Stack.Screen name="StudioIdentity" component={StudioIdentityScreen} />
+      <Stack.Screen name="StudioListing" component={StudioListingScreen} />
       <Stack.Screen name="StudioTone" component={StudioToneScreen} />
       <Stack.Screen name="StudioKnowledge" component={StudioKnowledgeScreen} />
       <Stack.Screen name="StudioTopics" component={StudioTopicsScreen} />

@@ -1,4 +1,5 @@
 import type { FileUpload, LocalFile } from '@meanwhile/mobile/src/device/files';
+import { memoryBilling } from './memoryBilling';
 
 export type MemoryDevice = ReturnType<typeof memoryDevice>;
 
@@ -18,6 +19,7 @@ export function memoryDevice() {
       isOnline = value;
       watchers.forEach((watcher) => watcher(value));
     },
+    billing: memoryBilling(),
     keystore: {
       read: async () => refreshToken,
       write: async (token: string) => void (refreshToken = token),

@@ -1,7 +1,9 @@
 import type { FullProfile } from '@meanwhile/contract';
 import Bookmark from 'lucide-react-native/icons/bookmark';
+import Coins from 'lucide-react-native/icons/coins';
 import Link from 'lucide-react-native/icons/link';
 import Pencil from 'lucide-react-native/icons/pencil';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -21,7 +23,21 @@ export function OwnHeader({ profile }: { profile: FullProfile }): ReactElement {
     <>
       <ProfileCard
         profile={{ ...profile, ...me }}
-        shortcuts={<IconButton icon={Link} label={t('profile.copyLink')} onPress={copyLink} />}
+        shortcuts={
+          <>
+            <IconButton
+              icon={Coins}
+              label={t('wallet.title')}
+              onPress={() => navigation.navigate('Credits')}
+            />
+            <IconButton
+              icon={TrendingUp}
+              label={t('earnings.title')}
+              onPress={() => navigation.navigate('Earnings')}
+            />
+            <IconButton icon={Link} label={t('profile.copyLink')} onPress={copyLink} />
+          </>
+        }
       >
         <Button
           grow

@@ -1,4 +1,5 @@
 import { refusalMessages } from '@meanwhile/contract';
+import { agentChat } from './agentChat';
 import { calls } from './calls';
 import { camera } from './camera';
 import { chat } from './chat';
@@ -6,8 +7,10 @@ import { common } from './common';
 import { compose } from './compose';
 import { dates } from './dates';
 import { device } from './device';
+import { earnings } from './earnings';
 import { failures } from './failures';
 import { gifts } from './gifts';
+import { hub } from './hub';
 import { media } from './media';
 import { moments } from './moments';
 import { momentCreator } from './momentCreator';
@@ -27,6 +30,7 @@ import { voice } from './voice';
 import { wallet } from './wallet';
 
 export const en = {
+  agentChat,
   calls,
   camera,
   chat,
@@ -34,8 +38,10 @@ export const en = {
   compose,
   dates,
   device,
+  earnings,
   failures,
   gifts,
+  hub,
   media,
   moments,
   momentCreator,

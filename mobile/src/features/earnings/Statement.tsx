@@ -1,0 +1,84 @@
+import { LegendList } from '@legendapp/list/react-native';
+import { earnedPercent } from '@meanwhile/contract';
+import Gift from 'lucide-react-native/icons/gift';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsOnline } from '../../api/useIsOnline';
+import { useReason } from '../../api/useReason';
+import { EmptyState } from '../../components/EmptyState';
+import { Notice } from '../../components/Notice';
+import { rowEstimate } from '../../components/rowEstimate';
+import { SectionTitle } from '../../components/SectionTitle';
+import { Stack } from '../../components/Stack';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { sizes, spacing } from '../../theme/tokens';
+import { PeopleSkeleton } from '../people/PeopleSkeleton';
+import { useListTransactionsInfiniteQuery } from './earningsApi';
+import { Overview } from './Overview';
+import { TransactionRow } from './TransactionRow';
+
+/** The overview and every transaction, in one list. */
+export function Statement(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const reasonFor = useReason();
+  const isOnline = useIsOnline();
+  const insets = useSafeAreaInsets();
+  const list = useListTransactionsInfiniteQuery();
+  const lines = list.data?.pages.flatMap(({ items }) => items);
+
+  function renderEnd(): ReactElement | null {
+    if (list.isError && isOnline) {
+      const onPress = list.isFetchNextPageError ? list.fetchNextPage : list.refetch;
+      const action = { label: t('common.tryAgain'), onPress };
+      return (
+        <Notice tone="danger" message={reasonFor(list.error)} action={action} style={styles.row} />
+      );
+    }
+    if (list.isFetchingNextPage || (!lines && isOnline)) return <PeopleSkeleton rows={2} />;
+    if (lines?.length !== 0) return null;
+    return (
+      <EmptyState
+        icon={Gift}
+        title={t('earnings.empty.title')}
+        message={t('earnings.empty.message', { percent: earnedPercent })}
+        action={{
+          label: t('earnings.empty.action'),
+          onPress: () => navigation.navigate('Compose'),
+        }}
+      />
+    );
+  }
+
+  return (
+    <LegendList
+      data={lines ?? []}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => (
+        <View style={styles.row}>
+          <TransactionRow line={item} />
+        </View>
+      )}
+      estimatedItemSize={rowEstimate(sizes.conversationRow)}
+      recycleItems={false}
+      maintainVisibleContentPosition={false}
+      onEndReached={() => list.hasNextPage && list.fetchNextPage()}
+      ListHeaderComponent={
+        <Stack gap="md" style={styles.row}>
+          <Overview />
+          {lines?.length ? <SectionTitle title={t('earnings.transactions')} /> : null}
+        </Stack>
+      }
+      ListFooterComponent={renderEnd()}
+      style={styles.list}
+      contentContainerStyle={{ paddingTop: spacing.sm, paddingBottom: insets.bottom + spacing.sm }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  row: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
+});
