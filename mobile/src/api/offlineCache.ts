@@ -4,7 +4,7 @@ import { z } from 'zod';
 import type { api } from './api';
 
 /** Raise this when the shape of a cached answer changes. Older caches are then dropped. */
-const VERSION = 5;
+const VERSION = 6;
 
 /** Endpoints whose answer may be withdrawn, and must not show again from an old copy. */
 const neverKept = new Set(['greet']);

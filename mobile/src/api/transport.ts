@@ -13,6 +13,8 @@ const TIMEOUT_MS = 15_000;
 /** These wait for a file to be read, or for the model. */
 const SLOW_TIMEOUTS_MS: Partial<Record<RouteName, number>> = {
   addKnowledge: 60_000,
+  chatWithAgent: 150_000,
+  transcribe: 150_000,
   rehearse: 150_000,
 };
 const READ_RETRY_DELAYS_MS = [300, 900];

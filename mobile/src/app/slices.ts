@@ -1,4 +1,5 @@
 import { wishes } from '../api/wishes/wishes';
+import { agentChats } from '../features/agentChat/agentChats';
 import { drafts } from '../features/chat/state/drafts';
 import { outbox } from '../features/chat/state/outbox';
 import { typing } from '../features/chat/state/typing';
@@ -19,6 +20,7 @@ export const savedSlices = {
   drafts: drafts.reducer,
   postDraft: postDraft.reducer,
   replyDrafts: replyDrafts.reducer,
+  agentChats: agentChats.reducer,
   agentSetup: setupSlice.reducer,
 };
 

@@ -1,25 +1,25 @@
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { OfflineNotice } from '../api/OfflineNotice';
-import { useReason } from '../api/useReason';
-import { ErrorState } from '../components/ErrorState';
 import { Header } from '../components/Header';
 import { IconButton } from '../components/IconButton';
 import { Screen } from '../components/Screen';
+import { Segmented } from '../components/Segmented';
 import { Stack } from '../components/Stack';
-import { ActivityFeed } from '../features/self/activity/ActivityFeed';
-import { ActivitySkeleton } from '../features/self/activity/ActivitySkeleton';
-import { useGetMyAgentQuery } from '../features/self/agentApi';
-import { SelfStatusCard } from '../features/self/SelfStatusCard';
-import { StatusSkeleton } from '../features/self/StatusSkeleton';
+import { Hub } from '../features/hub/Hub';
+import { MySelf } from '../features/self/MySelf';
+import { BalancePill } from '../features/wallet/BalancePill';
 import { useAppNavigation } from '../navigation/useAppNavigation';
+
+const views = ['mine', 'hub'] as const;
+type SelfView = (typeof views)[number];
 
 export function SelfScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const reasonFor = useReason();
-  const { data: agent, error, isFetching, refetch } = useGetMyAgentQuery();
+  const { data: agent } = useGetMyAgentQuery();
+  const [view, setView] = useState<SelfView>('mine');
+  const options = views.map((value) => ({ value, label: t(`hub.views.${value}`) }));
   const studioButton = agent && agent.state !== 'draft' && (
     <IconButton
       icon={SlidersHorizontal}
@@ -30,23 +30,18 @@ export function SelfScreen(): ReactElement {
 
   return (
     <Screen>
-      <Header title={t('self.title')} actions={studioButton} />
-      {agent ? (
-        <>
-          <Stack gutter gap="sm">
-            <OfflineNotice message={t('self.offline')} />
-            <SelfStatusCard agent={agent} />
-          </Stack>
-          <ActivityFeed agent={agent} />
-        </>
-      ) : error ? (
-        <ErrorState reason={reasonFor(error)} retrying={isFetching} onRetry={refetch} />
-      ) : (
-        <Stack gutter gap="sm">
-          <StatusSkeleton />
-          <ActivitySkeleton count={2} />
+      <Header title={t('self.title')} actions={view === 'hub' ? <BalancePill /> : studioButton} />
+      <Stack grow gap="sm">
+        <Stack gutter>
+          <Segmented<SelfView>
+            label={t('hub.views.label')}
+            options={options}
+            value={view}
+            onChange={setView}
+          />
         </Stack>
-      )}
+        <Stack grow>{view === 'hub' ? <Hub /> : <MySelf />}</Stack>
+      </Stack>
     </Screen>
   );
 }

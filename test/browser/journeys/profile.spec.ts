@@ -40,6 +40,9 @@ test('a visitor finds someone, is greeted, follows, talks, and blocks', async ({
   );
 
   await talkCard(phone).click();
+  await expect(phone.getByText('Maya Rao can read this chat')).toBeVisible();
+  await button(phone, 'Back').click();
+  await button(phone, 'Message').click();
   await expect(composer(phone)).toBeVisible();
   await openProfile(phone, 'Maya Rao');
   await button(phone, 'Profile options').click();

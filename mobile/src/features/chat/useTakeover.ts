@@ -16,6 +16,7 @@ export interface Takeover {
 const { takeOverComments, handBackComments } = commentThreadsApi.endpoints;
 const endpoints = {
   dm: chatApi.endpoints,
+  hub_chat: chatApi.endpoints,
   comment: { takeOver: takeOverComments, handBack: handBackComments },
 };
 

@@ -5,10 +5,10 @@ import { Card } from '../../components/Card';
 import { SelfBadge } from '../../components/SelfBadge';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { makeStyles } from '../../theme/makeStyles';
 import { AgentSummary } from './AgentSummary';
 import { greetingApi } from './greetingApi';
-import { useTalkToAgent } from './useTalkToAgent';
 
 interface Props {
   owner: FullProfile;
@@ -16,10 +16,11 @@ interface Props {
 }
 
 /** An agent that is closed to chat may still greet, but its card then leads nowhere. */
-export function TalkCard({ owner, agent: { name, openToChat } }: Props): ReactElement | null {
+export function TalkCard({ owner, agent: { id, name, openToChat } }: Props): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
-  const talk = useTalkToAgent(owner);
+  const navigation = useAppNavigation();
+  const talk = (): void => navigation.navigate('AgentChat', { agentId: id }, { pop: true });
   const greeting = greetingApi.useGreetQuery(owner.id).currentData?.text;
   if (!openToChat && !greeting) return null;
 

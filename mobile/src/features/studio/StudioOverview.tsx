@@ -14,6 +14,7 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useKnowledgeSummary } from '../knowledge/useKnowledgeSummary';
 import { SelfStatusCard } from '../self/SelfStatusCard';
 import { AutonomyEditor } from './AutonomyEditor';
+import { HubRows } from './HubRows';
 import { TopicsRow } from './TopicsRow';
 import { useAutonomy } from './useAutonomy';
 
@@ -56,6 +57,7 @@ export function StudioOverview({ agent }: { agent: Agent }): ReactElement {
       <TopicsRow topics={agent.avoidTopics} />
       <SectionTitle title={t('studio.sections.autonomy')} />
       <AutonomyEditor autonomy={autonomy} />
+      <HubRows agent={agent} />
     </FormScreen>
   );
 }

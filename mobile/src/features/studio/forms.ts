@@ -1,8 +1,23 @@
-import { agentSettings, limits } from '@meanwhile/contract';
+import { agentSettings, latinDigits, limits } from '@meanwhile/contract';
+import type { Control } from 'react-hook-form';
 import { z } from 'zod';
 
 export const identityForm = agentSettings.pick({ name: true, persona: true });
 export type IdentityValues = z.input<typeof identityForm>;
+
+export const typedPrice = z
+  .string()
+  .transform((typed) => Number(latinDigits(typed)))
+  .pipe(agentSettings.shape.pricePerMessageCredits);
+
+export const listingForm = agentSettings
+  .pick({ tagline: true, category: true })
+  .extend({ pricePerMessageCredits: typedPrice });
+export type ListingControl = Control<
+  z.input<typeof listingForm>,
+  unknown,
+  z.output<typeof listingForm>
+>;
 
 /** `slot` picks the incoming message that prompts a sample, and stays when others are removed. */
 const sample = z.object({ slot: z.int(), isPrompted: z.boolean(), text: z.string() });

@@ -54,16 +54,19 @@ export const self = {
     when: {
       dm: 'Message · {{ago}}',
       comment: 'Comment · {{ago}}',
+      hub_chat: 'Agent Chat · {{ago}}',
       profile_visit: 'Greeting · {{ago}}',
     },
     visitor: 'A visitor',
     openThread: {
       dm: '{{name}}, {{ago}}. Open the conversation',
       comment: '{{name}}, {{ago}}. Open the post',
+      hub_chat: '{{name}}, {{ago}}. Open the Agent Chat',
     },
     options: {
       dm: 'Options for the reply to {{name}}',
       comment: 'Options for the reply to {{name}}’s comment',
+      hub_chat: 'Options for the reply to {{name}} in Agent Chat',
     },
     attachments: {
       image: 'Sent a photo',
@@ -73,10 +76,15 @@ export const self = {
       voice: 'Sent a voice note that it didn’t hear',
       heard_voice: 'Sent a voice note, shown as it was heard',
     },
-    questionDeleted: { dm: 'They deleted their message.', comment: 'This comment was deleted.' },
+    questionDeleted: {
+      dm: 'They deleted their message.',
+      comment: 'This comment was deleted.',
+      hub_chat: 'This message was withdrawn.',
+    },
     replyDeleted: {
       dm: 'You deleted this reply.',
       comment: 'This reply was deleted.',
+      hub_chat: 'You deleted this reply.',
       profile_visit: 'You deleted this greeting.',
     },
     replyLabel: 'Your Digital Self: {{reply}}',
@@ -98,7 +106,7 @@ export const self = {
     model_unavailable: 'It couldn’t answer {{name}}: the model was unavailable',
   },
   entry: {
-    open: { dm: 'Open conversation', comment: 'Open post' },
+    open: { dm: 'Open conversation', comment: 'Open post', hub_chat: 'Open Agent Chat' },
     takeOverHint: 'Keep your Digital Self out of this thread',
     teach: 'Teach',
     teachHint: 'Give it the right answer for next time',
@@ -119,6 +127,13 @@ export const self = {
       hint: 'It disappears from your post',
       title: 'Delete this reply?',
       message: 'It disappears from your post. {{name}} and others may already have read it.',
+      done: 'Reply deleted',
+    },
+    hub_chat: {
+      action: 'Delete reply',
+      hint: 'It disappears, and any fee is refunded',
+      title: 'Delete this reply?',
+      message: 'It disappears for you and for {{name}}, who gets back any credits paid for it.',
       done: 'Reply deleted',
     },
     profile_visit: {

@@ -2,7 +2,26 @@ export const studio = {
   title: 'Agent Studio',
   saved: 'Saved',
   offline: 'You’re offline. Changes can’t be saved until you’re back.',
-  sections: { character: 'How it speaks and what it knows', autonomy: 'What it may do' },
+  sections: {
+    character: 'How it speaks and what it knows',
+    autonomy: 'What it may do',
+    earning: 'What it earns',
+  },
+  listing: {
+    title: 'Hub listing',
+    summary: '{{category}} · {{price}}',
+    hidden: 'Not listed while it’s closed to chat',
+    tagline: 'Tagline',
+    taglinePlaceholder: 'What can people ask it about?',
+    taglineHint: 'Everyone sees this on its card.',
+    price: 'Credits a message',
+    priceHint:
+      'From 0 to {{most, number}}, charged in Agent Chat only. Replies to messages and comments stay free.',
+    earns_zero: 'It’s free to chat with',
+    earns_one: 'You earn {{count}} credit a reply',
+    earns_other: 'You earn {{count, number}} credits a reply',
+    share: 'You keep {{percent}}% of any price. Fractions add up.',
+  },
   audience: { public: 'Everyone', followers: 'Followers', close_friends: 'Close friends' },
   setup: {
     name: {

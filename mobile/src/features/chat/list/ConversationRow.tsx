@@ -13,6 +13,7 @@ import { Text } from '../../../components/Text';
 import { formatStamp, MINUTE_MS } from '../../../i18n/dates';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { makeStyles } from '../../../theme/makeStyles';
+import { useChatRole } from '../../agentChat/useChatRole';
 import { Preview } from './Preview';
 
 interface Props {
@@ -26,7 +27,8 @@ export const ConversationRow = memo(function ConversationRow({
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const { id, peer, unreadCount } = conversation;
+  const { id, agentName, kind, peer, unreadCount } = conversation;
+  const isVisitor = useChatRole(conversation) === 'visitor';
 
   return (
     <Card
@@ -34,14 +36,21 @@ export const ConversationRow = memo(function ConversationRow({
       onPress={() => navigation.navigate('Chat', { conversationId: id })}
       style={styles.card}
     >
-      <Avatar name={peer.displayName} url={peer.avatarUrl} size="lg" />
+      <Avatar name={peer.displayName} url={peer.avatarUrl} size="lg" ring={isVisitor} />
       <Stack grow gap="xs">
         <Row gap="sm" justify="space-between">
           <Text variant="strong" numberOfLines={1}>
-            {peer.displayName}
+            {isVisitor ? agentName : peer.displayName}
           </Text>
           <Corner conversation={conversation} />
         </Row>
+        {kind === 'agent' && (
+          <Text variant="caption" tone="self" numberOfLines={1}>
+            {t(isVisitor ? 'agentChat.row.visitor' : 'agentChat.row.owner', {
+              name: peer.displayName,
+            })}
+          </Text>
+        )}
         <Row gap="sm" style={styles.summary}>
           <Row gap="xs" grow>
             <Preview conversation={conversation} />

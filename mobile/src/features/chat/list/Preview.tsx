@@ -10,6 +10,7 @@ import { SelfBadge } from '../../../components/SelfBadge';
 import { Text } from '../../../components/Text';
 import { formatDuration } from '../../../i18n/dates';
 import type { Tone } from '../../../theme/tones';
+import { useChatRole } from '../../agentChat/useChatRole';
 import { drafts } from '../state/drafts';
 import { outbox } from '../state/outbox';
 import { typing } from '../state/typing';
@@ -30,10 +31,11 @@ export function Preview({ conversation }: { conversation: Conversation }): React
 
 function Latest({ conversation }: { conversation: Conversation }): ReactElement {
   const { t } = useTranslation();
-  const { id, lastMessage, peer } = conversation;
+  const { id, agentId, lastMessage, peer } = conversation;
+  const outboxKey = (useChatRole(conversation) === 'visitor' && agentId) || id;
   const isTyping = useAppSelector((state) => typing.selectors.in(state, id));
-  const draft = useAppSelector((state) => drafts.selectors.in(state, id).trim());
-  const unsent = useAppSelector((state) => outbox.selectors.in(state, id).at(-1));
+  const draft = useAppSelector((state) => drafts.selectors.in(state, outboxKey).trim());
+  const unsent = useAppSelector((state) => outbox.selectors.in(state, outboxKey).at(-1));
 
   if (isTyping) return <Excerpt tone="accent" text={t('chat.typing')} />;
   if (unsent?.refusal) {

@@ -6,14 +6,14 @@ import { outbox, type Unsent, type Written } from './outbox';
 import { showAsRead } from './readMarks';
 
 export type MessageContent = Omit<Written, 'clientId' | 'body'> &
-  Pick<Unsent, 'file'> & { body?: string };
+  Pick<Unsent, 'file' | 'question'> & { body?: string };
 
 /** Shows the message at once. The outbox then keeps its file, uploads it and sends it. */
-export function sendMessage({ file, body = '', ...content }: MessageContent): AppThunk {
+export function sendMessage({ file, question, body = '', ...content }: MessageContent): AppThunk {
   return (dispatch, getState) => {
     const writtenAt = new Date(Date.now() + selectClockLeadMs(getState())).toISOString();
     const message = { ...content, body, clientId: uuid() };
-    dispatch(outbox.actions.queued({ message, file, writtenAt }));
+    dispatch(outbox.actions.queued({ message, file, question, writtenAt }));
   };
 }
 

@@ -1,6 +1,7 @@
 import type { OutgoingMessage } from '@meanwhile/contract';
 import { serverEvent } from '../../../api/serverEvents';
 import type { AppThunk } from '../../../app/storeTypes';
+import { askAgent } from '../../agentChat/questions';
 import { uploadWithPoster } from '../../media/heldFile';
 import { outbox, type Unsent } from './outbox';
 import { uploadProgress } from './uploadProgress';
@@ -27,10 +28,15 @@ export function deliver(unsent: Unsent, signal: AbortSignal): AppThunk<Promise<v
       await flush();
       const uploadId = await dispatch(upload(unsent, signal));
       if (signal.aborted) return;
-      const outgoing = { ...unsent.message, uploadId } as OutgoingMessage;
-      const { message } = await realtime.request('message:send', outgoing);
-      // The socket that sent a message gets the acknowledgement in place of the event.
-      dispatch(serverEvent('message:new')(message));
+      if (unsent.question) {
+        const { agentId, price } = unsent.question;
+        await dispatch(askAgent(agentId, { clientId, body: unsent.message.body, price, uploadId }));
+      } else {
+        const outgoing = { ...unsent.message, uploadId } as OutgoingMessage;
+        const { message } = await realtime.request('message:send', outgoing);
+        // The socket that sent a message gets the acknowledgement in place of the event.
+        dispatch(serverEvent('message:new')(message));
+      }
       dispatch(outbox.actions.removed(clientId));
     } finally {
       if (unsent.file) dispatch(uploadProgress.actions.ended(clientId));

@@ -19,6 +19,11 @@ export interface Unsent {
   /** `file` and `poster` are copies that outlast the app's closing. */
   isKept?: boolean;
   uploadId?: string;
+  /**
+   * Set in a visitor's Agent Chat, with the price that they saw. There the agent's id stands for the
+   * `conversationId`, since the first question comes before any conversation.
+   */
+  question?: { agentId: string; price: number };
   /** Why it was not sent. The message then waits to be retried or deleted. */
   refusal?: Failure;
 }
@@ -53,6 +58,7 @@ export const outbox = createSlice({
   },
   selectors: {
     all: ({ queue }) => queue,
+    one: ({ queue }, clientId: string) => find(queue, clientId),
     in: ({ queue }, conversationId: string) =>
       queue.filter(({ message }) => message.conversationId === conversationId),
     nextIn: ({ queue }, conversationId: string) =>

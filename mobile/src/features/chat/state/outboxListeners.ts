@@ -1,7 +1,7 @@
 import { isAnyOf, type ListenerEffectAPI } from '@reduxjs/toolkit';
 import { outcomeOf } from '../../../api/api';
 import { connected, selectIsConnected } from '../../../api/connectionSlice';
-import { mayPass, TRY_AGAIN_MS } from '../../../api/failure';
+import { failedWith, mayPass, TRY_AGAIN_MS } from '../../../api/failure';
 import { sweepKeptFiles } from '../../../app/keptFiles';
 import type { AppDispatch, Listen, RootState } from '../../../app/storeTypes';
 import { accountWiped } from '../../session/sessionSlice';
@@ -13,6 +13,11 @@ type Listener = ListenerEffectAPI<RootState, AppDispatch>;
 
 const { amended, queued, refused, removed, retried } = outbox.actions;
 const { all, nextIn } = outbox.selectors;
+
+/** A question may cost credits, so it repeats by itself only to learn what became of it. */
+function goesAgain({ question }: Unsent, error: unknown): boolean {
+  return question ? failedWith(error, 'unreachable') : mayPass(error);
+}
 
 /** Each conversation sends one message at a time, which keeps its order and holds up no other. */
 export function outboxListeners(listen: Listen): void {
@@ -46,7 +51,7 @@ export function outboxListeners(listen: Listen): void {
       sendingIn.set(conversationId, { clientId, cancel });
       const outcome = await outcomeOf(dispatch(deliver(unsent, cancel.signal)));
       if ('error' in outcome && !cancel.signal.aborted) {
-        if (mayPass(outcome.error)) await condition(connected.match, TRY_AGAIN_MS);
+        if (goesAgain(unsent, outcome.error)) await condition(connected.match, TRY_AGAIN_MS);
         else dispatch(refused({ clientId, refusal: outcome.error }));
       }
       sendingIn.delete(conversationId);

@@ -5,19 +5,18 @@ import { Row } from '../../../components/Row';
 import { Stack } from '../../../components/Stack';
 import { Tag } from '../../../components/Tag';
 import { Text } from '../../../components/Text';
-import { makeStyles } from '../../../theme/makeStyles';
 import { BlockedBar } from './BlockedBar';
 import { Composer } from './Composer';
 import { CountdownCard } from './CountdownCard';
+import { dockPadding } from './dockPadding';
 import { TakeoverBar } from './TakeoverBar';
 
 /** Under the messages: where the Digital Self stands in this thread, then the composer. */
 export function ChatDock({ conversation }: { conversation: Conversation }): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { id, blockedByYou, needsYou, replyDueAt, takenOver } = conversation;
   return (
-    <Stack gap="sm" style={styles.dock}>
+    <Stack gap="sm" style={dockPadding}>
       {blockedByYou ? (
         <BlockedBar conversation={conversation} />
       ) : (
@@ -38,7 +37,3 @@ export function ChatDock({ conversation }: { conversation: Conversation }): Reac
     </Stack>
   );
 }
-
-const useStyles = makeStyles(({ spacing }) => ({
-  dock: { paddingHorizontal: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.sm },
-}));

@@ -21,6 +21,8 @@ interface Props {
   draft: string;
   /** Typing goes on, but nothing can be sent yet. */
   isHeld?: boolean;
+  /** Something goes with the message, so it needs no words. */
+  hasAttachment?: boolean;
   /** A button before the field. */
   leading?: ReactNode;
   onWrite(text: string): void;
@@ -32,6 +34,7 @@ interface Props {
 export function ComposerBar({
   draft,
   isHeld,
+  hasAttachment,
   leading,
   onWrite,
   onSend,
@@ -40,11 +43,11 @@ export function ComposerBar({
   const { t } = useTranslation();
   const styles = useStyles();
   const mic = useMicButton(onRecorded);
-  const { data: body } = messageBody.safeParse(draft);
+  const body = hasAttachment && !draft.trim() ? '' : messageBody.safeParse(draft).data;
   const room = limits.messageLength - draft.trim().length;
 
   function send(): void {
-    if (!body) return;
+    if (body === undefined) return;
     onSend(body);
     onWrite('');
   }
@@ -78,14 +81,14 @@ export function ComposerBar({
           />
         </Row>
         {mic.meter && <RecordingStrip mic={mic} meter={mic.meter} />}
-        {onRecorded && (mic.meter || !draft) ? (
+        {onRecorded && (mic.meter || !(draft || hasAttachment)) ? (
           <MicButton mic={mic} />
         ) : (
           <IconButton
             icon={ArrowUp}
             variant="primary"
             label={t('chat.composer.send')}
-            disabled={!body || isHeld}
+            disabled={body === undefined || isHeld}
             onPress={send}
           />
         )}

@@ -20,6 +20,8 @@ interface Props extends Pick<History, 'olderCursor'> {
   peerName: string;
   timeline: PlacedEntry[];
   actions: MessageActions;
+  opening?: ReactElement;
+  ending?: ReactElement;
 }
 
 export function MessageList({
@@ -28,6 +30,8 @@ export function MessageList({
   timeline,
   olderCursor,
   actions,
+  opening,
+  ending,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const list = useRef<LegendListRef>(null);
@@ -53,7 +57,13 @@ export function MessageList({
         maintainScrollAtEnd
         maintainVisibleContentPosition
         onStartReached={older.load}
-        ListFooterComponent={<TypingBubble conversationId={conversationId} peerName={peerName} />}
+        ListHeaderComponent={olderCursor ? undefined : opening}
+        ListFooterComponent={
+          <View style={styles.end}>
+            <TypingBubble conversationId={conversationId} peerName={peerName} />
+            {ending}
+          </View>
+        }
         style={styles.fill}
       />
       <View style={styles.overTop}>
@@ -73,6 +83,7 @@ export function MessageList({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  end: { paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
   overTop: {
     position: 'absolute',
     top: spacing.sm,

@@ -1,4 +1,3 @@
-import type { Conversation } from '@meanwhile/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '../../../api/useNow';
@@ -9,14 +8,16 @@ import type { PlacedEntry } from './timeline';
 import type { MessageActions, Overlay } from './useMessageActions';
 
 interface Props {
-  conversation: Conversation;
+  conversationId: string;
+  peerName: string;
   timeline: PlacedEntry[];
   overlay: Overlay;
   actions: MessageActions;
 }
 
 export function MessageOverlay({
-  conversation,
+  conversationId,
+  peerName,
   timeline,
   overlay,
   actions,
@@ -30,11 +31,11 @@ export function MessageOverlay({
   return overlay.kind === 'viewer' && media ? (
     <MediaViewer
       media={media}
-      title={isMine ? t('chat.writer.mine.person') : conversation.peer.displayName}
+      title={isMine ? t('chat.writer.mine.person') : peerName}
       subtitle={t('chat.sentAt', { day: formatDay(createdAt, now), time: formatTime(createdAt) })}
       onClose={actions.close}
     />
   ) : (
-    <MessageSheet conversationId={conversation.id} entry={entry} actions={actions} />
+    <MessageSheet conversationId={conversationId} entry={entry} actions={actions} />
   );
 }

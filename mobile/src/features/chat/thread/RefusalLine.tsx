@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Failure } from '../../../api/failure';
 import { useReason } from '../../../api/useReason';
-import { useAppDispatch } from '../../../app/hooks';
+import { useAppDispatch, useAppSelector } from '../../../app/hooks';
+import { askAgain } from '../../agentChat/questions';
 import { cancelMessage } from '../state/chatThunks';
 import { outbox } from '../state/outbox';
 import { FailureLine } from './FailureLine';
@@ -16,16 +17,24 @@ export function RefusalLine({ clientId, refusal }: Props): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const reasonFor = useReason();
+  const question = useAppSelector((state) => outbox.selectors.one(state, clientId)?.question);
+  const isRefunded = question && refusal.code === 'model_unavailable';
   return (
     <FailureLine
       isMine
-      message={t('chat.notSent', { reason: reasonFor(refusal) })}
+      message={
+        isRefunded
+          ? t('agentChat.refunded', { count: question.price })
+          : t('chat.notSent', { reason: reasonFor(refusal) })
+      }
       giveUp={{
         variant: 'danger',
         label: t('common.delete'),
         onPress: () => dispatch(cancelMessage(clientId)),
       }}
-      onRetry={() => dispatch(outbox.actions.retried(clientId))}
+      onRetry={() =>
+        question ? dispatch(askAgain(clientId)) : dispatch(outbox.actions.retried(clientId))
+      }
     />
   );
 }

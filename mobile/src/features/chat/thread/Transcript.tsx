@@ -1,18 +1,19 @@
-import type { Conversation } from '@meanwhile/contract';
+import type { Conversation, Person } from '@meanwhile/contract';
+import { skipToken } from '@reduxjs/toolkit/query';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { useIsOnline } from '../../../api/useIsOnline';
 import { useReason } from '../../../api/useReason';
 import { useAppSelector } from '../../../app/hooks';
 import { EmptyState } from '../../../components/EmptyState';
-import { ErrorState } from '../../../components/ErrorState';
 import { Notice } from '../../../components/Notice';
 import { chatApi } from '../state/chatApi';
 import { emptyHistory } from '../state/history';
 import { outbox } from '../state/outbox';
-import { ChatSkeleton } from './ChatSkeleton';
+import { ChatPlaceholder } from './ChatPlaceholder';
 import { firstUnreadId } from './firstUnread';
 import { MessageList } from './MessageList';
 import { MessageOverlay } from './MessageOverlay';
@@ -21,16 +22,35 @@ import { buildTimeline } from './timeline';
 import { useMessageActions } from './useMessageActions';
 import { useReadMark } from './useReadMark';
 
-export function Transcript({ conversation }: { conversation: Conversation }): ReactElement {
+interface Props {
+  /** An Agent Chat has none until its first message. */
+  conversation?: Conversation;
+  peer: Person;
+  /** The `conversationId` of its unsent messages. */
+  outboxKey: string;
+  /** Above the first message. */
+  opening?: ReactElement;
+  /** Under the last one. */
+  ending?: ReactElement;
+}
+
+export function Transcript({
+  conversation,
+  peer,
+  outboxKey,
+  opening,
+  ending,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const reasonFor = useReason();
   const isOnline = useIsOnline();
-  const { id, peer, peerReadSeq } = conversation;
-  const { data: history, error, isFetching, refetch } = chatApi.useGetHistoryQuery(id);
+  const { id = outboxKey, peerReadSeq = 0 } = conversation ?? {};
+  const request = chatApi.useGetHistoryQuery(conversation?.id ?? skipToken);
+  const { data: history, error, refetch } = request;
   const { messages, olderCursor } = history ?? emptyHistory;
-  const unsent = useAppSelector((state) => outbox.selectors.in(state, id), shallowEqual);
+  const unsent = useAppSelector((state) => outbox.selectors.in(state, outboxKey), shallowEqual);
   const [whenOpened] = useState(conversation);
-  const unreadId = firstUnreadId(whenOpened, { messages, olderCursor });
+  const unreadId = whenOpened && firstUnreadId(whenOpened, { messages, olderCursor });
   const timeline = useMemo(
     () => buildTimeline(messages, unsent, { peerId: peer.id, peerReadSeq, unreadId }),
     [messages, unsent, peer.id, peerReadSeq, unreadId],
@@ -39,16 +59,11 @@ export function Transcript({ conversation }: { conversation: Conversation }): Re
   useReadMark(conversation, messages.at(-1)?.seq ?? 0);
 
   if (!timeline.length) {
-    if (history) {
-      const message = t('chat.history.empty', { name: peer.displayName });
-      return (
-        <EmptyState icon={MessageCircle} title={t('chat.history.emptyTitle')} message={message} />
-      );
-    }
-    return error ? (
-      <ErrorState reason={reasonFor(error)} retrying={isFetching} onRetry={refetch} />
-    ) : (
-      <ChatSkeleton />
+    if (conversation && !history) return <ChatPlaceholder request={request} />;
+    if (opening) return <ScrollView contentContainerStyle={styles.opening}>{opening}</ScrollView>;
+    const message = t('chat.history.empty', { name: peer.displayName });
+    return (
+      <EmptyState icon={MessageCircle} title={t('chat.history.emptyTitle')} message={message} />
     );
   }
 
@@ -67,11 +82,14 @@ export function Transcript({ conversation }: { conversation: Conversation }): Re
         peerName={peer.displayName}
         timeline={timeline}
         olderCursor={olderCursor}
+        opening={opening}
+        ending={ending}
         actions={actions}
       />
       {overlay && (
         <MessageOverlay
-          conversation={conversation}
+          conversationId={id}
+          peerName={peer.displayName}
           timeline={timeline}
           overlay={overlay}
           actions={actions}
@@ -80,3 +98,5 @@ export function Transcript({ conversation }: { conversation: Conversation }): Re
     </>
   );
 }
+
+const styles = StyleSheet.create({ opening: { flexGrow: 1 } });

@@ -5,12 +5,13 @@ import { useIsInView } from '../../../navigation/useIsInView';
 import { markRead } from '../state/chatThunks';
 
 /** Marks the chat as read up to `shownSeq`, but only while the person can see it. */
-export function useReadMark({ id, readSeq }: Conversation, shownSeq: number): void {
+export function useReadMark(conversation: Conversation | undefined, shownSeq: number): void {
   const dispatch = useAppDispatch();
   const isInView = useIsInView();
+  const { id, readSeq = 0 } = conversation ?? {};
   const isDue = isInView && shownSeq > readSeq;
 
   useEffect(() => {
-    if (isDue) dispatch(markRead(id, shownSeq));
+    if (id && isDue) dispatch(markRead(id, shownSeq));
   }, [dispatch, id, isDue, shownSeq]);
 }

@@ -14,7 +14,7 @@ export function useDeleteReply({
     comment: postsApi.useDeletePostMutation(),
     profile_visit: useDeleteGreetingMutation(),
   };
-  if (trigger === 'dm') return messageDeletion;
+  if (trigger === 'dm' || trigger === 'hub_chat') return messageDeletion;
 
   const [requestDeletion, { isLoading, error }] = mutations[trigger];
   return {

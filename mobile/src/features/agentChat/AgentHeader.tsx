@@ -1,0 +1,72 @@
+import type { AgentDetails } from '@meanwhile/contract';
+import Gift from 'lucide-react-native/icons/gift';
+import Star from 'lucide-react-native/icons/star';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Avatar } from '../../components/Avatar';
+import { Header } from '../../components/Header';
+import { IconButton } from '../../components/IconButton';
+import { Row } from '../../components/Row';
+import { Stack } from '../../components/Stack';
+import { Tappable } from '../../components/Tappable';
+import { Text } from '../../components/Text';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { sizes } from '../../theme/tokens';
+import { GiftSheet } from '../gifts/GiftSheet';
+import { FilledStar } from '../hub/FilledStar';
+import { useOpenProfile } from '../profile/useOpenProfile';
+import { RatingSheet } from './RatingSheet';
+
+export function AgentHeader({ agent }: { agent: AgentDetails }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const openProfile = useOpenProfile();
+  const [sheet, setSheet] = useState<'rating' | 'gift'>();
+  const close = (): void => setSheet(undefined);
+  const { canRate, owner, yourRating } = agent;
+  const name = owner.displayName;
+
+  const actions = (
+    <>
+      {canRate && (
+        <IconButton
+          icon={yourRating ? FilledStar : Star}
+          tone={yourRating ? 'warning' : undefined}
+          label={t('agentChat.rating.open')}
+          onPress={() => setSheet('rating')}
+        />
+      )}
+      <IconButton icon={Gift} label={t('agentChat.gift')} onPress={() => setSheet('gift')} />
+    </>
+  );
+
+  return (
+    <>
+      <Header divider onBack={navigation.goBack} actions={actions}>
+        <Tappable
+          accessibilityHint={t('profile.open', { name })}
+          onPress={() => openProfile(owner.id)}
+        >
+          <Row gap="md" style={{ minHeight: sizes.touch }}>
+            <Avatar ring name={name} url={owner.avatarUrl} />
+            <Stack grow>
+              <Text variant="strong" numberOfLines={1}>
+                {agent.name}
+              </Text>
+              <Text variant="small" tone="self" numberOfLines={1}>
+                {t('agentChat.subtitle', { name })}
+              </Text>
+            </Stack>
+          </Row>
+        </Tappable>
+      </Header>
+      {sheet === 'rating' && <RatingSheet agent={agent} onClose={close} />}
+      <GiftSheet
+        visible={sheet === 'gift'}
+        target={{ kind: 'agent', id: agent.id }}
+        recipient={owner}
+        onClose={close}
+      />
+    </>
+  );
+}

@@ -1,0 +1,75 @@
+import { limits, type AgentDetails } from '@meanwhile/contract';
+import Star from 'lucide-react-native/icons/star';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useReason } from '../../api/useReason';
+import { useAppDispatch } from '../../app/hooks';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { IconButton } from '../../components/IconButton';
+import { Notice } from '../../components/Notice';
+import { Row } from '../../components/Row';
+import { Sheet } from '../../components/Sheet';
+import { Text } from '../../components/Text';
+import { useToast } from '../../components/useToast';
+import { FilledStar } from '../hub/FilledStar';
+import { hubApi, reloadAgent } from '../hub/hubApi';
+
+const choices = Array.from({ length: limits.stars }, (_, index) => index + 1);
+
+export function RatingSheet({
+  agent,
+  onClose,
+}: {
+  agent: AgentDetails;
+  onClose(): void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const toast = useToast();
+  const reasonFor = useReason();
+  const [stars, setStars] = useState(agent.yourRating ?? 0);
+  const [rate, { isLoading, error }] = hubApi.useRateAgentMutation();
+
+  async function save(): Promise<void> {
+    if ((await rate({ id: agent.id, stars })).error) return;
+    dispatch(reloadAgent(agent.id));
+    toast.show(t('agentChat.rating.saved'));
+    onClose();
+  }
+
+  return (
+    <Sheet
+      visible
+      title={t('agentChat.rating.title', { name: agent.name })}
+      onClose={onClose}
+      footer={
+        <Button
+          label={t('agentChat.rating.save')}
+          disabled={!stars}
+          loading={isLoading}
+          onPress={save}
+        />
+      }
+    >
+      <Text tone="muted">{t('agentChat.rating.hint')}</Text>
+      <Card>
+        <Row role="radiogroup" aria-label={t('agentChat.rating.open')} justify="space-between">
+          {choices.map((count) => (
+            <IconButton
+              key={count}
+              role="radio"
+              aria-checked={count === stars}
+              icon={count <= stars ? FilledStar : Star}
+              iconSize="lg"
+              tone={count <= stars ? 'warning' : 'muted'}
+              label={t('agentChat.rating.stars', { count })}
+              onPress={() => setStars(count)}
+            />
+          ))}
+        </Row>
+      </Card>
+      {error ? <Notice tone="danger" message={reasonFor(error)} /> : null}
+    </Sheet>
+  );
+}

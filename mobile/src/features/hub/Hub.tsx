@@ -1,0 +1,55 @@
+import type { HubCategory } from '@meanwhile/contract';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { OfflineNotice } from '../../api/OfflineNotice';
+import { SearchField } from '../../components/SearchField';
+import { Stack } from '../../components/Stack';
+import { useTabBarInset } from '../../components/useTabBarInset';
+import { PagedRows } from '../people/PagedRows';
+import { useSearch } from '../people/useSearch';
+import { AgentCard } from './AgentCard';
+import { CategoryChips } from './CategoryChips';
+import { hubApi } from './hubApi';
+import { HubSkeleton } from './HubSkeleton';
+import { NoAgents } from './NoAgents';
+
+export function Hub(): ReactElement {
+  const { t } = useTranslation();
+  const bottomInset = useTabBarInset();
+  const { query, field } = useSearch();
+  const [category, setCategory] = useState<HubCategory>();
+  const list = hubApi.useSearchAgentsInfiniteQuery({ q: query, category });
+  const found = list.currentData?.pages.flatMap((page) => page.items) ?? [];
+  // An agent whose rating changes between two pages may be on both.
+  const agents = [...new Map(found.map((agent) => [agent.id, agent])).values()];
+
+  const { refetch } = list;
+  useFocusEffect(useCallback(() => void refetch(), [refetch]));
+
+  function showAll(): void {
+    field.onChangeText('');
+    setCategory(undefined);
+  }
+
+  return (
+    <Stack grow gap="sm">
+      <Stack gutter gap="sm">
+        <SearchField {...field} label={t('hub.search')} />
+        <OfflineNotice message={t('hub.offline')} />
+      </Stack>
+      <CategoryChips value={category} onChange={setCategory} />
+      {list.currentData || list.error ? (
+        <PagedRows
+          list={list}
+          rows={agents}
+          renderRow={(agent) => <AgentCard agent={agent} />}
+          empty={<NoAgents query={query} category={category} onShowAll={showAll} />}
+          bottomInset={bottomInset}
+        />
+      ) : (
+        <HubSkeleton />
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,35 @@
+import type { HubAgent, HubCategory, Page } from '@meanwhile/contract';
+import { api, byCursor, fromRoute } from '../../api/api';
+import type { AppThunk } from '../../app/storeTypes';
+
+interface Search {
+  q: string;
+  category?: HubCategory;
+}
+
+interface Rating {
+  id: string;
+  stars: number;
+}
+
+export const hubApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    searchAgents: build.infiniteQuery<Page<HubAgent>, Search, string | null>({
+      infiniteQueryOptions: byCursor,
+      ...fromRoute(
+        'searchAgents',
+        ({ queryArg, pageParam }: { queryArg: Search; pageParam: string | null }) => ({
+          query: { ...queryArg, cursor: pageParam ?? undefined },
+        }),
+      ),
+    }),
+    getAgent: build.query(fromRoute('getAgent', (id: string) => ({ params: { id } }))),
+    rateAgent: build.mutation(
+      fromRoute('rateAgent', ({ id, stars }: Rating) => ({ params: { id }, body: { stars } })),
+    ),
+  }),
+});
+
+export function reloadAgent(id: string): AppThunk<unknown> {
+  return hubApi.endpoints.getAgent.initiate(id, { subscribe: false, forceRefetch: true });
+}
