@@ -2,7 +2,7 @@ import { limits, type NotificationGroup } from '@meanwhile/contract';
 import { empty, sql, type Queries, type Sql, type Transaction } from '../../db/database';
 import { eitherBlocks, storedPerson, type StoredPerson } from '../people/fragments';
 import { isShown, quoteOf, rootOfSubject } from './fragments';
-import { toggleKinds, type NewNotification } from './kinds';
+import { ownKinds, toggleKinds, type NewNotification } from './kinds';
 
 export type NotificationMatch = Pick<NewNotification, 'kind' | 'subjectId'> &
   Partial<NewNotification>;
@@ -39,7 +39,8 @@ export function upsertNotifications(
     SELECT DISTINCT given.*, ${now}::timestamptz,
       (SELECT (${now}::timestamptz AT TIME ZONE time_zone)::date FROM users WHERE id = given.user_id)
     FROM ${given(notifications)}
-    WHERE user_id <> actor_id AND NOT ${eitherBlocks(sql`user_id`, sql`actor_id`)}
+    WHERE (user_id <> actor_id OR kind = ANY (${ownKinds}::text[]))
+      AND NOT ${eitherBlocks(sql`user_id`, sql`actor_id`)}
     ON CONFLICT (subject_id, kind, user_id, actor_id) DO UPDATE
     SET position = DEFAULT, created_at = excluded.created_at, day = excluded.day,
       is_read = false, is_withdrawn = false,
