@@ -1,6 +1,7 @@
 import { sql, type Database } from '@meanwhile/backend/src/db/database';
 import { activity } from './activity';
 import { conversations } from './conversations';
+import { gifts } from './gifts';
 import { hub } from './hub';
 import { latestPosts } from './latestPosts';
 import { moments } from './moments';
@@ -24,6 +25,7 @@ const scenes = [
   ...latestPosts,
   ...moments,
   ...stories,
+  ...gifts,
 ];
 
 export async function seedIfEmpty(dependencies: SeedDependencies, db: Database): Promise<void> {

@@ -63,16 +63,6 @@ export function insertGift(
     ${selectGifts(sql`inserted`)}`);
 }
 
-export function findAgentOwner(
-  db: Queries,
-  viewerId: string,
-  agentId: string,
-): Promise<{ ownerId: string } | undefined> {
-  return db.first(sql`
-    SELECT owner_id FROM agents agent
-    WHERE id = ${agentId} AND (owner_id = ${viewerId} OR state = 'active' AND open_to_chat AND NOT ${eitherBlocks(viewerId, sql`owner_id`)})`);
-}
-
 export function countGift(db: Queries, postId: string): Promise<void> {
   return db.run(sql`UPDATE posts SET gift_count = gift_count + 1 WHERE id = ${postId}`);
 }

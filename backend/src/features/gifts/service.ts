@@ -1,13 +1,13 @@
 import { Refusal, type Gift, type GiftType, type NewGift, type Page } from '@meanwhile/contract';
 import type { Transaction } from '../../db/database';
 import type { Context } from '../../server/context';
+import { getAgentDetails } from '../hub/service';
 import { notify } from '../notifications/notify';
 import { presentPerson } from '../people/fragments';
 import { lockPost } from '../posts/service';
 import { pay } from '../wallet/ledger';
 import {
   countGift,
-  findAgentOwner,
   findEarlierTry,
   findGift,
   findGiftTypes,
@@ -23,16 +23,17 @@ function present(ctx: Context, gift: StoredGift): Gift {
   };
 }
 
-/** Undefined for what the sender cannot see, which covers a block. */
+/** Refuses what the sender cannot see, which covers a block. */
 async function ownerOfTarget(
+  ctx: Context,
   tx: Transaction,
   senderId: string,
   { targetKind, targetId }: NewGift,
-  now: Date,
-): Promise<string | undefined> {
-  if (targetKind === 'agent') return (await findAgentOwner(tx, senderId, targetId))?.ownerId;
-  const post = await lockPost(tx, senderId, targetId, now);
-  return post?.isVisible && post.type === targetKind ? post.authorId : undefined;
+): Promise<string> {
+  if (targetKind === 'agent') return (await getAgentDetails(ctx, senderId, targetId, tx)).owner.id;
+  const post = await lockPost(tx, senderId, targetId, ctx.clock.now());
+  if (!post?.isVisible || post.type !== targetKind) throw new Refusal('not_found');
+  return post.authorId;
 }
 
 export async function listGiftTypes(ctx: Context): Promise<Page<GiftType>> {
@@ -50,11 +51,9 @@ export function sendGift(ctx: Context, senderId: string, wanted: NewGift): Promi
     const earlier = await findEarlierTry(tx, senderId, wanted.clientId);
     if (earlier) return present(ctx, earlier);
 
-    const now = ctx.clock.now();
-    const ownerId = await ownerOfTarget(tx, senderId, wanted, now);
-    if (!ownerId) throw new Refusal('not_found');
+    const ownerId = await ownerOfTarget(ctx, tx, senderId, wanted);
     if (ownerId === senderId) throw new Refusal('not_yourself');
-    const stored = await insertGift(tx, { ...wanted, senderId, ownerId }, now);
+    const stored = await insertGift(tx, { ...wanted, senderId, ownerId }, ctx.clock.now());
     if (!stored) throw new Refusal('not_found', { field: 'giftTypeId' });
 
     const gift = present(ctx, stored);
