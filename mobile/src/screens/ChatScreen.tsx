@@ -8,6 +8,7 @@ import { ChatActions } from '../features/chat/thread/ChatActions';
 import { ChatPlaceholder } from '../features/chat/thread/ChatPlaceholder';
 import { PeerButton } from '../features/chat/thread/PeerButton';
 import { Thread } from '../features/chat/thread/Thread';
+import { useGetMyAgentQuery } from '../features/self/agentApi';
 import type { ScreenProps } from '../navigation/routes';
 
 export function ChatScreen({ navigation, route }: ScreenProps<'Chat'>): ReactElement {

@@ -7,6 +7,7 @@ import { Screen } from '../components/Screen';
 import { Segmented } from '../components/Segmented';
 import { Stack } from '../components/Stack';
 import { Hub } from '../features/hub/Hub';
+import { useGetMyAgentQuery } from '../features/self/agentApi';
 import { MySelf } from '../features/self/MySelf';
 import { BalancePill } from '../features/wallet/BalancePill';
 import { useAppNavigation } from '../navigation/useAppNavigation';

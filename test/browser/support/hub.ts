@@ -21,11 +21,6 @@ export async function openHub(phone: Phone): Promise<void> {
 /** A newcomer who has bought the smallest pack, of 50 credits. */
 export async function payingVisitor(world: World): Promise<TestPerson> {
   const visitor = await world.signUp();
-  const answer = await fetch(`${world.site.url}/dev/receipts`, {
-    method: 'POST',
-    headers: { 'Content-Type': 'application/json' },
-    body: JSON.stringify({ userId: visitor.id }),
-  });
-  await visitor.call('addPurchase', { body: await answer.json() });
+  await visitor.buy();
   return visitor;
 }

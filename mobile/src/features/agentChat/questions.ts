@@ -29,7 +29,7 @@ export function askAgent(agentId: string, body: AgentQuestion): AppThunk<Promise
 
 /** The server has closed that attempt for good, and would only repeat its refusal. */
 const isSpent = (refusal?: Failure): boolean =>
-  failedWith(refusal, 'model_unavailable', 'agent_paused', 'not_found');
+  failedWith(refusal, 'model_unavailable', 'agent_paused', 'not_found', 'blocked', 'rate_limited');
 
 /** An attempt that may have been charged keeps its `clientId`, so that it is charged once. */
 export function askAgain(clientId: string): AppThunk {

@@ -6,6 +6,7 @@ import { ErrorState } from '../../components/ErrorState';
 import { Stack } from '../../components/Stack';
 import { ActivityFeed } from './activity/ActivityFeed';
 import { ActivitySkeleton } from './activity/ActivitySkeleton';
+import { useGetMyAgentQuery } from './agentApi';
 import { SelfStatusCard } from './SelfStatusCard';
 import { StatusSkeleton } from './StatusSkeleton';
 
