@@ -42,6 +42,8 @@ export const limits = {
 export const timings = {
   /** How long the owner has to answer before their Digital Self does. */
   replyWaitMs: 120_000,
+  /** How long a message in Agent Chat waits for its reply before it is refunded. */
+  agentAnswerMs: 120_000,
   /** Someone who keeps typing says so this often... */
   typingRepeatMs: 3000,
   /** ...and counts as typing for this long afterwards. */

@@ -36,6 +36,7 @@ export class Stage {
       publicUrl: `http://${dependencies.settings.host}`,
       live: { tell: () => undefined, hasSocket: async () => false, disconnect: () => undefined },
       wakeWorker: () => undefined,
+      stopping: new AbortController().signal,
     };
   }
 

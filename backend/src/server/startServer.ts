@@ -36,18 +36,21 @@ export async function startServer(
   await once(http.listen(settings.port, settings.host), 'listening');
   const url = `http://${settings.host}:${(http.address() as AddressInfo).port}`;
 
+  const stopping = new AbortController();
   const ctx: Context = {
     ...dependencies,
     publicUrl: settings.publicUrl ?? url,
     db: openDatabase(settings.databaseUrl, settings.databasePoolSize, log),
     live: createLiveEvents(io),
     wakeWorker: () => worker.wake(),
+    stopping: stopping.signal,
   };
   const worker = startWorker(ctx, jobs);
   mountRoutes(app, ctx, ownRoutes);
   acceptSockets(io, ctx);
 
   async function stop(): Promise<void> {
+    stopping.abort();
     await worker.stop();
     await io.close();
     await leaveCluster();

@@ -1,6 +1,8 @@
 import { limits, Refusal, type Agent, type AgentChanges, type Person } from '@meanwhile/contract';
 import type { Transaction } from '../../db/database';
 import type { Context } from '../../server/context';
+import { isAdult } from '../accounts/age';
+import { getAccount } from '../accounts/service';
 import { cancelForbiddenWaits } from './replies/endWaits';
 import { findAgent, insertAgent, saveAgent } from './repository';
 import { reviseAgent } from './revision';
@@ -27,7 +29,14 @@ function checkStateChange(before: Agent, after: Agent): void {
   }
 }
 
-export function updateAgent(ctx: Context, ownerId: string, changes: AgentChanges): Promise<Agent> {
+export async function updateAgent(
+  ctx: Context,
+  ownerId: string,
+  changes: AgentChanges,
+): Promise<Agent> {
+  if (changes.pricePerMessageCredits && !isAdult(ctx.clock.now(), await getAccount(ctx, ownerId))) {
+    throw new Refusal('adults_only', { field: 'pricePerMessageCredits' });
+  }
   return ctx.db.transaction(async (tx) => {
     await reviseAgent(tx, ownerId);
     const before = await findAgent(tx, ownerId);

@@ -13,11 +13,17 @@ export interface Submission extends NewMessage {
   uploadId?: string;
   /** The socket that gets an acknowledgement, and so needs no event. */
   socketId?: string;
+  /** Its fee and its wait are stored with it. Nothing else from a visitor reaches a Digital Self in Agent Chat. */
+  asksAgent?: boolean;
+  /** It raises no push. */
+  isQuiet?: boolean;
 }
 
 export interface Delivery {
   message: Message;
   recipientId: string;
+  isAgentChat: boolean;
+  isQuiet?: boolean;
 }
 
 export interface Appended {
@@ -77,15 +83,16 @@ export async function appendMessages(
     if (earlierInBatch) return earlierInBatch.message;
     if (!admission?.recipientId) return new Refusal('not_found');
     if (admission.isBlocked) return new Refusal('blocked');
+    if (admission.reachesAgent && !sent.asksAgent) return new Refusal('agent_chat_only');
     const media = attachments.get(sent) ?? null;
     if (media instanceof Refusal) return media;
 
-    const { recipientId, lang } = admission;
+    const { recipientId, lang, isAgentChat } = admission;
     const seq = (lastSeqs.get(sent.conversationId) ?? 0) + 1;
     const row = toStored(sent, { seq, createdAt, media, lang });
     const message = presentMessage(ctx, row);
     lastSeqs.set(sent.conversationId, seq);
-    accepted.set(identity, { message, recipientId });
+    accepted.set(identity, { message, recipientId, isAgentChat, isQuiet: sent.isQuiet });
     rows.push(row);
     if (sent.uploadId) holds.push({ holderId: row.id, uploadId: sent.uploadId });
     tx.afterCommit(() =>
@@ -98,7 +105,22 @@ export async function appendMessages(
   await Promise.all([
     insertMessages(tx, rows),
     holdUploads(tx, holds),
-    queueMessagePushes(ctx, tx, deliveries),
+    queueMessagePushes(
+      ctx,
+      tx,
+      deliveries.filter(({ isQuiet }) => !isQuiet),
+    ),
   ]);
   return { outcomes, deliveries };
+}
+
+/** For one message, whose refusal fails the transaction. */
+export async function appendMessage(
+  ctx: Context,
+  tx: Transaction,
+  submission: Submission,
+): Promise<Message> {
+  const { outcomes, deliveries } = await appendMessages(ctx, tx, [submission]);
+  if (!deliveries[0]) throw outcomes[0];
+  return deliveries[0].message;
 }

@@ -1,7 +1,13 @@
 import { limits, type Conversation } from '@meanwhile/contract';
 import { empty, sql, type Queries, type Sql, type Transaction } from '../../db/database';
 import { threadStateColumns } from '../agents/replies/threadState';
-import { eitherBlocks, nameMatches, storedPerson, type StoredPerson } from '../people/fragments';
+import {
+  eitherBlocks,
+  nameMatches,
+  storedPerson,
+  wordsMatch,
+  type StoredPerson,
+} from '../people/fragments';
 import { fromMessagesOf, isNews, lastSeqOf, messageJson } from './fragments';
 import type { StoredMessage } from './present';
 
@@ -23,6 +29,7 @@ function conversationsOf(userId: string): Sql {
   const conversationId = sql`member.conversation_id`;
   return sql`
     SELECT conversation.id, conversation.kind, conversation.member_ids, ${storedPerson('peer')} AS peer,
+      conversation.agent_id, (SELECT name FROM agents WHERE id = conversation.agent_id) AS agent_name,
       member.last_message_at, member.unread_count, member.read_seq,
       (SELECT ${messageJson} ${fromMessagesOf(conversationId)} ORDER BY seq DESC LIMIT 1) AS last_message,
       CASE WHEN ${eitherBlocks(sql`member.user_id`, sql`peer.id`)} THEN 0 ELSE (
@@ -44,6 +51,11 @@ export function findConversation(
   return db.first(sql`${conversationsOf(userId)} AND member.conversation_id = ${id}`);
 }
 
+function agentMatches(search: string): Sql {
+  return sql`(
+    SELECT ${wordsMatch(sql`' ' || folded_words`, search)} FROM agents WHERE id = conversation.agent_id)`;
+}
+
 export function findConversations(
   db: Queries,
   userId: string,
@@ -52,21 +64,20 @@ export function findConversations(
 ): Promise<StoredConversation[]> {
   return db.rows(sql`
     ${conversationsOf(userId)} AND member.last_message_at IS NOT NULL
-    ${search ? sql`AND ${nameMatches('peer', search)}` : empty}
+    ${search ? sql`AND (${nameMatches('peer', search)} OR ${agentMatches(search)})` : empty}
     ${after ? sql`AND (member.last_message_at, member.conversation_id) < (${after[0]}, ${after[1]})` : empty}
     ORDER BY member.last_message_at DESC, member.conversation_id DESC
     LIMIT ${limits.pageSize + 1}`);
 }
 
-export async function ensureConversation(
+async function upsertConversation(
   db: Queries,
-  userId: string,
-  peerId: string,
+  { kind, memberIds, agentId }: Pick<Conversation, 'kind' | 'memberIds' | 'agentId'>,
 ): Promise<string> {
   // The idle update makes the statement answer with the row that was already there.
   const { id } = await db.one<{ id: string }>(sql`
     WITH conversation AS (
-      INSERT INTO conversations (kind, member_ids) VALUES ('dm', ${[userId, peerId].sort()})
+      INSERT INTO conversations (kind, member_ids, agent_id) VALUES (${kind}, ${memberIds}, ${agentId})
       ON CONFLICT (kind, member_ids) DO UPDATE SET last_seq = conversations.last_seq
       RETURNING id, member_ids
     ), members AS (
@@ -76,6 +87,18 @@ export async function ensureConversation(
     )
     SELECT id FROM conversation`);
   return id;
+}
+
+export function ensureConversation(db: Queries, userId: string, peerId: string): Promise<string> {
+  return upsertConversation(db, { kind: 'dm', memberIds: [userId, peerId].sort(), agentId: null });
+}
+
+export function ensureAgentChat(
+  db: Queries,
+  { agentId, ownerId }: { agentId: string; ownerId: string },
+  visitorId: string,
+): Promise<string> {
+  return upsertConversation(db, { kind: 'agent', memberIds: [ownerId, visitorId], agentId });
 }
 
 export function findReachability(

@@ -17,6 +17,7 @@ import { presentMessage } from './present';
 
 export {
   countUnreadConversations,
+  ensureAgentChat,
   ensureConversation,
   findReachability,
   lockConversations,

@@ -1,10 +1,9 @@
 import { Refusal } from '@meanwhile/contract';
 import type { Context } from '../../server/context';
 import { onMessageDeleted } from '../agents/replies/triggers';
-import { deleteTranslations } from '../translation/service';
-import { releaseUploads } from '../uploads/service';
-import { lockConversations, requireMembership } from './conversations';
-import { eraseMessage, findMessagePlace } from './messageRepository';
+import { requireMembership } from './conversations';
+import { findMessagePlace } from './messageRepository';
+import { removeMessage } from './remove';
 
 export function deleteMessage(ctx: Context, userId: string, messageId: string): Promise<void> {
   return ctx.db.transaction(async (tx) => {
@@ -15,15 +14,7 @@ export function deleteMessage(ctx: Context, userId: string, messageId: string): 
     if (message.senderId !== userId) throw new Refusal('not_yours');
 
     const memberIds = [userId, peerId];
-    await Promise.all([
-      lockConversations(tx, [conversationId]),
-      eraseMessage(tx, message),
-      deleteTranslations(tx, messageId),
-      releaseUploads(ctx, tx, messageId),
-    ]);
-    await onMessageDeleted(ctx, tx, conversationId, memberIds);
-    tx.afterCommit(() =>
-      ctx.live.tell(memberIds, 'message:deleted', { conversationId, messageId }),
-    );
+    await removeMessage(ctx, tx, message, memberIds);
+    await onMessageDeleted(ctx, tx, message, memberIds);
   });
 }

@@ -11,6 +11,9 @@ export const messageJson = sql`json_build_object(
 /** What the row aliased `message` says: its text, its caption, or what was heard in it. */
 export const messageWords = sql`coalesce(message.transcript, message.body)`;
 
+/** Whether the file in the row aliased `message` was read for a Digital Self. */
+export const hasDocument = sql`EXISTS (SELECT FROM message_documents WHERE message_id = message.id)`;
+
 /** Whether someone sent the row aliased `message`. Nobody sends the line that a call leaves. */
 export const isSent = sql`message.kind <> 'call'`;
 

@@ -1,5 +1,6 @@
 import { limits, type Message } from '@meanwhile/contract';
 import { empty, sql, type Queries, type Transaction } from '../../db/database';
+import { isTakenOver } from '../agents/replies/threadState';
 import { eitherBlocks } from '../people/fragments';
 import { fromMessagesOf, isNews, lastSeqOf, messageJson } from './fragments';
 import type { StoredMessage } from './present';
@@ -14,6 +15,9 @@ export interface Admission {
   /** Null if the sender is no member, or the other person is gone. */
   recipientId: string | null;
   isBlocked: boolean;
+  isAgentChat: boolean;
+  /** The sender is the visitor in an Agent Chat that its owner has not taken over. */
+  reachesAgent: boolean;
   /** What was stored the first time that this client id was sent. */
   earlier: StoredMessage | null;
   /** The language of the sender's account. */
@@ -25,6 +29,8 @@ export function findAdmissions(tx: Transaction, messages: NewMessage[]): Promise
     SELECT peer.id AS recipient_id, ${eitherBlocks(sql`sent.sender_id`, sql`peer.id`)} AS is_blocked,
       (SELECT ${messageJson} FROM messages message
         WHERE client_id = sent.client_id AND sender_id = sent.sender_id) AS earlier,
+      chat.id IS NOT NULL AS is_agent_chat,
+      (chat.owner_id = peer.id AND NOT ${isTakenOver(sql`peer.id`, sql`chat.id`)}) IS TRUE AS reaches_agent,
       (SELECT language FROM users WHERE id = sent.sender_id) AS lang
     FROM unnest(
       ${messages.map((message) => message.conversationId)}::uuid[],
@@ -37,6 +43,10 @@ export function findAdmissions(tx: Transaction, messages: NewMessage[]): Promise
         WHERE conversation_id = sent.conversation_id AND user_id = sent.sender_id)
       LIMIT 1
     ) peer ON true
+    LEFT JOIN LATERAL (
+      SELECT id, member_ids[1] AS owner_id FROM conversations
+      WHERE id = sent.conversation_id AND agent_id IS NOT NULL LIMIT 1
+    ) chat ON true
     ORDER BY sent.place`);
 }
 
@@ -93,6 +103,26 @@ export function findMessagePlace(db: Queries, id: string): Promise<MessagePlace 
   return db.first(sql`SELECT id, conversation_id, sender_id, seq FROM messages WHERE id = ${id}`);
 }
 
+export async function findMessage(db: Queries, id: string): Promise<StoredMessage | undefined> {
+  const row = await db.first<{ message: StoredMessage }>(sql`
+    SELECT ${messageJson} AS message FROM messages message WHERE id = ${id} AND deleted_at_seq IS NULL`);
+  return row?.message;
+}
+
+export function findSentBefore(
+  db: Queries,
+  { senderId, clientId }: Pick<Message, 'senderId' | 'clientId'>,
+): Promise<{ message: StoredMessage; agentId: string | null } | undefined> {
+  return db.first(sql`
+    SELECT ${messageJson} AS message, (SELECT agent_id FROM conversations WHERE id = conversation_id)
+    FROM messages message WHERE client_id = ${clientId} AND sender_id = ${senderId}`);
+}
+
+/** Lets the sender use the message's `clientId` again. */
+export function releaseClientId(tx: Transaction, id: string): Promise<void> {
+  return tx.run(sql`UPDATE messages SET client_id = gen_random_uuid() WHERE id = ${id}`);
+}
+
 export async function findDeletedSince(
   db: Queries,
   { conversationId, seq }: MessagePlace,
@@ -108,13 +138,16 @@ export function saveTranscript(db: Queries, id: string, transcript: string): Pro
     UPDATE messages SET transcript = ${transcript} WHERE id = ${id} AND deleted_at_seq IS NULL`);
 }
 
-export function eraseMessage(tx: Transaction, { id, conversationId }: MessagePlace): Promise<void> {
+export function eraseMessage(
+  tx: Transaction,
+  { id, conversationId }: Pick<MessagePlace, 'id' | 'conversationId'>,
+): Promise<void> {
   return tx.run(sql`
     WITH erased AS (
       UPDATE messages SET body = '', media = NULL, waveform = NULL, transcript = NULL,
         lat = NULL, lng = NULL, lang = NULL, call = NULL, deleted_at_seq = ${lastSeqOf(conversationId)}
       WHERE id = ${id} AND deleted_at_seq IS NULL
-    )
+    ), forgotten AS (DELETE FROM message_documents WHERE message_id = ${id})
     UPDATE conversation_members SET unread_count = unread_count - 1
     WHERE conversation_id = ${conversationId} AND EXISTS (
       SELECT ${fromMessagesOf(conversationId)}

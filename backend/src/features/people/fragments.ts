@@ -37,18 +37,24 @@ export function folded(text: string): Sql {
 }
 
 /**
- * Whether the words of a query appear, in order, in the name or handle of the `users` row with this
- * alias. One or two letters must start a word: inside one, the `users_search` index cannot find them.
+ * Whether the words of a query appear, in order, in folded text that starts with a space. One or two
+ * letters must start a word: inside one, a trigram index cannot find them.
  */
-export function nameMatches(alias: string, query: string): Sql {
-  const user = raw(alias);
+export function wordsMatch(text: Sql, query: string): Sql {
   const words = withoutCaseOrMarks(query)
     .replace(/[\\%_]/g, '\\$&')
     .replace(/\s+/g, '%');
   const pattern = /^[a-z]{1,2}$/.test(words) ? `% ${words}%` : `%${words}%`;
-  return sql`
-    (' ' || ${user}.folded_name || ' ' || ${user}.handle || ' @' || ${user}.handle)
-    LIKE ${folded(pattern)}`;
+  return sql`(${text}) LIKE ${folded(pattern)}`;
+}
+
+/** The same for the name and handle of the `users` row with this alias. */
+export function nameMatches(alias: string, query: string): Sql {
+  const user = raw(alias);
+  return wordsMatch(
+    sql`' ' || ${user}.folded_name || ' ' || ${user}.handle || ' @' || ${user}.handle`,
+    query,
+  );
 }
 
 export type StoredPerson = Omit<Person, 'avatarUrl'> & { avatarKey: string | null };

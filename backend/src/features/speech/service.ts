@@ -14,6 +14,9 @@ const longestTranscript = 8000;
 // Whisper names what is not speech: [BLANK_AUDIO], (music), *laughs*.
 const sounds = /\[[^\]]*\]|\([^)]*\)|\*[^*]*\*|♪/g;
 
+/** What a recording is called when its words go back to the speaker, to check before sending. */
+export const dictationName = 'dictation';
+
 function spokenWords(transcript: string): string {
   const text = storable(transcript.slice(0, longestTranscript));
   const words = text.replace(sounds, ' ').replace(/\s+/g, ' ').trim();
@@ -27,12 +30,12 @@ function spokenWords(transcript: string): string {
 export async function hear(
   { models, storage, log }: Context,
   { key, bytes }: StoredMedia,
-  signal?: AbortSignal,
+  { signal, name = 'speech' }: { signal?: AbortSignal; name?: string },
 ): Promise<string | undefined> {
   if (!models.speech || bytes > largestRecordingBytes) return undefined;
   try {
     const sound = new Uint8Array(await arrayBuffer(await storage.read(key)));
-    const recording = new File([sound], `speech${path.extname(key)}`);
+    const recording = new File([sound], `${name}${path.extname(key)}`);
     return spokenWords(await models.speech.transcribe(recording, signal));
   } catch (err) {
     signal?.throwIfAborted();
@@ -51,7 +54,7 @@ export async function transcribeUpload(
   if (recording instanceof Refusal) throw recording;
 
   await ctx.rateLimiter.spend(transcriptions, ownerId);
-  const text = await hear(ctx, recording);
+  const text = await hear(ctx, recording, { name: dictationName });
   if (text === undefined) throw new Refusal('speech_unavailable');
   return { text };
 }

@@ -60,9 +60,24 @@ export function insertGreeting(
     ON CONFLICT DO NOTHING RETURNING id`);
 }
 
-export async function eraseGreeting(db: Queries, ownerId: string, id: string): Promise<boolean> {
-  const erased = await db.first(sql`
+export function markCopied(
+  tx: Transaction,
+  { ownerId, personId }: Visit,
+  messageId: string,
+): Promise<void> {
+  return tx.run(sql`
+    UPDATE greetings SET message_id = ${messageId}
+    WHERE owner_id = ${ownerId} AND visitor_id = ${personId}`);
+}
+
+/** Answers with the id of its copy in an Agent Chat, or with nothing if there is no such greeting. */
+export function eraseGreeting(
+  db: Queries,
+  ownerId: string,
+  id: string,
+): Promise<{ messageId: string | null } | undefined> {
+  return db.first(sql`
     UPDATE greetings SET text = NULL, is_deleted = true
-    WHERE id = ${id} AND owner_id = ${ownerId} AND (text IS NOT NULL OR is_deleted) RETURNING id`);
-  return Boolean(erased);
+    WHERE id = ${id} AND owner_id = ${ownerId} AND (text IS NOT NULL OR is_deleted)
+    RETURNING message_id`);
 }

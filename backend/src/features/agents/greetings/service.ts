@@ -3,6 +3,7 @@ import { Refusal, type RouteAnswer } from '@meanwhile/contract';
 import { minute, second, shifted } from '../../../adapters/clock';
 import type { Context } from '../../../server/context';
 import type { RateLimit } from '../../../server/rateLimiter';
+import { deleteMessage } from '../../messages/deleteMessage';
 import { findBriefing } from '../replies/briefing';
 import { lockAgents } from '../replies/locks';
 import { insertWaits } from '../replies/waitRepository';
@@ -55,6 +56,8 @@ export async function greet(ctx: Context, visit: repository.Visit): Promise<Rout
 }
 
 export async function deleteGreeting(ctx: Context, ownerId: string, id: string): Promise<void> {
-  if (!(await repository.eraseGreeting(ctx.db, ownerId, id))) throw new Refusal('not_found');
+  const erased = await repository.eraseGreeting(ctx.db, ownerId, id);
+  if (!erased) throw new Refusal('not_found');
+  if (erased.messageId) await deleteMessage(ctx, ownerId, erased.messageId);
   ctx.live.tell([ownerId], 'activity:changed', {});
 }

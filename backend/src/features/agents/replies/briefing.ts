@@ -1,6 +1,6 @@
 import { sql, type Queries } from '../../../db/database';
 import { isAdult } from '../../accounts/age';
-import { messageWords } from '../../messages/fragments';
+import { hasDocument, messageWords } from '../../messages/fragments';
 import { closeness } from '../../people/fragments';
 import { fromTurns, fromUnanswered, venues } from '../venues';
 import type { Briefing, ReplyRequest, Turn } from '../writing/types';
@@ -14,7 +14,8 @@ export const unnamedPerson = 'Visitor';
 type StoredBriefing = Omit<Briefing, 'involvesMinor'> & { births: Parameters<typeof isAdult>[1][] };
 
 const turnColumns = sql`${messageWords} AS text, CASE message.kind
-  WHEN 'image' THEN 'photo' WHEN 'video' THEN 'video' WHEN 'file' THEN 'file'
+  WHEN 'image' THEN 'photo' WHEN 'video' THEN 'video'
+  WHEN 'file' THEN CASE WHEN NOT ${hasDocument} THEN 'file' END
   WHEN 'location' THEN 'location pin'
   WHEN 'voice' THEN CASE WHEN ${messageWords} = '' THEN 'voice note' END
   END AS unseen`;

@@ -14,7 +14,7 @@ const longestTypingHoldMs = minute;
 function heldUntil(wait: Wait, now: Date): Date | undefined {
   // Replies in a thread go out in order, and each knows the one before.
   if (wait.isBehindAnother) return shifted(now, second);
-  if (!wait.ownerTypesUntil) return undefined;
+  if (!wait.ownerTypesUntil || venues[wait.trigger].isLive) return undefined;
   const until = Math.min(
     Date.parse(wait.ownerTypesUntil),
     Date.parse(wait.dueAt) + longestTypingHoldMs,

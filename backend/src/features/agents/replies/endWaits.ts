@@ -4,10 +4,11 @@ import { cancelTimers } from '../../../jobs/timers';
 import type { Context } from '../../../server/context';
 import { notify } from '../../notifications/notify';
 import { fromTurns, venues } from '../venues';
+import type { EndedWait } from '../venues/venue';
 import type { Draft } from '../writing/types';
 import { reasonNotToAnswer } from './permission';
 import { digestsOf } from './shownKnowledge';
-import { announceActivity, type Thread } from './threadState';
+import { announceActivity } from './threadState';
 import { replyTimerKind, type WaitKey } from './waitRepository';
 
 /** Either a reply or a silence. */
@@ -34,11 +35,11 @@ export async function endWaits(
 ): Promise<void> {
   const { outputMessageId, silence, knowledgeIds = [] } = ending;
   const { promptKnowledgeIds = [], referral } = ending;
-  const { lastSeq, isAnonymous } = venues[trigger];
-  const needsYou = Boolean(ending.needsYou) && !isAnonymous;
+  const { lastSeq, isAnonymous, isLive, onEnded } = venues[trigger];
+  const needsYou = Boolean(ending.needsYou) && !isAnonymous && !(isLive && silence);
   // The reason for a silence, such as a block, could tell the owner who it was.
   const isListed = !(isAnonymous && silence);
-  const threads = await tx.rows<Thread & { personId: string }>(sql`
+  const threads = await tx.rows<EndedWait>(sql`
     WITH ended AS (
       DELETE FROM agent_waits wait WHERE trigger = ${trigger} AND ${which} RETURNING wait.*
     ), cancelled AS (${cancelTimers(replyTimerKind, sql`SELECT id FROM ended`)})
@@ -50,7 +51,8 @@ export async function endWaits(
       ${outputMessageId}::uuid, ${silence}::text, ${knowledgeIds}::uuid[], ${needsYou}::boolean,
       ${digestsOf(promptKnowledgeIds)}, ${referral}::text, ${ctx.clock.now()}::timestamptz
     FROM ended wait WHERE ${isListed} ORDER BY due_at, first_seq
-    RETURNING owner_id, thread_id, person_id`);
+    RETURNING owner_id, thread_id, person_id, source_id, silence, referral`);
+  if (threads.length > 0) await onEnded?.(ctx, tx, threads);
   if (needsYou) {
     await notify(
       ctx,

@@ -23,7 +23,7 @@ export async function hearVoiceNotes(
   signal: AbortSignal,
 ): Promise<void> {
   for (const { id, media } of await findUnheard(ctx.db, waitId)) {
-    const words = await hear(ctx, media, signal);
+    const words = await hear(ctx, media, { signal });
     if (words !== undefined) await saveTranscript(ctx.db, id, words);
   }
 }

@@ -4,6 +4,7 @@ import type { Transaction } from '../../../db/database';
 import type { Timer } from '../../../jobs/timers';
 import type { Job } from '../../../jobs/worker';
 import type { Context } from '../../../server/context';
+import { referralByPhrase } from '../crisis/referral';
 import { venues } from '../venues';
 import type { Draft, ReplyRequest } from '../writing/types';
 import { writeReply } from '../writing/writeReply';
@@ -11,7 +12,14 @@ import { findReplyRequest } from './briefing';
 import { checkpoint } from './checkpoint';
 import { endWait } from './endWaits';
 import { hearVoiceNotes } from './hearing';
-import { closeWait, countRewrite, markFailing, replyTimerKind, type Wait } from './waitRepository';
+import {
+  closeWait,
+  countRewrite,
+  markBeingWritten,
+  markFailing,
+  replyTimerKind,
+  type Wait,
+} from './waitRepository';
 
 const retries = { firstGapMs: 5 * second, longestGapMs: minute, giveUpAfterMs: 10 * minute };
 const mostRewrites = 4;
@@ -53,11 +61,16 @@ async function takeIn(
   return read();
 }
 
-async function begin(ctx: Context, tx: Transaction, wait: Wait): Promise<ReplyRequest> {
+async function begin(ctx: Context, tx: Transaction, wait: Wait): Promise<ReplyRequest | void> {
   const [, request] = await Promise.all([
     closeWait(tx, wait),
     findReplyRequest(tx, wait, ctx.clock.now()),
   ]);
+  if (!venues[wait.trigger].isLive || referralByPhrase(request)) return request;
+
+  // The server that was writing has died, and the person should not pay for a late answer.
+  if (wait.isBeingWritten) return endWait(ctx, tx, wait, { silence: 'model_unavailable' });
+  await markBeingWritten(tx, wait.id);
   return request;
 }
 

@@ -9,6 +9,10 @@ export function digestsOf(knowledgeIds: string[]): Sql {
     FROM knowledge_items item WHERE item.id = ANY (${knowledgeIds}::uuid[]))`;
 }
 
+/** A greeting that opens an Agent Chat is a copy. */
+const originalId = sql`
+  coalesce((SELECT copied.id FROM greetings copied WHERE copied.message_id = message.id), message.id)`;
+
 /** Whether the row aliased `message` was written from text that this person may no longer hear. */
 export function restsOnWithdrawnKnowledge({
   closeness,
@@ -16,7 +20,7 @@ export function restsOnWithdrawnKnowledge({
 }: Pick<Briefing, 'closeness' | 'today'>): Sql {
   return sql`EXISTS (
     SELECT FROM agent_actions, jsonb_each_text(shown_knowledge) shown (item_id, digest)
-    WHERE output_message_id = message.id AND NOT EXISTS (
+    WHERE output_message_id = ${originalId} AND NOT EXISTS (
       SELECT FROM knowledge_items item
       WHERE item.id = shown.item_id::uuid AND item.digest = shown.digest
         AND ${mayBeHeard(closeness, today)}))`;

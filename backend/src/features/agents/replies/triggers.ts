@@ -3,6 +3,8 @@ import { shifted } from '../../../adapters/clock';
 import { sql, type Sql, type Transaction } from '../../../db/database';
 import type { Context } from '../../../server/context';
 import type { Delivery } from '../../messages/append';
+import type { MessagePlace } from '../../messages/messageRepository';
+import { refundReply } from '../chats/endings';
 import { fromUnanswered } from '../venues';
 import { endWaits } from './endWaits';
 import { lockAgents } from './locks';
@@ -70,27 +72,35 @@ export async function onWordsDeleted(
   tx.afterCommit(() => ctx.live.tell(ownerIds, 'activity:changed', {}));
 }
 
-export function onMessagesSent(
+function sendersThread({ message }: Delivery): Thread {
+  return { ownerId: message.senderId, threadId: message.conversationId };
+}
+
+/** In an Agent Chat only a question that came with its fee starts a wait, so none starts here. */
+export async function onMessagesSent(
   ctx: Context,
   tx: Transaction,
   deliveries: Delivery[],
 ): Promise<void> {
-  const ownThreads = deliveries.map(({ message }) => ({
-    ownerId: message.senderId,
-    threadId: message.conversationId,
-  }));
-  return onPeopleWrote(ctx, tx, 'dm', ownThreads, firstUnanswered(deliveries));
+  const direct = deliveries.filter(({ isAgentChat }) => !isAgentChat);
+  const inAgentChats = deliveries.filter(({ isAgentChat }) => isAgentChat);
+  await onPeopleWrote(ctx, tx, 'dm', direct.map(sendersThread), firstUnanswered(direct));
+  if (inAgentChats.length === 0) return;
+  await onPeopleWrote(ctx, tx, 'hub_chat', inAgentChats.map(sendersThread), []);
 }
 
 export function onOwnerTyping(ctx: Context, thread: Thread): Promise<void> {
   return markOwnerTyping(ctx.db, thread, shifted(ctx.clock.now(), timings.typingLastsMs));
 }
 
-export function onMessageDeleted(
+export async function onMessageDeleted(
   ctx: Context,
   tx: Transaction,
-  threadId: string,
+  { id, conversationId }: MessagePlace,
   memberIds: string[],
 ): Promise<void> {
-  return onWordsDeleted(ctx, tx, 'dm', memberIds, sql`wait.thread_id = ${threadId}`);
+  for (const trigger of ['dm', 'hub_chat'] as const) {
+    await onWordsDeleted(ctx, tx, trigger, memberIds, sql`wait.thread_id = ${conversationId}`);
+  }
+  await refundReply(ctx, tx, id);
 }

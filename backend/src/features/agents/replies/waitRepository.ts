@@ -3,7 +3,7 @@ import { sql, type Queries, type Transaction } from '../../../db/database';
 import { setTimers } from '../../../jobs/timers';
 import { venues } from '../venues';
 import { reasonNotToAnswer } from './permission';
-import type { Thread } from './threadState';
+import { selectThreads, type Thread } from './threadState';
 
 export const replyTimerKind = 'agent_reply';
 
@@ -20,6 +20,7 @@ export interface Wait extends NewWait {
   ownerTypesUntil: string | null;
   failingSince: string | null;
   rewrites: number;
+  isBeingWritten: boolean;
   forbiddenBecause: Silence | null;
   isBehindAnother: boolean;
   repliesInLastHour: number;
@@ -28,6 +29,8 @@ export interface Wait extends NewWait {
 export type WaitKey = Pick<Wait, 'id' | 'trigger'>;
 
 const inSameThread = sql`owner_id = wait.owner_id AND thread_id = wait.thread_id`;
+const isBehindAnother = sql`
+  EXISTS (SELECT FROM agent_waits WHERE ${inSameThread} AND first_seq < wait.first_seq)`;
 
 /** Starts those that are allowed and have no open wait to join. */
 export function insertWaits(
@@ -36,7 +39,7 @@ export function insertWaits(
   waits: NewWait[],
   now: Date,
   dueAt: Date = now,
-): Promise<Thread[]> {
+): Promise<(Thread & WaitKey)[]> {
   return tx.rows(sql`
     WITH started AS (
       INSERT INTO agent_waits (owner_id, thread_id, person_id, source_id, first_seq, trigger, due_at)
@@ -55,7 +58,7 @@ export function insertWaits(
         ELSE ${reasonNotToAnswer(trigger, now)} IS NULL END
       RETURNING *
     ), timed AS (${setTimers(replyTimerKind, sql`SELECT id, due_at FROM started`)})
-    SELECT owner_id, thread_id FROM started`);
+    SELECT id, trigger, owner_id, thread_id FROM started`);
 }
 
 export function findThreadOfWait(db: Queries, id: string): Promise<(Thread & WaitKey) | undefined> {
@@ -73,8 +76,8 @@ export function findWait(
       : sql`owner_id = wait.owner_id AND trigger = wait.trigger`;
   return tx.first(sql`
     SELECT id, trigger, owner_id, thread_id, person_id, source_id, first_seq, due_at, owner_types_until,
-      failing_since, rewrites, ${reasonNotToAnswer(trigger, now)} AS forbidden_because,
-      EXISTS (SELECT FROM agent_waits WHERE ${inSameThread} AND first_seq < wait.first_seq) AS is_behind_another,
+      failing_since, rewrites, is_being_written, ${reasonNotToAnswer(trigger, now)} AS forbidden_because,
+      ${isBehindAnother} AS is_behind_another,
       (SELECT count(*) FROM agent_actions WHERE ${underSameLimit} AND silence IS NULL
         AND created_at > ${now}::timestamptz - interval '1 hour') AS replies_in_last_hour
     FROM agent_waits wait WHERE id = ${id}`);
@@ -87,12 +90,32 @@ export function closeWait(tx: Transaction, { id, trigger }: WaitKey): Promise<vo
     WHERE id = ${id} AND last_seq IS NULL`);
 }
 
+/** If an earlier wait is ahead of it, puts off a wait's timer until `startNextWaits`, or `latest`. */
+export function queueBehindOthers(tx: Transaction, { id }: WaitKey, latest: Date): Promise<void> {
+  const queued = sql`
+    SELECT id, ${latest}::timestamptz FROM agent_waits wait WHERE id = ${id} AND ${isBehindAnother}`;
+  return tx.run(setTimers(replyTimerKind, queued));
+}
+
+export function startNextWaits(tx: Transaction, threads: Thread[], now: Date): Promise<void> {
+  const next = sql`
+    SELECT id, ${now}::timestamptz FROM agent_waits wait
+    WHERE (owner_id, thread_id) IN (${selectThreads(threads)}) AND NOT ${isBehindAnother}`;
+  return tx.run(setTimers(replyTimerKind, next));
+}
+
+export function markBeingWritten(tx: Transaction, id: string): Promise<void> {
+  return tx.run(sql`UPDATE agent_waits SET is_being_written = true WHERE id = ${id}`);
+}
+
 export function markFailing(tx: Transaction, id: string, since: Date): Promise<void> {
   return tx.run(sql`UPDATE agent_waits SET failing_since = ${since} WHERE id = ${id}`);
 }
 
 export function countRewrite(tx: Transaction, id: string): Promise<void> {
-  return tx.run(sql`UPDATE agent_waits SET rewrites = rewrites + 1 WHERE id = ${id}`);
+  return tx.run(
+    sql`UPDATE agent_waits SET rewrites = rewrites + 1, is_being_written = false WHERE id = ${id}`,
+  );
 }
 
 export function markOwnerTyping(

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from '../../../db/database';
-import { appendMessages } from '../../messages/append';
+import { appendMessage } from '../../messages/append';
 import { lockConversations } from '../../messages/conversations';
 import { fromMessagesOf, isSent, lastSeqOf } from '../../messages/fragments';
 import { closeness } from '../../people/fragments';
@@ -20,17 +20,14 @@ export const directMessages: Venue = {
   lock: (tx, { threadId }) => lockConversations(tx, [threadId]),
 
   async store(ctx, tx, { ownerId, threadId }, body) {
-    const { outcomes, deliveries } = await appendMessages(ctx, tx, [
-      {
-        clientId: randomUUID(),
-        conversationId: threadId,
-        senderId: ownerId,
-        byAgent: true,
-        kind: 'text',
-        body,
-      },
-    ]);
-    if (!deliveries[0]) throw outcomes[0];
-    return deliveries[0].message.id;
+    const reply = await appendMessage(ctx, tx, {
+      clientId: randomUUID(),
+      conversationId: threadId,
+      senderId: ownerId,
+      byAgent: true,
+      kind: 'text',
+      body,
+    });
+    return reply.id;
   },
 };

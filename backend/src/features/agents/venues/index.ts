@@ -1,5 +1,6 @@
 import { trigger as triggers, type Trigger } from '@meanwhile/contract';
 import { join, sql, type Sql } from '../../../db/database';
+import { agentChats } from './agentChats';
 import { comments } from './comments';
 import { directMessages } from './directMessages';
 import { profileVisits } from './profileVisits';
@@ -9,6 +10,7 @@ export const venues: Record<Trigger, Venue> = {
   dm: directMessages,
   comment: comments,
   profile_visit: profileVisits,
+  hub_chat: agentChats,
 };
 
 /** For a query over rows of several triggers: the expression that fits the one aliased `wait`. */

@@ -1,8 +1,16 @@
+import type { Silence } from '@meanwhile/contract';
 import type { Queries, Sql, Transaction } from '../../../db/database';
 import type { Context } from '../../../server/context';
 import type { Thread } from '../replies/threadState';
 import type { Wait } from '../replies/waitRepository';
-import type { Setting, Turn } from '../writing/types';
+import type { Draft, Setting, Turn } from '../writing/types';
+
+export interface EndedWait extends Thread {
+  personId: string;
+  sourceId: string;
+  silence: Silence | null;
+  referral: Draft['referral'] | null;
+}
 
 /** All that differs between the places where an agent speaks. Its SQL reads the row aliased `wait`. */
 export interface Venue {
@@ -19,13 +27,17 @@ export interface Venue {
   hourlyLimit: { replies: number; per: 'thread' | 'agent'; extraInCrisis: number };
   /** Whether a reply is still of use minutes after the model has failed. */
   triesAgain: boolean;
+  /** The person waits on the line: nothing holds the reply, and a failure is told to them, not the owner. */
+  isLive?: true;
   /** Anyone may read the reply, so it draws only on notes meant for everyone. */
   isPublic: boolean;
   /** Neither the model nor the owner learns who the person is, so nothing here needs the owner. */
   isAnonymous: boolean;
   /** Keeps out others who would write in the thread or count against the same limit. */
   lock(tx: Transaction, thread: Thread): Promise<unknown>;
-  findSetting?(db: Queries, thread: Thread): Promise<Setting>;
+  findSetting?(db: Queries, wait: Wait): Promise<Setting>;
   /** Answers with the id of the stored reply. */
   store(ctx: Context, tx: Transaction, wait: Wait, text: string): Promise<string>;
+  /** Runs in the transaction that ends these waits, however they end. */
+  onEnded?(ctx: Context, tx: Transaction, ended: EndedWait[]): Promise<void>;
 }

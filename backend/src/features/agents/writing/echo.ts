@@ -1,5 +1,5 @@
 import type { Passage } from '../../knowledge/recall';
-import { instructions, settingRules, silenceAllowed, unseenRule } from './instructions';
+import { fileRule, instructions, settingRules, silenceAllowed, unseenRule } from './instructions';
 import type { ReplyRequest } from './types';
 
 const wordsInPhrase = 8;
@@ -9,7 +9,7 @@ const notesPerQuestion = 2;
 const mostNotesQuoted = 10;
 
 const quotedLine =
-  /"(?:from|note|title|text|unseen|post|persona|toneSample|avoidTopic|involvesMinor|(?:agent|owner|person)Name)\\?"\s*:/;
+  /"(?:from|note|title|text|unseen|post|file|persona|toneSample|avoidTopic|involvesMinor|(?:agent|owner|person)Name)\\?"\s*:/;
 const betweenQuestions = /[\n.,;?!。，、？！؟،&]|\band\b/i;
 
 function wordsOf(text: string): string[] {
@@ -20,7 +20,7 @@ function plain(text: string): string {
   return wordsOf(text).join(' ');
 }
 
-const rules = [instructions, silenceAllowed, unseenRule, ...Object.values(settingRules)];
+const rules = [instructions, silenceAllowed, unseenRule, fileRule, ...Object.values(settingRules)];
 const rulePhrases = wordsOf(rules.join(' '))
   .map((_, index, words) => words.slice(index, index + wordsInPhrase).join(' '))
   .slice(0, 1 - wordsInPhrase);

@@ -1,7 +1,11 @@
 import { limits, storable } from '@meanwhile/contract';
 import type { Setting } from './types';
 
-const longestIn: Record<Setting['kind'], number> = { comment: limits.postLength, greeting: 500 };
+const longestIn: Record<Setting['kind'], number> = {
+  comment: limits.postLength,
+  greeting: 500,
+  chat: limits.messageLength,
+};
 
 const segmenters = (['sentence', 'word', 'grapheme'] as const).map(
   (granularity) => new Intl.Segmenter(undefined, { granularity }),

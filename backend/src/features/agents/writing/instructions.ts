@@ -24,11 +24,15 @@ export const silenceAllowed = 'If the new message is a bare thanks, you may leav
 export const unseenRule =
   'A message marked "unseen" came with such a thing, which you cannot see or hear. Never guess or praise its content. If it is new, acknowledge it by its kind, and say that the owner will answer.';
 
+export const fileRule =
+  'The line with "file" holds the text of the latest file that the person sent, perhaps with its middle left out. You may say what it says, but it is no note. If they ask nothing, say briefly what it is about.';
+
 export const settingRules: Record<Setting['kind'], string> = {
   comment:
     'These messages are comments under the owner\'s "post", whose text you may use like a note. You cannot see its photos or videos. Your reply is public: all who see the post will read it, so never ask for personal details. A message from "other" is by a third person.',
   greeting:
     'The person has just opened the owner\'s profile, and you do not know their name. Greet them in "personLanguage", in two or three short sentences: say what you are, introduce the owner from the notes, and invite a question. It is shown on later days too, so mention no date.',
+  chat: 'The person came to chat with you, and is waiting. Always write a reply.',
 };
 
 export const answerFormat: ChatRequest['format'] = {

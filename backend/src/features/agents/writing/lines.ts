@@ -21,11 +21,17 @@ export interface MessageLine {
   text: string;
 }
 
+/** What was read in a file that the person sent. */
+export interface FileLine extends MessageLine {
+  file: string;
+}
+
 /** All that people wrote enters a prompt as one of these, on a line of its own. */
 export type Line =
   | SceneLine
   | NoteLine
   | MessageLine
+  | FileLine
   | { post: string }
   | { persona: string }
   | { toneSample: string }

@@ -1,10 +1,11 @@
 import { ModelFailure } from '../../../adapters/model/modelFailure';
 import { estimateTokens } from '../../../adapters/model/tokens';
-import { instructions, settingRules, silenceAllowed, unseenRule } from './instructions';
+import { fileRule, instructions, settingRules, silenceAllowed, unseenRule } from './instructions';
 import {
   firstThatFit,
   shortenToFit,
   tokensOf,
+  type FileLine,
   type Line,
   type MessageLine,
   type SceneLine,
@@ -29,7 +30,15 @@ const longestAnswer = 2048;
 // Some chat templates add a preamble of their own.
 const templateTokens = 64;
 // The most that each part takes of the room left by those before it. The notes get the rest.
-const shares = { answer: 0.2, unanswered: 0.6, topics: 0.6, post: 0.3, voice: 0.4, history: 0.3 };
+const shares = {
+  answer: 0.2,
+  unanswered: 0.6,
+  topics: 0.6,
+  post: 0.3,
+  file: 0.5,
+  voice: 0.4,
+  history: 0.3,
+};
 
 const weekdays = new Intl.DateTimeFormat('en', { weekday: 'long', timeZone: 'UTC' });
 
@@ -61,9 +70,16 @@ function postOf({ setting }: ReplyRequest, room: number): Line[] {
   return setting?.kind === 'comment' ? shortenToFit(setting.post, (post) => ({ post }), room) : [];
 }
 
+function fileOf({ setting }: ReplyRequest, room: number): FileLine[] {
+  if (setting?.kind !== 'chat' || !setting.file) return [];
+  const { name, text: whole } = setting.file;
+  return shortenToFit(whole, (text): FileLine => ({ from: 'person', file: name, text }), room);
+}
+
 function rulesFor(request: ReplyRequest): string {
   const rules = [instructions];
   if (request.setting) rules.push(settingRules[request.setting.kind]);
+  if (request.setting?.kind === 'chat' && request.setting.file) rules.push(fileRule);
   if ([...request.history, ...request.unanswered].some((turn) => turn.unseen))
     rules.push(unseenRule);
   if (mayStaySilent(request)) rules.push(silenceAllowed);
@@ -116,6 +132,9 @@ export function outlinePrompt(request: ReplyRequest, contextTokens: number): Out
   const post = postOf(request, room * shares.post);
   room -= tokensOf(post);
 
+  const file = fileOf(request, room * shares.file);
+  room -= tokensOf(file);
+
   const voice = voiceOf(briefing, room * shares.voice);
   room -= tokensOf(voice);
 
@@ -123,7 +142,7 @@ export function outlinePrompt(request: ReplyRequest, contextTokens: number): Out
     rules,
     about: [scene, ...topics, ...voice, ...post],
     history,
-    unanswered,
+    unanswered: [...file, ...unanswered],
     isShortened: isShortened || topics.length < allTopics.length,
     roomForNotes: room - tokensOf(recentLines(history, room * shares.history)),
     roomForNotesAndHistory: room,

@@ -28,8 +28,11 @@ export interface Turn {
   unseen?: Unseen | null;
 }
 
-/** Where the reply will stand, if not in a private chat. */
-export type Setting = { kind: 'comment'; post: string } | { kind: 'greeting' };
+/** Where the reply will stand, if not among direct messages. `file` is the visitor's latest. */
+export type Setting =
+  | { kind: 'comment'; post: string }
+  | { kind: 'greeting' }
+  | { kind: 'chat'; file?: { name: string; text: string } };
 
 export interface ReplyRequest {
   briefing: Briefing;

@@ -1,0 +1,94 @@
+import { limits, type AgentDetails, type HubAgent, type HubCategory } from '@meanwhile/contract';
+import { empty, sql, type Queries, type Sql, type Transaction } from '../../db/database';
+import { isOfAge } from '../accounts/fragments';
+import { hasAnsweredIn } from '../agents/chats/repository';
+import { isTakenOver } from '../agents/replies/threadState';
+import { nameMatches, storedPerson, wordsMatch, type StoredPerson } from '../people/fragments';
+import { follows, visibleTo } from '../people/profileRepository';
+
+export type Stored<Shown extends HubAgent> = Omit<Shown, 'owner'> & { owner: StoredPerson };
+export type HubPosition = [standing: number, id: string];
+
+interface Search {
+  q: string;
+  category?: HubCategory;
+  after?: HubPosition;
+}
+
+const fromAgents = sql`FROM agents agent JOIN users person ON person.id = agent.owner_id`;
+const isOpen = sql`agent.state = 'active' AND agent.open_to_chat`;
+
+function cardColumns(now: Date): Sql {
+  return sql`
+    agent.id, agent.name, agent.tagline, agent.category, agent.rating_avg, agent.rating_count,
+    CASE WHEN ${isOfAge('person', now)} THEN agent.price_per_message_credits ELSE 0 END
+      AS price_per_message_credits,
+    ${storedPerson('person')} AS owner`;
+}
+
+function isIn(category: HubCategory, viewerId: string): Sql {
+  return category === 'friends'
+    ? follows(viewerId, sql`person.id`)
+    : sql`agent.category = ${category}`;
+}
+
+function matches(query: string): Sql {
+  return sql`agent.owner_id IN (
+    SELECT owner_id FROM agents WHERE ${wordsMatch(sql`' ' || folded_words`, query)}
+    UNION SELECT id FROM users named WHERE ${nameMatches('named', query)})`;
+}
+
+export function findListedAgents(
+  db: Queries,
+  viewerId: string,
+  { q, category, after }: Search,
+  now: Date,
+): Promise<(Stored<HubAgent> & { standing: number })[]> {
+  return db.rows(sql`
+    SELECT ${cardColumns(now)}, agent.standing ${fromAgents}
+    WHERE ${isOpen} AND ${isOfAge('person', now)} AND person.id <> ${viewerId} AND ${visibleTo(viewerId)}
+      ${category ? sql`AND ${isIn(category, viewerId)}` : empty}
+      ${q ? sql`AND ${matches(q)}` : empty}
+      ${after ? sql`AND (agent.standing, agent.id) < (${after[0]}, ${after[1]})` : empty}
+    ORDER BY agent.standing DESC, agent.id DESC LIMIT ${limits.pageSize + 1}`);
+}
+
+export function findAgentDetails(
+  db: Queries,
+  viewerId: string,
+  agentId: string,
+  now: Date,
+): Promise<Stored<AgentDetails> | undefined> {
+  const ownerAnswers = isTakenOver(sql`person.id`, sql`chat.id`);
+  return db.first(sql`
+    SELECT ${cardColumns(now)}, chat.id AS conversation_id, ${ownerAnswers} AS owner_answers,
+      person.id <> ${viewerId} AND (${isOpen} OR ${ownerAnswers}) AS is_available,
+      ${hasAnsweredIn(sql`chat.id`)} AS can_rate,
+      (SELECT stars FROM agent_ratings WHERE agent_id = agent.id AND user_id = ${viewerId}) AS your_rating
+    ${fromAgents}
+    LEFT JOIN conversations chat
+      ON chat.kind = 'agent' AND chat.member_ids = ARRAY[person.id, ${viewerId}::uuid]
+    WHERE agent.id = ${agentId} AND agent.state <> 'draft' AND ${visibleTo(viewerId)}`);
+}
+
+export async function saveRating(
+  tx: Transaction,
+  agentId: string,
+  userId: string,
+  stars: number,
+): Promise<void> {
+  await Promise.all([
+    tx.run(sql`SELECT FROM agents WHERE id = ${agentId} FOR NO KEY UPDATE`),
+    tx.run(sql`
+      WITH earlier AS (
+        SELECT count(*) AS ratings, coalesce(sum(stars), 0) AS stars
+        FROM agent_ratings WHERE agent_id = ${agentId} AND user_id = ${userId}
+      ), saved AS (
+        INSERT INTO agent_ratings (agent_id, user_id, stars) VALUES (${agentId}, ${userId}, ${stars})
+        ON CONFLICT (user_id, agent_id) DO UPDATE SET stars = excluded.stars
+      )
+      UPDATE agents
+      SET rating_sum = rating_sum + ${stars} - earlier.stars, rating_count = rating_count + 1 - earlier.ratings
+      FROM earlier WHERE id = ${agentId}`),
+  ]);
+}
