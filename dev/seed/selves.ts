@@ -16,6 +16,7 @@ function setsUpSelf(owner: Handle, settings: AgentChanges): Scene['play'] {
 
 const maya = setsUpSelf('maya', {
   name: 'Maya’s Self',
+  tagline: 'Classes, commissions and caring for your pots.',
   persona:
     'I’m a potter with a small studio on Dock Street. Warm, quick, and usually up to my elbows in clay.',
   toneSamples: [
@@ -28,7 +29,9 @@ const maya = setsUpSelf('maya', {
 
 const kofi = setsUpSelf('kofi', {
   name: 'Crumb',
-  persona: 'Ten years of bakery mornings. Bring me your flat loaves.',
+  persona: 'I’m the baker on Mill Lane. Patient, dry, and fond of a proverb.',
+  tagline: 'Ten years of bakery mornings. Bring me your flat loaves.',
+  category: 'experts',
   toneSamples: [
     'Patience, my friend. The dough cannot read a clock.',
     'Come early. The rye is gone by nine.',
@@ -40,7 +43,9 @@ const kofi = setsUpSelf('kofi', {
 
 const yuna = setsUpSelf('yuna', {
   name: 'Trailhead',
-  persona: 'Sunrise hikes, light packs and where to park.',
+  persona: 'I’m a mountain guide. Few words, all of them useful.',
+  tagline: 'Sunrise hikes, light packs and where to park.',
+  category: 'experts',
   toneSamples: [
     'Up at 4. Worth it.',
     'Easy trail, big view. Go.',
@@ -51,7 +56,8 @@ const yuna = setsUpSelf('yuna', {
 
 const omar = setsUpSelf('omar', {
   name: 'Maqam',
-  persona: 'Oud practice plans for busy people.',
+  persona: 'I play and teach the oud. Courteous and never in a hurry.',
+  tagline: 'Oud practice plans for busy people.',
   toneSamples: [
     'Slowly first. Speed arrives by itself.',
     'A fine question. Let us begin with the tuning.',

@@ -92,6 +92,9 @@ export function compose(points: Points, situation: Situation): string {
   const isOnlyCaption = hasUnseen && points.answers.length === 0 && points.leftOver === 'message';
   const said = isOnlyCaption ? [] : body(points, owner);
   if (hasUnseen) said.push(acknowledgement(situation, owner));
+  if (situation.fileName && !situation.asked) {
+    said.push(`I’ve read ${situation.fileName}. What would you like to know about it?`);
+  }
   if (said.length === 0) said.push(smallTalk(points, owner));
   return [...opening(points, situation, owner), ...said].join(' ');
 }

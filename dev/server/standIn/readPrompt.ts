@@ -21,6 +21,8 @@ export interface Situation {
   asked: string;
   /** What came with the new messages. */
   unseen: Unseen[];
+  /** The name of a file that was read for it. */
+  fileName?: string;
   mayStaySilent: boolean;
   isGreeting: boolean;
 }
@@ -31,19 +33,25 @@ export function readPrompt({ messages }: ChatRequest): Situation {
   const scene = lines.find((line) => 'ownerName' in line);
   if (!scene) throw new Error('The stand-in model only writes a Digital Self’s replies.');
 
-  const written = lines.filter((line) => 'from' in line).filter((line) => line.from === 'person');
-  // A post is read like a note, under a number that names none.
-  const posts = lines.flatMap((line) =>
-    'post' in line ? { note: 0, title: '', text: line.post } : [],
-  );
+  const written = lines
+    .filter((line) => 'from' in line)
+    .filter((line) => line.from === 'person' && !('file' in line));
+  // A post or a file is read like a note, under a number that names none.
+  const given = lines
+    .flatMap((line) => {
+      if ('file' in line) return line.text;
+      return 'post' in line ? line.post : [];
+    })
+    .map((text) => ({ note: 0, title: '', text }));
   return {
     scene,
     toneSamples: lines.flatMap((line) => ('toneSample' in line ? line.toneSample : [])),
     avoidTopics: lines.flatMap((line) => ('avoidTopic' in line ? line.avoidTopic : [])),
-    notes: [...lines.filter((line) => 'note' in line), ...posts],
+    notes: [...lines.filter((line) => 'note' in line), ...given],
     askedBefore: written.findLast((line) => !line.new)?.text ?? '',
     asked: written.flatMap((line) => (line.new ? line.text : [])).join('\n'),
     unseen: written.flatMap((line) => (line.new && line.unseen) ?? []),
+    fileName: lines.find((line) => 'file' in line)?.file,
     mayStaySilent: rows.includes(silenceAllowed),
     isGreeting: rows.includes(settingRules.greeting),
   };
