@@ -16,3 +16,10 @@ body,
 * {
   scrollbar-width: none;
 }
+
+/* On a phone, a covered screen keeps its layout. Without one, a list's rows measure nothing, so it
+   draws them all and reads page after page. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -186,3 +186,23 @@ test('a reader replies, hides, saves offline, and shares a link that outlasts si
   await app.giveCode(addressOf('theo'));
   await expect(card(other, 'How much do mugs')).toBeVisible();
 });
+
+test('a feed that arrives under another screen is laid out as on a phone', async ({
+  openPhone,
+}) => {
+  const phone = await openPhone('maya', 'Flow');
+  await phone.setViewportSize({ width: 320, height: 568 });
+  await phone.route(
+    /\/feed\?.*forYou/,
+    async (route) => {
+      await expect(field(phone, 'Your post')).toBeVisible();
+      await route.continue();
+    },
+    { times: 1 },
+  );
+  await feedTab(phone, 'For you').click();
+  await button(phone, 'New post').click();
+  const covered = phone.getByRole('article', { includeHidden: true }).first();
+  await expect.poll(() => covered.evaluate((row) => row.clientHeight)).toBeGreaterThan(0);
+  await expect(covered).toBeHidden();
+});
