@@ -6,7 +6,7 @@ import {
   type PayoutOutcome,
   type PendingPayout,
 } from '../features/wallet/payouts';
-import { CommandError, type Command } from './command';
+import { CommandError, type Command, type OperatorContext } from './command';
 
 function describe(payout: PendingPayout, now: Date): string {
   const { credits, createdAt, handle, address, status, fromRefundedBuyers } = payout;
@@ -24,6 +24,11 @@ function describe(payout: PendingPayout, now: Date): string {
     .join('  ');
 }
 
+async function list({ db, clock }: OperatorContext): Promise<string> {
+  const lines = (await listPendingPayouts(db)).map((payout) => describe(payout, clock.now()));
+  return lines.join('\n') || 'No payout is waiting.';
+}
+
 function ending(state: PayoutOutcome, report: (credits: number) => string): Command['run'] {
   return async (ctx, [given, ...note]) => {
     const payoutId = id.safeParse(given).data;
@@ -38,10 +43,7 @@ export const payoutCommands: Command[] = [
   {
     name: 'payouts list',
     summary: 'Shows the payouts that are waiting, oldest first.',
-    async run({ db, clock }) {
-      const lines = (await listPendingPayouts(db)).map((payout) => describe(payout, clock.now()));
-      return lines.join('\n') || 'No payout is waiting.';
-    },
+    run: list,
   },
   {
     name: 'payouts settle',

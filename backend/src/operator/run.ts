@@ -1,4 +1,4 @@
-import { systemClock } from '../adapters/clock';
+import type { Clock } from '../adapters/clock';
 import { readSettings, type Environment } from '../config/environment';
 import { createLogger } from '../config/logger';
 import { serverSettings } from '../config/server';
@@ -14,7 +14,11 @@ const help = [
 ].join('\n');
 
 /** Works on the database alone, so it needs no running server and no other setting. */
-export async function runOperator(words: string[], env: Environment): Promise<string> {
+export async function runOperator(
+  words: string[],
+  env: Environment,
+  clock: Clock,
+): Promise<string> {
   const [subject, verb, ...values] = words;
   const command = commands.find(({ name }) => name === `${subject} ${verb}`);
   if (!command) throw new CommandError(help);
@@ -22,7 +26,7 @@ export async function runOperator(words: string[], env: Environment): Promise<st
   const { DATABASE_URL } = readSettings(serverSettings.pick({ DATABASE_URL: true }), env);
   const db = openDatabase(DATABASE_URL, 1, createLogger('error'));
   try {
-    return await command.run({ db, clock: systemClock }, values);
+    return await command.run({ db, clock }, values);
   } finally {
     await db.pool.end();
   }

@@ -13,9 +13,6 @@ async function fanAndOwner(gifted = 0) {
   return { fan, owner };
 }
 
-/** The operator's command reads the system's clock, which the server's must reach. */
-const catchUp = () => app.advance(Math.max(0, Date.now() - app.clock.now().getTime()));
-
 test('a payout needs 1,000 earned credits, and holds them once', async () => {
   const { fan, owner } = await fanAndOwner(1428);
   await expect(requestPayout(owner)).rejects.toMatchObject({ code: 'payout_too_small' });
@@ -45,7 +42,7 @@ test.each([
     for (const again of ['settle', 'fail']) {
       await expect(operator(app, `payouts ${again} ${id}`)).rejects.toThrow('No pending payout');
     }
-    await catchUp();
+    await app.settle();
 
     expect(await operator(app, 'payouts list')).not.toContain(id);
     expect(await owner.call('getEarnings')).toMatchObject({

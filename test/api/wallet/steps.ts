@@ -13,7 +13,7 @@ export const requestPayout = (person: TestPerson, clientId: string = randomUUID(
   person.call('requestPayout', { body: { clientId } });
 
 export const operator = (app: TestApp, line: string) =>
-  runOperator(line.split(' '), { DATABASE_URL: app.ctx.settings.databaseUrl });
+  runOperator(line.split(' '), { DATABASE_URL: app.ctx.settings.databaseUrl }, app.clock);
 
 /** Every page, newest first. */
 export async function transactionsOf(person: TestPerson) {
