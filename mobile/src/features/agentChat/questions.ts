@@ -1,6 +1,4 @@
 import type { AgentQuestion } from '@meanwhile/contract';
-import { v4 as uuid } from 'uuid';
-import { failedWith, type Failure } from '../../api/failure';
 import { serverEvent } from '../../api/serverEvents';
 import type { AppThunk } from '../../app/storeTypes';
 import { refetch } from '../chat/state/cache';
@@ -27,27 +25,20 @@ export function askAgent(agentId: string, body: AgentQuestion): AppThunk<Promise
   };
 }
 
-/** The server has closed that attempt for good, and would only repeat its refusal. */
-const isSpent = (refusal?: Failure): boolean =>
-  failedWith(refusal, 'model_unavailable', 'agent_paused', 'not_found', 'blocked', 'rate_limited');
-
-/** An attempt that may have been charged keeps its `clientId`, so that it is charged once. */
+/** It keeps its `clientId`: the server charges that once, and starts afresh after a refund. */
 export function askAgain(clientId: string): AppThunk {
   return (dispatch, getState) => {
-    const { question, message, refusal } = outbox.selectors.one(getState(), clientId) ?? {};
-    if (!question || !message) return;
+    const { question } = outbox.selectors.one(getState(), clientId) ?? {};
+    if (!question) return;
     const { agentId } = question;
     const { data: agent } = hubApi.endpoints.getAgent.select(agentId)(getState());
     const agreed = agentChats.selectors.agreedPrice(getState(), agentId);
     const price = Math.min(agreed, agent ? priceOf(agent) : question.price);
-    // A kept file is named after its message, so it is copied again.
-    const afresh = isSpent(refusal) && { message: { ...message, clientId: uuid() }, isKept: false };
     dispatch(
       outbox.actions.amended({
         clientId,
         question: { agentId, price },
         refusal: undefined,
-        ...afresh,
       }),
     );
   };
