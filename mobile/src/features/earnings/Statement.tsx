@@ -34,7 +34,9 @@ export function Statement(): ReactElement {
       const onPress = list.isFetchNextPageError ? list.fetchNextPage : list.refetch;
       const action = { label: t('common.tryAgain'), onPress };
       return (
-        <Notice tone="danger" message={reasonFor(list.error)} action={action} style={styles.row} />
+        <View style={styles.row}>
+          <Notice tone="danger" message={reasonFor(list.error)} action={action} />
+        </View>
       );
     }
     if (list.isFetchingNextPage || (!lines && isOnline)) return <PeopleSkeleton rows={2} />;
