@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { endPayout, type PayoutOutcome } from '@meanwhile/backend/src/features/wallet/payouts';
 import { standInReceipt } from '@meanwhile/dev/server/standInStore';
 import type { TestPerson } from '../../support/person';
-import { button } from './chat';
 import type { Phone, World } from './fixtures';
 import type { Someone } from './world';
 
