@@ -36,9 +36,10 @@ function GiftCard({ gift: { giftType, sender, owner, targetKind } }: { gift: Gif
   const { colors, sizes } = useTheme();
   const dispatch = useAppDispatch();
   const isMine = useAppSelector(selectMyId) === owner.id;
-  const title = isMine
-    ? t('gifts.received', { gift: giftType.name, name: sender.displayName })
-    : t('gifts.sent', { gift: giftType.name, name: owner.displayName });
+  const who = isMine
+    ? t('gifts.received', { name: sender.displayName })
+    : t('gifts.sent', { name: owner.displayName });
+  const title = t('gifts.spoken', { gift: giftType.name, who });
   const presence = useSharedValue(0);
   const popIn = useAnimatedStyle(() => ({
     opacity: presence.get(),
@@ -68,9 +69,14 @@ function GiftCard({ gift: { giftType, sender, owner, targetKind } }: { gift: Gif
           <GiftArt animationUrl={giftType.animationUrl} size={sizes.gift.stage} isPlaying />
         </Stack>
         <Stack gutter gap="sm" align="center">
-          <Text variant="heading" align="center" numberOfLines={3}>
-            {title}
-          </Text>
+          <Stack align="center">
+            <Text variant="title" align="center">
+              {giftType.name}
+            </Text>
+            <Text variant="strong" align="center" numberOfLines={2}>
+              {who}
+            </Text>
+          </Stack>
           <Text variant="small" tone="muted" align="center">
             {t(`gifts.${isMine ? 'forYour' : 'forTheir'}.${targetKind}`)}
           </Text>

@@ -11,9 +11,10 @@ export const gifts = {
     send: 'Send for {{cost, number}} credits',
     offline: 'You’re offline. You can send gifts when you’re back.',
   },
-  sent: '{{gift}} sent to {{name}}',
-  received: '{{gift}} from {{name}}',
-  worth: '{{cost, number}} credits',
+  sent: 'sent to {{name}}',
+  received: 'from {{name}}',
+  spoken: '{{gift}} {{who}}',
+  worth: 'Worth {{cost, number}} credits',
   forTheir: {
     post: 'For their post',
     moment: 'For their Moment',
