@@ -48,7 +48,7 @@ export function AgentChat({ agentId }: { agentId: string }): ReactElement {
       <TermsBar agent={agent} />
       <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.fill}>
         <ChatPattern />
-        <AgentTranscript agent={agent} onStale={refetch} />
+        <AgentTranscript agent={agent} />
         <AgentDock agent={agent} onCheckAgain={refetch} />
       </KeyboardAvoidingView>
     </Screen>

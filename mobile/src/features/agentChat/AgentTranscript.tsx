@@ -2,21 +2,18 @@ import type { AgentDetails } from '@meanwhile/contract';
 import { useFocusEffect } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useCallback, type ReactElement } from 'react';
+import { useAppDispatch } from '../../app/hooks';
 import { chatApi } from '../chat/state/chatApi';
 import { ChatPlaceholder } from '../chat/thread/ChatPlaceholder';
 import { Transcript } from '../chat/thread/Transcript';
+import { reloadAgent } from '../hub/hubApi';
 import { greetingApi } from '../profile/greetingApi';
 import { AgentIntro } from './AgentIntro';
 import { ThinkingBubble } from './ThinkingBubble';
 
-interface Props {
-  agent: AgentDetails;
-  /** No event tells a visitor of a takeover, so each new message is a reason to look. */
-  onStale(): unknown;
-}
-
-export function AgentTranscript({ agent, onStale }: Props): ReactElement {
-  const { conversationId, owner } = agent;
+export function AgentTranscript({ agent }: { agent: AgentDetails }): ReactElement {
+  const dispatch = useAppDispatch();
+  const { id, conversationId, owner } = agent;
   const request = chatApi.useGetConversationQuery(conversationId ?? skipToken);
   const conversation = request.currentData;
   // The greeting becomes the first message once there is a conversation.
@@ -24,10 +21,11 @@ export function AgentTranscript({ agent, onStale }: Props): ReactElement {
     ?.text;
   const lastMessageAt = conversation?.lastMessageAt;
 
+  // No event tells a visitor of a takeover, so each new message is a reason to look.
   useFocusEffect(
     useCallback(() => {
-      if (lastMessageAt) onStale();
-    }, [lastMessageAt, onStale]),
+      if (lastMessageAt) dispatch(reloadAgent(id));
+    }, [dispatch, id, lastMessageAt]),
   );
 
   if (conversationId && !conversation) return <ChatPlaceholder request={request} />;

@@ -39,5 +39,5 @@ export function CategoryChips({ value, onChange }: Props): ReactElement {
 
 const useStyles = makeStyles(({ spacing }) => ({
   strip: { flexGrow: 0, flexShrink: 0 },
-  chips: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
+  chips: { gap: spacing.xs, paddingHorizontal: spacing.gutter },
 }));

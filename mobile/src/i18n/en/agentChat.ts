@@ -7,8 +7,7 @@ export const agentChat = {
     'You’re talking to an AI, not to {{name}}. It can make mistakes, and may not suit some minors.',
   greeting: '{{name}} greets you: {{text}}',
   thinking: '{{name}} is thinking',
-  ownerSide:
-    'Agent Chat: {{name}} is talking to your Digital Self, and knows that you can read along.',
+  ownerSide: 'Agent Chat: {{name}} is talking to your Digital Self.',
   offline: 'You’re offline. You can send again when you’re back.',
   paused: '{{name}} is paused and isn’t taking messages. Nothing is charged.',
   checkAgain: 'Check again',

@@ -20,7 +20,7 @@ export const studio = {
     earns_zero: 'It’s free to chat with',
     earns_one: 'You earn {{count}} credit a reply',
     earns_other: 'You earn {{count, number}} credits a reply',
-    share: 'You keep {{percent}}% of any price. Fractions add up.',
+    share: 'You keep {{percent}}%. Fractions add up.',
   },
   audience: { public: 'Everyone', followers: 'Followers', close_friends: 'Close friends' },
   setup: {
