@@ -22,6 +22,8 @@ export default defineConfig({
         `--use-file-for-fake-video-capture=${cameraFile(run)}`,
         '--use-fake-ui-for-media-stream',
         '--allow-loopback-in-peer-connection',
+        // Chromium would draw an unseen address bar for each phone, at over a second each.
+        '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup,PreloadTopChromeWebUI,InitialWebUI,MediaRouter,Translate',
       ],
     },
     actionTimeout: 20_000,

@@ -5,6 +5,8 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAppDispatch, useAppSelector } from '../app/hooks';
+import { selectLastTab, tabOpened } from '../app/preferencesSlice';
 import type { Glyph, GlyphProps } from '../components/Icon';
 import { MarkIcon } from '../components/MarkIcon';
 import { TabBar } from '../components/TabBar';
@@ -39,12 +41,15 @@ function MatchingTabBar(props: BottomTabBarProps): ReactElement {
 
 export function Tabs(): ReactElement {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const lastTab = useAppSelector(selectLastTab);
   const needingYou = useThreadsNeedingYou();
   const unread = useUnreadConversations();
   return (
     <Tab.Navigator
-      initialRouteName="Flow"
-      backBehavior="initialRoute"
+      initialRouteName={lastTab}
+      backBehavior="firstRoute"
+      screenListeners={({ route }) => ({ focus: () => dispatch(tabOpened(route.name)) })}
       tabBar={(props) => <MatchingTabBar {...props} />}
       screenOptions={{ headerShown: false }}
     >

@@ -69,9 +69,9 @@ export const test = base.extend<Fixtures>({
 
   async openPhone({ openPage, world }, use, { project }) {
     await use(async (who, tab = 'Messages') => {
-      const page = await openPage({ storageState: await phoneStorage(world, who) });
+      const page = await openPage({ storageState: await phoneStorage(world, who, who && tab) });
       if (project.name === 'screens') await addSafeArea(page);
-      return launchApp(page, who && tab);
+      return launchApp(page);
     });
   },
 });

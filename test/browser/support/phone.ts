@@ -23,7 +23,8 @@ export const openTab = (phone: Page | FrameLocator, tab: TabName) =>
 const name = 'test';
 
 // Following the system lets a test change the theme without leaving the screen.
-const savedState = JSON.stringify({ preferences: JSON.stringify({ appearance: 'system' }) });
+const savedState = (lastTab?: TabName) =>
+  JSON.stringify({ preferences: JSON.stringify({ appearance: 'system', lastTab }) });
 
 /** A banner would cover controls and repeat their words, so a test that wants one asks. */
 const heldPushes = [name, 'owner', 'visitor'].map((phone) => ({
@@ -38,9 +39,9 @@ export function pageStorage({ site }: World, entries: typeof heldPushes = []) {
   };
 }
 
-export async function phoneStorage(world: World, who?: Someone) {
+export async function phoneStorage(world: World, who?: Someone, tab?: TabName) {
   const { ctx } = world.site;
-  const localStorage = [{ name: storageKey(name, 'app/persist:saved'), value: savedState }];
+  const localStorage = [{ name: storageKey(name, 'app/persist:saved'), value: savedState(tab) }];
   if (who) {
     const { refreshToken } = await startSession(ctx, ctx.db, (await world.person(who)).id);
     localStorage.push({ name: storageKey(name, 'refreshToken'), value: refreshToken });
@@ -48,7 +49,7 @@ export async function phoneStorage(world: World, who?: Someone) {
   return pageStorage(world, localStorage);
 }
 
-export async function launchApp(page: Page, tab: TabName = 'Flow'): Promise<Phone> {
+export async function launchApp(page: Page): Promise<Phone> {
   const turn = (slot: PhoneSwitch | 'link', to: boolean | string) =>
     page.evaluate(
       ({ key, value }) => {
@@ -59,7 +60,7 @@ export async function launchApp(page: Page, tab: TabName = 'Flow'): Promise<Phon
     );
 
   await page.goto(`/phone.html?phone=${name}`);
-  if (tab !== 'Flow') await openTab(page, tab);
+  await page.getByRole('button').first().waitFor();
   return Object.assign(page, {
     openLink: (url: string) => turn('link', url),
     goOffline: () => turn('offline', true),

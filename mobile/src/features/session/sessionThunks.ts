@@ -1,6 +1,7 @@
 import type { RouteInput, SignedIn, User } from '@meanwhile/contract';
 import { api, outcomeOf } from '../../api/api';
 import { reachChanged, selectHasNetwork } from '../../api/connectionSlice';
+import { tabOpened } from '../../app/preferencesSlice';
 import type { AppThunk } from '../../app/storeTypes';
 import type { LocalFile } from '../../device/files';
 import {
@@ -88,6 +89,7 @@ export function endSession(): AppThunk<Promise<void>> {
     // With no socket left, nothing else would ever take the offline notice down.
     dispatch(reachChanged(true));
     dispatch(wipeAccount());
+    dispatch(tabOpened('Flow'));
     await Promise.all([forgotten, flush()]);
   };
 }
