@@ -28,7 +28,7 @@ export const agentChat = {
     title: 'Chat with {{name}}',
     agree: 'Agree and chat',
     topUp: 'Top up to chat',
-    refund: 'You pay only for answers',
+    refund: 'You pay for each reply',
     refundHint: 'If it can’t reply, you’re refunded',
     ai: 'You’ll be talking to an AI',
   },
