@@ -42,6 +42,7 @@ const refusals = {
   under_age: [422, 'You must be 13 or older to use Meanwhile.'],
   adults_only: [422, 'You must be 18 or older for this.'],
   handle_invalid: [422, 'Use 3 to 30 letters, numbers or underscores.'],
+  handle_mismatch: [422, 'That isn’t your handle.'],
   name_missing: [422, 'Enter a name.'],
   text_missing: [422, 'Write something first.'],
   text_too_long: [422, 'That is too long. Please shorten it.'],
@@ -105,6 +106,8 @@ export interface RefusalBody {
   code: RefusalCode;
   message: string;
   field?: string;
+  /** With `rate_limited`: how long until the allowance is renewed. */
+  retryAfterSec?: number;
 }
 
 export const refusalMessages = Object.fromEntries(
@@ -119,15 +122,17 @@ export class Refusal extends Error {
   readonly code: RefusalCode;
   readonly status: number;
   readonly field?: string;
+  readonly retryAfterSec?: number;
 
-  constructor(code: RefusalCode, details: { field?: string; message?: string } = {}) {
+  constructor(code: RefusalCode, details: Partial<Omit<RefusalBody, 'code'>> = {}) {
     super(details.message ?? refusalMessages[code]);
     this.code = code;
     this.status = refusals[code][0];
     this.field = details.field;
+    this.retryAfterSec = details.retryAfterSec;
   }
 
   toJSON(): RefusalBody {
-    return { code: this.code, message: this.message, field: this.field };
+    return { code: this.code, message: this.message, field: this.field, retryAfterSec: this.retryAfterSec };
   }
 }

@@ -3,6 +3,7 @@ import { accountRoutes } from './accounts';
 import { activityRoutes } from './activity';
 import { agentRoutes } from './agents';
 import { callRoutes } from './calls';
+import { deletionRoutes } from './deletion';
 import { giftRoutes } from './gifts';
 import { greetingRoutes } from './greetings';
 import { hubRoutes } from './hub';
@@ -19,6 +20,7 @@ import { walletRoutes } from './wallet';
 
 export const routes = {
   ...accountRoutes,
+  ...deletionRoutes,
   ...peopleRoutes,
   ...uploadRoutes,
   ...messageRoutes,

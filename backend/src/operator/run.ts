@@ -4,13 +4,14 @@ import { createLogger } from '../config/logger';
 import { serverSettings } from '../config/server';
 import { openDatabase } from '../db/database';
 import { CommandError, type Command } from './command';
+import { deletionCommands } from './deletion';
 import { payoutCommands } from './payouts';
 
-const commands: Command[] = [...payoutCommands];
+const commands: Command[] = [...deletionCommands, ...payoutCommands];
 
 const help = [
   'Usage: npm run operator -- COMMAND',
-  ...commands.map(({ name, takes = '', summary }) => `  ${name} ${takes}`.padEnd(30) + summary),
+  ...commands.map(({ name, takes = '', summary }) => `  ${name} ${takes}`.padEnd(34) + summary),
 ].join('\n');
 
 /** Works on the database alone, so it needs no running server and no other setting. */

@@ -4,6 +4,9 @@ import { agentHandlers } from '../features/agents/handlers';
 import { replyJob } from '../features/agents/replies/replyJob';
 import { callEventHandlers, callHandlers } from '../features/calls/handlers';
 import { callWatchJob } from '../features/calls/watchJob';
+import { deletionHandlers } from '../features/deletion/handlers';
+import { purgeJob } from '../features/deletion/purgeJob';
+import { closingJob } from '../features/deletion/writtenRequests';
 import { feedHandlers } from '../features/feeds/handlers';
 import { timelineJob } from '../features/feeds/sharing';
 import { giftHandlers } from '../features/gifts/handlers';
@@ -28,6 +31,7 @@ export const routeHandlers: RouteHandlers = {
   ...accountHandlers,
   ...agentHandlers,
   ...callHandlers,
+  ...deletionHandlers,
   ...feedHandlers,
   ...giftHandlers,
   ...hubHandlers,
@@ -54,6 +58,8 @@ export const jobs: Job[] = [
   storyExpiryJob,
   discardJob,
   timelineJob,
+  closingJob,
+  purgeJob,
   ...pushJobs,
   ...walletJobs,
 ];

@@ -62,7 +62,7 @@ export function markEnded(
 export function listPendingPayouts(db: Queries): Promise<PendingPayout[]> {
   return db.rows(sql`
     SELECT payout.id, payout.credits, payout.created_at,
-      handle, address, status, birth_date, time_zone,
+      handle, coalesce(address, former_address) AS address, status, birth_date, time_zone,
       (SELECT coalesce(sum(credits), 0) FROM payments
         WHERE payee_id = payout.user_id AND state = 'done'
           AND payer_id IN (SELECT user_id FROM purchases WHERE state = 'failed' AND is_paid)

@@ -34,6 +34,10 @@ export function requestPayout(ctx: Context, userId: string, clientId: string): P
   });
 }
 
+export async function hasPendingPayout(ctx: Context, userId: string): Promise<boolean> {
+  return (await findLatestPayout(ctx.db, userId))?.state === 'pending';
+}
+
 /** The operator's command holds no sockets, so it leaves the telling to a server. */
 export const payoutEndedJob: Job = {
   kind: 'payout_ended',

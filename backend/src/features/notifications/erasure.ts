@@ -1,0 +1,6 @@
+import { deleting, type Erasure } from '../../jobs/erasure';
+
+export const notificationErasures: Erasure[] = [
+  deleting('notifications', 'user_id'),
+  deleting('notifications', 'actor_id'),
+];
