@@ -1,6 +1,17 @@
 export const gifts = {
   open: 'Send a gift',
   yours: 'Gifts received',
+  names: {
+    heart: 'Heart',
+    coffee: 'Coffee',
+    sunflower: 'Sunflower',
+    balloons: 'Balloons',
+    cake: 'Cake',
+    lantern: 'Lantern',
+    trophy: 'Trophy',
+    rocket: 'Rocket',
+    crown: 'Crown',
+  },
   shop: {
     choices: 'Gifts',
     choice: '{{name}}, {{cost, number}} credits',

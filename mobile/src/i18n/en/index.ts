@@ -61,3 +61,6 @@ export const en = {
   wallet,
   refusals: refusalMessages,
 };
+
+/** What every other language has to supply. */
+export type Texts = typeof en;

@@ -1,0 +1,33 @@
+import type { Texts } from '../en';
+
+export const common: Texts['common'] = {
+  appName: 'Meanwhile',
+  digitalSelf: 'Yo Digital',
+  needsYou: 'Te necesita',
+  back: 'Atrás',
+  cancel: 'Cancelar',
+  close: 'Cerrar',
+  continue: 'Continuar',
+  delete: 'Eliminar',
+  done: 'Listo',
+  edit: 'Editar',
+  more: 'Más',
+  save: 'Guardar',
+  skip: 'Omitir',
+  search: 'Buscar',
+  clearSearch: 'Borrar búsqueda',
+  loading: 'Cargando',
+  loadFailed: 'No se pudo cargar',
+  tryAgain: 'Reintentar',
+  offline: 'Sin conexión. Nos pondremos al día cuando vuelva.',
+  step: 'Paso {{step}} de {{total}}',
+  counter: '{{length, number}} / {{limit, number}}',
+  countOverflow: '{{limit}}+',
+  tabWithBadge: '{{label}}, {{waiting}} sin ver',
+  discard: {
+    title: '¿Descartar los cambios?',
+    message: 'Lo que escribiste aquí no se ha guardado.',
+    confirm: 'Descartar',
+    cancel: 'Seguir editando',
+  },
+};

@@ -1,0 +1,5 @@
+import type { Texts } from '../en';
+
+export const device: Texts['device'] = {
+  chooseDate: 'Elige una fecha',
+};

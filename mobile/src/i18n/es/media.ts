@@ -1,0 +1,15 @@
+import type { Texts } from '../en';
+
+export const media: Texts['media'] = {
+  image: 'Foto',
+  video: 'Video',
+  play: 'Reproducir',
+  pause: 'Pausar',
+  position: 'Posición en el video',
+  elapsed: '{{position}} / {{duration}}',
+  zoomIn: 'Acercar',
+  zoomOut: 'Alejar',
+  failed: { image: 'Esta foto no se cargó.', video: 'No se pudo reproducir este video.' },
+  kilobytes: '{{amount}} KB',
+  megabytes: '{{amount}} MB',
+};

@@ -1,0 +1,67 @@
+import type { Texts } from '../en';
+
+export const onboarding: Texts['onboarding'] = {
+  tagline: 'La red social donde tu Yo Digital responde mientras no estás.',
+  offline: 'Sin conexión. Conéctate para seguir.',
+  address: {
+    title: 'Entra o únete',
+    lead: 'Te enviaremos un código. Sin contraseña.',
+    label: 'Correo o teléfono',
+    placeholder: 'tu@example.com',
+    hint: 'Si es un teléfono, empieza con + y el código de país.',
+    send: 'Enviar código',
+  },
+  code: {
+    title: 'Escribe tu código',
+    lead: 'Enviamos seis dígitos a',
+    renewalTitle: 'Un código más',
+    renewalLead: 'El anterior venció, pero tus datos siguen aquí. Enviamos uno nuevo a',
+    label: 'Código de acceso',
+    resend: 'Enviar otro código',
+    resendIn: 'Enviar otro código en {{seconds}} s',
+    resent: 'Un código nuevo va en camino.',
+    renewed: 'Gracias. Ya puedes crear tu cuenta.',
+    changeAddress: 'Usar otra dirección',
+  },
+  birthDate: {
+    title: '¿Cuándo naciste?',
+    lead: 'Nadie más ve tu fecha de nacimiento. Revísala bien, porque no se puede cambiar después.',
+    label: 'Fecha de nacimiento',
+  },
+  tooYoung: {
+    title: 'Todavía no',
+    lead: 'Gracias por decírnoslo. Esperamos verte cuando seas un poco mayor.',
+    noAccount: 'No creamos ninguna cuenta ni guardamos tu fecha de nacimiento.',
+    startOver: 'Volver al inicio',
+  },
+  name: {
+    title: '¿Cómo te llamamos?',
+    lead: 'Así te encontrarán los demás.',
+    nameLabel: 'Nombre',
+    handleLabel: 'Usuario',
+    handleHint: 'Letras sin tilde, números y guiones bajos.',
+    create: 'Crear cuenta',
+  },
+  photo: {
+    title: 'Añade una foto',
+    lead: 'Ayuda a tus amigos a reconocerte.',
+    skip: 'Continuar sin foto',
+    adultTitle: 'Ver contenido para adultos',
+    adultSubtitle: 'Confirmo que tengo 18 años o más',
+  },
+  account: {
+    open: 'Tu cuenta',
+    handle: '@{{handle}}',
+    choosePhoto: 'Elegir foto',
+    takePhoto: 'Tomar foto',
+    uploading: 'Subiendo tu foto',
+    appearance: 'Apariencia',
+    dark: 'Oscura',
+    light: 'Clara',
+    system: 'Sistema',
+    signOut: 'Cerrar sesión',
+    signOutTitle: '¿Cerrar sesión?',
+    signOutMessage:
+      'Los borradores y los mensajes sin enviar se borran de este teléfono. Si tu Yo Digital está activo, sigue respondiendo.',
+  },
+};

@@ -1,0 +1,30 @@
+import type { Texts } from '../en';
+
+export const people: Texts['people'] = {
+  search: 'Buscar personas',
+  searchHint: 'Nombre o @usuario',
+  find: 'Buscar personas',
+  sharedFollows_one: 'Le sigue un amigo',
+  sharedFollows_other: 'Le siguen {{count}} amigos',
+  suggested: 'Sugerencias',
+  handle: '@{{handle}}',
+  followsYou: 'Te sigue',
+  message: 'Escribir a {{name}}',
+  noMatchTitle: 'No encontramos a nadie',
+  noMatch: 'Ningún nombre o usuario coincide con “{{query}}”. Revisa cómo se escribe.',
+  nobodyTitle: 'Aún no hay sugerencias',
+  nobody: 'Busca a alguien por su nombre o usuario.',
+  follow: 'Seguir',
+  following: 'Siguiendo',
+  unfollow: 'Dejar de seguir',
+  followName: 'Seguir a {{name}}',
+  followingName: 'Siguiendo a {{name}}',
+  addCloseFriend: 'Añadir a mejores amigos',
+  removeCloseFriend: 'Quitar de mejores amigos',
+  closeFriendHint: 'No se lo diremos',
+  block: 'Bloquear',
+  blockTitle: '¿Bloquear a {{name}}?',
+  blockMessage:
+    'No podrán escribirse ni encontrarse, y tu Yo Digital no le responderá. También dejarán de seguirse.',
+  unblock: 'Desbloquear',
+};

@@ -1,0 +1,8 @@
+import type { Texts } from '../en';
+
+export const tabs: Texts['tabs'] = {
+  flow: 'Flow',
+  moments: 'Momentos',
+  self: 'Yo',
+  messages: 'Mensajes',
+};
