@@ -14,6 +14,7 @@ const refusals = {
   callee_only: [403, 'Only the person being called can do that.'],
   repost_not_public: [403, 'Only public posts can be reposted.'],
   story_not_kept: [403, 'Stories can’t be reposted or saved.'],
+  moderators_only: [403, 'Only moderators can do that.'],
   not_yours: [403, 'Only its author can do that.'],
   receipt_not_yours: [403, 'That purchase was made for another account.'],
 
@@ -106,6 +107,8 @@ export interface RefusalBody {
   code: RefusalCode;
   message: string;
   field?: string;
+  /** With `account_banned`: why, in the moderator's words. */
+  reason?: string;
   /** With `rate_limited`: how long until the allowance is renewed. */
   retryAfterSec?: number;
 }
@@ -122,6 +125,7 @@ export class Refusal extends Error {
   readonly code: RefusalCode;
   readonly status: number;
   readonly field?: string;
+  readonly reason?: string;
   readonly retryAfterSec?: number;
 
   constructor(code: RefusalCode, details: Partial<Omit<RefusalBody, 'code'>> = {}) {
@@ -129,10 +133,17 @@ export class Refusal extends Error {
     this.code = code;
     this.status = refusals[code][0];
     this.field = details.field;
+    this.reason = details.reason;
     this.retryAfterSec = details.retryAfterSec;
   }
 
   toJSON(): RefusalBody {
-    return { code: this.code, message: this.message, field: this.field, retryAfterSec: this.retryAfterSec };
+    return {
+      code: this.code,
+      message: this.message,
+      field: this.field,
+      reason: this.reason,
+      retryAfterSec: this.retryAfterSec,
+    };
   }
 }

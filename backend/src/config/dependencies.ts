@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { systemClock } from '../adapters/clock';
 import type { Dependencies } from '../server/context';
 import { createRateLimiter } from '../server/rateLimiter';
-import { readSettings, type Environment } from './environment';
+import { readSettings, wholeNumber, type Environment } from './environment';
 import { createLogger } from './logger';
 import { modelSettings, modelsFromEnvironment } from './models';
 import { senderSettings, sendersFromEnvironment } from './senders';
@@ -18,12 +18,16 @@ export const allSettings = z.object({
   ...senderSettings.shape,
   ...folderSettings.shape,
   ...storeSettings.shape,
+  RATE_LIMIT_FACTOR: wholeNumber(1, 1_000_000).default(1),
   LOG_LEVEL: z.enum(logLevels, `one of ${logLevels.join(', ')}`).default('info'),
 });
 
 export function dependenciesFromEnvironment(env: Environment): Dependencies {
   // Checked together first, so that one start names every problem.
-  const { LOG_LEVEL } = readSettings(allSettings.extend(storageSettings(env).shape), env);
+  const { RATE_LIMIT_FACTOR, LOG_LEVEL } = readSettings(
+    allSettings.extend(storageSettings(env).shape),
+    env,
+  );
   return {
     settings: serverFromEnvironment(env),
     clock: systemClock,
@@ -32,6 +36,6 @@ export function dependenciesFromEnvironment(env: Environment): Dependencies {
     storage: storageFromEnvironment(env),
     ...sendersFromEnvironment(env),
     stores: storesFromEnvironment(env),
-    rateLimiter: createRateLimiter(),
+    rateLimiter: createRateLimiter(RATE_LIMIT_FACTOR),
   };
 }

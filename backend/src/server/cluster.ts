@@ -30,13 +30,18 @@ async function claimDatabase({ settings, log }: Dependencies): Promise<Leave> {
   return () => client.end();
 }
 
-async function shareEvents(io: Server, url: string, { log }: Dependencies): Promise<Leave> {
+async function shareEvents(
+  io: Server,
+  url: string,
+  { log, rateLimiter }: Dependencies,
+): Promise<Leave> {
   const publisher = createClient({ url });
   const clients = [publisher, publisher.duplicate()] as const;
   for (const client of clients)
     client.on('error', (err) => log.warn({ err }, 'Redis is unreachable'));
   await Promise.all(clients.map((client) => client.connect()));
   io.adapter(createAdapter(...clients));
+  rateLimiter.shareThrough?.(publisher);
   return async () => void (await Promise.all(clients.map((client) => client.close())));
 }
 

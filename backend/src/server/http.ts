@@ -1,4 +1,5 @@
 import {
+  allowanceOfRoute,
   limits,
   parseOrRefuse,
   Refusal,
@@ -15,15 +16,14 @@ import express, {
 } from 'express';
 import helmet from 'helmet';
 import { sql } from '../db/database';
-import { authenticate } from '../features/accounts/sessions';
 import { mediaRouter } from '../features/uploads/mediaRouter';
 import type { Context } from './context';
 import { routeHandlers } from './features';
+import { identify } from './identify';
+import { networkOf } from './network';
 import { toRefusal } from './toRefusal';
 
 type AnyHandler = (ctx: Context, call: object) => Promise<unknown>;
-
-const requestsPerPerson = { name: 'requests', times: 1200, seconds: 60 };
 
 function bearerToken(request: Request): string {
   return /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
@@ -35,12 +35,30 @@ function readParams(route: Route, request: Request): unknown {
   return params?.data;
 }
 
+/** Comes first, so that a flood is turned away before it reaches the database. */
+function countTraffic(ctx: Context): RequestHandler {
+  return async (request, { locals }, next) => {
+    locals.network = networkOf(request, ctx.settings.trustedProxies);
+    await ctx.rateLimiter.spend('traffic', locals.network);
+    next();
+  };
+}
+
+/** Checks the token and the allowance, before any of the body is read. */
+function admit(ctx: Context, name: RouteName): RequestHandler {
+  const { isPublic }: Route = routes[name];
+  const allowance = allowanceOfRoute(name);
+  return async (request, { locals }, next) => {
+    if (!isPublic) locals.caller = await identify(ctx, bearerToken(request), locals.network);
+    await ctx.rateLimiter.spend(allowance, locals.caller?.userId ?? locals.network);
+    next();
+  };
+}
+
 function serve(ctx: Context, route: Route, handler: AnyHandler): RequestHandler {
   return async (request, response) => {
-    const caller = route.isPublic ? undefined : await authenticate(ctx, bearerToken(request));
-    await ctx.rateLimiter.spend(requestsPerPerson, caller?.userId ?? String(request.ip));
     const answer = await handler(ctx, {
-      ...caller,
+      ...response.locals.caller,
       request,
       params: readParams(route, request),
       query: route.query && parseOrRefuse(route.query, request.query),
@@ -64,15 +82,16 @@ function malformedRequest(error: Error & { statusCode?: number }): Refusal | und
 function answerFailure(ctx: Context): ErrorRequestHandler {
   return (error, _request, response, _next) => {
     const refusal = toRefusal(malformedRequest(error) ?? error, ctx.log);
-    if (response.headersSent) response.destroy();
-    else response.status(refusal.status).json({ error: refusal });
+    if (response.headersSent) return void response.destroy();
+    if (refusal.retryAfterSec) response.set('Retry-After', String(refusal.retryAfterSec));
+    response.status(refusal.status).json({ error: refusal });
   };
 }
 
 export function mountRoutes(app: Express, ctx: Context, ahead?: Router): void {
   app.set('trust proxy', ctx.settings.trustedProxies).set('etag', false);
   if (ahead) app.use(ahead);
-  app.use(helmet());
+  app.use(helmet(), countTraffic(ctx));
 
   app.get('/health', async (_request, response) => {
     await ctx.db.run(sql`SELECT 1`);
@@ -84,7 +103,12 @@ export function mountRoutes(app: Express, ctx: Context, ahead?: Router): void {
   for (const [name, route] of Object.entries<Route>(routes)) {
     const method = route.method.toLowerCase() as Lowercase<Route['method']>;
     const handler = routeHandlers[name as RouteName] as AnyHandler;
-    app[method](route.path, route.body ? [json] : [], serve(ctx, route, handler));
+    app[method](
+      route.path,
+      admit(ctx, name as RouteName),
+      route.body ? [json] : [],
+      serve(ctx, route, handler),
+    );
   }
 
   app.use(() => {

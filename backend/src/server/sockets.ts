@@ -1,6 +1,9 @@
+import type { IncomingMessage } from 'node:http';
 import {
+  allowanceOfEvent,
   clientEvents,
   parseOrRefuse,
+  Refusal,
   type ClientEvent,
   type ClientEventName,
 } from '@meanwhile/contract';
@@ -9,25 +12,39 @@ import { authenticate } from '../features/accounts/sessions';
 import type { Context } from './context';
 import { eventHandlers } from './features';
 import type { Caller, SocketCaller } from './handlerTypes';
+import { identify } from './identify';
+import { networkOf } from './network';
 import { toRefusal } from './toRefusal';
 
 type AnyHandler = (ctx: Context, caller: SocketCaller, payload: unknown) => Promise<object>;
 
-const eventsPerPerson = { name: 'events', times: 1200, seconds: 60 };
-
-function callerOf(ctx: Context, socket: Socket): Promise<Caller> {
+function tokenOf(socket: Socket): string {
   const { token } = socket.handshake.auth;
-  return authenticate(ctx, typeof token === 'string' ? token : '');
+  return typeof token === 'string' ? token : '';
+}
+
+function isClientEvent(name: string): name is ClientEventName {
+  return Object.hasOwn(clientEvents, name);
+}
+
+async function admit(ctx: Context, socket: Socket): Promise<Caller> {
+  const network = networkOf(socket.request, ctx.settings.trustedProxies);
+  await ctx.rateLimiter.spend('handshakes', network);
+  const caller = await identify(ctx, tokenOf(socket), network);
+  await ctx.rateLimiter.spend('connections', caller.userId);
+  return caller;
 }
 
 async function answer(
   ctx: Context,
   caller: SocketCaller,
-  name: ClientEventName,
+  name: string,
   payload: unknown,
 ): Promise<object> {
   try {
-    await ctx.rateLimiter.spend(eventsPerPerson, caller.userId);
+    const isKnown = isClientEvent(name);
+    await ctx.rateLimiter.spend(isKnown ? allowanceOfEvent(name) : 'events', caller.userId);
+    if (!isKnown) throw new Refusal('not_found');
     const event: ClientEvent = clientEvents[name];
     return await (eventHandlers[name] as AnyHandler)(
       ctx,
@@ -43,11 +60,10 @@ function welcome(ctx: Context, socket: Socket): void {
   const caller: SocketCaller = { ...socket.data, socketId: socket.id };
   void socket.join([caller.userId, caller.sessionId]);
   // A sign-out since the handshake found this socket in no room, and so left it open.
-  callerOf(ctx, socket).catch(() => socket.disconnect(true));
+  authenticate(ctx, tokenOf(socket)).catch(() => socket.disconnect(true));
 
   socket.onAny(async (name: string, ...sent: unknown[]) => {
-    if (!Object.hasOwn(clientEvents, name)) return;
-    const result = await answer(ctx, caller, name as ClientEventName, sent[0]);
+    const result = await answer(ctx, caller, name, sent[0]);
     const acknowledge = sent.at(-1);
     if (typeof acknowledge === 'function') acknowledge(result);
   });
@@ -55,8 +71,13 @@ function welcome(ctx: Context, socket: Socket): void {
 }
 
 export function acceptSockets(io: Server, ctx: Context): void {
+  // Socket.IO takes its requests before Express does, and a connection need never send a handshake.
+  io.engine.use((request: IncomingMessage, _response: unknown, next: (error?: Error) => void) => {
+    const network = networkOf(request, ctx.settings.trustedProxies);
+    ctx.rateLimiter.spend('traffic', network).then(() => next(), next);
+  });
   io.use((socket, next) => {
-    callerOf(ctx, socket).then(
+    admit(ctx, socket).then(
       (caller) => {
         socket.data = caller;
         next();

@@ -6,8 +6,8 @@ import { requestCode, signIn } from './signIn';
 import { signUp } from './signUp';
 
 export const accountHandlers: HandlersOf<typeof accountRoutes> = {
-  requestCode: (ctx, { body, request }) => requestCode(ctx, body.address, String(request.ip)),
-  signIn: (ctx, { body, request }) => signIn(ctx, body, String(request.ip)),
+  requestCode: (ctx, { body }) => requestCode(ctx, body),
+  signIn: (ctx, { body }) => signIn(ctx, body),
   signUp: (ctx, { body }) => signUp(ctx, body),
   refresh: (ctx, { body }) => refreshSession(ctx, body.refreshToken),
   signOut: (ctx, { sessionId }) => signOut(ctx, sessionId),

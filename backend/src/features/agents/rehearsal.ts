@@ -1,18 +1,14 @@
 import { Refusal, type Rehearsal, type RehearsalReply } from '@meanwhile/contract';
 import type { Context } from '../../server/context';
-import type { RateLimit } from '../../server/rateLimiter';
 import { findSources } from './activity/repository';
 import { findBriefing, historyLength, longestBurst, unnamedPerson } from './replies/briefing';
 import { writeReply } from './writing/writeReply';
-
-const rehearsals: RateLimit = { name: 'rehearsals', times: 30, seconds: 600 };
 
 export async function rehearse(
   ctx: Context,
   ownerId: string,
   { as: closeness, turns }: Rehearsal,
 ): Promise<RehearsalReply> {
-  await ctx.rateLimiter.spend(rehearsals, ownerId);
   const briefing = await findBriefing(ctx.db, { ownerId, personId: ownerId }, ctx.clock.now());
   const answered = turns.findLastIndex((turn) => turn.author === 'agent') + 1;
 

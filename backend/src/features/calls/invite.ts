@@ -9,8 +9,6 @@ import { partiesOf, presentCall } from './present';
 import { findOpenCalls, insertCall, lockPeople, savePhone } from './repository';
 import { startWatching } from './watchJob';
 
-const callsPerPerson = { name: 'calls', times: 20, seconds: 300 };
-
 async function requireMayCall(tx: Transaction, callerId: string, calleeId: string): Promise<void> {
   if (callerId === calleeId) throw new Refusal('not_yourself');
   if ((await findReachability(tx, callerId, calleeId))?.isBlocked) throw new Refusal('blocked');
@@ -24,7 +22,6 @@ export async function invite(
   { calleeId, mode }: EventPayload<'call:invite'>,
 ): Promise<Call> {
   const callerId = phone.userId;
-  await ctx.rateLimiter.spend(callsPerPerson, callerId);
 
   const stored = await ctx.db.transaction(async (tx) => {
     await lockPeople(tx, [callerId, calleeId]);

@@ -8,7 +8,6 @@ import {
 } from '@meanwhile/contract';
 import type { Queries } from '../../db/database';
 import type { Context } from '../../server/context';
-import type { RateLimit } from '../../server/rateLimiter';
 import { asksForHelp, startPaidWait } from '../agents/chats/asking';
 import { awaitReply } from '../agents/chats/awaitReply';
 import { openWithGreeting } from '../agents/greetings/openChat';
@@ -20,8 +19,6 @@ import { saveDocument } from '../messages/documents';
 import { findSentBefore } from '../messages/messageRepository';
 import { presentMessage } from '../messages/present';
 import { getAgentDetails } from './service';
-
-const questions: RateLimit = { name: 'questions', times: 60, seconds: 600 };
 
 /** What the first request with this `clientId` stored, if this is not the first. */
 async function findRepeated(
@@ -54,7 +51,7 @@ export async function askAgent(
   const { clientId, body, uploadId } = question;
   const known = await findRepeated(ctx, ctx.db, { senderId, clientId }, agentId);
   if (known) return known;
-  await ctx.rateLimiter.spend(questions, senderId);
+  await ctx.rateLimiter.spend('questions', senderId);
   const document = uploadId && (await readUploadText(ctx, senderId, uploadId));
 
   return ctx.db.transaction(async (tx) => {

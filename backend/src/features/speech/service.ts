@@ -2,11 +2,9 @@ import path from 'node:path';
 import { arrayBuffer } from 'node:stream/consumers';
 import { Refusal, storable } from '@meanwhile/contract';
 import type { Context } from '../../server/context';
-import type { RateLimit } from '../../server/rateLimiter';
 import { checkAttachment } from '../messages/attachments';
 import { findOwnUploads, type StoredMedia } from '../uploads/service';
 
-const transcriptions: RateLimit = { name: 'transcriptions', times: 30, seconds: 600 };
 // A recording is held in memory while it is sent, and model servers take no more than this.
 const largestRecordingBytes = 25 * 1024 * 1024;
 // More than anyone says in five minutes.
@@ -53,7 +51,6 @@ export async function transcribeUpload(
   const recording = checkAttachment('voice', upload);
   if (recording instanceof Refusal) throw recording;
 
-  await ctx.rateLimiter.spend(transcriptions, ownerId);
   const text = await hear(ctx, recording, { name: dictationName });
   if (text === undefined) throw new Refusal('speech_unavailable');
   return { text };

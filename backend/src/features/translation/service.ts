@@ -1,13 +1,10 @@
 import { Refusal, type Translation } from '@meanwhile/contract';
 import { perServer, type Context } from '../../server/context';
-import type { RateLimit } from '../../server/rateLimiter';
 import { requireMembership } from '../messages/conversations';
 import { findTranslatable, saveTranslation, type Translatable } from './repository';
 import { translate } from './translate';
 
 export { deleteTranslations } from './repository';
-
-const newTranslations: RateLimit = { name: 'translations', times: 100, seconds: 600 };
 
 const underWayOn = perServer(() => new Map<string, Promise<Translation>>());
 
@@ -18,7 +15,8 @@ async function requireTranslatable(
 ): Promise<Translatable> {
   const message = await findTranslatable(db, viewerId, messageId);
   if (!message) throw new Refusal('not_found');
-  await requireMembership(db, viewerId, message.conversationId);
+  const { isBlocked } = await requireMembership(db, viewerId, message.conversationId);
+  if (isBlocked) throw new Refusal('blocked');
   if (!message.body) throw new Refusal('nothing_to_translate');
   return message;
 }
@@ -48,7 +46,7 @@ export async function translateMessage(
 ): Promise<Translation> {
   const { language, cached } = await requireTranslatable(ctx, viewerId, messageId);
   if (cached) return { text: cached, language };
-  await ctx.rateLimiter.spend(newTranslations, viewerId);
+  await ctx.rateLimiter.spend('translations', viewerId);
 
   const underWay = underWayOn(ctx);
   const key = messageId + language;

@@ -16,7 +16,6 @@ import { getWallet } from './statementRepository';
 import { watchForRefunds } from './storeRefunds';
 
 /** Each receipt may cost a call to a store, whose quota everyone shares. */
-const receiptsPerPerson = { name: 'receipts', times: 60, seconds: 60 };
 const appStores = ['apple', 'google'];
 const consumeRetryMs = 5 * minute;
 
@@ -65,7 +64,6 @@ async function verify(
 }
 
 export async function addPurchase(ctx: Context, userId: string, receipt: string): Promise<Wallet> {
-  await ctx.rateLimiter.spend(receiptsPerPerson, userId);
   const purchase = await verify(ctx, userId, receipt);
   const { externalRef, credits, isPaid } = purchase;
   const store = storeNamed(ctx, purchase.store);

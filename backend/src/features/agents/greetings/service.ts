@@ -2,14 +2,12 @@ import { setTimeout as pause } from 'node:timers/promises';
 import { Refusal, type RouteAnswer } from '@meanwhile/contract';
 import { minute, second, shifted } from '../../../adapters/clock';
 import type { Context } from '../../../server/context';
-import type { RateLimit } from '../../../server/rateLimiter';
 import { deleteMessage } from '../../messages/deleteMessage';
 import { findBriefing } from '../replies/briefing';
 import { lockAgents } from '../replies/locks';
 import { insertWaits } from '../replies/waitRepository';
 import * as repository from './repository';
 
-const visits: RateLimit = { name: 'greetings', times: 120, seconds: 600 };
 const retryAfterMs = minute;
 const lookEveryMs = 150;
 /** A slower greeting is still stored, and is there at the next visit. */
@@ -49,7 +47,7 @@ async function awaitGreeting(
 
 export async function greet(ctx: Context, visit: repository.Visit): Promise<RouteAnswer<'greet'>> {
   if (!(await repository.mayGreet(ctx.db, visit, ctx.clock.now()))) return { text: null };
-  await ctx.rateLimiter.spend(visits, visit.personId);
+  await ctx.rateLimiter.spend('greetings', visit.personId);
   const { today } = await findBriefing(ctx.db, visit, ctx.clock.now());
   await startGreeting(ctx, visit, today);
   return { text: await awaitGreeting(ctx, visit, today) };
