@@ -18,6 +18,7 @@ const nativeOnly = {
     '@react-native-documents/picker',
     '@sbaiahmed1/react-native-blur',
     'react-native-incall-manager',
+    'react-native-device-info',
     'react-native-keychain',
     'react-native-linear-gradient',
     'react-native-nitro-*',

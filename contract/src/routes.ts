@@ -9,10 +9,12 @@ import { greetingRoutes } from './greetings';
 import { hubRoutes } from './hub';
 import { knowledgeRoutes } from './knowledge';
 import { messageRoutes } from './messages';
+import { moderationRoutes } from './moderation';
 import { notificationRoutes } from './notifications';
 import { peopleRoutes } from './people';
 import { feedRoutes, postRoutes } from './posts';
 import { rehearsalRoutes } from './rehearsal';
+import { settingsRoutes } from './settings';
 import { storyRoutes } from './stories';
 import { threadRoutes } from './threads';
 import { uploadRoutes } from './uploads';
@@ -38,6 +40,8 @@ export const routes = {
   ...notificationRoutes,
   ...giftRoutes,
   ...walletRoutes,
+  ...settingsRoutes,
+  ...moderationRoutes,
 };
 
 export type RouteName = keyof typeof routes;

@@ -1,3 +1,4 @@
+import app from '@meanwhile/mobile/package.json';
 import type { Device } from '@meanwhile/mobile/src/device/device';
 import type { Permission } from '@meanwhile/mobile/src/device/permissions';
 import { billing } from './billing';
@@ -49,6 +50,7 @@ export const browserDevice: Device = {
   maps,
   clipboard: { copy: (text) => navigator.clipboard.writeText(text) },
   links,
+  appVersion: app.version,
   mediaPicker,
   documentPicker,
   uploader,

@@ -4,6 +4,10 @@ import { thisPhone } from './thisPhone';
 
 /** The panel leaves a link in the phone's memory, and the phone takes it from there. */
 export const links: Links = {
+  open(url) {
+    window.open(url, '_blank', 'noopener');
+    return Promise.resolve();
+  },
   subscribe(listener) {
     function take(): void {
       const url = thisPhone.read('link');

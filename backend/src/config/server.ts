@@ -13,6 +13,8 @@ export const serverSettings = z.object({
   SECRET: z.string('32 or more random characters, as from `openssl rand -hex 32`').min(32),
   TRUSTED_PROXIES: wholeNumber(0, 10).default(0),
   MODEL_CONCURRENCY: wholeNumber(1, 1000).default(32),
+  CONTACT_EMAIL: z.email('an email address').optional(),
+  PRIVACY_URL: urlOf('https', 'http').optional(),
   ...relaySettings.shape,
 });
 
@@ -28,6 +30,8 @@ export function serverFromEnvironment(env: Environment): ServerSettings {
     secret: settings.SECRET,
     trustedProxies: settings.TRUSTED_PROXIES,
     modelConcurrency: settings.MODEL_CONCURRENCY,
+    contactEmail: settings.CONTACT_EMAIL,
+    privacyUrl: settings.PRIVACY_URL,
     relay: relayFromEnvironment(env),
   };
 }

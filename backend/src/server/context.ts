@@ -25,6 +25,9 @@ export interface ServerSettings {
   trustedProxies: number;
   /** How many replies this process writes at once. */
   modelConcurrency: number;
+  /** Where people can write to the operator. */
+  contactEmail?: string;
+  privacyUrl?: string;
   /** The operator's coturn. Without one, calls connect only where the phones reach each other. */
   relay?: { urls: string[]; secret: string };
 }

@@ -14,10 +14,12 @@ import { hubHandlers } from '../features/hub/handlers';
 import { knowledgeHandlers } from '../features/knowledge/handlers';
 import { embeddingJob } from '../features/knowledge/retrieval/embeddingJob';
 import { messageEventHandlers, messageHandlers } from '../features/messages/handlers';
+import { moderationHandlers } from '../features/moderation/handlers';
 import { notificationHandlers } from '../features/notifications/handlers';
 import { pushJobs } from '../features/notifications/push/jobs';
 import { peopleHandlers } from '../features/people/handlers';
 import { postHandlers } from '../features/posts/handlers';
+import { settingsHandlers } from '../features/settings/handlers';
 import { storyExpiryJob } from '../features/stories/expiry';
 import { storyHandlers } from '../features/stories/handlers';
 import { discardJob } from '../features/uploads/discardJob';
@@ -37,9 +39,11 @@ export const routeHandlers: RouteHandlers = {
   ...hubHandlers,
   ...knowledgeHandlers,
   ...messageHandlers,
+  ...moderationHandlers,
   ...notificationHandlers,
   ...peopleHandlers,
   ...postHandlers,
+  ...settingsHandlers,
   ...storyHandlers,
   ...uploadHandlers,
   ...walletHandlers,

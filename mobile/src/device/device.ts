@@ -27,12 +27,15 @@ export interface Clipboard {
 }
 
 export interface Links {
+  /** Hands a web or mail address to the app that handles it. Rejects if there is none. */
+  open(url: string): Promise<void>;
   /** Reports the link that launched the app, then each one opened. Returns a function that unsubscribes. */
   subscribe(listener: (url: string) => void): () => void;
 }
 
 /** All that the app needs from the phone. Each entry point builds one and hands it to `App`. */
 export interface Device {
+  appVersion: string;
   keystore: Keystore;
   storage: KeyValueStorage;
   network: Network;

@@ -9,6 +9,7 @@ import { CreditsScreen } from '../screens/CreditsScreen';
 import { EarningsScreen } from '../screens/EarningsScreen';
 import { EditProfileScreen } from '../screens/EditProfileScreen';
 import { FollowsScreen } from '../screens/FollowsScreen';
+import { ModerationQueueScreen } from '../screens/ModerationQueueScreen';
 import { MomentCreatorScreen } from '../screens/MomentCreatorScreen';
 import { MomentPlayerScreen } from '../screens/MomentPlayerScreen';
 import { NewConversationScreen } from '../screens/NewConversationScreen';
@@ -18,6 +19,13 @@ import { PeopleSearchScreen } from '../screens/PeopleSearchScreen';
 import { PostScreen } from '../screens/PostScreen';
 import { RehearsalScreen } from '../screens/RehearsalScreen';
 import { SavedScreen } from '../screens/SavedScreen';
+import { BlockedScreen } from '../screens/settings/BlockedScreen';
+import { CloseFriendsScreen } from '../screens/settings/CloseFriendsScreen';
+import { DeleteAccountScreen } from '../screens/settings/DeleteAccountScreen';
+import { LanguageScreen } from '../screens/settings/LanguageScreen';
+import { NotificationChoicesScreen } from '../screens/settings/NotificationChoicesScreen';
+import { RulesScreen } from '../screens/settings/RulesScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { StoriesScreen } from '../screens/StoriesScreen';
 import { StudioIdentityScreen } from '../screens/StudioIdentityScreen';
 import { StudioKnowledgeScreen } from '../screens/StudioKnowledgeScreen';
@@ -76,6 +84,14 @@ export function MainStack(): ReactElement {
       <Stack.Screen name="StudioKnowledge" component={StudioKnowledgeScreen} />
       <Stack.Screen name="StudioTopics" component={StudioTopicsScreen} />
       <Stack.Screen name="Rehearsal" component={RehearsalScreen} />
+      <Stack.Screen name="ModerationQueue" component={ModerationQueueScreen} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="Blocked" component={BlockedScreen} />
+      <Stack.Screen name="CloseFriends" component={CloseFriendsScreen} />
+      <Stack.Screen name="NotificationChoices" component={NotificationChoicesScreen} />
+      <Stack.Screen name="Language" component={LanguageScreen} />
+      <Stack.Screen name="Rules" component={RulesScreen} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
     </Stack.Navigator>
   );
 }

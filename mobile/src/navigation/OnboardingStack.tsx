@@ -6,6 +6,7 @@ import { BirthDateScreen } from '../screens/onboarding/BirthDateScreen';
 import { CodeScreen } from '../screens/onboarding/CodeScreen';
 import { NameScreen } from '../screens/onboarding/NameScreen';
 import { TooYoungScreen } from '../screens/onboarding/TooYoungScreen';
+import { RulesScreen } from '../screens/settings/RulesScreen';
 import type { OnboardingRoutes } from './routes';
 
 const Stack = createNativeStackNavigator<OnboardingRoutes>();
@@ -19,6 +20,7 @@ export function OnboardingStack(): ReactElement {
         <Stack.Screen name="BirthDate" component={BirthDateScreen} />
         <Stack.Screen name="Name" component={NameScreen} />
         <Stack.Screen name="TooYoung" component={TooYoungScreen} />
+        <Stack.Screen name="Rules" component={RulesScreen} />
       </Stack.Navigator>
     </SignUpForm>
   );

@@ -39,6 +39,14 @@ export type StackRoutes = {
   StudioKnowledge: undefined;
   StudioTopics: undefined;
   Rehearsal: undefined;
+  Settings: undefined;
+  Blocked: undefined;
+  CloseFriends: undefined;
+  NotificationChoices: undefined;
+  Language: undefined;
+  Rules: undefined;
+  DeleteAccount: undefined;
+  ModerationQueue: undefined;
 };
 
 export interface ProvenAddress {
@@ -53,6 +61,7 @@ export type OnboardingRoutes = {
   BirthDate: ProvenAddress;
   Name: ProvenAddress;
   TooYoung: undefined;
+  Rules: undefined;
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

@@ -163,7 +163,7 @@ test('a member signs in, stays signed in offline, and signs out', async ({ openP
   await expect(phone.getByRole('status').getByText('You’re offline')).toBeHidden();
 
   await openTab(phone, 'Profile');
-  await app.button('Your account').click();
+  await app.button('Settings').click();
   await app.button('Sign out').click();
   await expect(app.heading('Sign out?')).toBeVisible();
   await app.button('Sign out').click();

@@ -61,16 +61,3 @@ test('onboarding: handle and avatar', async ({ openPhone, world }) => {
   await expect(app.heading('Allow the camera')).toBeVisible();
   await shoot(phone, 'onboarding-camera-denied');
 });
-
-test('the account sheet', async ({ openPhone, world }) => {
-  const phone = await openPhone('maya');
-  const app = onboarding(phone, world);
-  await phone.getByRole('tab', { name: 'Profile' }).click();
-  await app.button('Your account').click();
-  await expect(app.heading('Your account')).toBeVisible();
-  await shoot(phone, 'account');
-
-  await app.button('Sign out').click();
-  await expect(app.heading('Sign out?')).toBeVisible();
-  await shoot(phone, 'account-sign-out');
-});

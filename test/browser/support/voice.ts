@@ -9,8 +9,8 @@ export async function speakFor(phone: Phone, seconds: number): Promise<void> {
 }
 
 /** Presses the microphone, and leaves the finger on it. */
-export async function holdMic(phone: Phone, seconds: number): Promise<void> {
-  await mic(phone).hover();
+export async function holdMic(phone: Phone, seconds: number, control = mic(phone)): Promise<void> {
+  await control.hover();
   await phone.mouse.down();
   await speakFor(phone, seconds);
 }

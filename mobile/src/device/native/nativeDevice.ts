@@ -1,5 +1,6 @@
 import type { Device } from '../device';
 import { clipboard } from './clipboard';
+import { appVersion } from './appVersion';
 import { Blur } from './Blur';
 import { calling } from './calling';
 import { Camera } from './Camera';
@@ -29,6 +30,7 @@ export const nativeDevice: Device = {
   maps,
   clipboard,
   links,
+  appVersion,
   mediaPicker,
   documentPicker,
   uploader,

@@ -60,6 +60,7 @@ export function AgentComposer({
       ) : null}
       {file && <ChosenFile name={file.name} onRemove={() => setFile(undefined)} />}
       <ComposerBar
+        isDictation
         draft={draft}
         isHeld={isHeld}
         hasAttachment={file !== undefined}

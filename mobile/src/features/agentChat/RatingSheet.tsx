@@ -2,6 +2,7 @@ import { limits, type AgentDetails } from '@meanwhile/contract';
 import Star from 'lucide-react-native/icons/star';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 import { useReason } from '../../api/useReason';
 import { useAppDispatch } from '../../app/hooks';
 import { Button } from '../../components/Button';
@@ -11,7 +12,6 @@ import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
-import { useToast } from '../../components/useToast';
 import { FilledStar } from '../hub/FilledStar';
 import { hubApi, reloadAgent } from '../hub/hubApi';
 
@@ -26,7 +26,6 @@ export function RatingSheet({
 }): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const toast = useToast();
   const reasonFor = useReason();
   const [stars, setStars] = useState(agent.yourRating ?? 0);
   const [rate, { isLoading, error }] = hubApi.useRateAgentMutation();
@@ -34,7 +33,8 @@ export function RatingSheet({
   async function save(): Promise<void> {
     if ((await rate({ id: agent.id, stars })).error) return;
     dispatch(reloadAgent(agent.id));
-    toast.show(t('agentChat.rating.saved'));
+    // The header's star fills to confirm it. A toast would cover the price and the balance.
+    AccessibilityInfo.announceForAccessibility(t('agentChat.rating.saved'));
     onClose();
   }
 

@@ -23,6 +23,9 @@ export function EarnedCard({ earnings, children }: Props): ReactElement {
         <Text variant="small" tone="muted">
           {t(goal.left > 0 ? 'earnings.payout.toGo' : 'earnings.payout.reached', goal)}
         </Text>
+        <Text variant="caption" tone="muted">
+          {t('earnings.carryOver')}
+        </Text>
         {payableCredits < earnedCredits && (
           <Text variant="caption" tone="muted">
             {t('earnings.payout.unpayable', { amount: earnedCredits - payableCredits })}

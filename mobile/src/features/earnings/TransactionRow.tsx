@@ -32,6 +32,7 @@ export function TransactionRow({ line }: { line: WalletTransaction }): ReactElem
   const { t } = useTranslation();
   const when = formatAgo(line.createdAt, useNow(MINUTE_MS));
   const { title, note, amount } = describeTransaction(line, t);
+  const isSpending = !line.isReversal && (line.kind === 'gift_sent' || line.kind === 'agent_fee');
   return (
     <Card compact accessible>
       <Row gap="md">
@@ -42,9 +43,16 @@ export function TransactionRow({ line }: { line: WalletTransaction }): ReactElem
             {note ? t('earnings.noteAndTime', { note, when }) : when}
           </Text>
         </Stack>
-        <Text variant="strong" tone={line.credits > 0 ? 'accent' : 'default'}>
-          {amount}
-        </Text>
+        <Stack align="flex-end">
+          <Text variant="strong" tone={line.credits > 0 ? 'accent' : 'default'}>
+            {amount}
+          </Text>
+          {isSpending && (
+            <Text variant="caption" tone="muted">
+              {t('earnings.fromCredits')}
+            </Text>
+          )}
+        </Stack>
       </Row>
     </Card>
   );

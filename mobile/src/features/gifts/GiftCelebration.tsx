@@ -21,6 +21,7 @@ import { selectMyId } from '../session/sessionSlice';
 import { GiftArt } from './art/GiftArt';
 import { celebrations } from './celebrations';
 import { Confetti } from './Confetti';
+import { giftName } from './giftName';
 
 const SHOWN_FOR_MS = 3600;
 
@@ -39,8 +40,9 @@ function GiftCard({ gift: { giftType, sender, owner, targetKind } }: { gift: Gif
   const who = isMine
     ? t('gifts.received', { name: sender.displayName })
     : t('gifts.sent', { name: owner.displayName });
-  const title = t('gifts.spoken', { gift: giftType.name, who });
+  const title = t('gifts.spoken', { gift: giftName(giftType, t), who });
   const presence = useSharedValue(0);
+  const fadeIn = useAnimatedStyle(() => ({ opacity: presence.get() }));
   const popIn = useAnimatedStyle(() => ({
     opacity: presence.get(),
     transform: [{ scale: interpolate(presence.get(), [0, 1], [0.8, 1]) }],
@@ -62,6 +64,7 @@ function GiftCard({ gift: { giftType, sender, owner, targetKind } }: { gift: Gif
 
   return (
     <Stack align="center" justify="center" style={[StyleSheet.absoluteFill, styles.layer]}>
+      <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, fadeIn]} />
       <Animated.View role="status" aria-label={title} style={[styles.card, popIn]}>
         <Stack align="center" justify="center" style={styles.stage}>
           <Glow color={colors.accentFill} style={StyleSheet.absoluteFill} />
@@ -71,7 +74,7 @@ function GiftCard({ gift: { giftType, sender, owner, targetKind } }: { gift: Gif
         <Stack gutter gap="sm" align="center">
           <Stack align="center">
             <Text variant="title" align="center">
-              {giftType.name}
+              {giftName(giftType, t)}
             </Text>
             <Text variant="strong" align="center" numberOfLines={2}>
               {who}
@@ -93,6 +96,7 @@ function GiftCard({ gift: { giftType, sender, owner, targetKind } }: { gift: Gif
 
 const useStyles = makeStyles(({ colors, radius, sizes, spacing }) => ({
   layer: { pointerEvents: 'none' },
+  scrim: { backgroundColor: colors.scrim },
   card: {
     width: sizes.gift.card,
     paddingBottom: spacing.xl,

@@ -4,6 +4,7 @@ import { OfflineNotice } from '../../api/OfflineNotice';
 import { SearchField } from '../../components/SearchField';
 import { SectionTitle } from '../../components/SectionTitle';
 import { Stack } from '../../components/Stack';
+import { PersonRow } from './PersonRow';
 import { SearchResults } from './SearchResults';
 import { Suggestions } from './Suggestions';
 import { useSearch } from './useSearch';
@@ -23,7 +24,14 @@ export function PeopleSearch({ onMessage }: Props): ReactElement {
         <OfflineNotice />
         {!query && <SectionTitle title={t('people.suggested')} />}
       </Stack>
-      {query || onMessage ? <SearchResults query={query} onMessage={onMessage} /> : <Suggestions />}
+      {query || onMessage ? (
+        <SearchResults
+          query={query}
+          renderRow={(profile) => <PersonRow profile={profile} onMessage={onMessage} />}
+        />
+      ) : (
+        <Suggestions />
+      )}
     </Stack>
   );
 }

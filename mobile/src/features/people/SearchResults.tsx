@@ -1,3 +1,4 @@
+import type { Profile } from '@meanwhile/contract';
 import UserSearch from 'lucide-react-native/icons/user-search';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,14 +6,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EmptyState } from '../../components/EmptyState';
 import { PagedRows } from './PagedRows';
 import { peopleApi } from './peopleApi';
-import { PersonRow } from './PersonRow';
 
 interface Props {
   query: string;
-  onMessage?(userId: string): void;
+  renderRow(profile: Profile): ReactElement;
 }
 
-export function SearchResults({ query, onMessage }: Props): ReactElement {
+export function SearchResults({ query, renderRow }: Props): ReactElement {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const list = peopleApi.useSearchPeopleInfiniteQuery(query);
@@ -20,7 +20,7 @@ export function SearchResults({ query, onMessage }: Props): ReactElement {
     <PagedRows
       list={list}
       rows={list.data?.pages.flatMap((page) => page.items) ?? []}
-      renderRow={(profile) => <PersonRow profile={profile} onMessage={onMessage} />}
+      renderRow={renderRow}
       empty={
         <EmptyState
           icon={UserSearch}

@@ -1,4 +1,4 @@
-import type { FollowList, Page, Profile, Suggestion } from '@meanwhile/contract';
+import type { FollowList, Page, Person, Profile, Suggestion } from '@meanwhile/contract';
 import { api, byCursor, fromRoute, outcomeOf } from '../../api/api';
 import type { Services } from '../../api/services';
 import type { AppDispatch, AppThunk } from '../../app/storeTypes';
@@ -10,6 +10,10 @@ interface RelationChange {
 }
 
 const SEARCHES_LAST_SECONDS = 60;
+
+const atCursor = ({ pageParam }: { pageParam: string | null }): { query: { cursor?: string } } => ({
+  query: { cursor: pageParam ?? undefined },
+});
 
 export const peopleApi = api.enhanceEndpoints({ addTagTypes: ['People'] }).injectEndpoints({
   endpoints: (build) => ({
@@ -38,6 +42,18 @@ export const peopleApi = api.enhanceEndpoints({ addTagTypes: ['People'] }).injec
         const input = { params: { id }, query: { cursor: pageParam ?? undefined } };
         return outcomeOf((extra as Services).http.call(route, input));
       },
+      infiniteQueryOptions: byCursor,
+      providesTags: ['People'],
+    }),
+
+    listBlocked: build.infiniteQuery<Page<Person>, void, string | null>({
+      ...fromRoute('listBlocked', atCursor),
+      infiniteQueryOptions: byCursor,
+      providesTags: ['People'],
+    }),
+
+    listCloseFriends: build.infiniteQuery<Page<Profile>, void, string | null>({
+      ...fromRoute('listCloseFriends', atCursor),
       infiniteQueryOptions: byCursor,
       providesTags: ['People'],
     }),
@@ -103,6 +119,7 @@ function showEverywhere({ id, relation, isOn }: RelationChange): AppThunk {
       }),
     );
     dispatch(updateQueryData('suggestPeople', undefined, patchList));
+    dispatch(updateQueryData('listCloseFriends', undefined, patchList));
     for (const query of selectCachedArgsForQuery(getState(), 'searchPeople'))
       dispatch(updateQueryData('searchPeople', query, patchList));
     for (const list of selectCachedArgsForQuery(getState(), 'listFollows'))

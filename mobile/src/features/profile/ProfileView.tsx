@@ -9,7 +9,7 @@ import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useBlockPerson } from '../people/useBlockPerson';
-import { AccountButton } from '../session/AccountButton';
+import { SettingsButton } from '../settings/SettingsButton';
 import { useMe } from '../session/useMe';
 import { MissingProfile } from './MissingProfile';
 import { ProfileMenu } from './ProfileMenu';
@@ -47,7 +47,7 @@ export function ProfileView({ userId, onBack }: Props): ReactElement {
         label={t('people.find')}
         onPress={() => navigation.navigate('PeopleSearch')}
       />
-      <AccountButton />
+      <SettingsButton />
     </>
   ) : (
     profile && (

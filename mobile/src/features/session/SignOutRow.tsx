@@ -15,7 +15,6 @@ export function SignOutRow(): ReactElement {
     <>
       <SheetRow
         icon={LogOut}
-        tone="danger"
         title={t('onboarding.account.signOut')}
         onPress={() => setAsking(true)}
       />

@@ -94,6 +94,13 @@ export function endSession(): AppThunk<Promise<void>> {
   };
 }
 
+export function deleteAccount(handle: string): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { http }) => {
+    await http.call('deleteMe', { body: { handle } });
+    await dispatch(endSession());
+  };
+}
+
 /** Works offline too: the server's side then expires, since nobody holds its token. */
 export function signOut(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { http, realtime }) => {

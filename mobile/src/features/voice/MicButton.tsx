@@ -15,7 +15,13 @@ const HOLD_AFTER_MS = 250;
 const ANYWHERE = 1000;
 const HALO_SCALE = { quiet: 1.25, growth: 0.3 };
 
-export function MicButton({ mic }: { mic: Mic }): ReactElement {
+interface Props {
+  mic: Mic;
+  /** What is said is written down, and no voice note is sent. */
+  isDictation?: boolean;
+}
+
+export function MicButton({ mic, isDictation }: Props): ReactElement {
   const { t } = useTranslation();
   const { gate, handlers, isHeld, meter } = mic;
   const isSend = meter !== null && !isHeld;
@@ -26,7 +32,7 @@ export function MicButton({ mic }: { mic: Mic }): ReactElement {
         {...handlers}
         icon={isSend ? ArrowUp : MicIcon}
         variant="primary"
-        label={t(isSend ? 'voice.send' : 'voice.record')}
+        label={t(`${isDictation ? 'voice.dictation' : 'voice'}.${isSend ? 'send' : 'record'}`)}
         accessibilityHint={meter ? undefined : t('voice.recordHint')}
         disabled={gate.isDenied}
         cancelable={false}

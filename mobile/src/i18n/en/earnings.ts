@@ -5,6 +5,8 @@ export const earnings = {
   offline: 'You’re offline. This may be out of date, and payouts have to wait.',
   fromGifts: '{{amount, number}} from gifts',
   fromChats: '{{amount, number}} from chats',
+  carryOver: 'Fractions of a credit carry over to your next earning.',
+  fromCredits: 'from credits',
   chart: {
     title: 'Last {{days}} days',
     label: 'Credits earned each day',

@@ -12,17 +12,21 @@ import { failures } from './failures';
 import { gifts } from './gifts';
 import { hub } from './hub';
 import { media } from './media';
+import { moderation } from './moderation';
 import { moments } from './moments';
 import { momentCreator } from './momentCreator';
 import { music } from './music';
 import { notifications } from './notifications';
+import { numbers } from './numbers';
 import { onboarding } from './onboarding';
 import { people } from './people';
 import { permissions } from './permissions';
 import { posts } from './posts';
 import { profile } from './profile';
 import { rehearsal } from './rehearsal';
+import { reports } from './reports';
 import { self } from './self';
+import { settings } from './settings';
 import { stories } from './stories';
 import { studio } from './studio';
 import { tabs } from './tabs';
@@ -43,17 +47,21 @@ export const en = {
   gifts,
   hub,
   media,
+  moderation,
   moments,
   momentCreator,
   music,
   notifications,
+  numbers,
   onboarding,
   people,
   permissions,
   posts,
   profile,
   rehearsal,
+  reports,
   self,
+  settings,
   stories,
   studio,
   tabs,

@@ -48,7 +48,6 @@ export const onboarding = {
     adultSubtitle: 'I confirm I’m 18 or older',
   },
   account: {
-    open: 'Your account',
     handle: '@{{handle}}',
     choosePhoto: 'Choose photo',
     takePhoto: 'Take photo',

@@ -2,6 +2,7 @@ export const voice = {
   record: 'Record a voice note',
   recordHint: 'Tap to start, or hold while you speak',
   send: 'Send voice note',
+  dictation: { record: 'Dictate a message', send: 'Finish dictating' },
   discard: 'Delete recording',
   timer: 'Recording time',
   slideToCancel: 'Slide to cancel',

@@ -7,6 +7,8 @@ export const earnings: Texts['earnings'] = {
   offline: 'Sin conexión. Esto puede no estar al día y los retiros deben esperar.',
   fromGifts: '{{amount, number}} por regalos',
   fromChats: '{{amount, number}} por chats',
+  carryOver: 'Las fracciones de crédito se suman a tu próxima ganancia.',
+  fromCredits: 'de tus créditos',
   chart: {
     title: 'Últimos {{days}} días',
     label: 'Créditos ganados cada día',

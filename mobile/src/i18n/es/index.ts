@@ -16,6 +16,7 @@ import { moments } from './moments';
 import { momentCreator } from './momentCreator';
 import { music } from './music';
 import { notifications } from './notifications';
+import { numbers } from './numbers';
 import { onboarding } from './onboarding';
 import { people } from './people';
 import { permissions } from './permissions';
@@ -24,6 +25,7 @@ import { profile } from './profile';
 import { refusals } from './refusals';
 import { rehearsal } from './rehearsal';
 import { self } from './self';
+import { settings } from './settings';
 import { stories } from './stories';
 import { studio } from './studio';
 import { tabs } from './tabs';
@@ -48,6 +50,7 @@ export const es: Texts = {
   momentCreator,
   music,
   notifications,
+  numbers,
   onboarding,
   people,
   permissions,
@@ -55,6 +58,7 @@ export const es: Texts = {
   profile,
   rehearsal,
   self,
+  settings,
   stories,
   studio,
   tabs,

@@ -50,7 +50,6 @@ export const onboarding: Texts['onboarding'] = {
     adultSubtitle: 'Confirmo que tengo 18 años o más',
   },
   account: {
-    open: 'Tu cuenta',
     handle: '@{{handle}}',
     choosePhoto: 'Elegir foto',
     takePhoto: 'Tomar foto',

@@ -4,6 +4,7 @@ export const voice: Texts['voice'] = {
   record: 'Grabar una nota de voz',
   recordHint: 'Toca para empezar o mantén mientras hablas',
   send: 'Enviar nota de voz',
+  dictation: { record: 'Dictar un mensaje', send: 'Terminar de dictar' },
   discard: 'Eliminar grabación',
   timer: 'Tiempo de grabación',
   slideToCancel: 'Desliza y cancela',

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NameForm } from '../../features/onboarding/NameForm';
 import { OnboardingCard } from '../../features/onboarding/OnboardingCard';
+import { RulesConsent } from '../../features/settings/RulesConsent';
 import type { OnboardingProps } from '../../navigation/routes';
 
 export function NameScreen({ navigation, route }: OnboardingProps<'Name'>): ReactElement {
@@ -21,6 +22,7 @@ export function NameScreen({ navigation, route }: OnboardingProps<'Name'>): Reac
           navigation.navigate('Code', { address: route.params.address, isRenewal: true })
         }
       />
+      <RulesConsent onRead={() => navigation.navigate('Rules')} />
     </OnboardingCard>
   );
 }

@@ -1,4 +1,4 @@
-import type { PushMessage } from '@meanwhile/contract';
+import type { PushMessage, PushTopic } from '@meanwhile/contract';
 import { hour, shifted } from '../../../adapters/clock';
 import type { Job } from '../../../jobs/worker';
 import type { Context } from '../../../server/context';
@@ -13,6 +13,7 @@ import {
   type Burst,
 } from './repository';
 import { textsIn, type Texts, type Wording } from './texts';
+import { topicOfKind } from './topics';
 
 const pushesAtOnce = 16;
 /** Older news is not worth a push. This also ends the tries when the gateway stays down. */
@@ -20,10 +21,11 @@ const freshForMs = hour;
 
 async function push(
   ctx: Context,
+  topic: PushTopic,
   envelope: Omit<PushMessage, keyof Wording>,
   word: (texts: Texts) => Wording,
 ): Promise<void> {
-  const recipient = await findRecipient(ctx.db, envelope.recipientId, ctx.clock.now());
+  const recipient = await findRecipient(ctx.db, envelope.recipientId, topic, ctx.clock.now());
   if (!recipient?.tokens.length) return;
   await ctx.push?.send(recipient.tokens, { ...envelope, ...word(textsIn(recipient.language)) });
 }
@@ -48,6 +50,7 @@ const notificationPushJob: Job = {
     const { userId, kind, subjectId, actorName, postType } = notification;
     await push(
       ctx,
+      topicOfKind[kind],
       {
         recipientId: userId,
         byAgent: kind === 'agent_reply',
@@ -70,6 +73,7 @@ const messagePushJob: Job = {
     const { userId, byAgent, conversationId: id } = burst;
     await push(
       ctx,
+      'messages',
       {
         recipientId: userId,
         byAgent,

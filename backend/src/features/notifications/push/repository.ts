@@ -1,7 +1,8 @@
-import type { Message } from '@meanwhile/contract';
+import type { Message, PushTopic } from '@meanwhile/contract';
 import { sql, type Queries, type Sql } from '../../../db/database';
-import { fromMessagesOf } from '../../messages/fragments';
+import { fromMessagesShownTo } from '../../messages/fragments';
 import { eitherBlocks, type UserRef } from '../../people/fragments';
+import { hasMuted } from '../../settings/fragments';
 import { isShown, rootOfSubject } from '../fragments';
 import type { Occasion } from '../kinds';
 
@@ -30,14 +31,16 @@ export function saveToken(db: Queries, sessionId: string, token: string): Promis
     ON CONFLICT (token) DO UPDATE SET session_id = excluded.session_id`);
 }
 
+/** Nothing for someone who has turned this topic off. */
 export function findRecipient(
   db: Queries,
   userId: string,
+  topic: PushTopic,
   now: Date,
 ): Promise<{ language: string; tokens: string[] } | undefined> {
   return db.first(sql`
     SELECT language, ARRAY(SELECT token ${fromTokensOf(userId)} AND expires_at > ${now}) AS tokens
-    FROM users WHERE id = ${userId} AND status = 'active'`);
+    FROM users WHERE id = ${userId} AND status = 'active' AND NOT ${hasMuted(userId, topic)}`);
 }
 
 export function findUnreadNotification(
@@ -67,7 +70,7 @@ export function findBurstEndingAt(
       ON member.conversation_id = ending.conversation_id AND member.peer_id = sender.id,
     LATERAL (
       SELECT message.seq, message.kind, message.body, message.by_agent, count(*) OVER ()
-      ${fromMessagesOf(sql`ending.conversation_id`)}
+      ${fromMessagesShownTo(sql`member.user_id`, sql`ending.conversation_id`)}
         AND message.sender_id = sender.id AND message.kind <> 'call' AND message.created_at > ${since}
         AND message.seq > greatest(member.read_seq, member.pushed_seq)
       ORDER BY message.seq DESC LIMIT 1

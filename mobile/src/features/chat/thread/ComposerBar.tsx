@@ -23,6 +23,7 @@ interface Props {
   isHeld?: boolean;
   /** Something goes with the message, so it needs no words. */
   hasAttachment?: boolean;
+  isDictation?: boolean;
   /** A button before the field. */
   leading?: ReactNode;
   onWrite(text: string): void;
@@ -35,6 +36,7 @@ export function ComposerBar({
   draft,
   isHeld,
   hasAttachment,
+  isDictation,
   leading,
   onWrite,
   onSend,
@@ -82,7 +84,7 @@ export function ComposerBar({
         </Row>
         {mic.meter && <RecordingStrip mic={mic} meter={mic.meter} />}
         {onRecorded && (mic.meter || !(draft || hasAttachment)) ? (
-          <MicButton mic={mic} />
+          <MicButton mic={mic} isDictation={isDictation} />
         ) : (
           <IconButton
             icon={ArrowUp}

@@ -1,0 +1,40 @@
+import { accountFields } from '@meanwhile/contract';
+import { useState, useTransition } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useIsOnline } from '../../api/useIsOnline';
+import { useReason } from '../../api/useReason';
+import { useAppDispatch } from '../../app/hooks';
+import { useToast } from '../../components/useToast';
+import { deleteAccount } from '../session/sessionThunks';
+
+interface Deletion {
+  field: { value: string; error?: string; onChangeText(text: string): void };
+  isReady: boolean;
+  isDeleting: boolean;
+  confirm(): void;
+}
+
+export function useDeleteAccount(handle: string): Deletion {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const toast = useToast();
+  const reasonFor = useReason();
+  const isOnline = useIsOnline();
+  const [typed, setTyped] = useState('');
+  const [reason, setReason] = useState<string>();
+  const [isDeleting, startDeleting] = useTransition();
+  return {
+    field: { value: typed, error: reason, onChangeText: setTyped },
+    isReady: isOnline && accountFields.handle.safeParse(typed).data === handle,
+    isDeleting,
+    confirm() {
+      setReason(undefined);
+      startDeleting(() =>
+        dispatch(deleteAccount(typed)).then(
+          () => toast.show(t('settings.deletion.done')),
+          (error) => setReason(reasonFor(error)),
+        ),
+      );
+    },
+  };
+}

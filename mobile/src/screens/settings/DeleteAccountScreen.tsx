@@ -1,0 +1,48 @@
+import AtSign from 'lucide-react-native/icons/at-sign';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { OfflineNotice } from '../../api/OfflineNotice';
+import { Button } from '../../components/Button';
+import { FormScreen } from '../../components/FormScreen';
+import { Header } from '../../components/Header';
+import { Text } from '../../components/Text';
+import { TextField } from '../../components/TextField';
+import { useMe } from '../../features/session/useMe';
+import { DeletionEffects } from '../../features/settings/DeletionEffects';
+import { useDeleteAccount } from '../../features/settings/useDeleteAccount';
+import type { ScreenProps } from '../../navigation/routes';
+
+export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>): ReactElement {
+  const { t } = useTranslation();
+  const { handle } = useMe();
+  const { field, isReady, isDeleting, confirm } = useDeleteAccount(handle);
+  return (
+    <FormScreen
+      header={<Header title={t('settings.deletion.title')} onBack={navigation.goBack} />}
+      footer={
+        <Button
+          variant="danger"
+          label={t('settings.deletion.confirm')}
+          disabled={!isReady}
+          loading={isDeleting}
+          onPress={confirm}
+        />
+      }
+    >
+      <OfflineNotice message={t('settings.deletion.offline')} />
+      <Text variant="small" tone="muted">
+        {t('settings.deletion.lead')}
+      </Text>
+      <DeletionEffects />
+      <TextField
+        {...field}
+        label={t('settings.deletion.label', { handle })}
+        icon={AtSign}
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="done"
+      />
+    </FormScreen>
+  );
+}
