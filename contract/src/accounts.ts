@@ -66,7 +66,7 @@ export const accountRoutes = {
     path: '/auth/code',
     summary: 'Sends a sign-in code to an email address or a phone number.',
     isPublic: true,
-    body: z.object({ address }),
+    body: z.object({ address, language: language.optional() }),
   },
   signIn: {
     method: 'POST',

@@ -7,8 +7,10 @@ import { RefusedWishes } from '../api/wishes/RefusedWishes';
 import { ToastProvider } from '../components/ToastProvider';
 import type { Device } from '../device/device';
 import { DeviceContext } from '../device/DeviceContext';
+import { selectMe } from '../features/session/sessionSlice';
 import { RecoveredPurchases } from '../features/wallet/RecoveredPurchases';
 import { i18n } from '../i18n/i18n';
+import { useInterfaceLanguage } from '../i18n/useInterfaceLanguage';
 import { Navigation } from '../navigation/Navigation';
 import { ThemeProvider } from '../theme/ThemeProvider';
 import { ErrorBoundary } from './ErrorBoundary';
@@ -22,6 +24,8 @@ interface Props {
 }
 
 export function App({ device, serverUrl }: Props): ReactElement {
+  // The launch and crash screens show before any account is known.
+  useInterfaceLanguage();
   return (
     <DeviceContext value={device}>
       <I18nextProvider i18n={i18n}>
@@ -43,6 +47,7 @@ export function App({ device, serverUrl }: Props): ReactElement {
 
 function ThemedApp(): ReactElement {
   const appearance = useAppSelector(selectAppearance);
+  useInterfaceLanguage(useAppSelector((state) => selectMe(state)?.language));
   return (
     <ThemeProvider appearance={appearance}>
       <ToastProvider>

@@ -1,4 +1,5 @@
 import dayjs from 'dayjs';
+import 'dayjs/locale/es';
 import { i18n } from './i18n';
 
 /** An ISO instant, or milliseconds since the epoch. */
@@ -9,6 +10,9 @@ export const MINUTE_MS = 60_000;
 const daysBetween = (moment: Moment, now: Moment): number =>
   dayjs(now).startOf('day').diff(dayjs(moment).startOf('day'), 'day');
 
+const format = (moment: Moment, pattern: string): string =>
+  dayjs(moment).locale(i18n.language).format(pattern);
+
 /** The same for every moment of one local day. */
 export function dayOf(moment: Moment): string {
   return dayjs(moment).format('YYYY-MM-DD');
@@ -16,13 +20,13 @@ export function dayOf(moment: Moment): string {
 
 /** "9:40" */
 export function formatTime(moment: Moment): string {
-  return dayjs(moment).format(i18n.t('dates.formats.time'));
+  return format(moment, i18n.t('dates.formats.time'));
 }
 
 /** "3 Mar", with the year once it is another one. */
 export function formatDate(moment: Moment, now: Moment): string {
   const isThisYear = dayjs(moment).isSame(now, 'year');
-  return dayjs(moment).format(i18n.t(isThisYear ? 'dates.formats.date' : 'dates.formats.fullDate'));
+  return format(moment, i18n.t(isThisYear ? 'dates.formats.date' : 'dates.formats.fullDate'));
 }
 
 /** "Today", "Yesterday", "Monday", "3 Mar" */
@@ -30,14 +34,14 @@ export function formatDay(moment: Moment, now: Moment): string {
   const days = daysBetween(moment, now);
   if (days <= 0) return i18n.t('dates.today');
   if (days === 1) return i18n.t('dates.yesterday');
-  return days < 7 ? dayjs(moment).format('dddd') : formatDate(moment, now);
+  return days < 7 ? format(moment, 'dddd') : formatDate(moment, now);
 }
 
 /** For the corner of a row: "9:40", "Yesterday", "Mon", "3 Mar" */
 export function formatStamp(moment: Moment, now: Moment): string {
   const days = daysBetween(moment, now);
   if (days <= 0) return formatTime(moment);
-  return days > 1 && days < 7 ? dayjs(moment).format('ddd') : formatDay(moment, now);
+  return days > 1 && days < 7 ? format(moment, 'ddd') : formatDay(moment, now);
 }
 
 /** "Just now", "12 min ago", "3 h ago", then the day. */

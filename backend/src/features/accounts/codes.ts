@@ -1,9 +1,10 @@
 import { randomInt } from 'node:crypto';
-import { limits, Refusal } from '@meanwhile/contract';
+import { interfaceLanguageOf, limits, Refusal } from '@meanwhile/contract';
 import { minute, shifted } from '../../adapters/clock';
 import type { Context } from '../../server/context';
 import { isEmail } from './address';
 import { countTry, deleteCode, replaceCode, sweepCodes, type HashedCode } from './codeRepository';
+import { codeTexts } from './codeTexts';
 import { keyedHash } from './keyedHash';
 
 const codeMinutes = 10;
@@ -16,10 +17,11 @@ function hashed(ctx: Context, address: string, code: string): HashedCode {
   };
 }
 
-async function deliver(ctx: Context, to: string, code: string): Promise<void> {
-  const text = `${code} is your Meanwhile code. It works for ${codeMinutes} minutes. Never share it with anyone.`;
+async function deliver(ctx: Context, to: string, code: string, language?: string): Promise<void> {
+  const { subject, body } = codeTexts[interfaceLanguageOf(language)];
+  const text = body(code, codeMinutes);
   try {
-    if (isEmail(to)) await ctx.mail.send({ to, subject: 'Your Meanwhile sign-in code', text });
+    if (isEmail(to)) await ctx.mail.send({ to, subject, text });
     else await ctx.sms.send({ to, text });
   } catch (error) {
     // A gateway's complaint may quote what it was sent.
@@ -30,9 +32,9 @@ async function deliver(ctx: Context, to: string, code: string): Promise<void> {
 }
 
 /** The new code replaces the last one, but only once it is on its way. */
-export async function sendCode(ctx: Context, address: string): Promise<void> {
+export async function sendCode(ctx: Context, address: string, language?: string): Promise<void> {
   const code = String(randomInt(10 ** limits.codeLength)).padStart(limits.codeLength, '0');
-  await deliver(ctx, address, code);
+  await deliver(ctx, address, code, language);
   const now = ctx.clock.now();
   await replaceCode(ctx.db, hashed(ctx, address, code), shifted(now, codeMinutes * minute));
   await sweepCodes(ctx.db, now);

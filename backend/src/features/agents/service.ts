@@ -1,4 +1,12 @@
-import { limits, Refusal, type Agent, type AgentChanges, type Person } from '@meanwhile/contract';
+import {
+  interfaceLanguageOf,
+  limits,
+  Refusal,
+  type Agent,
+  type AgentChanges,
+  type InterfaceLanguage,
+  type User,
+} from '@meanwhile/contract';
 import type { Transaction } from '../../db/database';
 import type { Context } from '../../server/context';
 import { isAdult } from '../accounts/age';
@@ -7,13 +15,19 @@ import { cancelForbiddenWaits } from './replies/endWaits';
 import { findAgent, insertAgent, saveAgent } from './repository';
 import { reviseAgent } from './revision';
 
+const defaultNames: Record<InterfaceLanguage, (firstName: string) => string> = {
+  en: (firstName) => `${firstName}’s Self`,
+  es: (firstName) => `Yo de ${firstName}`,
+};
+
 export function createDraftAgent(
   ctx: Context,
   tx: Transaction,
-  owner: Pick<Person, 'id' | 'displayName'>,
+  owner: Pick<User, 'id' | 'displayName' | 'language'>,
 ): Promise<void> {
-  const [firstName] = owner.displayName.split(/\s/);
-  return insertAgent(tx, owner.id, `${firstName}’s Self`, ctx.clock.now());
+  const [firstName = ''] = owner.displayName.split(/\s/);
+  const name = defaultNames[interfaceLanguageOf(owner.language)](firstName);
+  return insertAgent(tx, owner.id, name, ctx.clock.now());
 }
 
 export function getAgent(ctx: Context, ownerId: string): Promise<Agent> {
@@ -29,6 +43,12 @@ function checkStateChange(before: Agent, after: Agent): void {
   }
 }
 
+/** Call it after `reviseAgent`. */
+export async function applyAgent(ctx: Context, tx: Transaction, agent: Agent): Promise<void> {
+  await Promise.all([saveAgent(tx, agent), cancelForbiddenWaits(ctx, tx, agent.ownerId)]);
+  tx.afterCommit(() => ctx.live.tell([agent.ownerId], 'agent:changed', agent));
+}
+
 export async function updateAgent(
   ctx: Context,
   ownerId: string,
@@ -42,8 +62,7 @@ export async function updateAgent(
     const before = await findAgent(tx, ownerId);
     const after = { ...before, ...changes };
     checkStateChange(before, after);
-    await Promise.all([saveAgent(tx, after), cancelForbiddenWaits(ctx, tx, ownerId)]);
-    tx.afterCommit(() => ctx.live.tell([ownerId], 'agent:changed', after));
+    await applyAgent(ctx, tx, after);
     return after;
   });
 }

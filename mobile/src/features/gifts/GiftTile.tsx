@@ -9,6 +9,7 @@ import { Text } from '../../components/Text';
 import { makeStyles } from '../../theme/makeStyles';
 import { sizes } from '../../theme/tokens';
 import { GiftArt } from './art/GiftArt';
+import { giftName } from './giftName';
 
 interface Props {
   giftType: GiftType;
@@ -19,7 +20,8 @@ interface Props {
 export function GiftTile({ giftType, isChosen, onPress }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { name, animationUrl, costCredits: cost } = giftType;
+  const { animationUrl, costCredits: cost } = giftType;
+  const name = giftName(giftType, t);
   const tone = isChosen ? 'accent' : 'muted';
   return (
     <Tappable

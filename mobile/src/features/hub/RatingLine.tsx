@@ -17,7 +17,7 @@ export function RatingLine({
     <Row gap="xs">
       <Icon icon={count ? FilledStar : Star} size="xs" tone={count ? 'warning' : 'muted'} />
       <Text variant="caption" tone="muted">
-        {t('hub.rating', { count, average: ratingAvg?.toFixed(1) })}
+        {t('hub.rating', { count, average: ratingAvg })}
       </Text>
     </Row>
   );

@@ -61,7 +61,8 @@ export function NotificationRow({ group, isNew, onPress }: Props): ReactElement 
     ? t(otherCount > 1 ? 'notifications.who.many' : 'notifications.who.two', names)
     : name;
   const did = t(`notifications.did.${group.kind}`, {
-    count: group.times,
+    // Calls are counted by how often, and the rest by how many people, for the verb to agree.
+    count: group.kind === 'missed_call' ? group.times : otherCount + 1,
     context: group.postType ?? undefined,
   });
   const kind = t(`notifications.kind.${group.kind}`, { count: otherCount + 1 });

@@ -1,3 +1,5 @@
+const average = '{{average, number(minimumFractionDigits: 1; maximumFractionDigits: 1)}}';
+
 export const hub = {
   views: { label: 'What to show', mine: 'My Self', hub: 'Hub' },
   search: 'Search agents',
@@ -16,8 +18,8 @@ export const hub = {
   price_one: '{{count}} credit a message',
   price_other: '{{count, number}} credits a message',
   rating_zero: 'No ratings yet',
-  rating_one: '{{average}} · {{count}} rating',
-  rating_other: '{{average}} · {{count, number}} ratings',
+  rating_one: `${average} · {{count}} rating`,
+  rating_other: `${average} · {{count, number}} ratings`,
   offline: 'You’re offline. Prices and ratings may have changed.',
   empty: {
     search: {

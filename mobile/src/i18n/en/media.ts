@@ -8,6 +8,6 @@ export const media = {
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
   failed: { image: 'This photo didn’t load.', video: 'This video couldn’t be played.' },
-  kilobytes: '{{amount}} KB',
-  megabytes: '{{amount}} MB',
+  kilobytes: '{{amount, number}} KB',
+  megabytes: '{{amount, number}} MB',
 };

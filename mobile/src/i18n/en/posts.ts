@@ -31,7 +31,6 @@ export const posts = {
   hiddenFrom_one: 'Hidden from 1 person',
   hiddenFrom_other: 'Hidden from {{count}} people',
   adultsOnly: '18+',
-  count: '{{value, number(notation: compact)}}',
   counted: '{{label}}, {{value}}',
   actions: { like: 'Like', reply: 'Reply', repost: 'Repost', save: 'Save' },
   media: {

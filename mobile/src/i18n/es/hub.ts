@@ -1,5 +1,7 @@
 import type { Texts } from '../en';
 
+const average = '{{average, number(minimumFractionDigits: 1; maximumFractionDigits: 1)}}';
+
 export const hub: Texts['hub'] = {
   views: { label: 'Qué mostrar', mine: 'Mi Yo', hub: 'Hub' },
   search: 'Buscar agentes',
@@ -18,8 +20,8 @@ export const hub: Texts['hub'] = {
   price_one: '{{count}} crédito por mensaje',
   price_other: '{{count, number}} créditos por mensaje',
   rating_zero: 'Aún sin votos',
-  rating_one: '{{average}} · {{count}} voto',
-  rating_other: '{{average}} · {{count, number}} votos',
+  rating_one: `${average} · {{count}} voto`,
+  rating_other: `${average} · {{count, number}} votos`,
   offline: 'Sin conexión. Los precios y las valoraciones pueden haber cambiado.',
   empty: {
     search: {

@@ -10,6 +10,6 @@ export const media: Texts['media'] = {
   zoomIn: 'Acercar',
   zoomOut: 'Alejar',
   failed: { image: 'Esta foto no se cargó.', video: 'No se pudo reproducir este video.' },
-  kilobytes: '{{amount}} KB',
-  megabytes: '{{amount}} MB',
+  kilobytes: '{{amount, number}} KB',
+  megabytes: '{{amount, number}} MB',
 };

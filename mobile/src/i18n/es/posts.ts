@@ -33,7 +33,6 @@ export const posts: Texts['posts'] = {
   hiddenFrom_one: 'Oculto a 1 persona',
   hiddenFrom_other: 'Oculto a {{count}} personas',
   adultsOnly: '18+',
-  count: '{{value, number(notation: compact)}}',
   counted: '{{label}}, {{value}}',
   actions: { like: 'Me gusta', reply: 'Responder', repost: 'Compartir', save: 'Guardar' },
   media: {

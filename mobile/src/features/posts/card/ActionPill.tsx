@@ -5,6 +5,7 @@ import type { GlyphProps } from '../../../components/Icon';
 import { Row } from '../../../components/Row';
 import { Tappable } from '../../../components/Tappable';
 import { Text } from '../../../components/Text';
+import { formatCount } from '../../../i18n/numbers';
 import { makeStyles } from '../../../theme/makeStyles';
 import { FIXED_SHAPE_FONT_SCALE } from '../../../theme/tokens';
 import { toneColors, toneFills, type Tone } from '../../../theme/tones';
@@ -76,7 +77,7 @@ export function ActionPill({
             tone={tone}
             maxFontSizeMultiplier={FIXED_SHAPE_FONT_SCALE}
           >
-            {t('posts.count', { value: count })}
+            {formatCount(count, t)}
           </Text>
         ) : null}
       </Row>

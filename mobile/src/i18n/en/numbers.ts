@@ -1,0 +1,1 @@
+export const numbers = { thousands: '{{amount, number}}K', millions: '{{amount, number}}M' };
