@@ -3,6 +3,12 @@
 -- A deleted account's address, kept until the purge so that a pending payout can reach its owner.
 ALTER TABLE users ADD former_address text, ADD deletion_asked_at timestamptz;
 
+-- Crisis referrals are reported by the year, so their number outlives the people in them.
+CREATE TABLE erased_referrals (
+  year integer NOT NULL,
+  referral text NOT NULL
+);
+
 -- How the purge finds a person's rows.
 CREATE INDEX ON close_friends (friend_id);
 CREATE INDEX ON conversation_members (user_id);

@@ -1,5 +1,6 @@
 import { sql, type Queries, type Transaction } from '../../db/database';
-import { deleting, updating, type Erasure } from '../../jobs/erasure';
+import { deleting, oneByOne, updating, type Erasure } from '../../jobs/erasure';
+import type { Context } from '../../server/context';
 import { lockAgents } from './replies/locks';
 
 export async function pauseAgent(tx: Transaction, ownerId: string): Promise<void> {
@@ -22,8 +23,19 @@ const visitErasures = [
   ),
 ];
 
+function eraseReferral({ db }: Context, { id }: { id: string }): Promise<void> {
+  return db.run(sql`
+    WITH erased AS (DELETE FROM agent_actions WHERE id = ${id} RETURNING created_at, referral)
+    INSERT INTO erased_referrals SELECT date_part('year', created_at), referral FROM erased`);
+}
+
 export const agentErasures: Erasure[] = [
   ...visitErasures,
+  oneByOne(
+    (userId) => sql`
+      SELECT id FROM agent_actions WHERE ${userId} IN (owner_id, person_id) AND referral IS NOT NULL`,
+    eraseReferral,
+  ),
   deleting('agent_actions', 'owner_id'),
   deleting('agent_actions', 'person_id'),
   deleting('greetings', 'owner_id'),

@@ -8,6 +8,7 @@ import { messageErasures } from '../messages/erasure';
 import { notificationErasures } from '../notifications/erasure';
 import { peopleErasures } from '../people/erasure';
 import { postErasures } from '../posts/erasure';
+import { settingsErasures } from '../settings/erasure';
 import { storyErasures } from '../stories/erasure';
 import { uploadErasures } from '../uploads/erasure';
 
@@ -23,5 +24,6 @@ export const erasures: Erasure[] = [
   ...callErasures,
   ...messageErasures,
   ...notificationErasures,
+  ...settingsErasures,
   ...uploadErasures,
 ];

@@ -5,6 +5,7 @@ import type { Job } from '../../jobs/worker';
 import type { Context } from '../../server/context';
 import { eraseIdentity, eraseProfile, getDeletion } from '../accounts/erasure';
 import { eraseAgent } from '../agents/erasure';
+import { purgeModeration } from '../moderation/purge';
 import { hasPendingPayout } from '../wallet/payouts';
 import { erasures } from './erasures';
 
@@ -16,6 +17,7 @@ const looksAtPayoutEveryMs = hour;
 
 async function eraseContent(ctx: Context, userId: string, signal: AbortSignal): Promise<void> {
   await eraseProfile(ctx.db, userId);
+  await ctx.db.transaction((tx) => purgeModeration(ctx, tx, userId));
   for (const step of erasures) {
     while (await step(ctx, userId)) signal.throwIfAborted();
   }

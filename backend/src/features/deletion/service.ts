@@ -1,16 +1,15 @@
 import { confirmsHandle, Refusal } from '@meanwhile/contract';
-import { sql } from '../../db/database';
 import type { Context } from '../../server/context';
 import { releaseAddress } from '../accounts/erasure';
 import { getAccount } from '../accounts/service';
+import { shutOut } from '../accounts/shutOut';
 import { pauseAgent } from '../agents/erasure';
 import { schedulePurge } from './purgeJob';
 
 /** Hides the account and all that it made at once. Closing it again changes nothing. */
 export function closeAccount(ctx: Context, userId: string): Promise<void> {
   return ctx.db.transaction(async (tx) => {
-    await tx.run(sql`UPDATE users SET status = 'deleted' WHERE id = ${userId}`);
-    tx.afterCommit(() => ctx.live.disconnect(userId));
+    await shutOut(ctx, tx, userId, 'deleted');
     await pauseAgent(tx, userId);
     if (await releaseAddress(tx, userId, ctx.clock.now())) await schedulePurge(ctx, tx, userId);
   });
