@@ -27,8 +27,8 @@ function keyPatterns(source: string) {
   const patterns = [...quotedKeys].map(([, key = '']) =>
     key.replace(/\$\{[^}]*\}/g, '\\w+').replaceAll('.', '\\.'),
   );
-  const contextPluralOrIndex = '(_moment|_story)?(_zero|_one|_other|\\.\\d+)?';
-  return [...new Set(patterns)].map((key) => new RegExp(`^${key}${contextPluralOrIndex}$`));
+  const contextPluralOrChild = '(_moment|_story)?(_zero|_one|_other|\\.\\w+)?';
+  return [...new Set(patterns)].map((key) => new RegExp(`^${key}${contextPluralOrChild}$`));
 }
 
 test('Spanish has every English text, with the same placeholders', () => {

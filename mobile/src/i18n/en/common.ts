@@ -8,7 +8,6 @@ export const common = {
   continue: 'Continue',
   delete: 'Delete',
   done: 'Done',
-  edit: 'Edit',
   more: 'More',
   save: 'Save',
   skip: 'Skip',

@@ -10,7 +10,6 @@ export const common: Texts['common'] = {
   continue: 'Continuar',
   delete: 'Eliminar',
   done: 'Listo',
-  edit: 'Editar',
   more: 'Más',
   save: 'Guardar',
   skip: 'Omitir',

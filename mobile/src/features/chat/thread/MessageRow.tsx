@@ -1,4 +1,5 @@
 import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useNow } from '../../../api/useNow';
 import { Tag } from '../../../components/Tag';
@@ -43,6 +44,8 @@ export const MessageRow = memo(function MessageRow({
 function DayDivider({ day }: { day: string }): ReactElement {
   const styles = useStyles();
   const now = useNow(MINUTE_MS);
+  // Redraws when the language changes.
+  useTranslation();
   return (
     <View role="heading" style={styles.divider}>
       <Tag label={formatDay(day, now)} />
