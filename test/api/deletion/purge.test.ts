@@ -69,6 +69,7 @@ test('a full life leaves no word and no file, and a friend’s things are whole'
     'posts.author_id',
     'purchases.user_id',
     'reports.reporter_id',
+    'timelines.sharer_ids',
     'users.handle',
     'users.id',
     'wallets.user_id',
