@@ -63,7 +63,7 @@ test('Moments turn one at a time, and only the one in view plays', async ({ worl
   await button(moment, /^Follow /).click();
   await button(moment, /^Reply/).click();
   await replyField(phone).fill('Worth the early start.');
-  await button(phone, /^Send/).click();
+  await button(phone, 'Send reply').click();
   await expect(phone.getByRole('article', { name: viewer.user.displayName })).toBeVisible();
   await phone.keyboard.press('Escape');
   await expect
