@@ -11,6 +11,8 @@ export const api = createApi({
   // What was read stays for offline use. A screen shows it at once, and asks again behind it.
   keepUnusedDataFor: DAY_SECONDS,
   refetchOnMountOrArgChange: true,
+  // A block or a report outdates these across features.
+  tagTypes: ['People', 'Notifications'],
   endpoints: () => ({}),
 });
 

@@ -1,6 +1,6 @@
 import type { Tokens } from '@meanwhile/contract';
 import type { Keystore } from '../device/storage';
-import { failedWith, RequestFailed } from './failure';
+import { failedWith, RequestFailed, toFailure, type Failure } from './failure';
 import type { Transport } from './transport';
 
 /** The only holder of tokens, shared by HTTP, uploads and the socket. */
@@ -29,7 +29,7 @@ const isTurnedAway = (error: unknown): boolean => failedWith(error, 'signed_out'
 export function createCredentials(
   send: Transport,
   keystore: Keystore,
-  onEnded: () => void,
+  onEnded: (failure: Failure) => void,
 ): Credentials {
   // Compared after each wait, so that a late answer never touches the next person's session.
   let current: Session | null = null;
@@ -41,7 +41,7 @@ export function createCredentials(
     try {
       return await request;
     } catch (error) {
-      if (session === current && isTurnedAway(error)) onEnded();
+      if (session === current && isTurnedAway(error)) onEnded(toFailure(error));
       throw error;
     }
   }

@@ -8,6 +8,8 @@ export interface Failure {
   /** The server's own words, if it gave any. */
   message?: string;
   field?: string;
+  /** Why the account was banned, in the moderator's words. */
+  reason?: string;
 }
 
 /** What the HTTP client and the socket throw. */
@@ -24,6 +26,7 @@ const reason = z.object({
   code: z.string(),
   message: z.string().optional(),
   field: z.string().optional(),
+  reason: z.string().optional(),
 });
 const refusalAnswer = z.object({ error: reason });
 

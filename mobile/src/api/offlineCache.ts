@@ -2,12 +2,13 @@ import { QueryStatus } from '@reduxjs/toolkit/query';
 import { createTransform, type PersistConfig } from 'redux-persist';
 import { z } from 'zod';
 import type { api } from './api';
+import { failedWith } from './failure';
 
 /** Raise this when the shape of a cached answer changes. Older caches are then dropped. */
 const VERSION = 6;
 
 /** Endpoints whose answer may be withdrawn, and must not show again from an old copy. */
-const neverKept = new Set(['greet']);
+const neverKept = new Set(['greet', 'listCases', 'listDecisions']);
 
 export const cacheBounds = { queries: 150, pages: 2, characters: 600_000 };
 
@@ -28,10 +29,11 @@ function firstPagesOf(data: unknown): unknown {
   };
 }
 
-/** The latest answers that fit. One whose refetch is failing or under way keeps its last data. */
+/** The latest answers that fit. A failed refetch keeps its last data, unless the thing is gone. */
 function worthKeeping(queries: Queries, trimmers: Trimmers): Record<string, unknown> {
   const latestFirst = Object.entries(queries)
     .filter(([, query]) => query?.data !== undefined && !neverKept.has(query.endpointName))
+    .filter(([, query]) => !failedWith(query?.error, 'not_found'))
     .sort(([, a], [, b]) => (b?.fulfilledTimeStamp ?? 0) - (a?.fulfilledTimeStamp ?? 0))
     .slice(0, cacheBounds.queries);
 

@@ -7,6 +7,7 @@ import { earningsListeners } from '../features/earnings/earningsListeners';
 import { notificationListeners } from '../features/notifications/notificationListeners';
 import { postListeners } from '../features/posts/state/postListeners';
 import { profileListeners } from '../features/profile/profileListeners';
+import { reportListeners } from '../features/reports/reportsApi';
 import { selfListeners } from '../features/self/selfListeners';
 import { sessionListeners } from '../features/session/sessionListeners';
 import { storyListeners } from '../features/stories/storiesApi';
@@ -24,6 +25,7 @@ export const listeners: ((listen: Listen) => void)[] = [
   notificationListeners,
   postListeners,
   profileListeners,
+  reportListeners,
   selfListeners,
   sessionListeners,
   storyListeners,

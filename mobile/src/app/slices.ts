@@ -8,6 +8,7 @@ import { translations } from '../features/chat/translation/translations';
 import { postDraft } from '../features/compose/state/postDraft';
 import { celebrations } from '../features/gifts/celebrations';
 import { replyDrafts } from '../features/posts/replies/replyDrafts';
+import { banNotice } from '../features/session/banNotice';
 import { sessionSlice } from '../features/session/sessionSlice';
 import { setupSlice } from '../features/studio/setup/setupSlice';
 import { playback } from '../features/voice/playback';
@@ -31,4 +32,5 @@ export const passingSlices = {
   uploadProgress: uploadProgress.reducer,
   playback: playback.reducer,
   celebrations: celebrations.reducer,
+  banNotice: banNotice.reducer,
 };

@@ -16,7 +16,7 @@ import type { Services } from '../api/services';
 import { createSocketRealtime } from '../api/socketRealtime';
 import { createTransport } from '../api/transport';
 import type { Device } from '../device/device';
-import { endSession, resumeSession } from '../features/session/sessionThunks';
+import { endSession, resumeSession, showBan } from '../features/session/sessionThunks';
 import { findKeptFiles } from './keptFiles';
 import { listeners } from './listeners';
 import { createReducer } from './reducer';
@@ -44,8 +44,8 @@ export function createAppCore(
   createRealtime = createSocketRealtime,
 ): AppCore {
   const send = createTransport(serverUrl, () => selectHasNetwork(store.getState()));
-  const credentials = createCredentials(send, device.keystore, () => {
-    void store.dispatch(endSession());
+  const credentials = createCredentials(send, device.keystore, ({ code, reason }) => {
+    void store.dispatch(code === 'account_banned' ? showBan(reason) : endSession());
   });
   const observer: RealtimeObserver = {
     onConnected: () => store.dispatch(connected()),

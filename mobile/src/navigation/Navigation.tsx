@@ -4,7 +4,10 @@ import { useAppDispatch, useAppSelector } from '../app/hooks';
 import { CallProvider } from '../features/calls/CallProvider';
 import { GiftCelebration } from '../features/gifts/GiftCelebration';
 import { PushReceiver } from '../features/notifications/PushReceiver';
+import { ReportProvider } from '../features/reports/ReportProvider';
+import { banNotice } from '../features/session/banNotice';
 import { selectMyId, selectWelcomeStep, welcomeMovedTo } from '../features/session/sessionSlice';
+import { BannedScreen } from '../screens/onboarding/BannedScreen';
 import { PhotoScreen } from '../screens/onboarding/PhotoScreen';
 import { LinkOpener } from './LinkOpener';
 import { MainStack } from './MainStack';
@@ -21,8 +24,11 @@ export function Navigation(): ReactElement {
   const dispatch = useAppDispatch();
   const myId = useAppSelector(selectMyId);
   const welcomeStep = useAppSelector(selectWelcomeStep);
+  const banReason = useAppSelector(banNotice.selectors.reason);
   const link = useWaitingLink();
   const shared = { theme: useNavigationTheme(), documentTitle: { enabled: false } };
+
+  if (banReason !== null) return <BannedScreen reason={banReason} />;
 
   if (!myId) {
     return (
@@ -42,7 +48,9 @@ export function Navigation(): ReactElement {
       onReady={() => dispatch(welcomeMovedTo(null))}
     >
       <CallProvider>
-        <MainStack />
+        <ReportProvider>
+          <MainStack />
+        </ReportProvider>
         <GiftCelebration />
         <PushReceiver />
         {link.url ? <LinkOpener url={link.url} onOpened={link.clear} /> : null}

@@ -7,21 +7,24 @@ import { Avatar } from '../../components/Avatar';
 import { Header } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
+import { Sheet } from '../../components/Sheet';
 import { Stack } from '../../components/Stack';
 import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { sizes } from '../../theme/tokens';
+import { OptionsButton } from '../chat/thread/OptionsButton';
 import { GiftSheet } from '../gifts/GiftSheet';
 import { FilledStar } from '../hub/FilledStar';
 import { useOpenProfile } from '../profile/useOpenProfile';
+import { SafetyRows } from '../reports/SafetyRows';
 import { RatingSheet } from './RatingSheet';
 
 export function AgentHeader({ agent }: { agent: AgentDetails }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const openProfile = useOpenProfile();
-  const [sheet, setSheet] = useState<'rating' | 'gift'>();
+  const [sheet, setSheet] = useState<'rating' | 'gift' | 'menu'>();
   const close = (): void => setSheet(undefined);
   const { canRate, owner, yourRating } = agent;
   const name = owner.displayName;
@@ -37,6 +40,7 @@ export function AgentHeader({ agent }: { agent: AgentDetails }): ReactElement {
         />
       )}
       <IconButton icon={Gift} label={t('agentChat.gift')} onPress={() => setSheet('gift')} />
+      <OptionsButton label={t('common.more')} onPress={() => setSheet('menu')} />
     </>
   );
 
@@ -61,6 +65,9 @@ export function AgentHeader({ agent }: { agent: AgentDetails }): ReactElement {
         </Tappable>
       </Header>
       {sheet === 'rating' && <RatingSheet agent={agent} onClose={close} />}
+      <Sheet visible={sheet === 'menu'} title={agent.name} onClose={close}>
+        <SafetyRows subject={{ kind: 'agent', id: agent.id, author: owner }} onClose={close} />
+      </Sheet>
       <GiftSheet
         visible={sheet === 'gift'}
         target={{ kind: 'agent', id: agent.id }}

@@ -16,6 +16,7 @@ export const hubApi = api.injectEndpoints({
   endpoints: (build) => ({
     searchAgents: build.infiniteQuery<Page<HubAgent>, Search, string | null>({
       infiniteQueryOptions: byCursor,
+      providesTags: ['People'],
       ...fromRoute(
         'searchAgents',
         ({ queryArg, pageParam }: { queryArg: Search; pageParam: string | null }) => ({
@@ -23,7 +24,10 @@ export const hubApi = api.injectEndpoints({
         }),
       ),
     }),
-    getAgent: build.query(fromRoute('getAgent', (id: string) => ({ params: { id } }))),
+    getAgent: build.query({
+      ...fromRoute('getAgent', (id: string) => ({ params: { id } })),
+      providesTags: ['People'],
+    }),
     rateAgent: build.mutation(
       fromRoute('rateAgent', ({ id, stars }: Rating) => ({ params: { id }, body: { stars } })),
     ),

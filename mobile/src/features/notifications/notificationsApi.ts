@@ -7,12 +7,14 @@ export const notificationsApi = api.injectEndpoints({
   endpoints: (build) => ({
     listNotifications: build.infiniteQuery<Page<NotificationGroup>, void, string | null>({
       infiniteQueryOptions: byCursor,
+      providesTags: ['Notifications'],
       ...fromRoute('listNotifications', ({ pageParam }: { pageParam: string | null }) => ({
         query: { cursor: pageParam ?? undefined },
       })),
     }),
     countUnreadNotifications: build.query<{ count: number }, void>({
       ...fromRoute('countUnreadNotifications'),
+      providesTags: ['Notifications'],
     }),
     markNotificationsRead: build.mutation<void, number>({
       ...fromRoute('markNotificationsRead', (upTo: number) => ({ body: { upTo } })),

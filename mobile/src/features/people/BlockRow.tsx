@@ -7,12 +7,13 @@ import type { Block } from './useBlockPerson';
 
 interface Props {
   name: string;
+  title?: string;
   block: Block;
   onBlocked(): void;
 }
 
 /** A row of a sheet that asks before it blocks. */
-export function BlockRow({ name, block, onBlocked }: Props): ReactElement {
+export function BlockRow({ name, title, block, onBlocked }: Props): ReactElement {
   const { t } = useTranslation();
   const [isAsking, setAsking] = useState(false);
 
@@ -25,7 +26,7 @@ export function BlockRow({ name, block, onBlocked }: Props): ReactElement {
       <SheetRow
         icon={Ban}
         tone="danger"
-        title={t('people.block')}
+        title={title ?? t('people.block')}
         onPress={() => setAsking(true)}
       />
       <ConfirmSheet

@@ -1,4 +1,4 @@
-import type { Profile } from '@meanwhile/contract';
+import type { FullProfile } from '@meanwhile/contract';
 import Link from 'lucide-react-native/icons/link';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,10 +8,11 @@ import { SheetRow } from '../../components/SheetRow';
 import { BlockRow } from '../people/BlockRow';
 import { CloseFriendRow } from '../people/CloseFriendRow';
 import type { Block } from '../people/useBlockPerson';
+import { ReportRow } from '../reports/ReportRow';
 import { useCopyProfileLink } from './useCopyProfileLink';
 
 interface Props {
-  profile: Profile;
+  profile: FullProfile;
   block: Block;
   onClose(): void;
 }
@@ -29,6 +30,14 @@ export function ProfileMenu({ profile, block, onClose }: Props): ReactElement {
         title={t('profile.copyLink')}
         onPress={() => copyLink().then(onClose)}
       />
+      <ReportRow subject={{ kind: 'user', id: profile.id, author: profile }} onChosen={onClose} />
+      {profile.agent && (
+        <ReportRow
+          subject={{ kind: 'agent', id: profile.agent.id, author: profile }}
+          subtitle={t('reports.agentHint')}
+          onChosen={onClose}
+        />
+      )}
       <BlockRow name={profile.displayName} block={block} onBlocked={onClose} />
     </Sheet>
   );

@@ -4,6 +4,7 @@ import { reachChanged, selectHasNetwork } from '../../api/connectionSlice';
 import { tabOpened } from '../../app/preferencesSlice';
 import type { AppThunk } from '../../app/storeTypes';
 import type { LocalFile } from '../../device/files';
+import { banNotice } from './banNotice';
 import {
   accountWiped,
   selectMyId,
@@ -98,6 +99,15 @@ export function deleteAccount(handle: string): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { http }) => {
     await http.call('deleteMe', { body: { handle } });
     await dispatch(endSession());
+  };
+}
+
+/** Signs a banned person out, and tells them why. */
+export function showBan(reason = ''): AppThunk<Promise<void>> {
+  return (dispatch) => {
+    const ended = dispatch(endSession());
+    dispatch(banNotice.actions.given(reason));
+    return ended;
   };
 }
 

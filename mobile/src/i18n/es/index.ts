@@ -12,6 +12,7 @@ import { failures } from './failures';
 import { gifts } from './gifts';
 import { hub } from './hub';
 import { media } from './media';
+import { moderation } from './moderation';
 import { moments } from './moments';
 import { momentCreator } from './momentCreator';
 import { music } from './music';
@@ -24,6 +25,7 @@ import { posts } from './posts';
 import { profile } from './profile';
 import { refusals } from './refusals';
 import { rehearsal } from './rehearsal';
+import { reports } from './reports';
 import { self } from './self';
 import { settings } from './settings';
 import { stories } from './stories';
@@ -46,6 +48,7 @@ export const es: Texts = {
   gifts,
   hub,
   media,
+  moderation,
   moments,
   momentCreator,
   music,
@@ -57,6 +60,7 @@ export const es: Texts = {
   posts,
   profile,
   rehearsal,
+  reports,
   self,
   settings,
   stories,

@@ -1,3 +1,4 @@
+import type { Person } from '@meanwhile/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '../../../api/useNow';
@@ -9,7 +10,7 @@ import type { MessageActions, Overlay } from './useMessageActions';
 
 interface Props {
   conversationId: string;
-  peerName: string;
+  peer: Person;
   timeline: PlacedEntry[];
   overlay: Overlay;
   actions: MessageActions;
@@ -17,7 +18,7 @@ interface Props {
 
 export function MessageOverlay({
   conversationId,
-  peerName,
+  peer,
   timeline,
   overlay,
   actions,
@@ -31,11 +32,11 @@ export function MessageOverlay({
   return overlay.kind === 'viewer' && media ? (
     <MediaViewer
       media={media}
-      title={isMine ? t('chat.writer.mine.person') : peerName}
+      title={isMine ? t('chat.writer.mine.person') : peer.displayName}
       subtitle={t('chat.sentAt', { day: formatDay(createdAt, now), time: formatTime(createdAt) })}
       onClose={actions.close}
     />
   ) : (
-    <MessageSheet conversationId={conversationId} entry={entry} actions={actions} />
+    <MessageSheet conversationId={conversationId} peer={peer} entry={entry} actions={actions} />
   );
 }

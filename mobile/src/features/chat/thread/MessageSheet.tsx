@@ -1,3 +1,4 @@
+import type { Person } from '@meanwhile/contract';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Copy from 'lucide-react-native/icons/copy';
 import Languages from 'lucide-react-native/icons/languages';
@@ -13,6 +14,7 @@ import { SheetRow } from '../../../components/SheetRow';
 import { Text } from '../../../components/Text';
 import { useToast } from '../../../components/useToast';
 import { useDevice } from '../../../device/DeviceContext';
+import { ReportRow } from '../../reports/ReportRow';
 import { formatCoordinates } from '../location/formatCoordinates';
 import { placeOf } from '../location/placeOf';
 import { cancelMessage } from '../state/chatThunks';
@@ -24,11 +26,12 @@ import type { MessageActions } from './useMessageActions';
 
 interface Props {
   conversationId: string;
+  peer: Person;
   entry: PlacedEntry;
   actions: MessageActions;
 }
 
-export function MessageSheet({ conversationId, entry, actions }: Props): ReactElement {
+export function MessageSheet({ conversationId, peer, entry, actions }: Props): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const toast = useToast();
@@ -87,6 +90,12 @@ export function MessageSheet({ conversationId, entry, actions }: Props): ReactEl
           onPress={() => (id ? remove(id) : dispatch(cancelMessage(clientId)))}
         />
       )}
+      {id && !isMine && kind !== 'call' ? (
+        <ReportRow
+          subject={{ kind: 'message', id, conversationId, author: peer }}
+          onChosen={actions.close}
+        />
+      ) : null}
     </Sheet>
   );
 }

@@ -10,6 +10,7 @@ import { SheetRow } from '../../../components/SheetRow';
 import { BlockRow } from '../../people/BlockRow';
 import { RelationRows } from '../../people/RelationRows';
 import { useBlockPerson } from '../../people/useBlockPerson';
+import { ReportRow } from '../../reports/ReportRow';
 import { useTakeover } from '../useTakeover';
 
 interface Props {
@@ -53,6 +54,7 @@ export function PersonSheet({ conversation, onClose }: Props): ReactElement {
           <BlockRow name={peer.displayName} block={block} onBlocked={onClose} />
         </>
       )}
+      <ReportRow subject={{ kind: 'user', id: peer.id, author: peer }} onChosen={onClose} />
     </Sheet>
   );
 }

@@ -89,7 +89,7 @@ export function Transcript({
       {overlay && (
         <MessageOverlay
           conversationId={id}
-          peerName={peer.displayName}
+          peer={peer}
           timeline={timeline}
           overlay={overlay}
           actions={actions}

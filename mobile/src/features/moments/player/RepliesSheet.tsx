@@ -18,6 +18,7 @@ import { ReplyComposer } from '../../posts/replies/ReplyComposer';
 import { ReplyThread } from '../../posts/replies/ReplyThread';
 import { changeReply } from '../../posts/replies/useReplyDraft';
 import { useWatching } from '../../posts/replies/useWatching';
+import { ReportProvider } from '../../reports/ReportProvider';
 
 interface Props {
   postId: string;
@@ -63,9 +64,11 @@ export function RepliesSheet({ postId, onClose }: Props): ReactElement {
         </View>
       }
     >
-      {replies.map((entry) => (
-        <ReplyThread key={entry.id} entry={entry} onAnswer={answer} />
-      ))}
+      <ReportProvider>
+        {replies.map((entry) => (
+          <ReplyThread key={entry.id} entry={entry} onAnswer={answer} />
+        ))}
+      </ReportProvider>
       {replies.length === 0 && whileEmpty()}
       {query.hasNextPage && (
         <Button

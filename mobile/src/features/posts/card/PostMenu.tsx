@@ -9,6 +9,8 @@ import { useAppSelector } from '../../../app/hooks';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { Sheet } from '../../../components/Sheet';
 import { SheetRow } from '../../../components/SheetRow';
+import { SafetyRows } from '../../reports/SafetyRows';
+import { postSubject } from '../../reports/subject';
 import { selectMyId } from '../../session/sessionSlice';
 import { postsApi } from '../postsApi';
 import { useCopyPostLink } from './useCopyPostLink';
@@ -73,6 +75,7 @@ export function PostMenu({ post, canHide, onClose }: Props): ReactElement {
           onPress={() => setAsking(true)}
         />
       )}
+      {!isMine && <SafetyRows subject={postSubject(post)} onClose={onClose} />}
     </Sheet>
   );
 }

@@ -36,6 +36,12 @@ function countReply(state: PostsState, { replyToId }: Post, step: number): void 
   if (parent) parent.post.counts.replies = Math.max(parent.post.counts.replies + step, 0);
 }
 
+function remove(state: PostsState, id: string): void {
+  const known = touch(state, id);
+  if (known) countReply(state, known.post, -1);
+  state.byId[id] = undefined;
+}
+
 /** The one copy of each post and reply. Lists hold only their ids. */
 export const posts = createSlice({
   name: 'posts',
@@ -53,9 +59,12 @@ export const posts = createSlice({
       state.byId[payload.post.id] = payload;
     },
     removed(state, { payload: id }: PayloadAction<string>) {
-      const known = touch(state, id);
-      if (known) countReply(state, known.post, -1);
-      state.byId[id] = undefined;
+      remove(state, id);
+    },
+    authorRemoved(state, { payload: authorId }: PayloadAction<string>) {
+      for (const known of Object.values(state.byId)) {
+        if (known?.post.authorId === authorId) remove(state, known.post.id);
+      }
     },
     reacted(state, { payload }: PayloadAction<{ id: string; kind: ReactionKind; isOn: boolean }>) {
       const known = state.byId[payload.id] && touch(state, payload.id);

@@ -12,6 +12,8 @@ import { SheetRow } from '../../../components/SheetRow';
 import { useToast } from '../../../components/useToast';
 import { useCopyPostLink } from '../../posts/card/useCopyPostLink';
 import { postsApi } from '../../posts/postsApi';
+import { SafetyRows } from '../../reports/SafetyRows';
+import { postSubject } from '../../reports/subject';
 import { msLeft } from '../reels';
 import { storiesApi } from '../storiesApi';
 
@@ -83,6 +85,7 @@ export function StoryMenu({ story, isMine, onGone, onClose }: Props): ReactEleme
           onPress={() => setAsking('delete')}
         />
       )}
+      {!isMine && <SafetyRows subject={postSubject(story)} onClose={onClose} />}
     </Sheet>
   );
 }

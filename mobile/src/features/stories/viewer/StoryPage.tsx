@@ -12,6 +12,7 @@ import { makeStyles } from '../../../theme/makeStyles';
 import { useTheme } from '../../../theme/useTheme';
 import { GiftSheet } from '../../gifts/GiftSheet';
 import { RestrictedCover } from '../../posts/card/RestrictedCover';
+import { useReporting } from '../../reports/useReporting';
 import { useMe } from '../../session/useMe';
 import type { Place } from '../reels';
 import { Caption } from './Caption';
@@ -50,6 +51,7 @@ export function StoryPage({
   const { Gradient } = useDevice();
   const isMine = useMe().id === story.authorId;
   const isInView = useIsInView();
+  const { isReporting } = useReporting();
   const { loading, attempt, setLoading, retry } = useShowing(story);
   const [isMenuOpen, setMenuOpen] = useState(false);
   const [isWriting, setWriting] = useState(false);
@@ -60,8 +62,8 @@ export function StoryPage({
     reachedBy,
   );
   const [media] = story.media;
-  const isPlaying =
-    isInView && !(isPaused || isHeld || isMenuOpen || isWriting || isReading || isGifting);
+  const isUnderSheet = isMenuOpen || isGifting || isReporting;
+  const isPlaying = isInView && !(isPaused || isHeld || isUnderSheet || isWriting || isReading);
   const goOn = (): void => onMove('next');
 
   return (

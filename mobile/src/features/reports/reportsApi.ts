@@ -1,0 +1,67 @@
+import type { NewReport } from '@meanwhile/contract';
+import { api, fromRoute } from '../../api/api';
+import { serverEvent } from '../../api/serverEvents';
+import type { AppThunk, Listen } from '../../app/storeTypes';
+import { chatApi } from '../chat/state/chatApi';
+import { peopleApi } from '../people/peopleApi';
+import { posts } from '../posts/state/posts';
+import { targetOf, type Subject } from './subject';
+
+interface Report extends Pick<NewReport, 'category' | 'reason'> {
+  subject: Subject;
+}
+
+/** Lists that quote what other people wrote. */
+const previews = ['Notifications', 'Activity'] as const;
+
+export const reportsApi = api.enhanceEndpoints({ addTagTypes: previews }).injectEndpoints({
+  endpoints: (build) => ({
+    report: build.mutation(
+      fromRoute('report', ({ subject, ...why }: Report) => ({
+        body: { ...targetOf(subject), ...why },
+      })),
+    ),
+  }),
+});
+
+const { invalidateTags } = reportsApi.util;
+
+function relistConversations(): AppThunk<unknown> {
+  return chatApi.endpoints.listConversationIds.initiate('', {
+    subscribe: false,
+    forceRefetch: true,
+  });
+}
+
+/** Takes what was reported, and whoever was blocked, out of what the phone holds. */
+export function reportListeners(listen: Listen): void {
+  listen({
+    matcher: reportsApi.endpoints.report.matchFulfilled,
+    async effect({ meta }, { dispatch, extra }) {
+      const { subject } = meta.arg.originalArgs;
+      if (subject.kind === 'message') {
+        const { conversationId, id: messageId } = subject;
+        dispatch(serverEvent('message:deleted')({ conversationId, messageId }));
+      } else if (targetOf(subject).targetKind === 'post') {
+        dispatch(posts.actions.removed(subject.id));
+      } else {
+        if (subject.kind === 'user') dispatch(posts.actions.authorRemoved(subject.id));
+        dispatch(invalidateTags(['People']));
+        dispatch(relistConversations());
+      }
+      dispatch(invalidateTags([...previews]));
+      await extra.flush();
+    },
+  });
+
+  listen({
+    matcher: peopleApi.endpoints.setBlocked.matchFulfilled,
+    async effect({ meta }, { dispatch, extra }) {
+      const { id, isBlocked } = meta.arg.originalArgs;
+      if (isBlocked) dispatch(posts.actions.authorRemoved(id));
+      dispatch(relistConversations());
+      dispatch(invalidateTags([...previews]));
+      await extra.flush();
+    },
+  });
+}

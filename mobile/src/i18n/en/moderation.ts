@@ -1,0 +1,76 @@
+export const moderation = {
+  title: 'Moderation Queue',
+  tabs: { cases: 'Reports', decisions: 'Decisions' },
+  offline: 'You’re offline. Deciding needs a connection.',
+  noCasesTitle: 'Nothing to review',
+  noCases: 'New reports appear here, oldest first.',
+  checkAgain: 'Check again',
+  noDecisionsTitle: 'No decisions yet',
+  noDecisions: 'Each decision is recorded here, with who made it.',
+  seeCases: 'See reports',
+  kinds: {
+    post: 'Post',
+    moment: 'Moment',
+    story: 'Story',
+    reply: 'Reply',
+    message: 'Message',
+    user: 'Account',
+    agent: 'Digital Self',
+  },
+  reports_one: '{{count}} report',
+  reports_other: '{{count}} reports',
+  asReported: 'As it was when reported',
+  quote: '“{{words}}”',
+  decidedBy: 'By {{name}} · {{ago}}',
+  note: 'Note for the record (optional)',
+  banReason: 'The reason they will see',
+  banReasonMissing: 'Tell them why they are banned.',
+  actions: {
+    dismiss: {
+      label: 'Dismiss',
+      title: 'Dismiss this case?',
+      message: 'Nothing is removed. It stays hidden from the people who reported it.',
+      done: 'Dismissed',
+    },
+    remove: {
+      label: 'Remove',
+      title: 'Remove this content?',
+      message: 'It disappears for everyone. This can’t be undone.',
+      done: 'Content removed',
+    },
+    suspend_agent: {
+      label: 'Suspend Digital Self',
+      title: 'Suspend {{name}}’s Digital Self?',
+      message:
+        'It stops answering until a moderator restores it. A reported reply or message is removed too.',
+      done: 'Digital Self suspended',
+    },
+    ban: {
+      label: 'Ban',
+      title: 'Ban {{name}}?',
+      message:
+        'They are signed out at once and can’t sign in again. A reported post or message is removed too.',
+      done: 'Banned',
+    },
+    lift_ban: {
+      label: 'Lift ban',
+      title: 'Lift the ban on {{name}}?',
+      message: 'They can sign in again. What was removed stays removed.',
+      done: 'Ban lifted',
+    },
+    restore_agent: {
+      label: 'Restore Digital Self',
+      title: 'Restore {{name}}’s Digital Self?',
+      message: 'It comes back paused, and its owner can turn it on again.',
+      done: 'Digital Self restored',
+    },
+  },
+  banned: {
+    title: 'Your account is banned',
+    lead: 'A moderator reviewed a report and banned this account from Meanwhile.',
+    reason: 'The moderator’s reason',
+    effect:
+      'While the ban lasts you can’t sign in, your profile is hidden and your Digital Self is silent.',
+    leave: 'Back to sign-in',
+  },
+};

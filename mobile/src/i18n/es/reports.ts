@@ -1,0 +1,35 @@
+import type { Texts } from '../en';
+
+export const reports: Texts['reports'] = {
+  title: {
+    post: 'Denunciar post',
+    moment: 'Denunciar Momento',
+    story: 'Denunciar historia',
+    reply: 'Denunciar respuesta',
+    message: 'Denunciar mensaje',
+    user: 'Denunciar cuenta',
+    agent: 'Denunciar Yo Digital',
+  },
+  agentHint: 'Su saludo, su nombre o su comportamiento',
+  lead: '{{name}} no sabrá quién hizo la denuncia.',
+  question: '¿Cuál es el problema?',
+  chooseOne: 'Elige el motivo que mejor encaje.',
+  categories: {
+    spam: 'Spam o estafa',
+    harassment: 'Acoso',
+    hate: 'Odio',
+    violence: 'Violencia',
+    sexual: 'Contenido sexual',
+    child_safety: 'Seguridad infantil',
+    self_harm: 'Autolesiones',
+    impersonation: 'Suplantación',
+    other: 'Otro motivo',
+  },
+  words: '¿Algo que añadir? (opcional)',
+  send: 'Enviar denuncia',
+  thanksTitle: 'Gracias por avisarnos',
+  thanks: 'El equipo de moderación revisará lo que denunciaste. Ya no lo verás.',
+  emergency: 'Si alguien está en peligro ahora mismo, llama al número de emergencias de tu zona.',
+  block: 'Bloquear a {{name}}',
+  blocked: 'Bloqueaste a {{name}}',
+};
