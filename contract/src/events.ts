@@ -69,6 +69,8 @@ export interface ServerEvents extends CallServerEvents {
   'gift:received': Gift;
   /** A balance, a transaction or a payout of yours changed. */
   'wallet:changed': Record<string, never>;
+  /** The last that a banned person's sockets hear before they are closed. */
+  'account:banned': { reason: string };
 }
 
 export type ServerEventName = keyof ServerEvents;

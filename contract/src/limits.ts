@@ -24,6 +24,7 @@ export const limits = {
   taglineLength: 80,
   agentPrice: 1000,
   stars: 5,
+  reasonLength: 1000,
   toneSamples: { min: 3, max: 10 },
   toneSampleLength: 500,
   avoidTopics: 20,

@@ -5,9 +5,10 @@ import { serverSettings } from '../config/server';
 import { openDatabase } from '../db/database';
 import { CommandError, type Command } from './command';
 import { deletionCommands } from './deletion';
+import { moderatorCommands } from './moderators';
 import { payoutCommands } from './payouts';
 
-const commands: Command[] = [...deletionCommands, ...payoutCommands];
+const commands: Command[] = [...deletionCommands, ...moderatorCommands, ...payoutCommands];
 
 const help = [
   'Usage: npm run operator -- COMMAND',

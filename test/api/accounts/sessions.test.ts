@@ -87,11 +87,14 @@ test('a refresh that races a sign-out leaves no token behind', async () => {
   }
 });
 
-test.each(['banned', 'deleted'])('the tokens of a %s account stop at once', async (status) => {
+test.each([
+  ['banned', 'account_banned'],
+  ['deleted', 'signed_out'],
+])('the tokens of a %s account stop at once', async (status, code) => {
   const maya = await app.signUp();
   await app.ctx.db.run(sql`UPDATE users SET status = ${status} WHERE id = ${maya.id}`);
   await expect(getMe(maya)).rejects.toMatchObject(signedOut);
-  await expect(refresh(maya)).rejects.toMatchObject(signedOut);
+  await expect(refresh(maya)).rejects.toMatchObject({ code });
 });
 
 test('a session lives while it is used, and old rows are cleared away', async () => {

@@ -26,6 +26,19 @@ export function findUserByAddress(db: Queries, address: string): Promise<StoredU
   return db.first(sql`SELECT ${userColumns} FROM users WHERE address = ${address}`);
 }
 
+export function findUserByHandle(db: Queries, handle: string): Promise<StoredUser | undefined> {
+  return db.first(sql`SELECT ${userColumns} FROM users WHERE handle = ${handle}`);
+}
+
+export function findModerators(db: Queries): Promise<StoredUser[]> {
+  return db.rows(sql`
+    SELECT ${userColumns} FROM users WHERE role = 'moderator' AND status <> 'deleted' ORDER BY handle`);
+}
+
+export function saveRole(db: Queries, id: string, role: User['role']): Promise<void> {
+  return db.run(sql`UPDATE users SET role = ${role} WHERE id = ${id}`);
+}
+
 /** Undefined if the address already has an account. */
 export function insertUser(
   db: Queries,

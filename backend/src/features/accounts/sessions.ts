@@ -16,6 +16,7 @@ import {
   sweepTokens,
   type StoredTokens,
 } from './sessionRepository';
+import { findBanByToken } from './standingRepository';
 
 const accessLastsMs = 15 * minute;
 const idleSessionLastsMs = 90 * day;
@@ -91,6 +92,7 @@ async function rotate(
 
 export async function refreshSession(ctx: Context, refreshToken: string): Promise<Tokens> {
   const tokens = await ctx.db.transaction((tx) => rotate(ctx, tx, hashOf(refreshToken)));
-  if (!tokens) throw new Refusal('signed_out');
-  return tokens;
+  if (tokens) return tokens;
+  const ban = await findBanByToken(ctx.db, hashOf(refreshToken));
+  throw new Refusal(ban ? 'account_banned' : 'signed_out', ban);
 }

@@ -26,3 +26,10 @@ export function saveAgent(db: Queries, agent: Agent): Promise<void> {
       category = ${agent.category}, price_per_message_credits = ${agent.pricePerMessageCredits}
     WHERE id = ${agent.id}`);
 }
+
+export async function findOwnerOf(db: Queries, agentId: string): Promise<string | undefined> {
+  const agent = await db.first<Pick<Agent, 'ownerId'>>(
+    sql`SELECT owner_id FROM agents WHERE id = ${agentId}`,
+  );
+  return agent?.ownerId;
+}

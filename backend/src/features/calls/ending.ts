@@ -63,12 +63,17 @@ export function endingOf({ state }: StoredCall): Ending {
   return state === 'ringing' ? 'missed' : 'ended';
 }
 
+/** Call it holding the lock on this person's account. */
+export async function endCallOf(ctx: Context, tx: Transaction, userId: string): Promise<void> {
+  const [open] = await findOpenCalls(tx, [userId]);
+  const call = open && (await lockCall(tx, open.id));
+  if (call && !call.endedAt) await finishCall(ctx, tx, call.id, endingOf(call));
+}
+
 export function endCallBetween(ctx: Context, userId: string, otherId: string): Promise<void> {
   return ctx.db.transaction(async (tx) => {
     await lockPeople(tx, [userId, otherId]);
     const [open] = await findOpenCalls(tx, [userId]);
-    if (!open || !partiesOf(open).includes(otherId)) return;
-    const call = await lockCall(tx, open.id);
-    if (call && !call.endedAt) await finishCall(ctx, tx, call.id, endingOf(call));
+    if (open && partiesOf(open).includes(otherId)) await endCallOf(ctx, tx, userId);
   });
 }

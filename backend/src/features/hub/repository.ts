@@ -3,6 +3,7 @@ import { empty, sql, type Queries, type Sql, type Transaction } from '../../db/d
 import { isOfAge } from '../accounts/fragments';
 import { hasAnsweredIn } from '../agents/chats/repository';
 import { isTakenOver } from '../agents/replies/threadState';
+import { hasReported } from '../moderation/fragments';
 import { nameMatches, storedPerson, wordsMatch, type StoredPerson } from '../people/fragments';
 import { follows, visibleTo } from '../people/profileRepository';
 
@@ -17,6 +18,10 @@ interface Search {
 
 const fromAgents = sql`FROM agents agent JOIN users person ON person.id = agent.owner_id`;
 const isOpen = sql`agent.state = 'active' AND agent.open_to_chat`;
+
+function isShownTo(viewerId: string): Sql {
+  return sql`${visibleTo(viewerId)} AND NOT ${hasReported(viewerId, sql`agent.id`)}`;
+}
 
 function cardColumns(now: Date): Sql {
   return sql`
@@ -46,7 +51,7 @@ export function findListedAgents(
 ): Promise<(Stored<HubAgent> & { standing: number })[]> {
   return db.rows(sql`
     SELECT ${cardColumns(now)}, agent.standing ${fromAgents}
-    WHERE ${isOpen} AND ${isOfAge('person', now)} AND person.id <> ${viewerId} AND ${visibleTo(viewerId)}
+    WHERE ${isOpen} AND ${isOfAge('person', now)} AND person.id <> ${viewerId} AND ${isShownTo(viewerId)}
       ${category ? sql`AND ${isIn(category, viewerId)}` : empty}
       ${q ? sql`AND ${matches(q)}` : empty}
       ${after ? sql`AND (agent.standing, agent.id) < (${after[0]}, ${after[1]})` : empty}
@@ -68,7 +73,7 @@ export function findAgentDetails(
     ${fromAgents}
     LEFT JOIN conversations chat
       ON chat.kind = 'agent' AND chat.member_ids = ARRAY[person.id, ${viewerId}::uuid]
-    WHERE agent.id = ${agentId} AND agent.state <> 'draft' AND ${visibleTo(viewerId)}`);
+    WHERE agent.id = ${agentId} AND agent.state <> 'draft' AND ${isShownTo(viewerId)}`);
 }
 
 export async function saveRating(

@@ -1,6 +1,7 @@
 import { limits, type Conversation } from '@meanwhile/contract';
 import { empty, sql, type Queries, type Sql, type Transaction } from '../../db/database';
 import { threadStateColumns } from '../agents/replies/threadState';
+import { hasReported } from '../moderation/fragments';
 import {
   eitherBlocks,
   nameMatches,
@@ -8,7 +9,7 @@ import {
   wordsMatch,
   type StoredPerson,
 } from '../people/fragments';
-import { fromMessagesOf, isNews, lastSeqOf, messageJson } from './fragments';
+import { fromMessagesShownTo, isNews, lastSeqOf, messageJson } from './fragments';
 import type { StoredMessage } from './present';
 
 export type StoredConversation = Omit<Conversation, 'peer' | 'lastMessage'> & {
@@ -31,7 +32,7 @@ function conversationsOf(userId: string): Sql {
     SELECT conversation.id, conversation.kind, conversation.member_ids, ${storedPerson('peer')} AS peer,
       conversation.agent_id, (SELECT name FROM agents WHERE id = conversation.agent_id) AS agent_name,
       member.last_message_at, member.unread_count, member.read_seq,
-      (SELECT ${messageJson} ${fromMessagesOf(conversationId)} ORDER BY seq DESC LIMIT 1) AS last_message,
+      (SELECT ${messageJson} ${fromMessagesShownTo(userId, conversationId)} ORDER BY seq DESC LIMIT 1) AS last_message,
       CASE WHEN ${eitherBlocks(sql`member.user_id`, sql`peer.id`)} THEN 0 ELSE (
         SELECT read_seq FROM conversation_members
         WHERE conversation_id = ${conversationId} AND user_id = peer.id
@@ -51,6 +52,12 @@ export function findConversation(
   return db.first(sql`${conversationsOf(userId)} AND member.conversation_id = ${id}`);
 }
 
+/** One that is not listed can still be searched for, so that its messages can be reported after a block. */
+function isListedFor(userId: string): Sql {
+  const agentId = sql`(SELECT agent_id FROM conversations WHERE id = member.conversation_id)`;
+  return sql`(${eitherBlocks(userId, sql`member.peer_id`)} OR ${hasReported(userId, agentId)}) IS FALSE`;
+}
+
 function agentMatches(search: string): Sql {
   return sql`(
     SELECT ${wordsMatch(sql`' ' || folded_words`, search)} FROM agents WHERE id = conversation.agent_id)`;
@@ -64,7 +71,7 @@ export function findConversations(
 ): Promise<StoredConversation[]> {
   return db.rows(sql`
     ${conversationsOf(userId)} AND member.last_message_at IS NOT NULL
-    ${search ? sql`AND (${nameMatches('peer', search)} OR ${agentMatches(search)})` : empty}
+    AND ${search ? sql`(${nameMatches('peer', search)} OR ${agentMatches(search)})` : isListedFor(userId)}
     ${after ? sql`AND (member.last_message_at, member.conversation_id) < (${after[0]}, ${after[1]})` : empty}
     ORDER BY member.last_message_at DESC, member.conversation_id DESC
     LIMIT ${limits.pageSize + 1}`);
@@ -122,6 +129,10 @@ export function findMembership(
     WHERE conversation_id = ${conversationId} AND user_id = ${userId}`);
 }
 
+export function findMemberIds(db: Queries, id: string): Promise<{ memberIds: string[] }> {
+  return db.one(sql`SELECT member_ids FROM conversations WHERE id = ${id}`);
+}
+
 /** Whatever numbers, counts or deletes messages takes this lock first. */
 export async function lockConversations(
   tx: Transaction,
@@ -130,6 +141,18 @@ export async function lockConversations(
   const rows = await tx.rows<{ id: string; lastSeq: number }>(sql`
     SELECT id, last_seq FROM conversations WHERE id = ANY (${ids}) ORDER BY id FOR NO KEY UPDATE`);
   return new Map(rows.map(({ id, lastSeq }) => [id, lastSeq]));
+}
+
+function unreadAfter(seq: Sql): Sql {
+  return sql`(
+    SELECT count(*) ${fromMessagesShownTo(sql`member.user_id`, sql`member.conversation_id`)}
+    AND message.seq > ${seq} AND message.sender_id = member.peer_id AND ${isNews})`;
+}
+
+export function recountUnread(tx: Transaction, conversationId: string): Promise<void> {
+  return tx.run(sql`
+    UPDATE conversation_members member SET unread_count = ${unreadAfter(sql`member.read_seq`)}
+    WHERE conversation_id = ${conversationId} AND unread_count > 0`);
 }
 
 /** Undefined if the mark was already there or further on. */
@@ -141,9 +164,7 @@ export function advanceReadMark(
 ): Promise<{ seq: number; unreadCount: number } | undefined> {
   return tx.first(sql`
     UPDATE conversation_members member
-    SET read_seq = mark.seq, unread_count = (
-      SELECT count(*) ${fromMessagesOf(conversationId)}
-      AND message.seq > mark.seq AND message.sender_id = member.peer_id AND ${isNews})
+    SET read_seq = mark.seq, unread_count = ${unreadAfter(sql`mark.seq`)}
     FROM (SELECT least(${seq}::int, ${lastSeqOf(conversationId)}) AS seq) mark
     WHERE conversation_id = ${conversationId} AND user_id = ${userId} AND read_seq < mark.seq
     RETURNING mark.seq, unread_count`);
@@ -155,5 +176,6 @@ export function countUnreadConversations(
 ): Promise<{ conversations: number }> {
   return db.one(sql`
     SELECT count(*) AS conversations FROM ${membersWithActivePeers}
-    WHERE user_id = ${userId} AND last_message_at IS NOT NULL AND unread_count > 0`);
+    WHERE user_id = ${userId} AND last_message_at IS NOT NULL AND unread_count > 0
+      AND ${isListedFor(userId)}`);
 }

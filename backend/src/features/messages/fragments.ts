@@ -1,4 +1,5 @@
 import { sql, type Sql } from '../../db/database';
+import { hasReported } from '../moderation/fragments';
 
 /** A `StoredMessage` from the row aliased `message`. */
 export const messageJson = sql`json_build_object(
@@ -22,6 +23,11 @@ export function fromMessagesOf(conversationId: string | Sql): Sql {
   return sql`
     FROM messages message
     WHERE message.conversation_id = ${conversationId} AND message.deleted_at_seq IS NULL`;
+}
+
+/** The same, without those that this member has reported. */
+export function fromMessagesShownTo(member: string | Sql, conversationId: string | Sql): Sql {
+  return sql`${fromMessagesOf(conversationId)} AND NOT ${hasReported(member, sql`message.id`)}`;
 }
 
 export function lastSeqOf(conversationId: string | Sql): Sql {

@@ -23,12 +23,12 @@ export async function listMessages(
     lastSeen ? 'newer' : 'older',
     lastSeen?.seq,
   ];
-  const rows = await findMessages(db, conversationId, direction, seq);
+  const rows = await findMessages(db, userId, conversationId, direction, seq);
   const { items, nextCursor } = toPage(rows, limits.messagePageSize, (row) => [direction, row.seq]);
   const messages = items.map((stored) => presentMessage(ctx, stored));
   return {
     items: direction === 'older' ? messages.reverse() : messages,
     nextCursor,
-    deletedIds: lastSeen ? await findDeletedSince(db, lastSeen) : [],
+    deletedIds: lastSeen ? await findDeletedSince(db, userId, lastSeen) : [],
   };
 }

@@ -1,8 +1,9 @@
 import { limits, type Message } from '@meanwhile/contract';
 import { empty, sql, type Queries, type Transaction } from '../../db/database';
 import { isTakenOver } from '../agents/replies/threadState';
+import { reportedBy } from '../moderation/fragments';
 import { eitherBlocks } from '../people/fragments';
-import { fromMessagesOf, isNews, lastSeqOf, messageJson } from './fragments';
+import { fromMessagesShownTo, isNews, lastSeqOf, messageJson } from './fragments';
 import type { StoredMessage } from './present';
 
 export type NewMessage = Pick<
@@ -84,13 +85,14 @@ export type Direction = 'older' | 'newer';
 /** Nearest to `seq` first. */
 export async function findMessages(
   db: Queries,
+  userId: string,
   conversationId: string,
   direction: Direction,
   seq?: number,
 ): Promise<StoredMessage[]> {
   const [beyond, order] = direction === 'older' ? [sql`<`, sql`DESC`] : [sql`>`, sql`ASC`];
   const rows = await db.rows<{ message: StoredMessage }>(sql`
-    SELECT ${messageJson} AS message ${fromMessagesOf(conversationId)}
+    SELECT ${messageJson} AS message ${fromMessagesShownTo(userId, conversationId)}
     ${seq === undefined ? empty : sql`AND seq ${beyond} ${seq}`}
     ORDER BY seq ${order} LIMIT ${limits.messagePageSize + 1}`);
   return rows.map((row) => row.message);
@@ -123,13 +125,18 @@ export function releaseClientId(tx: Transaction, id: string): Promise<void> {
   return tx.run(sql`UPDATE messages SET client_id = gen_random_uuid() WHERE id = ${id}`);
 }
 
+/** With all that this member has reported there, which another of their phones may still show. */
 export async function findDeletedSince(
   db: Queries,
+  userId: string,
   { conversationId, seq }: MessagePlace,
 ): Promise<string[]> {
   const rows = await db.rows<{ id: string }>(sql`
     SELECT id FROM messages
-    WHERE conversation_id = ${conversationId} AND deleted_at_seq >= ${seq}`);
+    WHERE conversation_id = ${conversationId} AND deleted_at_seq >= ${seq}
+    UNION
+    SELECT id FROM unnest(${reportedBy(userId)}) reported (id)
+    WHERE (SELECT conversation_id FROM messages WHERE id = reported.id) = ${conversationId}`);
   return rows.map((row) => row.id);
 }
 
@@ -147,9 +154,6 @@ export function eraseMessage(
       UPDATE messages SET body = '', media = NULL, waveform = NULL, transcript = NULL,
         lat = NULL, lng = NULL, lang = NULL, call = NULL, deleted_at_seq = ${lastSeqOf(conversationId)}
       WHERE id = ${id} AND deleted_at_seq IS NULL
-    ), forgotten AS (DELETE FROM message_documents WHERE message_id = ${id})
-    UPDATE conversation_members SET unread_count = unread_count - 1
-    WHERE conversation_id = ${conversationId} AND EXISTS (
-      SELECT ${fromMessagesOf(conversationId)}
-      AND id = ${id} AND sender_id = peer_id AND seq > read_seq AND ${isNews})`);
+    )
+    DELETE FROM message_documents WHERE message_id = ${id}`);
 }

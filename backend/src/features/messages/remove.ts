@@ -2,7 +2,7 @@ import type { Transaction } from '../../db/database';
 import type { Context } from '../../server/context';
 import { deleteTranslations } from '../translation/service';
 import { releaseUploads } from '../uploads/service';
-import { lockConversations } from './conversationRepository';
+import { lockConversations, recountUnread } from './conversationRepository';
 import { eraseMessage, type MessagePlace } from './messageRepository';
 
 /** The one way out of a conversation. The caller has decided that the message may go. */
@@ -16,6 +16,7 @@ export async function removeMessage(
   await Promise.all([
     lockConversations(tx, [conversationId]),
     eraseMessage(tx, message),
+    recountUnread(tx, conversationId),
     deleteTranslations(tx, messageId),
     releaseUploads(ctx, tx, messageId),
   ]);

@@ -1,5 +1,6 @@
 import { raw, sql, type Sql } from '../../db/database';
 import { giftedText } from '../gifts/fragments';
+import { hasReported } from '../moderation/fragments';
 import { eitherBlocks } from '../people/fragments';
 import { visibleTo } from '../posts/fragments';
 
@@ -48,5 +49,6 @@ export function isShown(alias: string, now: Date): Sql {
     NOT ${row}.is_withdrawn
     AND (SELECT status = 'active' FROM users WHERE id = ${row}.actor_id)
     AND NOT ${eitherBlocks(sql`${row}.user_id`, sql`${row}.actor_id`)}
+    AND NOT ${hasReported(sql`${row}.user_id`, sql`${row}.actor_id`)}
     AND ${isSubjectVisible(row, now)})`;
 }

@@ -1,5 +1,6 @@
 import { limits, type FullProfile } from '@meanwhile/contract';
 import { sql, type Queries, type Sql } from '../../db/database';
+import { hasReported } from '../moderation/fragments';
 import { visibleOrBlurredTo, type Viewer } from '../posts/fragments';
 import { profileColumns, visibleTo, type StoredProfile } from './profileRepository';
 
@@ -29,7 +30,8 @@ export function findFullProfile(
         'followers', coalesce(tally.followers, 0),
         'following', coalesce(tally.following, 0)) AS counts,
       (SELECT json_build_object('id', agents.id, 'name', name, 'openToChat', open_to_chat)
-        FROM agents WHERE owner_id = person.id AND state = 'active') AS agent
+        FROM agents WHERE owner_id = person.id AND state = 'active'
+          AND NOT ${hasReported(viewer.id, sql`agents.id`)}) AS agent
     FROM users person LEFT JOIN follow_counts tally ON tally.user_id = person.id
     WHERE person.id = ${id} AND ${visibleTo(viewer.id)}`);
 }

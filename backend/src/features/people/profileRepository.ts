@@ -1,6 +1,7 @@
 import type { Profile } from '@meanwhile/contract';
 import { z } from 'zod';
 import { empty, join, sql, type Queries, type Sql } from '../../db/database';
+import { hasReported } from '../moderation/fragments';
 import { eitherBlocks, nameMatches, type StoredPerson, type UserRef } from './fragments';
 
 export type StoredProfile = Omit<Profile, 'avatarUrl'> & StoredPerson;
@@ -16,7 +17,8 @@ export function follows(follower: UserRef, followee: UserRef): Sql {
 
 /** This and `profileColumns` read the `users` row with the alias `person`. */
 export function visibleTo(viewerId: string): Sql {
-  return sql`person.status = 'active' AND NOT ${eitherBlocks(viewerId, personId)}`;
+  return sql`person.status = 'active' AND NOT ${eitherBlocks(viewerId, personId)}
+    AND NOT ${hasReported(viewerId, personId)}`;
 }
 
 export function profileColumns(viewerId: string): Sql {

@@ -1,4 +1,5 @@
 import { raw, sql, type Sql } from '../../db/database';
+import { hasReported } from '../moderation/fragments';
 import { closeness, eitherBlocks, type UserRef } from '../people/fragments';
 
 /** The injected clock's time, or a column that holds it. */
@@ -19,6 +20,7 @@ function reaches(viewer: UserRef, alias: string): Sql {
     AND (${author} = ${viewer} OR (
       ${viewer} <> ALL (${post}.hidden_from)
       AND NOT ${eitherBlocks(viewer, author)}
+      AND NOT ${hasReported(viewer, sql`${post}.id`, author)}
       AND (${post}.audience = 'public' OR ${post}.audience <= ${closeness(author, viewer)}))))`;
 }
 

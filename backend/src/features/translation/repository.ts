@@ -1,4 +1,5 @@
 import { sql, type Queries } from '../../db/database';
+import { hasReported } from '../moderation/fragments';
 
 export interface Translatable {
   conversationId: string;
@@ -18,7 +19,8 @@ export function findTranslatable(
       SELECT text FROM translations WHERE message_id = message.id AND language = lower(viewer.language)
     ) AS cached
     FROM messages message, users viewer
-    WHERE message.id = ${messageId} AND deleted_at_seq IS NULL AND viewer.id = ${viewerId}`);
+    WHERE message.id = ${messageId} AND deleted_at_seq IS NULL AND viewer.id = ${viewerId}
+      AND NOT ${hasReported(viewerId, sql`message.id`)}`);
 }
 
 /** Answers with the text that is kept, or with nothing if the message has been deleted meanwhile. */

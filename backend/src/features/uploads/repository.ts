@@ -56,6 +56,13 @@ export async function holdUploads(tx: Transaction, holds: Hold[]): Promise<void>
     ON CONFLICT DO NOTHING`);
 }
 
+/** Has a second holder keep all that the first has now. */
+export function copyHolds(tx: Transaction, fromId: string, toId: string): Promise<void> {
+  return tx.run(sql`
+    INSERT INTO upload_holds (holder_id, upload_id)
+    SELECT ${toId}, upload_id FROM upload_holds WHERE holder_id = ${fromId} FOR KEY SHARE`);
+}
+
 /** Answers with the uploads that were held. */
 export async function deleteHolds(tx: Transaction, holderIds: string[]): Promise<string[]> {
   const rows = await tx.rows<{ uploadId: string }>(sql`

@@ -1,4 +1,4 @@
 export { attachUploads, releaseUploads, requireOwnUpload } from './holding';
 export { presentMedia, type StoredMedia } from './media';
-export { findOwnUploads, holdUploads } from './repository';
+export { copyHolds, findOwnUploads, holdUploads } from './repository';
 export { storeUpload } from './storeUpload';

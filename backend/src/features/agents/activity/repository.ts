@@ -7,7 +7,7 @@ import {
 } from '@meanwhile/contract';
 import { empty, sql, type Queries, type Sql } from '../../../db/database';
 import { messageWords } from '../../messages/fragments';
-import { storedPerson, type StoredPerson } from '../../people/fragments';
+import { eitherBlocks, storedPerson, type StoredPerson } from '../../people/fragments';
 import { isTakenOver } from '../replies/threadState';
 import { byTrigger, fromTurns, fromUnanswered, venues } from '../venues';
 
@@ -17,6 +17,9 @@ export type StoredAction = Omit<AgentAction, 'person'> & {
 };
 
 const questionLines = 10;
+
+/** A block leaves the record of what was said, but nobody can be answered across it. */
+const needsOwner = sql`(needs_you AND NOT ${eitherBlocks(sql`wait.owner_id`, sql`wait.person_id`)})`;
 
 function isAnonymous(): Sql {
   return byTrigger((trigger) => sql`${venues[trigger].isAnonymous}::boolean`);
@@ -63,7 +66,8 @@ export async function findSources(db: Queries, knowledgeIds: string[]): Promise<
 
 function selectActions(ownerId: string): Sql {
   return sql`
-    SELECT wait.id, position, trigger, thread_id, source_id, output_message_id, silence, needs_you,
+    SELECT wait.id, position, trigger, thread_id, source_id, output_message_id, silence,
+      ${needsOwner} AS needs_you,
       wait.created_at, CASE WHEN NOT ${isAnonymous()} THEN ${storedPerson('person')} END AS person,
       (SELECT id FROM agents WHERE owner_id = ${ownerId}) AS agent_id,
       ${isTakenOver(sql`wait.owner_id`, sql`wait.thread_id`)} AS taken_over,
@@ -92,7 +96,7 @@ export function findActions(
 export function findActionsNeedingOwner(db: Queries, ownerId: string): Promise<StoredAction[]> {
   return db.rows(sql`
     ${selectActions(ownerId)} AND position = ANY (ARRAY(
-      SELECT max(position) ${fromActionsOf(ownerId)} AND needs_you
+      SELECT max(position) ${fromActionsOf(ownerId)} AND ${needsOwner}
       GROUP BY thread_id ORDER BY 1 DESC LIMIT ${limits.pageSize}))
     ORDER BY position DESC`);
 }
@@ -116,7 +120,7 @@ export function countActions(
   return db.one(sql`
     SELECT (${replies} AND position > agent.seen_position) AS answered,
       (${replies} AND created_at >= date_trunc('day', ${now}::timestamptz, owner.time_zone)) AS replies_today,
-      (SELECT count(DISTINCT thread_id) ${fromActionsOf(ownerId)} AND needs_you) AS threads_needing_you
+      (SELECT count(DISTINCT thread_id) ${fromActionsOf(ownerId)} AND ${needsOwner}) AS threads_needing_you
     FROM users owner JOIN agents agent ON agent.owner_id = owner.id WHERE owner.id = ${ownerId}`);
 }
 

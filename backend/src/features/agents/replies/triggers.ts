@@ -93,14 +93,24 @@ export function onOwnerTyping(ctx: Context, thread: Thread): Promise<void> {
   return markOwnerTyping(ctx.db, thread, shifted(ctx.clock.now(), timings.typingLastsMs));
 }
 
+/** For a message that these members no longer see. */
+export async function onMessageHidden(
+  ctx: Context,
+  tx: Transaction,
+  conversationId: string,
+  memberIds: string[],
+): Promise<void> {
+  for (const trigger of ['dm', 'hub_chat'] as const) {
+    await onWordsDeleted(ctx, tx, trigger, memberIds, sql`wait.thread_id = ${conversationId}`);
+  }
+}
+
 export async function onMessageDeleted(
   ctx: Context,
   tx: Transaction,
   { id, conversationId }: MessagePlace,
   memberIds: string[],
 ): Promise<void> {
-  for (const trigger of ['dm', 'hub_chat'] as const) {
-    await onWordsDeleted(ctx, tx, trigger, memberIds, sql`wait.thread_id = ${conversationId}`);
-  }
+  await onMessageHidden(ctx, tx, conversationId, memberIds);
   await refundReply(ctx, tx, id);
 }

@@ -65,6 +65,13 @@ export function findThreadOfWait(db: Queries, id: string): Promise<(Thread & Wai
   return db.first(sql`SELECT id, trigger, owner_id, thread_id FROM agent_waits WHERE id = ${id}`);
 }
 
+/** Whose Digital Selves owe this person a reply. */
+export async function findOwnersOwing(db: Queries, personId: string): Promise<string[]> {
+  const waits = await db.rows<{ ownerId: string }>(sql`
+    SELECT DISTINCT owner_id FROM agent_waits WHERE person_id = ${personId}`);
+  return waits.map(({ ownerId }) => ownerId);
+}
+
 export function findWait(
   tx: Transaction,
   { id, trigger }: WaitKey,

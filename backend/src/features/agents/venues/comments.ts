@@ -1,4 +1,5 @@
 import { sql } from '../../../db/database';
+import { hasReported } from '../../moderation/fragments';
 import { isMeantFor, visibleTo } from '../../posts/fragments';
 import { storeReply } from '../../posts/replies';
 import { lockRoot } from '../../posts/repository';
@@ -19,7 +20,8 @@ const isForWholeThread = sql`(
 const turns = sql`
   SELECT id, position AS seq, author_id AS sender_id, by_agent, text AS body, NULL AS transcript,
     coalesce(media -> 0 ->> 'kind', 'text') AS kind
-  ${fromThread} AND deleted_at IS NULL AND ${isForWholeThread} AND (
+  ${fromThread} AND deleted_at IS NULL AND ${isForWholeThread}
+  AND NOT ${hasReported(owner, sql`comment.id`)} AND (
     author_id IN (${owner}, ${person})
     OR (${isMeantFor(owner, 'comment')} AND ${isMeantFor(person, 'comment')}))`;
 

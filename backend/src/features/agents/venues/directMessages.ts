@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { sql } from '../../../db/database';
 import { appendMessage } from '../../messages/append';
 import { lockConversations } from '../../messages/conversations';
-import { fromMessagesOf, isSent, lastSeqOf } from '../../messages/fragments';
+import { fromMessagesShownTo, isSent, lastSeqOf } from '../../messages/fragments';
 import { closeness } from '../../people/fragments';
 import type { Venue } from './venue';
 
@@ -10,7 +10,7 @@ export const directMessages: Venue = {
   isSwitchedOn: sql`agent.auto_dm`,
   isInAudience: () => sql`
     agent.answers = 'public' OR agent.answers <= ${closeness(sql`wait.owner_id`, sql`wait.person_id`)}`,
-  turns: sql`SELECT message.* ${fromMessagesOf(sql`wait.thread_id`)} AND ${isSent}`,
+  turns: sql`SELECT message.* ${fromMessagesShownTo(sql`wait.owner_id`, sql`wait.thread_id`)} AND ${isSent}`,
   lastSeq: lastSeqOf(sql`wait.thread_id`),
   hourlyLimit: { replies: 30, per: 'thread', extraInCrisis: 1 },
   triesAgain: true,

@@ -1,11 +1,13 @@
 import { sql } from '../../../db/database';
+import { hasReported } from '../../moderation/fragments';
 import { lockHourlyLimit } from '../replies/locks';
 import type { Venue } from './venue';
 
 /** A greeting is a thread of its own, with one turn. */
 export const profileVisits: Venue = {
   isSwitchedOn: sql`agent.greeter`,
-  isInAudience: () => sql`wait.person_id <> wait.owner_id`,
+  isInAudience: () => sql`
+    wait.person_id <> wait.owner_id AND NOT ${hasReported(sql`wait.person_id`, sql`agent.id`)}`,
   turns: sql`
     SELECT id, 1 AS seq, owner_id AS sender_id, true AS by_agent, 'text' AS kind, text AS body,
       NULL AS transcript

@@ -1,0 +1,98 @@
+import {
+  limits,
+  type ModerationCase,
+  type NewReport,
+  type ReportTarget,
+} from '@meanwhile/contract';
+import { sql, type Queries, type Sql, type Transaction } from '../../db/database';
+import { storedPerson, type StoredPerson } from '../people/fragments';
+import { hasReported } from './fragments';
+import type { Evidence, StoredSnapshot } from './snapshots';
+
+export interface StoredCase extends Omit<ModerationCase, 'author' | 'snapshot' | 'actions'> {
+  position: number;
+  author: StoredPerson;
+  snapshot: StoredSnapshot;
+  isBanned: boolean;
+  isSuspended: boolean;
+}
+
+export async function isReportedBy(
+  db: Queries,
+  reporterId: string,
+  targetId: string,
+): Promise<boolean> {
+  return Boolean(
+    await db.first(sql`SELECT WHERE ${hasReported(reporterId, sql`${targetId}::uuid`)}`),
+  );
+}
+
+/** Answers with the target's open case, which is `newId` only if it had none. */
+export function ensureCase(
+  tx: Transaction,
+  newId: string,
+  { targetKind, targetId, authorId, snapshot }: ReportTarget & Evidence,
+  now: Date,
+): Promise<{ id: string }> {
+  return tx.one(sql`
+    INSERT INTO moderation_cases (id, target_kind, target_id, author_id, snapshot, created_at)
+    VALUES (${newId}, ${targetKind}, ${targetId}, ${authorId}, ${JSON.stringify(snapshot)}, ${now})
+    ON CONFLICT (target_id) WHERE state = 'open' DO UPDATE SET state = 'open'
+    RETURNING id`);
+}
+
+export function insertReport(
+  tx: Transaction,
+  report: NewReport & { reporterId: string; caseId: string },
+  now: Date,
+): Promise<void> {
+  const { reporterId, targetId, caseId, category, reason } = report;
+  return tx.run(sql`
+    INSERT INTO reports (reporter_id, target_id, case_id, category, reason, created_at)
+    VALUES (${reporterId}, ${targetId}, ${caseId}, ${category}, ${reason}, ${now})
+    ON CONFLICT DO NOTHING`);
+}
+
+/** Nobody reads or decides a case about themselves. */
+function openCasesFor(moderatorId: string): Sql {
+  return sql`
+    SELECT filed.id, filed.position, target_kind, target_id, snapshot, filed.created_at,
+      ${storedPerson('author')} AS author, author.status = 'banned' AS is_banned,
+      (SELECT state = 'suspended' FROM agents WHERE owner_id = author.id) AS is_suspended,
+      (SELECT count(*) FROM reports WHERE case_id = filed.id) AS count,
+      ARRAY(
+        SELECT json_build_object('category', category, 'reason', reason, 'createdAt', iso(created_at))
+        FROM reports WHERE case_id = filed.id ORDER BY position DESC LIMIT ${limits.pageSize}
+      ) AS reasons
+    FROM moderation_cases filed JOIN users author ON author.id = filed.author_id
+    WHERE filed.state = 'open' AND author.status <> 'deleted' AND author.id <> ${moderatorId}`;
+}
+
+export function findOpenCases(db: Queries, moderatorId: string, after = 0): Promise<StoredCase[]> {
+  return db.rows(sql`
+    ${openCasesFor(moderatorId)} AND filed.position > ${after}
+    ORDER BY filed.position LIMIT ${limits.pageSize + 1}`);
+}
+
+/** Locks its author too, so that a ban cannot follow a deletion. */
+export function lockOpenCase(
+  tx: Transaction,
+  moderatorId: string,
+  id: string,
+): Promise<StoredCase | undefined> {
+  return tx.first(sql`${openCasesFor(moderatorId)} AND filed.id = ${id} FOR NO KEY UPDATE`);
+}
+
+export function closeCase(
+  tx: Transaction,
+  id: string,
+  state: 'dismissed' | 'actioned',
+): Promise<void> {
+  return tx.run(
+    sql`UPDATE moderation_cases SET state = ${state}, snapshot = NULL WHERE id = ${id}`,
+  );
+}
+
+export function deleteReports(tx: Transaction, caseId: string): Promise<void> {
+  return tx.run(sql`DELETE FROM reports WHERE case_id = ${caseId}`);
+}
