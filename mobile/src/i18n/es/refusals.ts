@@ -15,6 +15,7 @@ export const refusals: Texts['refusals'] = {
   callee_only: 'Solo quien recibe la llamada puede hacer eso.',
   repost_not_public: 'Solo se pueden compartir los posts públicos.',
   story_not_kept: 'Las historias no se pueden compartir ni guardar.',
+  moderators_only: 'Solo el equipo de moderación puede hacer eso.',
   not_yours: 'Solo quien lo escribió puede hacer eso.',
   receipt_not_yours: 'Esa compra se hizo para otra cuenta.',
 
@@ -40,6 +41,7 @@ export const refusals: Texts['refusals'] = {
   under_age: 'Debes tener 13 años o más para usar Meanwhile.',
   adults_only: 'Debes tener 18 años o más para esto.',
   handle_invalid: 'Usa de 3 a 30 letras (sin tilde ni ñ), números o guiones bajos.',
+  handle_mismatch: 'Ese no es tu usuario.',
   name_missing: 'Escribe un nombre.',
   text_missing: 'Escribe algo primero.',
   text_too_long: 'Es demasiado largo. Acórtalo un poco.',
