@@ -4,11 +4,11 @@ export const self: Texts['self'] = {
   title: 'Yo',
   status: {
     headline: {
-      active: 'Tu Yo Digital está activo',
+      active: 'Yo Digital activo',
       quiet: 'Sin respuestas automáticas',
-      paused: 'Tu Yo Digital está en pausa',
+      paused: 'Yo Digital en pausa',
       draft: 'Conoce a tu Yo Digital',
-      suspended: 'Tu Yo Digital está suspendido',
+      suspended: 'Yo Digital suspendido',
     },
     word: {
       active: 'Activo',

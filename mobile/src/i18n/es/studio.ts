@@ -27,7 +27,7 @@ export const studio: Texts['studio'] = {
   audience: { public: 'Todos', followers: 'Seguidores', close_friends: 'Mejores amigos' },
   setup: {
     name: {
-      title: 'Conoce a tu Yo Digital',
+      title: 'Conoce a tu Yo\u00a0Digital',
       lead: 'Responde tus mensajes mientras no estás y nunca finge ser tú.',
     },
     tone: {
@@ -94,7 +94,7 @@ export const studio: Texts['studio'] = {
     emptyTitle: 'Aún sin notas ni archivos',
     empty: 'Hasta que añadas algo, te deja a ti todas las preguntas.',
     add: 'Añadir nota',
-    addFile: 'Añadir archivo',
+    addFile: 'Archivo',
     ideasTitle: 'Empieza con una idea',
     ideas: {
       week: {

@@ -31,7 +31,7 @@ type OpenSheet =
   { name: 'menu' | 'teach'; entry: ThreadEntry } | { name: 'delete'; entry: AgentAction };
 
 export function ActivityFeed({ agent }: { agent: Agent }): ReactElement {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const styles = useStyles();
   const reasonFor = useReason();
   const isOnline = useIsOnline();
@@ -101,6 +101,7 @@ export function ActivityFeed({ agent }: { agent: Agent }): ReactElement {
     <>
       <LegendList
         data={rows}
+        extraData={i18n.language}
         keyExtractor={(row) => row.key}
         renderItem={({ item }) => (
           <Stack gutter style={styles.row}>
