@@ -4,6 +4,7 @@ import { conversations } from './conversations';
 import { gifts } from './gifts';
 import { hub } from './hub';
 import { latestPosts } from './latestPosts';
+import { moderation } from './moderation';
 import { moments } from './moments';
 import { notifications } from './notifications';
 import { olderPosts } from './olderPosts';
@@ -26,6 +27,7 @@ const scenes = [
   ...moments,
   ...stories,
   ...gifts,
+  ...moderation,
 ];
 
 export async function seedIfEmpty(dependencies: SeedDependencies, db: Database): Promise<void> {

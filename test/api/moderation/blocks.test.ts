@@ -1,0 +1,129 @@
+import { randomUUID } from 'node:crypto';
+import { expect, test } from 'vitest';
+import { useServer } from '../../support/server';
+import { theWait } from '../../support/thread';
+import { endings, ring } from '../calls/steps';
+import { ask } from '../hub/steps';
+import { moment, on, post, react, reply } from '../posts/steps';
+import { readsShowing } from './steps';
+
+const app = useServer();
+
+/** Two people whose lives touch everywhere, with all the ways in which one can see or reach the other. */
+async function acquaintances() {
+  const [viewer, other, friend] = [
+    await app.owner(),
+    await app.owner({ greeter: true }),
+    await app.signUp(),
+  ];
+  for (const [follower, followee] of [
+    [viewer, other],
+    [other, viewer],
+    [other, friend],
+    [friend, other],
+  ]) {
+    await follower.call('follow', on(followee));
+  }
+  const [theirs, friends, agent, chat] = await Promise.all([
+    post(other),
+    post(friend),
+    other.call('getMyAgent'),
+    viewer.open(other),
+    post(other, { type: 'story' }),
+    moment(other),
+    viewer.buy(),
+  ]);
+  await Promise.all([
+    reply(other, friends),
+    react(friend, theirs, 'repost'),
+    react(viewer, theirs, 'save'),
+  ]);
+  const message = await other.send(chat, 'Can we meet?');
+  app.model.answer({ needsOwner: true });
+  await app.advance(theWait);
+
+  const search = { query: { q: other.user.handle } };
+  const gift = (targetKind, { id: targetId }) =>
+    viewer.call('sendGift', {
+      body: { clientId: randomUUID(), giftTypeId: 'heart', targetKind, targetId },
+    });
+  const reads = {
+    getProfile: on(other),
+    searchPeople: search,
+    listFollowers: on(friend),
+    listFollowing: on(friend),
+    getFeed: {},
+    getPost: on(theirs),
+    listReplies: on(friends),
+    listUserPosts: on(friend),
+    listSavedPosts: {},
+    listMoments: {},
+    listStories: {},
+    searchAgents: search,
+    getAgent: on(agent),
+    listConversations: {},
+    getAwaySummary: {},
+    listNotifications: {},
+    getGift: on(await gift('post', theirs)),
+    listTransactions: {},
+  };
+  const acts = {
+    message: () => viewer.send(chat, 'Hello'),
+    typing: () => viewer.emit('typing', { conversationId: chat.id }),
+    call: () => ring(viewer, other),
+    'gift to a post': () => gift('post', theirs),
+    'gift to a Digital Self': () => gift('agent', agent),
+    'Agent Chat': () => ask(viewer, agent),
+    rating: () => viewer.call('rateAgent', { ...on(agent), body: { stars: 1 } }),
+    reply: () => reply(viewer, theirs),
+    like: () => react(viewer, theirs, 'like'),
+    follow: () => viewer.call('follow', on(other)),
+    'close friend': () => viewer.call('addCloseFriend', on(other)),
+  };
+  return { viewer, other, chat, message, search, reads, acts };
+}
+
+const directions = [
+  ['the blocker', ({ viewer, other }) => viewer.call('block', on(other))],
+  ['the blocked', ({ viewer, other }) => other.call('block', on(viewer))],
+] as const;
+
+test.each(directions)(
+  '%s sees the other nowhere but in a search of old chats',
+  async (_, block) => {
+    const pair = await acquaintances();
+    const { viewer, other, message, search, reads } = pair;
+    expect(await readsShowing(viewer, other.id, reads)).toEqual(Object.keys(reads));
+    await block(pair);
+
+    expect(await readsShowing(viewer, other.id, reads)).toEqual([]);
+    expect(await viewer.call('countUnread')).toEqual({ conversations: 0 });
+    expect(await viewer.call('countUnreadNotifications')).toEqual({ count: 0 });
+    expect(await viewer.call('greet', on(other))).toEqual({ text: null });
+    await expect(viewer.call('translateMessage', on(message))).rejects.toMatchObject({
+      code: 'blocked',
+    });
+    expect((await viewer.call('listConversations', search)).items).toHaveLength(1);
+  },
+);
+
+test.each(directions)(
+  '%s cannot reach the other, and what was under way ends',
+  async (_, block) => {
+    const pair = await acquaintances();
+    const { viewer, other, chat, acts } = pair;
+    for (const act of Object.values(acts)) await act();
+    await other.emit('call:accept', { callId: (await other.call('getIncomingCall')).call.id });
+    const history = await viewer.messages(chat);
+    await block(pair);
+
+    expect(await endings(viewer)).toEqual(['ended']);
+    for (const [name, act] of Object.entries(acts)) {
+      await expect(act(), name).rejects.toMatchObject({
+        code: expect.stringMatching(/blocked|not_found/),
+      });
+    }
+    await app.advance(theWait);
+    expect(await viewer.messages(chat)).toEqual(history);
+  },
+);
