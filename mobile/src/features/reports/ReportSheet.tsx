@@ -8,6 +8,7 @@ import { FieldFrame } from '../../components/FieldFrame';
 import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
+import { spacing } from '../../theme/tokens';
 import { BlockAuthorRow } from './BlockAuthorRow';
 import { ReasonSheet } from './ReasonSheet';
 import { reportsApi } from './reportsApi';
@@ -59,7 +60,12 @@ export function ReportSheet({ subject, onClose }: Props): ReactElement {
         label={t('reports.question')}
         error={hasTried && !category ? t('reports.chooseOne') : undefined}
       >
-        <Row wrap gap="sm" role="radiogroup" aria-label={t('reports.question')}>
+        <Row
+          wrap
+          style={{ columnGap: spacing.sm }}
+          role="radiogroup"
+          aria-label={t('reports.question')}
+        >
           {reportCategory.options.map((option) => (
             <Chip
               key={option}

@@ -29,7 +29,7 @@ export const moderation = {
     dismiss: {
       label: 'Dismiss',
       title: 'Dismiss this case?',
-      message: 'Nothing is removed. It stays hidden from the people who reported it.',
+      message: 'The case closes and nothing is removed.',
       done: 'Dismissed',
     },
     remove: {

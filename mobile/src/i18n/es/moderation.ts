@@ -31,7 +31,7 @@ export const moderation: Texts['moderation'] = {
     dismiss: {
       label: 'Desestimar',
       title: '¿Desestimar este caso?',
-      message: 'No se retira nada. Seguirá oculto para quienes lo denunciaron.',
+      message: 'El caso se cierra y no se retira nada.',
       done: 'Caso desestimado',
     },
     remove: {
