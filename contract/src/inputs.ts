@@ -32,7 +32,11 @@ export function typedText(maxLength: number, tooLong: RefusalCode = 'text_too_lo
 }
 
 export const id = z.guid().toLowerCase();
-export const instant = z.iso.datetime();
+// PostgreSQL has no year 0, and reads only so many decimals.
+export const instant = z.iso
+  .datetime()
+  .regex(/^[1-9]/)
+  .max(30);
 
 /** From widest to narrowest. Also says how close one person is to another. */
 export const audience = z.enum(['public', 'followers', 'close_friends']);

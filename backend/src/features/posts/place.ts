@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { raw, sql, type Sql } from '../../db/database';
 
 /** The sort key of every list of posts: an instant, and a position that breaks ties. */
-export const place = z.tuple([instant.regex(/^[1-9]/), z.int()]);
+export const place = z.tuple([instant, z.int()]);
 export type Place = z.infer<typeof place>;
 
 /** The `Place` of the row with this alias. */
