@@ -83,7 +83,9 @@ export async function insertItem(
   const inserted = await db.one<Omit<KnowledgeItem, 'text'>>(sql`
     INSERT INTO knowledge_items (agent_id, client_id, kind, upload_id, action_id, title, search_title,
       is_title_from_text, text, search_text, audience, ends_on, tokens, created_at)
-    VALUES (${item.agentId}, ${item.clientId}, ${item.kind}, ${item.uploadId}, ${item.actionId},
+    VALUES (${item.agentId}, ${item.clientId}, ${item.kind}, ${item.uploadId},
+      (SELECT action.id FROM agent_actions action JOIN agents USING (owner_id)
+        WHERE action.id = ${item.actionId} AND agents.id = ${item.agentId}),
       ${item.title}, ${folded(item.title)}, ${item.isTitleFromText}, ${item.text}, ${item.searchText},
       ${item.audience}, ${item.endsOn}, ${item.tokens}, ${now})
     RETURNING ${detailColumns}`);
