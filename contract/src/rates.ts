@@ -31,6 +31,7 @@ export const allowances = {
   knowledge: { times: 300, minutes: 10, per: 'person' },
   calls: { times: 20, minutes: 5, per: 'person' },
   receipts: { times: 60, minutes: 1, per: 'person' },
+  reports: { times: 60, minutes: 10, per: 'person' },
   rehearsals: { times: 30, minutes: 10, per: 'person' },
   transcriptions: { times: 30, minutes: 10, per: 'person' },
 
@@ -50,6 +51,7 @@ const routeAllowances: Partial<Record<RouteName, AllowanceName>> = {
   addKnowledge: 'knowledge',
   updateKnowledge: 'knowledge',
   addPurchase: 'receipts',
+  report: 'reports',
   rehearse: 'rehearsals',
   transcribe: 'transcriptions',
 };
