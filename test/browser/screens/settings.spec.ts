@@ -1,4 +1,3 @@
-import { button } from '../support/chat';
 import { expect, shoot, test } from '../support/fixtures';
 import { heading, shown } from '../support/profile';
 import { goBack, nameOperator, openSettings, row, toggle } from '../support/settings';

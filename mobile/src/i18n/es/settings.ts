@@ -50,10 +50,10 @@ export const settings: Texts['settings'] = {
       needsYou: { title: 'Te necesita', hint: 'Tu Yo Digital pide ayuda' },
       missedCalls: { title: 'Llamadas perdidas', hint: 'De voz y de video' },
       replies: { title: 'Respuestas', hint: 'A lo que publicas o respondes' },
-      reactions: { title: 'Me gusta y republicaciones', hint: 'De lo que compartes' },
+      reactions: { title: 'Me gusta y compartidos', hint: 'De lo que publicas' },
       follows: { title: 'Nuevos seguidores', hint: 'Alguien empieza a seguirte' },
       gifts: { title: 'Regalos', hint: 'Alguien te envía uno' },
-      payouts: { title: 'Pagos', hint: 'Se envía o se devuelve uno' },
+      payouts: { title: 'Retiros', hint: 'Se envía o se devuelve uno' },
     },
   },
   language: {
@@ -142,7 +142,7 @@ export const settings: Texts['settings'] = {
         'Lo que queda no se reembolsa: {{credits, number}} para gastar y {{earnedCredits, number}} de ganancias.',
     },
     payout: {
-      title: 'El pago pendiente se liquida',
+      title: 'El retiro pendiente se liquida',
       text: 'Si solicitaste uno, se liquida antes de borrar nada.',
     },
     label: 'Escribe {{handle}} para confirmar',
