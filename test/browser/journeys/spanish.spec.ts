@@ -21,7 +21,7 @@ test('someone joins and chats on a Spanish phone, moves to English, and signs ou
   await field('Usuario').fill('maya');
   await button('Crear cuenta').click();
   await expect(alert).toHaveText('Alguien ya tiene ese usuario.');
-  await field('Usuario').fill('noor');
+  await field('Usuario').fill('noor_malik');
   const signedUp = phone.waitForResponse((answer) => answer.url().endsWith('/sign-up'));
   await button('Crear cuenta').click();
   const { user } = await (await signedUp).json();
