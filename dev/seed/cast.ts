@@ -7,7 +7,7 @@ export const cast = {
   omar: { displayName: 'Omar Haddad', age: 45, about: 'Teaches the oud' },
   greta: { displayName: 'Greta Lindqvist', age: 67, about: 'Doesn’t follow Maya' },
   sami: { displayName: 'Sami Torres', age: 15, about: 'A teenager' },
-  noor: { displayName: 'Noor Aziz', age: 34, about: 'A moderator' },
+  priya: { displayName: 'Priya Aziz', age: 34, about: 'A moderator' },
 };
 
 export type Handle = keyof typeof cast;

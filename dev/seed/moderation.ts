@@ -90,7 +90,7 @@ function opensCase({ handle, displayName, targetKind, commit, reports }: Offence
 }
 
 export const moderation = [
-  scene(daysAgo(29, '09:00'), ({ ctx, ids }) => saveRole(ctx.db, ids.noor, 'moderator')),
+  scene(daysAgo(29, '09:00'), ({ ctx, ids }) => saveRole(ctx.db, ids.priya, 'moderator')),
   scene(daysAgo(1, '09:40'), opensCase(scam)),
   scene(daysAgo(1, '13:25'), opensCase(insult)),
   scene(daysAgo(1, '18:35'), opensCase(impostor)),

@@ -14,7 +14,7 @@ const bios: Record<Handle, string> = {
   omar: 'I play and teach the oud. Slowly first.',
   greta: 'Retired librarian. I now keep dahlias in order instead.',
   sami: 'learning the oud. my cat is not a fan',
-  noor: 'I help keep Meanwhile a kind place. Otherwise found swimming in cold water.',
+  priya: 'I help keep Meanwhile a kind place. Otherwise found swimming in cold water.',
 };
 
 const follows: Record<Handle, Handle[]> = {
@@ -26,7 +26,7 @@ const follows: Record<Handle, Handle[]> = {
   omar: ['maya', 'theo', 'ines'],
   greta: ['kofi', 'yuna'],
   sami: ['omar'],
-  noor: [],
+  priya: [],
 };
 
 const closeFriends: Partial<Record<Handle, Handle[]>> = {

@@ -13,7 +13,7 @@ const firstPacks: Record<Handle, CreditPack['id']> = {
   omar: 'credits_1000',
   greta: 'credits_1000',
   sami: 'credits_50',
-  noor: 'credits_50',
+  priya: 'credits_50',
 };
 
 export async function buy(stage: Stage, who: Handle, packId: CreditPack['id']): Promise<void> {

@@ -62,7 +62,7 @@ const looks: Record<Handle, Look> = {
   omar: { ground: '#FFB79B', skin: '#DBA374', hair: '#33241F', top: '#2F4699', style: 'bearded' },
   greta: { ground: '#7FA8F0', skin: '#F7D0BA', hair: '#ECEDF5', top: '#4C8055', style: 'bun' },
   sami: { ground: '#DDEB8F', skin: '#C98858', hair: '#35211A', top: '#6C4BC2', style: 'beanie' },
-  noor: { ground: '#9FE3E0', skin: '#C08457', hair: '#261A1A', top: '#B5446E', style: 'bun' },
+  priya: { ground: '#9FE3E0', skin: '#C08457', hair: '#261A1A', top: '#B5446E', style: 'bun' },
 };
 
 const accessories: Partial<Record<Handle, string>> = { maya: earrings, greta: glasses };

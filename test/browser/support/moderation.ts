@@ -2,7 +2,7 @@ import { button } from './chat';
 import { expect, type Phone, type World } from './fixtures';
 import { heading } from './profile';
 
-export const moderator = 'noor';
+export const moderator = 'priya';
 export const scam = 'Double your credits overnight! Send me your sign-in code to claim.';
 export const banReason = 'You asked several people for their sign-in codes.';
 
