@@ -22,7 +22,7 @@ export const settings: Texts['settings'] = {
     question: '¿Desbloquear a {{name}}?',
     effect: 'Podrá volver a verte y escribirte, y tú también. Los seguimientos no se recuperan.',
     emptyTitle: 'No has bloqueado a nadie',
-    empty: 'Puedes bloquear a alguien desde su perfil, un chat o una publicación.',
+    empty: 'Puedes bloquear a alguien desde su perfil, un chat o un post.',
   },
   closeFriends: {
     title: 'Mejores amigos',
@@ -42,7 +42,7 @@ export const settings: Texts['settings'] = {
     lead: 'Elige qué avisos llegan a tu teléfono. Lo que desactives te seguirá esperando en la app.',
     groups: {
       conversations: 'Conversaciones',
-      posts: 'Publicaciones y personas',
+      posts: 'Posts y personas',
       money: 'Créditos',
     },
     topics: {
@@ -132,7 +132,7 @@ export const settings: Texts['settings'] = {
     lead: 'Tu sesión se cierra al instante en todas partes. No se puede deshacer.',
     content: {
       title: 'Tu contenido se borra',
-      text: 'Tu perfil, tus publicaciones y tus mensajes se ocultan ahora y se borran en un plazo de 30 días.',
+      text: 'Tu perfil, tus posts y tus mensajes se ocultan ahora y se borran en un plazo de 30 días.',
     },
     self: { title: 'Tu Yo Digital se detiene', text: 'También se borra todo lo que le enseñaste.' },
     credits: {
