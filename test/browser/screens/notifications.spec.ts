@@ -19,12 +19,7 @@ test('notifications', async ({ world, openPhone }) => {
   await shoot(phone, 'notifications');
   await phone.goOffline();
   await shoot(phone, 'notifications-offline');
-  // On a narrow phone the row is too far down to be drawn yet.
-  await phone.mouse.move(160, 400);
-  await expect(async () => {
-    await phone.mouse.wheel(0, 300);
-    await button(phone, /others followed you/).click({ timeout: 2000 });
-  }).toPass();
+  await button(phone, /others followed you/).click();
   await shoot(phone, 'notifications-followers');
 });
 
