@@ -40,7 +40,7 @@ test('a deleted reply leaves Activity, the chat, the preview and the phone', asy
 
   await chooseFor(phone, 'How much', /^Delete reply/);
   await button(phone, 'Delete').click();
-  await expect(entry(phone, 'How much')).toContainText('You deleted this reply.');
+  await expect(entry(phone, 'How much')).toContainText('This reply was deleted.');
   await expect(phone.getByText('30 euros')).toHaveCount(0);
   await expect.poll(stored).not.toContain('30 euros');
   const theo = await world.person('theo');

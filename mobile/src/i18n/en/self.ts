@@ -82,9 +82,9 @@ export const self = {
       hub_chat: 'This message was withdrawn.',
     },
     replyDeleted: {
-      dm: 'You deleted this reply.',
+      dm: 'This reply was deleted.',
       comment: 'This reply was deleted.',
-      hub_chat: 'You deleted this reply.',
+      hub_chat: 'This reply was deleted.',
       profile_visit: 'You deleted this greeting.',
     },
     replyLabel: 'Your Digital Self: {{reply}}',

@@ -84,9 +84,9 @@ export const self: Texts['self'] = {
       hub_chat: 'Este mensaje se retiró.',
     },
     replyDeleted: {
-      dm: 'Eliminaste esta respuesta.',
+      dm: 'Se eliminó esta respuesta.',
       comment: 'Esta respuesta se eliminó.',
-      hub_chat: 'Eliminaste esta respuesta.',
+      hub_chat: 'Se eliminó esta respuesta.',
       profile_visit: 'Eliminaste este saludo.',
     },
     replyLabel: 'Tu Yo Digital: {{reply}}',
