@@ -10,6 +10,7 @@ import { startServer, type RunningServer } from '@meanwhile/backend/src/server/s
 import type { AgentChanges, SignedIn } from '@meanwhile/contract';
 import { standInStores } from '@meanwhile/dev/server/standInStore';
 import { inject } from 'vitest';
+import { activeAgent } from './activeAgent';
 import { Caller } from './caller';
 import { FrozenClock } from './clock';
 import { createTestDatabase, type TestDatabase } from './database';
@@ -26,12 +27,6 @@ export interface TestAppOptions extends Partial<Omit<Dependencies, 'settings' | 
 }
 
 type Account = Partial<Parameters<typeof createAccount>[1]>;
-
-export const activeAgent: AgentChanges = {
-  persona: 'A potter who is warm and brief.',
-  toneSamples: ['hey! so glad you asked', 'ooh, good question', 'talk soon, take care'],
-  state: 'active',
-};
 
 /** The real server in this process, with all that it takes from outside in the test's hands. */
 export class TestApp {

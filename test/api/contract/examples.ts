@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { routes } from '@meanwhile/contract';
 import { standInReceipt } from '@meanwhile/dev/server/standInStore';
 import type { Input } from '../../support/caller';
-import { activeAgent } from '../../support/testApp';
+import { activeAgent } from '../../support/activeAgent';
 import type { Scene } from './scene';
 import type { Name } from './walk';
 
