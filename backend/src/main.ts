@@ -1,6 +1,7 @@
 import { second } from './adapters/clock';
 import { dependenciesFromEnvironment } from './config/dependencies';
 import { readEnvironment, SettingsError } from './config/environment';
+import { serveMetrics } from './server/metricsServer';
 import { startServer } from './server/startServer';
 
 const stopWithinMs = 20 * second;
@@ -11,7 +12,7 @@ function stopSignal(): Promise<NodeJS.Signals> {
 
 async function serveUntilStopped(): Promise<void> {
   const dependencies = dependenciesFromEnvironment(readEnvironment());
-  const { log } = dependencies;
+  const { log, metrics, settings } = dependencies;
   // Node would print the whole error, with any row or password that it carries.
   process.on('uncaughtException', (err) => {
     log.fatal({ err }, 'the server cannot go on');
@@ -20,13 +21,18 @@ async function serveUntilStopped(): Promise<void> {
 
   const server = await startServer(dependencies);
   const stopping = stopSignal();
-  log.info({ url: server.url }, 'listening');
+  const metricsUrl = metrics && (await serveMetrics(metrics, server));
+  log.info({ url: server.url, metricsUrl }, 'listening');
 
   log.info({ signal: await stopping }, 'stopping');
-  setTimeout(() => {
-    throw new Error('Requests were still open long after the signal to stop.');
-  }, stopWithinMs).unref();
+  setTimeout(
+    () => {
+      throw new Error('Requests were still open long after the signal to stop.');
+    },
+    (settings.drainMs ?? 0) + stopWithinMs,
+  ).unref();
   await server.stop();
+  log.info('stopped');
 }
 
 try {

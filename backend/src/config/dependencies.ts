@@ -3,7 +3,8 @@ import { systemClock } from '../adapters/clock';
 import type { Dependencies } from '../server/context';
 import { createRateLimiter } from '../server/rateLimiter';
 import { readSettings, wholeNumber, type Environment } from './environment';
-import { createLogger } from './logger';
+import { bufferedOutput, createLogger } from './logger';
+import { metricsFromEnvironment, metricsSettings } from './metrics';
 import { modelSettings, modelsFromEnvironment } from './models';
 import { senderSettings, sendersFromEnvironment } from './senders';
 import { serverFromEnvironment, serverSettings } from './server';
@@ -18,6 +19,7 @@ export const allSettings = z.object({
   ...senderSettings.shape,
   ...folderSettings.shape,
   ...storeSettings.shape,
+  ...metricsSettings.shape,
   RATE_LIMIT_FACTOR: wholeNumber(1, 1_000_000).default(1),
   LOG_LEVEL: z.enum(logLevels, `one of ${logLevels.join(', ')}`).default('info'),
 });
@@ -28,11 +30,14 @@ export function dependenciesFromEnvironment(env: Environment): Dependencies {
     allSettings.extend(storageSettings(env).shape),
     env,
   );
+  const metrics = metricsFromEnvironment(env);
+  const models = modelsFromEnvironment(env);
   return {
     settings: serverFromEnvironment(env),
     clock: systemClock,
-    log: createLogger(LOG_LEVEL),
-    models: modelsFromEnvironment(env),
+    log: createLogger(LOG_LEVEL, bufferedOutput()),
+    metrics,
+    models: metrics?.measure(models) ?? models,
     storage: storageFromEnvironment(env),
     ...sendersFromEnvironment(env),
     stores: storesFromEnvironment(env),

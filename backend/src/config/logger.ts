@@ -1,6 +1,12 @@
 import { APIError } from 'openai';
 import pg from 'pg';
-import { pino, type DestinationStream, type LevelWithSilent, type Logger } from 'pino';
+import {
+  destination as openDestination,
+  pino,
+  type DestinationStream,
+  type LevelWithSilent,
+  type Logger,
+} from 'pino';
 
 const safeFields = [
   'code',
@@ -33,6 +39,11 @@ function describeError(error: unknown, depth = 0): object {
     stack: stack.replace(message, '').match(/(?<=^ {4}at ).+/gm),
     cause: cause && depth < deepestCause ? describeError(cause, depth + 1) : undefined,
   };
+}
+
+/** Standard output, with many lines to a write. Only a killed process loses any: its last 100 ms. */
+export function bufferedOutput(): DestinationStream {
+  return openDestination({ sync: false, minLength: 4096, periodicFlush: 100 });
 }
 
 /** Writes JSON lines, by default to standard output. Log an error as `{err}`. */

@@ -8,6 +8,7 @@ import type { Storage } from '../adapters/storage/storage';
 import type { Stores } from '../adapters/stores/store';
 import type { Database } from '../db/database';
 import type { LiveEvents } from './liveEvents';
+import type { Metrics } from './metrics';
 import type { RateLimiter } from './rateLimiter';
 
 export interface ServerSettings {
@@ -23,6 +24,8 @@ export interface ServerSettings {
   secret: string;
   /** How many proxies stand in front of the server. */
   trustedProxies: number;
+  /** How long a server that is told to stop goes on serving, while it reports that it is not ready. */
+  drainMs?: number;
   /** How many replies this process writes at once. */
   modelConcurrency: number;
   /** Where people can write to the operator. */
@@ -37,6 +40,7 @@ export interface Dependencies {
   settings: ServerSettings;
   clock: Clock;
   log: Logger;
+  metrics?: Metrics;
   models: Models;
   storage: Storage;
   mail: Mail;

@@ -15,10 +15,10 @@ import express, {
   type Router,
 } from 'express';
 import helmet from 'helmet';
-import { sql } from '../db/database';
 import { mediaRouter } from '../features/uploads/mediaRouter';
 import type { Context } from './context';
 import { routeHandlers } from './features';
+import { mountHealth } from './health';
 import { identify } from './identify';
 import { networkOf } from './network';
 import { toRefusal } from './toRefusal';
@@ -93,10 +93,7 @@ export function mountRoutes(app: Express, ctx: Context, ahead?: Router): void {
   if (ahead) app.use(ahead);
   app.use(helmet(), countTraffic(ctx));
 
-  app.get('/health', async (_request, response) => {
-    await ctx.db.run(sql`SELECT 1`);
-    response.json({ status: 'ready' });
-  });
+  mountHealth(app, ctx);
   app.use('/media', mediaRouter(ctx));
 
   const json = express.json({ limit: limits.requestBytes });

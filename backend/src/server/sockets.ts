@@ -15,6 +15,7 @@ import type { Caller, SocketCaller } from './handlerTypes';
 import { identify } from './identify';
 import { networkOf } from './network';
 import { toRefusal } from './toRefusal';
+import { trafficOf } from './traffic';
 
 type AnyHandler = (ctx: Context, caller: SocketCaller, payload: unknown) => Promise<object>;
 
@@ -63,9 +64,13 @@ function welcome(ctx: Context, socket: Socket): void {
   authenticate(ctx, tokenOf(socket)).catch(() => socket.disconnect(true));
 
   socket.onAny(async (name: string, ...sent: unknown[]) => {
+    // Left unacknowledged, so the phone sends it again to the next server.
+    if (ctx.stopping.aborted) return;
+    trafficOf(ctx).begin();
     const result = await answer(ctx, caller, name, sent[0]);
     const acknowledge = sent.at(-1);
     if (typeof acknowledge === 'function') acknowledge(result);
+    trafficOf(ctx).end();
   });
   socket.emit('clock', { now: ctx.clock.now().toISOString() });
 }

@@ -87,6 +87,10 @@ async function deliver(
     return rewriteOrGiveUp(ctx, tx, wait);
   if (draft.text === null) return endWait(ctx, tx, wait, { silence: 'nothing_to_add' });
 
+  tx.afterCommit(() => {
+    const lateMs = ctx.clock.now().getTime() - Date.parse(wait.dueAt);
+    ctx.metrics?.replyLateness.observe({ trigger: wait.trigger }, Math.max(lateMs, 0) / second);
+  });
   return endWait(ctx, tx, wait, {
     outputMessageId: await venues[wait.trigger].store(ctx, tx, wait, draft.text),
     knowledgeIds: draft.knowledgeIds,
