@@ -94,6 +94,7 @@ const refusals = {
   server_error: [500, 'Something went wrong on our side. Please try again.'],
 
   code_not_sent: [502, 'We couldn’t send a code to that address. Try again, or use another.'],
+  storage_unavailable: [502, 'We can’t save files right now. Try again soon.'],
   store_unavailable: [502, 'We can’t check purchases with the store right now. Try again soon.'],
   translation_unavailable: [502, 'We couldn’t translate that right now. Try again soon.'],
   speech_unavailable: [502, 'We can’t turn speech into text right now. Try typing instead.'],

@@ -57,5 +57,12 @@ export const TRY_AGAIN_MS = 3000;
 
 /** Whether a queued write should wait and go again, since the server did not judge it. */
 export function mayPass(error: unknown): boolean {
-  return failedWith(error, 'unreachable', 'server_error', 'rate_limited', 'signed_out');
+  return failedWith(
+    error,
+    'unreachable',
+    'server_error',
+    'storage_unavailable',
+    'rate_limited',
+    'signed_out',
+  );
 }

@@ -47,13 +47,18 @@ async function store(ctx: Context, ownerId: string, prepared: Prepared): Promise
     await setTimer(tx, discardJob.kind, upload.id, shifted(now, unheldLifeMs));
     return upload.id;
   });
-  const content = freeSpentChunks();
-  await Promise.all([
-    pipeline(createReadStream(file), content),
-    ctx.storage.write(media.key, content, media.bytes),
-  ]);
-  if (thumbnail && media.thumbnailKey) {
-    await ctx.storage.write(media.thumbnailKey, Readable.from(thumbnail), thumbnail.length);
+  try {
+    const content = freeSpentChunks();
+    await Promise.all([
+      pipeline(createReadStream(file), content),
+      ctx.storage.write(media.key, content, media.bytes),
+    ]);
+    if (thumbnail && media.thumbnailKey) {
+      await ctx.storage.write(media.thumbnailKey, Readable.from(thumbnail), thumbnail.length);
+    }
+  } catch (err) {
+    ctx.log.error({ err }, 'storage refused a write');
+    throw new Refusal('storage_unavailable');
   }
   return { id, ...presentMedia(ctx, media) };
 }

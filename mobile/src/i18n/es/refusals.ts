@@ -85,6 +85,7 @@ export const refusals: Texts['refusals'] = {
   server_error: 'Algo falló de nuestro lado. Inténtalo de nuevo.',
 
   code_not_sent: 'No pudimos enviar un código a esa dirección. Inténtalo de nuevo o usa otra.',
+  storage_unavailable: 'Ahora no podemos guardar archivos. Inténtalo en un rato.',
   store_unavailable: 'Ahora no podemos verificar compras con la tienda. Inténtalo en un rato.',
   translation_unavailable: 'Ahora no pudimos traducirlo. Inténtalo en un rato.',
   speech_unavailable: 'Ahora no podemos pasar la voz a texto. Prueba a escribirlo.',
