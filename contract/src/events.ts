@@ -53,6 +53,8 @@ export type Acknowledgement<Name extends ClientEventName> =
 export interface ServerEvents extends CallServerEvents {
   /** On connecting, so that countdowns are right on a phone whose clock is not. */
   clock: { now: string };
+  /** Some may have been lost between servers. The phone catches up as it does on connecting. */
+  'events:missed': Record<string, never>;
   /** To both members, except the socket that sent it, which has the acknowledgement. */
   'message:new': Message;
   'message:deleted': { conversationId: string; messageId: string };

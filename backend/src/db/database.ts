@@ -17,6 +17,8 @@ export interface Queries {
 
 /** Statements run in the order of the calls, so `Promise.all` over several costs one round trip. */
 export interface Transaction extends Queries {
+  /** Sends a statement and waits for nothing, so it shares a round trip with what follows, even the commit. */
+  enqueue(query: Sql): void;
   afterCommit(effect: () => void): void;
 }
 
@@ -27,6 +29,7 @@ export interface Database extends Queries {
 }
 
 const deadlockDetected = '40P01';
+const connectionEnded = /^(08|57P)/;
 const deadlockRetries = 2;
 
 function queriesOn(client: pg.Pool | pg.PoolClient): Queries {
@@ -48,17 +51,26 @@ async function transact<Result>(
 ): Promise<Result> {
   const client = await pool.connect();
   const effects: (() => void)[] = [];
-  const tx: Transaction = { ...queriesOn(client), afterCommit: (effect) => effects.push(effect) };
+  const enqueued: Promise<unknown>[] = [];
+  let firstFailure: unknown;
+  const tx: Transaction = {
+    enqueue: (query) =>
+      enqueued.push(queryRows(client, query).catch((error: unknown) => (firstFailure ??= error))),
+    afterCommit: (effect) => effects.push(effect),
+    ...queriesOn(client),
+  };
   let result: Result;
   try {
     [, result] = await Promise.all([client.query('BEGIN'), work(tx)]);
-    await client.query('COMMIT');
+    // After a failed statement, PostgreSQL answers COMMIT by rolling back, and reports no error.
+    await Promise.all([...enqueued, client.query('COMMIT')]);
+    if (firstFailure) throw firstFailure;
   } catch (error) {
     await client.query('ROLLBACK').then(
       () => client.release(),
       (brokenConnection: Error) => client.release(brokenConnection),
     );
-    throw error;
+    throw firstFailure ?? error;
   }
   client.release();
   for (const effect of effects) effect();
@@ -88,6 +100,11 @@ export function openDatabase(url: string, poolSize: number, log: Logger): Databa
       }
     },
   };
+}
+
+/** After such an error of a statement, there is no telling whether it took effect. */
+export function isConnectionLost(error: Error): boolean {
+  return !(error instanceof pg.DatabaseError) || connectionEnded.test(error.code ?? '');
 }
 
 export function violates(error: unknown, constraint: string): boolean {

@@ -1,5 +1,6 @@
 import type { ServerEventName, ServerEvents } from '@meanwhile/contract';
 import type { Server } from 'socket.io';
+import type { Cluster } from './cluster';
 
 export interface LiveEvents {
   /** Reaches every connected phone of these people, on any server. Call it after the commit. */
@@ -9,14 +10,14 @@ export interface LiveEvents {
     payload: ServerEvents[Name],
     exceptSocketId?: string,
   ): void;
-  /** Whether any server that is still running holds this socket. */
+  /** Whether any server that is still running holds this socket. True while there is no telling. */
   hasSocket(socketId: string): Promise<boolean>;
   /** Closes the sockets of a person or of one session. */
   disconnect(userOrSessionId: string): void;
 }
 
 /** Each socket is in two rooms, named by its user's id and its session's. */
-export function createLiveEvents(io: Server): LiveEvents {
+export function createLiveEvents(io: Server, cluster: Cluster): LiveEvents {
   return {
     tell(userIds, name, payload, exceptSocketId) {
       // To Socket.IO, no room means everyone.
@@ -25,7 +26,11 @@ export function createLiveEvents(io: Server): LiveEvents {
           .except(exceptSocketId ?? [])
           .emit(name, payload);
     },
-    hasSocket: async (id) => (await io.in(id).fetchSockets()).length > 0,
-    disconnect: (id) => io.in(id).disconnectSockets(true),
+    hasSocket: async (id) => cluster.isOutOfTouch() || (await io.in(id).fetchSockets()).length > 0,
+    disconnect(id) {
+      // The adapter reaches even this server's own sockets through Redis, which may be away.
+      io.local.in(id).disconnectSockets(true);
+      io.in(id).disconnectSockets(true);
+    },
   };
 }

@@ -15,6 +15,11 @@ export function connectionListeners(listen: Listen): void {
   listen({ actionCreator: connected, effect: (_, { dispatch }) => dispatch(refetchOnScreen()) });
 
   listen({
+    actionCreator: serverEvent('events:missed'),
+    effect: (_, { dispatch }) => void dispatch(connected()),
+  });
+
+  listen({
     actionCreator: serverEvent('clock'),
     effect({ payload }, { dispatch }) {
       dispatch(clockCompared(Date.parse(payload.now) - Date.now()));

@@ -27,11 +27,13 @@ export function extendSession(db: Queries, sessionId: string, tokens: StoredToke
   return db.run(insertTokens(session, tokens));
 }
 
+const ofActiveUser = sql`JOIN users ON users.id = sessions.user_id AND users.status = 'active'`;
+
 const activeCallers = sql`
   SELECT sessions.user_id, sessions.id AS session_id
   FROM session_tokens
   JOIN sessions ON sessions.id = session_tokens.session_id
-  JOIN users ON users.id = sessions.user_id AND users.status = 'active'`;
+  ${ofActiveUser}`;
 
 export function findCaller(
   db: Queries,
@@ -40,6 +42,13 @@ export function findCaller(
 ): Promise<Caller | undefined> {
   return db.first(sql`
     ${activeCallers} WHERE access_hash = ${accessHash} AND access_expires_at > ${now}`);
+}
+
+/** Of these sessions, those that no sign-out, ban or deletion has ended. */
+export async function findOpenSessions(db: Queries, ids: string[]): Promise<Set<string>> {
+  const open = await db.rows<{ id: string }>(sql`
+    SELECT sessions.id FROM sessions ${ofActiveUser} WHERE sessions.id = ANY (${ids})`);
+  return new Set(open.map(({ id }) => id));
 }
 
 export function lockSession(

@@ -18,6 +18,8 @@ import {
 } from './sessionRepository';
 import { findBanByToken } from './standingRepository';
 
+export { findOpenSessions } from './sessionRepository';
+
 const accessLastsMs = 15 * minute;
 const idleSessionLastsMs = 90 * day;
 /** A replaced refresh token works this much longer, for a refresh sent twice or a lost answer. */
