@@ -13,7 +13,11 @@ export interface ProcessOptions {
   nodeArguments?: string[];
 }
 
-export type ServerProcess = ReturnType<typeof spawnServer> & { url: string; port: number };
+export type ServerProcess = ReturnType<typeof spawnServer> & {
+  url: string;
+  port: number;
+  metricsUrl?: string;
+};
 
 const keptOutputChunks = 5000;
 const listeningLine = /"url":"([^"]+)".*"msg":"listening"/;
@@ -79,5 +83,12 @@ export async function startServerProcess(
     });
     server.exit.then(({ output }) => reject(new Error(`The server ended:\n${output}`)), reject);
   });
-  return { ...server, url, port: Number(new URL(url).port) };
+  const metricsUrl = /"metricsUrl":"([^"]+)"/.exec(server.output())?.[1];
+  return { ...server, url, port: Number(new URL(url).port), metricsUrl };
+}
+
+/** What Prometheus would read from a server that was given `METRICS_PORT`. */
+export async function metricsOf({ metricsUrl }: ServerProcess): Promise<string> {
+  if (!metricsUrl) throw new Error('This server was started without METRICS_PORT.');
+  return (await fetch(metricsUrl)).text();
 }
