@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import OpenAI, { APIConnectionError, APIError } from 'openai';
 import { second } from '../clock';
 import { ModelFailure } from './modelFailure';
+import { transport } from './transport';
 
 export interface HostSettings {
   /** Ends in `/v1`. */
@@ -21,15 +22,6 @@ const pausesMs = [250, 1000];
 const longestPauseMs = 5 * second;
 
 function createClient({ url, key, timeoutMs }: HostSettings): OpenAI {
-  // The client adds keys and headers from OPENAI_* variables, which are meant for another host.
-  function ownHeaders(proposed: Headers): Headers {
-    const headers = new Headers(key ? { authorization: `Bearer ${key}` } : {});
-    for (const [name, value] of proposed) {
-      if (name === 'accept' || name === 'content-type') headers.set(name, value);
-    }
-    return headers;
-  }
-
   return new OpenAI({
     // Parsed first, because the client takes an empty address to mean OpenAI's own.
     baseURL: new URL(url).href,
@@ -37,8 +29,7 @@ function createClient({ url, key, timeoutMs }: HostSettings): OpenAI {
     timeout: timeoutMs,
     maxRetries: 0,
     logLevel: 'off',
-    fetch: (target, init) =>
-      fetch(target, { ...init, headers: ownHeaders(new Headers(init?.headers)) }),
+    fetch: transport(key),
   });
 }
 
