@@ -50,9 +50,9 @@ export class TestApp {
     return this.server.ctx;
   }
 
-  async start(): Promise<void> {
+  async start(templateUrl = inject('templateUrl')): Promise<void> {
     const { rateLimits, settings, ...replaced } = this.options;
-    this.database = await createTestDatabase(inject('templateUrl'));
+    this.database = await createTestDatabase(templateUrl);
     this.folder = await mkdtemp(path.join(tmpdir(), 'meanwhile-test-'));
     this.server = await startServer({
       settings: {
