@@ -17,10 +17,12 @@ CREATE TABLE conversation_members (
   read_seq integer NOT NULL DEFAULT 0,
   unread_count integer NOT NULL DEFAULT 0 CHECK (unread_count >= 0),
   last_message_at timestamptz,
+  -- Only the minute is indexed, so that further messages in that minute rewrite no index.
+  last_message_minute timestamptz
+    GENERATED ALWAYS AS (date_bin('1 minute', last_message_at, 'epoch')) STORED,
   PRIMARY KEY (conversation_id, user_id)
 ) WITH (fillfactor = 70);
-CREATE INDEX ON conversation_members (user_id, last_message_at, conversation_id)
-  WHERE last_message_at IS NOT NULL;
+CREATE INDEX ON conversation_members (user_id, last_message_minute);
 
 CREATE TABLE messages (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

@@ -11,7 +11,6 @@ CREATE TABLE erased_referrals (
 
 -- How the purge finds a person's rows.
 CREATE INDEX ON close_friends (friend_id);
-CREATE INDEX ON conversation_members (user_id);
 CREATE INDEX ON calls (conversation_id);
 CREATE INDEX ON greetings (owner_id);
 CREATE INDEX ON agent_actions (person_id);

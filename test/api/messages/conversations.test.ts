@@ -52,6 +52,19 @@ test('the list pages with nothing lost among conversations of one instant', asyn
   expect(listed.map(({ id }) => id).sort()).toEqual(chats.map(({ id }) => id).sort());
 });
 
+test('the list pages in order, within a minute and across minutes', async () => {
+  const maya = await app.signUp();
+  const chats = [];
+  for (let count = 0; count < 23; count++) {
+    chats.unshift(await writeTo(maya));
+    await app.advance(7000);
+  }
+
+  const first = await maya.call('listConversations');
+  const rest = await listOf(maya, { cursor: first.nextCursor });
+  expect([...first.items, ...rest]).toMatchObject(chats);
+});
+
 test('the list is searched by name or handle, and wildcards are plain text', async () => {
   const maya = await app.signUp();
   const ines = await writeTo(maya, { displayName: 'Ines Duarte', handle: 'clay_works' });

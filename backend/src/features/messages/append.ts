@@ -23,6 +23,8 @@ export interface Delivery {
   message: Message;
   recipientId: string;
   isAgentChat: boolean;
+  /** Sent by itself, it would neither start nor end anything for either Digital Self. */
+  onlyJoinsWait: boolean;
   isQuiet?: boolean;
 }
 
@@ -87,12 +89,18 @@ export async function appendMessages(
     const media = attachments.get(sent) ?? null;
     if (media instanceof Refusal) return media;
 
-    const { recipientId, lang, isAgentChat } = admission;
+    const { recipientId, lang, isAgentChat, onlyJoinsWait } = admission;
     const seq = (lastSeqs.get(sent.conversationId) ?? 0) + 1;
     const row = toStored(sent, { seq, createdAt, media, lang });
     const message = presentMessage(ctx, row);
     lastSeqs.set(sent.conversationId, seq);
-    accepted.set(identity, { message, recipientId, isAgentChat, isQuiet: sent.isQuiet });
+    accepted.set(identity, {
+      message,
+      recipientId,
+      isAgentChat,
+      onlyJoinsWait,
+      isQuiet: sent.isQuiet,
+    });
     rows.push(row);
     if (sent.uploadId) holds.push({ holderId: row.id, uploadId: sent.uploadId });
     tx.afterCommit(() =>
@@ -102,15 +110,13 @@ export async function appendMessages(
   });
 
   const deliveries = [...accepted.values()];
-  await Promise.all([
-    insertMessages(tx, rows),
-    holdUploads(tx, holds),
-    queueMessagePushes(
-      ctx,
-      tx,
-      deliveries.filter(({ isQuiet }) => !isQuiet),
-    ),
-  ]);
+  insertMessages(tx, rows);
+  queueMessagePushes(
+    ctx,
+    tx,
+    deliveries.filter(({ isQuiet }) => !isQuiet),
+  );
+  await holdUploads(tx, holds);
   return { outcomes, deliveries };
 }
 

@@ -9,7 +9,13 @@ import {
   wordsMatch,
   type StoredPerson,
 } from '../people/fragments';
-import { fromMessagesShownTo, isNews, lastSeqOf, messageJson } from './fragments';
+import {
+  fromMessagesInOrder,
+  fromMessagesShownTo,
+  isNews,
+  lastSeqOf,
+  messageJson,
+} from './fragments';
 import type { StoredMessage } from './present';
 
 export type StoredConversation = Omit<Conversation, 'peer' | 'lastMessage'> & {
@@ -32,7 +38,7 @@ function conversationsOf(userId: string): Sql {
     SELECT conversation.id, conversation.kind, conversation.member_ids, ${storedPerson('peer')} AS peer,
       conversation.agent_id, (SELECT name FROM agents WHERE id = conversation.agent_id) AS agent_name,
       member.last_message_at, member.unread_count, member.read_seq,
-      (SELECT ${messageJson} ${fromMessagesShownTo(userId, conversationId)} ORDER BY seq DESC LIMIT 1) AS last_message,
+      (SELECT ${messageJson} ${fromMessagesInOrder(userId, conversationId, sql`DESC`)} LIMIT 1) AS last_message,
       CASE WHEN ${eitherBlocks(sql`member.user_id`, sql`peer.id`)} THEN 0 ELSE (
         SELECT read_seq FROM conversation_members
         WHERE conversation_id = ${conversationId} AND user_id = peer.id
@@ -63,6 +69,12 @@ function agentMatches(search: string): Sql {
     SELECT ${wordsMatch(sql`' ' || folded_words`, search)} FROM agents WHERE id = conversation.agent_id)`;
 }
 
+function isListedAfter([lastMessageAt, id]: ListPosition): Sql {
+  return sql`
+    member.last_message_minute <= ${lastMessageAt}
+    AND (member.last_message_at, member.conversation_id) < (${lastMessageAt}, ${id})`;
+}
+
 export function findConversations(
   db: Queries,
   userId: string,
@@ -70,10 +82,10 @@ export function findConversations(
   after?: ListPosition,
 ): Promise<StoredConversation[]> {
   return db.rows(sql`
-    ${conversationsOf(userId)} AND member.last_message_at IS NOT NULL
+    ${conversationsOf(userId)} AND member.last_message_minute IS NOT NULL
     AND ${search ? sql`(${nameMatches('peer', search)} OR ${agentMatches(search)})` : isListedFor(userId)}
-    ${after ? sql`AND (member.last_message_at, member.conversation_id) < (${after[0]}, ${after[1]})` : empty}
-    ORDER BY member.last_message_at DESC, member.conversation_id DESC
+    ${after ? sql`AND ${isListedAfter(after)}` : empty}
+    ORDER BY member.last_message_minute DESC, member.last_message_at DESC, member.conversation_id DESC
     LIMIT ${limits.pageSize + 1}`);
 }
 
@@ -175,7 +187,9 @@ export function countUnreadConversations(
   userId: string,
 ): Promise<{ conversations: number }> {
   return db.one(sql`
-    SELECT count(*) AS conversations FROM ${membersWithActivePeers}
-    WHERE user_id = ${userId} AND last_message_at IS NOT NULL AND unread_count > 0
-      AND ${isListedFor(userId)}`);
+    SELECT count(*) AS conversations FROM (
+      SELECT FROM ${membersWithActivePeers}
+      WHERE user_id = ${userId} AND last_message_minute IS NOT NULL AND unread_count > 0
+        AND ${isListedFor(userId)}
+      LIMIT ${limits.countedUnread + 1}) counted`);
 }

@@ -1,9 +1,9 @@
 import { limits, type Message } from '@meanwhile/contract';
 import { empty, sql, type Queries, type Transaction } from '../../db/database';
-import { isTakenOver } from '../agents/replies/threadState';
-import { reportedBy } from '../moderation/fragments';
+import { isTakenOver, onlyJoinsWait } from '../agents/replies/threadState';
+import { reportedIn } from '../moderation/fragments';
 import { eitherBlocks } from '../people/fragments';
-import { fromMessagesShownTo, isNews, lastSeqOf, messageJson } from './fragments';
+import { fromMessagesInOrder, isNews, lastSeqOf, messageJson } from './fragments';
 import type { StoredMessage } from './present';
 
 export type NewMessage = Pick<
@@ -19,6 +19,7 @@ export interface Admission {
   isAgentChat: boolean;
   /** The sender is the visitor in an Agent Chat that its owner has not taken over. */
   reachesAgent: boolean;
+  onlyJoinsWait: boolean;
   /** What was stored the first time that this client id was sent. */
   earlier: StoredMessage | null;
   /** The language of the sender's account. */
@@ -32,6 +33,7 @@ export function findAdmissions(tx: Transaction, messages: NewMessage[]): Promise
         WHERE client_id = sent.client_id AND sender_id = sent.sender_id) AS earlier,
       chat.id IS NOT NULL AS is_agent_chat,
       (chat.owner_id = peer.id AND NOT ${isTakenOver(sql`peer.id`, sql`chat.id`)}) IS TRUE AS reaches_agent,
+      ${onlyJoinsWait(sql`sent.sender_id`, sql`peer.id`, sql`sent.conversation_id`)} AS only_joins_wait,
       (SELECT language FROM users WHERE id = sent.sender_id) AS lang
     FROM unnest(
       ${messages.map((message) => message.conversationId)}::uuid[],
@@ -52,9 +54,9 @@ export function findAdmissions(tx: Transaction, messages: NewMessage[]): Promise
 }
 
 /** Stores numbered messages, and brings their conversations and unread counts up to date. */
-export function insertMessages(tx: Transaction, messages: StoredMessage[]): Promise<void> {
+export function insertMessages(tx: Transaction, messages: StoredMessage[]): void {
   const conversationIds = sql`ARRAY(SELECT conversation_id FROM latest)`;
-  return tx.run(sql`
+  tx.enqueue(sql`
     WITH stored AS (
       INSERT INTO messages (id, client_id, conversation_id, seq, sender_id, by_agent, kind, body,
         media, waveform, lat, lng, lang, call, created_at)
@@ -91,10 +93,10 @@ export async function findMessages(
   seq?: number,
 ): Promise<StoredMessage[]> {
   const [beyond, order] = direction === 'older' ? [sql`<`, sql`DESC`] : [sql`>`, sql`ASC`];
+  const inRange = seq === undefined ? empty : sql`AND seq ${beyond} ${seq}`;
   const rows = await db.rows<{ message: StoredMessage }>(sql`
-    SELECT ${messageJson} AS message ${fromMessagesShownTo(userId, conversationId)}
-    ${seq === undefined ? empty : sql`AND seq ${beyond} ${seq}`}
-    ORDER BY seq ${order} LIMIT ${limits.messagePageSize + 1}`);
+    SELECT ${messageJson} AS message ${fromMessagesInOrder(userId, conversationId, order, inRange)}
+    LIMIT ${limits.messagePageSize + 1}`);
   return rows.map((row) => row.message);
 }
 
@@ -134,9 +136,7 @@ export async function findDeletedSince(
   const rows = await db.rows<{ id: string }>(sql`
     SELECT id FROM messages
     WHERE conversation_id = ${conversationId} AND deleted_at_seq >= ${seq}
-    UNION
-    SELECT id FROM unnest(${reportedBy(userId)}) reported (id)
-    WHERE (SELECT conversation_id FROM messages WHERE id = reported.id) = ${conversationId}`);
+    UNION ${reportedIn(userId, conversationId)}`);
   return rows.map((row) => row.id);
 }
 

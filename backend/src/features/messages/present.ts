@@ -7,5 +7,5 @@ export type StoredMessage = Omit<Message, 'media' | 'mediaUrl'> & { media: Store
 /** For the members of its conversation only, since it signs the links to its media. */
 export function presentMessage(ctx: Context, stored: StoredMessage): Message {
   const media = stored.media && presentMedia(ctx, stored.media);
-  return { ...stored, media, mediaUrl: media?.url ?? null };
+  return { mediaUrl: media?.url ?? null, ...stored, media };
 }

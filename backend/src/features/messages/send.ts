@@ -26,7 +26,8 @@ export async function sendMessage(
 ): Promise<Message> {
   // A sender always takes the same lane, which keeps their messages in order.
   const lane = lanesOf(ctx)[senderId < '8' ? 0 : 1];
-  const outcome = await lane({ ...outgoing, senderId, byAgent: false, socketId });
+  // On Node 20, adding fields after a spread is slow.
+  const outcome = await lane(Object.assign({}, outgoing, { senderId, byAgent: false, socketId }));
   if (outcome instanceof Refusal) throw outcome;
   return outcome;
 }

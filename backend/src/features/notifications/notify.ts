@@ -26,7 +26,7 @@ export async function notify(
     upsertNotifications(tx, notifications, ctx.clock.now()),
     markWithdrawn(tx, notifications, false),
   ]);
-  await queueNotificationPushes(ctx, tx, news);
+  queueNotificationPushes(ctx, tx, news);
   announceNotifications(ctx, tx, [...news, ...restored]);
 }
 

@@ -16,16 +16,42 @@ export function selectThreads(threads: Thread[]): Sql {
     ) AS thread (owner_id, thread_id)`;
 }
 
+function inThread(owner: Sql, thread: Sql): Sql {
+  return sql`owner_id = ${owner} AND thread_id = ${thread}`;
+}
+
 export function isTakenOver(owner: Sql, thread: Sql): Sql {
-  return sql`EXISTS (SELECT FROM takeovers WHERE owner_id = ${owner} AND thread_id = ${thread})`;
+  return sql`EXISTS (SELECT FROM takeovers WHERE ${inThread(owner, thread)})`;
+}
+
+function replyDueAt(owner: Sql, thread: Sql): Sql {
+  return sql`(SELECT min(due_at) FROM agent_waits WHERE ${inThread(owner, thread)})`;
+}
+
+function needsYou(owner: Sql, thread: Sql): Sql {
+  return sql`EXISTS (SELECT FROM agent_actions WHERE ${inThread(owner, thread)} AND needs_you)`;
+}
+
+/** Whether this person's next words would join a wait that has already started. */
+export function hasOpenWait(owner: Sql, thread: Sql, person: Sql): Sql {
+  return sql`((
+    SELECT true FROM agent_waits
+    WHERE ${inThread(owner, thread)} AND person_id = ${person} AND last_seq IS NULL) IS TRUE)`;
+}
+
+/**
+ * Whether a message would join the recipient's wait, with nothing of the sender's own to stand down.
+ * Read it under the thread's lock, without which no wait starts, closes or comes to need its owner.
+ */
+export function onlyJoinsWait(sender: Sql, recipient: Sql, thread: Sql): Sql {
+  return sql`(${hasOpenWait(recipient, thread, sender)}
+    AND ${replyDueAt(sender, thread)} IS NULL AND NOT ${needsYou(sender, thread)})`;
 }
 
 /** The columns of a `ThreadState`. */
 export function threadStateColumns(owner: Sql, thread: Sql): Sql {
-  const inThread = sql`owner_id = ${owner} AND thread_id = ${thread}`;
   return sql`
-    (SELECT min(due_at) FROM agent_waits WHERE ${inThread}) AS reply_due_at,
-    EXISTS (SELECT FROM agent_actions WHERE ${inThread} AND needs_you) AS needs_you,
+    ${replyDueAt(owner, thread)} AS reply_due_at, ${needsYou(owner, thread)} AS needs_you,
     ${isTakenOver(owner, thread)} AS taken_over`;
 }
 

@@ -45,15 +45,16 @@ export async function onPeopleWrote(
   const dueAt = shifted(now, timings.replyWaitMs);
 
   // Old waits end first: a message that follows the owner's in the same batch needs a new one.
-  const [, , started] = await Promise.all([
+  await Promise.all([
     lockAgents(tx, ownerIds, 'act'),
     endWaits(ctx, tx, trigger, sql`(wait.owner_id, wait.thread_id) IN (${answered})`, {
       silence: 'owner_answered',
     }),
-    insertWaits(tx, trigger, waits, now, dueAt),
+    insertWaits(tx, trigger, waits, now, dueAt).then((started) =>
+      announceThreads(ctx, tx, started),
+    ),
     clearNeedsYou(ctx, tx, answered),
   ]);
-  await announceThreads(ctx, tx, started);
 }
 
 /** Of these owners' waits that match `which`, ends those with nothing left to answer. */
@@ -76,14 +77,23 @@ function sendersThread({ message }: Delivery): Thread {
   return { ownerId: message.senderId, threadId: message.conversationId };
 }
 
+/** Conversations are kept whole, since one message may end the wait that the next would have joined. */
+function bearingOnWaits(deliveries: Delivery[]): Delivery[] {
+  const changing = deliveries.filter(({ onlyJoinsWait }) => !onlyJoinsWait);
+  const conversationIds = new Set(changing.map(({ message }) => message.conversationId));
+  return deliveries.filter(({ message }) => conversationIds.has(message.conversationId));
+}
+
 /** In an Agent Chat only a question that came with its fee starts a wait, so none starts here. */
 export async function onMessagesSent(
   ctx: Context,
   tx: Transaction,
   deliveries: Delivery[],
 ): Promise<void> {
-  const direct = deliveries.filter(({ isAgentChat }) => !isAgentChat);
-  const inAgentChats = deliveries.filter(({ isAgentChat }) => isAgentChat);
+  const bearing = bearingOnWaits(deliveries);
+  if (bearing.length === 0) return;
+  const direct = bearing.filter(({ isAgentChat }) => !isAgentChat);
+  const inAgentChats = bearing.filter(({ isAgentChat }) => isAgentChat);
   await onPeopleWrote(ctx, tx, 'dm', direct.map(sendersThread), firstUnanswered(direct));
   if (inAgentChats.length === 0) return;
   await onPeopleWrote(ctx, tx, 'hub_chat', inAgentChats.map(sendersThread), []);

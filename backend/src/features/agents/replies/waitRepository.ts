@@ -3,7 +3,7 @@ import { sql, type Queries, type Transaction } from '../../../db/database';
 import { setTimers } from '../../../jobs/timers';
 import { venues } from '../venues';
 import { reasonNotToAnswer } from './permission';
-import { selectThreads, type Thread } from './threadState';
+import { hasOpenWait, selectThreads, type Thread } from './threadState';
 
 export const replyTimerKind = 'agent_reply';
 
@@ -51,10 +51,7 @@ export function insertWaits(
         ${waits.map((wait) => wait.firstSeq)}::bigint[]
       ) AS wait (owner_id, thread_id, person_id, source_id, first_seq)
       WHERE CASE
-        WHEN (
-          SELECT true FROM agent_waits
-          WHERE ${inSameThread} AND person_id = wait.person_id AND last_seq IS NULL
-        ) THEN false
+        WHEN ${hasOpenWait(sql`wait.owner_id`, sql`wait.thread_id`, sql`wait.person_id`)} THEN false
         ELSE ${reasonNotToAnswer(trigger, now)} IS NULL END
       RETURNING *
     ), timed AS (${setTimers(replyTimerKind, sql`SELECT id, due_at FROM started`)})

@@ -17,12 +17,7 @@ interface Subject {
 }
 
 /** One statement, which writes nothing for someone who has no phone to push to. */
-async function queue(
-  ctx: Context,
-  tx: Transaction,
-  kind: string,
-  subjects: Subject[],
-): Promise<void> {
+function queue(ctx: Context, tx: Transaction, kind: string, subjects: Subject[]): void {
   if (!ctx.push || subjects.length === 0) return;
   const dueAt = shifted(ctx.clock.now(), pushDelayMs);
   const reachable = sql`
@@ -31,27 +26,23 @@ async function queue(
       ${subjects.map((subject) => subject.userId)}::uuid[]
     ) AS news (id, user_id)
     WHERE (SELECT true ${fromTokensOf(sql`news.user_id`)} LIMIT 1)`;
-  await tx.run(setTimers(kind, reachable));
+  tx.enqueue(setTimers(kind, reachable));
 }
 
 export function queueNotificationPushes(
   ctx: Context,
   tx: Transaction,
   notifications: Subject[],
-): Promise<void> {
-  return queue(ctx, tx, notificationPushKind, notifications);
+): void {
+  queue(ctx, tx, notificationPushKind, notifications);
 }
 
-export function queueMessagePushes(
-  ctx: Context,
-  tx: Transaction,
-  deliveries: Delivery[],
-): Promise<void> {
+export function queueMessagePushes(ctx: Context, tx: Transaction, deliveries: Delivery[]): void {
   const lastOfEachBurst = new Map(
     deliveries.map(({ message, recipientId }) => [
       message.conversationId + recipientId,
       { id: message.id, userId: recipientId },
     ]),
   );
-  return queue(ctx, tx, messagePushKind, [...lastOfEachBurst.values()]);
+  queue(ctx, tx, messagePushKind, [...lastOfEachBurst.values()]);
 }
