@@ -8,6 +8,7 @@ export const limits = {
   displayNameLength: 50,
   bioLength: 160,
   countedPosts: 999,
+  countedUnread: 99,
   searchLength: 100,
   messageLength: 4000,
   postLength: 2000,

@@ -154,7 +154,7 @@ export const messageRoutes = {
   countUnread: {
     method: 'GET',
     path: '/me/unread',
-    summary: 'How many conversations have unread messages.',
+    summary: 'How many conversations have unread messages. Counting stops at 100.',
     answer: z.object({ conversations: z.int() }),
   },
 } as const satisfies Routes;

@@ -71,7 +71,7 @@ export const notificationRoutes = {
   countUnreadNotifications: {
     method: 'GET',
     path: '/notifications/unread',
-    summary: 'How many groups hold something unread.',
+    summary: 'How many groups hold something unread. Counting stops at 100.',
     answer: z.object({ count: z.int() }),
   },
   markNotificationsRead: {

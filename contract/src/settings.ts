@@ -19,14 +19,14 @@ export const settingsRoutes = {
   listBlocked: {
     method: 'GET',
     path: '/me/blocks',
-    summary: 'The people whom you block, by handle.',
+    summary: 'The people whom you block, the latest first.',
     query: paging,
     answer: pageOf(person),
   },
   listCloseFriends: {
     method: 'GET',
     path: '/me/close-friends',
-    summary: 'Your close friends, by handle.',
+    summary: 'Your close friends, the latest first.',
     query: paging,
     answer: pageOf(profile),
   },

@@ -1,3 +1,4 @@
+import { limits } from '@meanwhile/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -5,7 +6,6 @@ import { makeStyles } from '../theme/makeStyles';
 import { FIXED_SHAPE_FONT_SCALE } from '../theme/tokens';
 import { Text } from './Text';
 
-const LARGEST_SHOWN = 99;
 const DIAMETER = 22;
 
 /** Draws nothing for zero. */
@@ -16,7 +16,9 @@ export function CountPill({ count }: { count: number }): ReactElement | null {
   return (
     <View style={styles.pill}>
       <Text variant="tag" tone="onAccent" maxFontSizeMultiplier={FIXED_SHAPE_FONT_SCALE}>
-        {count > LARGEST_SHOWN ? t('common.countOverflow', { limit: LARGEST_SHOWN }) : count}
+        {count > limits.countedUnread
+          ? t('common.countOverflow', { limit: limits.countedUnread })
+          : count}
       </Text>
     </View>
   );

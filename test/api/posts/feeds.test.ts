@@ -1,7 +1,7 @@
 import { hour } from '@meanwhile/backend/src/adapters/clock';
 import { sql } from '@meanwhile/backend/src/db/database';
 import { roundSize } from '@meanwhile/backend/src/features/feeds/candidateRepository';
-import { rowsAtOnce } from '@meanwhile/backend/src/features/feeds/timelineRepository';
+import { rowsAtOnce } from '@meanwhile/backend/src/features/feeds/sharing';
 import fc from 'fast-check';
 import { beforeEach, expect, test, vi } from 'vitest';
 import { useServer } from '../../support/server';
@@ -36,7 +36,7 @@ test('follows and posts at the same moment miss nothing', async () => {
   for (const reader of readers) expect(await feed(reader)).toHaveLength(readers.length);
 });
 
-test('a large audience and a long history are delivered in batches', async () => {
+test('a large audience and a long history are delivered and cleared in batches', async () => {
   const [author, reader] = await signUp(2);
   const { db } = app.ctx;
   const many = 2 * rowsAtOnce + 1;
@@ -58,6 +58,14 @@ test('a large audience and a long history are delivered in batches', async () =>
     SELECT count(*) FILTER (WHERE post_id = ${subject.id}) AS readers,
       count(*) FILTER (WHERE reader_id = ${reader.id}) AS posts FROM timelines`);
   expect(delivered).toEqual({ readers: many + 2, posts: many + 1 });
+
+  const rowsAfter = async (...calls) => {
+    for (const name of calls) await reader.call(name, on(author));
+    await app.settle();
+    return (await db.rows(sql`SELECT FROM timelines WHERE reader_id = ${reader.id}`)).length;
+  };
+  expect(await rowsAfter('unfollow', 'follow')).toBe(many + 1);
+  expect(await rowsAfter('unfollow')).toBe(0);
 });
 
 test('For you weighs recency, engagement and whom your people follow', async () => {

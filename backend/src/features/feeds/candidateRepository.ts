@@ -1,4 +1,5 @@
 import { raw, sql, type Queries, type Sql } from '../../db/database';
+import { walking } from '../lists/fragments';
 import { isBefore, placeOf, type Place } from '../posts/place';
 import { belongsInFlow, readerRow } from './fragments';
 import type { Candidate } from './ranking';
@@ -55,11 +56,12 @@ export function findCandidates(
   before?: Place,
 ): Promise<(Candidate & { isPick: boolean })[]> {
   const isInPool = pools[pool];
+  const unranked = walking(sql`
+    SELECT * FROM posts post WHERE ${isInPool} AND ${isBefore('post', before)} ${newestFirst}`);
   return db.rows(sql`
     WITH circle AS (${circleOf(readerId)}),
     newest AS (
-      SELECT ${columns} FROM ${readerRow(readerId, now)}, posts post
-      WHERE ${isInPool} AND ${isBefore('post', before)} AND (${belongsInFlow}) IS TRUE
+      SELECT ${columns} FROM ${readerRow(readerId, now)}, ${unranked} post WHERE ${belongsInFlow}
       ${newestFirst} LIMIT ${raw(String(roundSize))}
     ), picks AS (
       SELECT post.* FROM ${readerRow(readerId, now)},

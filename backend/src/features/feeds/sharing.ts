@@ -11,11 +11,20 @@ import {
   type Delivery,
 } from './timelineRepository';
 
-export { dropFromTimeline, endShares, unshare } from './timelineRepository';
+export { endShares, unshare } from './timelineRepository';
 
-/** Writes the first batch now, and leaves any more to a timer. */
-async function deliver(ctx: Context, tx: Transaction, delivery: Delivery): Promise<void> {
-  const rest = await deliverBatch(tx, delivery);
+/** A request writes enough for two pages, so that a long history or a large audience cannot slow it. */
+const rowsInRequest = 50;
+export const rowsAtOnce = 500;
+
+/** Writes one batch now, and leaves any more to a timer. */
+async function deliver(
+  ctx: Context,
+  tx: Transaction,
+  delivery: Delivery,
+  size = rowsInRequest,
+): Promise<void> {
+  const rest = await deliverBatch(tx, delivery, size);
   if (!rest) return;
   const { id } = await insertDelivery(tx, rest);
   await setTimer(tx, timelineJob.kind, id, ctx.clock.now());
@@ -28,7 +37,10 @@ export const timelineJob: Job = {
   run: (ctx, timer) =>
     ctx.db.transaction(async (tx) => {
       const taken = await takeDelivery(tx, timer.subjectId);
-      if (taken) await deliver(ctx, tx, taken.delivery);
+      if (!taken) return;
+      const { delivery } = taken;
+      if ('formerReaderId' in delivery) await lockShares(tx, delivery.sharerId, 'change');
+      await deliver(ctx, tx, delivery, rowsAtOnce);
     }),
 };
 
@@ -40,7 +52,7 @@ export async function share(
   postId: string,
 ): Promise<void> {
   await Promise.all([
-    lockShares(tx, sharerId, 'add'),
+    lockShares(tx, sharerId, 'change'),
     insertShare(tx, sharerId, postId, ctx.clock.now()),
   ]);
   await deliver(ctx, tx, { sharerId, postId });
@@ -55,4 +67,14 @@ export async function addToTimeline(
 ): Promise<void> {
   await lockShares(tx, sharerId, 'read');
   await deliver(ctx, tx, { sharerId, readerId });
+}
+
+/** Call it once the follow is deleted. Reads would pass over these rows anyway: this spares them the work. */
+export function dropFromTimeline(
+  ctx: Context,
+  tx: Transaction,
+  formerReaderId: string,
+  sharerId: string,
+): Promise<void> {
+  return deliver(ctx, tx, { sharerId, formerReaderId });
 }

@@ -1,4 +1,5 @@
 import { raw, sql, type Queries, type Sql, type Transaction } from '../../db/database';
+import { follows } from '../people/profileRepository';
 import { isBefore, placeOf, type Place } from '../posts/place';
 
 /** One share, to the sharer's followers. */
@@ -15,9 +16,15 @@ interface CatchUp {
   before?: Place;
 }
 
-export type Delivery = Spread | CatchUp;
+/** All of a person's shares, out of the timeline of a former follower. */
+interface Clearing {
+  sharerId: string;
+  formerReaderId: string;
+  before?: Place;
+}
 
-export const rowsAtOnce = 500;
+export type Delivery = Spread | CatchUp | Clearing;
+
 const lowestId = '00000000-0000-0000-0000-000000000000';
 
 /** Takes a FROM clause that has a `reader` and a `share`. */
@@ -29,41 +36,72 @@ function addToTimelines(from: Sql): Sql {
     WHERE NOT entry.sharer_ids @> excluded.sharer_ids`;
 }
 
-async function spread(db: Queries, delivery: Spread): Promise<Spread | undefined> {
+async function spread(db: Queries, delivery: Spread, size: number): Promise<Spread | undefined> {
   const { sharerId, postId, afterReaderId = lowestId } = delivery;
   const last = await db.first<{ id: string }>(sql`
     WITH batch AS (
       SELECT follower_id AS id FROM follows
       WHERE followee_id = ${sharerId} AND follower_id > ${afterReaderId}
-      ORDER BY follower_id LIMIT ${rowsAtOnce}
+      ORDER BY follower_id LIMIT ${size}
     ), added AS (${addToTimelines(sql`
       FROM (SELECT id FROM batch UNION SELECT ${sharerId}::uuid) reader, shares share
       WHERE share.post_id = ${postId} AND share.sharer_id = ${sharerId}`)})
-    SELECT id FROM batch ORDER BY id OFFSET ${rowsAtOnce - 1}`);
+    SELECT id FROM batch ORDER BY id OFFSET ${size - 1}`);
   return last && { ...delivery, afterReaderId: last.id };
 }
 
-async function catchUp(db: Queries, delivery: CatchUp): Promise<CatchUp | undefined> {
-  const { sharerId, readerId, before } = delivery;
+/** Runs `write` on the next `batch` of a person's shares, for as long as `isWanted` holds. */
+async function walkShares<Walk extends CatchUp | Clearing>(
+  db: Queries,
+  walk: Walk,
+  size: number,
+  isWanted: Sql,
+  write: Sql,
+): Promise<Walk | undefined> {
   const last = await db.first<{ place: Place }>(sql`
     WITH batch AS (
-      SELECT * FROM shares WHERE sharer_id = ${sharerId} AND ${isBefore('shares', before)}
-        AND EXISTS (SELECT FROM follows WHERE follower_id = ${readerId} AND followee_id = ${sharerId})
-      ORDER BY created_at DESC, position DESC LIMIT ${rowsAtOnce}
-    ), added AS (${addToTimelines(sql`FROM (SELECT ${readerId}::uuid AS id) reader, batch share`)})
+      SELECT * FROM shares
+      WHERE sharer_id = ${walk.sharerId} AND ${isBefore('shares', walk.before)} AND ${isWanted}
+      ORDER BY created_at DESC, position DESC LIMIT ${size}
+    ), written AS (${write})
     SELECT ${placeOf('batch')} AS place FROM batch
-    ORDER BY created_at DESC, position DESC OFFSET ${rowsAtOnce - 1}`);
-  return last && { ...delivery, before: last.place };
+    ORDER BY created_at DESC, position DESC OFFSET ${size - 1}`);
+  return last && { ...walk, before: last.place };
+}
+
+function catchUp(db: Queries, walk: CatchUp, size: number): Promise<CatchUp | undefined> {
+  const write = addToTimelines(sql`FROM (SELECT ${walk.readerId}::uuid AS id) reader, batch share`);
+  return walkShares(db, walk, size, follows(walk.readerId, walk.sharerId), write);
+}
+
+function clear(db: Queries, walk: Clearing, size: number): Promise<Clearing | undefined> {
+  const { formerReaderId, sharerId } = walk;
+  const write = sql`
+    DELETE FROM timelines
+    WHERE ctid = ANY (ARRAY(
+        SELECT (SELECT ctid FROM timelines WHERE post_id = batch.post_id AND reader_id = ${formerReaderId})
+        FROM batch))
+      AND reader_id <> ${sharerId} AND sharer_ids = ARRAY[${sharerId}::uuid]`;
+  return walkShares(db, walk, size, sql`NOT ${follows(formerReaderId, sharerId)}`, write);
 }
 
 /** Writes one batch, and answers with what is left. */
-export function deliverBatch(db: Queries, delivery: Delivery): Promise<Delivery | undefined> {
-  return 'postId' in delivery ? spread(db, delivery) : catchUp(db, delivery);
+export function deliverBatch(
+  db: Queries,
+  delivery: Delivery,
+  size: number,
+): Promise<Delivery | undefined> {
+  if ('postId' in delivery) return spread(db, delivery, size);
+  return 'readerId' in delivery ? catchUp(db, delivery, size) : clear(db, delivery, size);
 }
 
-/** Without it, a share and a follow that commit together would each miss the other. */
-export function lockShares(tx: Transaction, sharerId: string, to: 'add' | 'read'): Promise<void> {
-  const lock = raw(to === 'add' ? 'pg_advisory_xact_lock' : 'pg_advisory_xact_lock_shared');
+/** Without it, a follow and a share or a clearing that commit together would each miss the other. */
+export function lockShares(
+  tx: Transaction,
+  sharerId: string,
+  to: 'change' | 'read',
+): Promise<void> {
+  const lock = raw(to === 'change' ? 'pg_advisory_xact_lock' : 'pg_advisory_xact_lock_shared');
   return tx.run(sql`SELECT ${lock}(hashtextextended(${`shares of ${sharerId}`}, 0))`);
 }
 
@@ -83,14 +121,6 @@ export function unshare(db: Queries, sharerId: string, postId: string): Promise<
 
 export function endShares(db: Queries, postId: string): Promise<void> {
   return db.run(sql`DELETE FROM shares WHERE post_id = ${postId}`);
-}
-
-/** Reads would pass over these rows anyway. This spares them the work. */
-export function dropFromTimeline(db: Queries, readerId: string, sharerId: string): Promise<void> {
-  return db.run(sql`
-    DELETE FROM timelines
-    WHERE post_id = ANY (ARRAY(SELECT post_id FROM shares WHERE sharer_id = ${sharerId}))
-      AND reader_id = ${readerId} AND reader_id <> ${sharerId} AND sharer_ids = ARRAY[${sharerId}::uuid]`);
 }
 
 export function insertDelivery(db: Queries, delivery: Delivery): Promise<{ id: string }> {

@@ -3,6 +3,7 @@ import { empty, sql, type Queries, type Sql, type Transaction } from '../../db/d
 import { isOfAge } from '../accounts/fragments';
 import { hasAnsweredIn } from '../agents/chats/repository';
 import { isTakenOver } from '../agents/replies/threadState';
+import { firstMatches } from '../lists/fragments';
 import { hasReported } from '../moderation/fragments';
 import { nameMatches, storedPerson, wordsMatch, type StoredPerson } from '../people/fragments';
 import { follows, visibleTo } from '../people/profileRepository';
@@ -16,7 +17,6 @@ interface Search {
   after?: HubPosition;
 }
 
-const fromAgents = sql`FROM agents agent JOIN users person ON person.id = agent.owner_id`;
 const isOpen = sql`agent.state = 'active' AND agent.open_to_chat`;
 
 function isShownTo(viewerId: string): Sql {
@@ -37,10 +37,17 @@ function isIn(category: HubCategory, viewerId: string): Sql {
     : sql`agent.category = ${category}`;
 }
 
-function matches(query: string): Sql {
-  return sql`agent.owner_id IN (
-    SELECT owner_id FROM agents WHERE ${wordsMatch(sql`' ' || folded_words`, query)}
-    UNION SELECT id FROM users named WHERE ${nameMatches('named', query)})`;
+function agentMatches(query: string): Sql {
+  return wordsMatch(sql`' ' || agent.folded_words`, query);
+}
+
+function likelyOwners(viewerId: string, { q, category }: Search): Sql | undefined {
+  if (category === 'friends')
+    return sql`SELECT followee_id FROM follows WHERE follower_id = ${viewerId}`;
+  if (!q) return undefined;
+  return sql`
+    SELECT owner_id FROM agents agent WHERE ${agentMatches(q)}
+    UNION ALL SELECT id FROM users person WHERE ${nameMatches('person', q)}`;
 }
 
 export function findListedAgents(
@@ -49,13 +56,25 @@ export function findListedAgents(
   { q, category, after }: Search,
   now: Date,
 ): Promise<(Stored<HubAgent> & { standing: number })[]> {
+  const order = sql`agent.standing DESC, agent.id DESC`;
+  const owners = likelyOwners(viewerId, { q, category });
+  const page = firstMatches({
+    table: 'agents',
+    alias: 'agent',
+    range: sql`${isOpen} ${after ? sql`AND (agent.standing, agent.id) < (${after[0]}, ${after[1]})` : empty}`,
+    order,
+    isWanted: sql`(
+      SELECT ${q ? sql`(${agentMatches(q)} OR ${nameMatches('person', q)}) AND` : empty}
+        ${category ? sql`${isIn(category, viewerId)} AND` : empty}
+        ${isOfAge('person', now)} AND person.id <> ${viewerId} AND ${isShownTo(viewerId)}
+      FROM users person WHERE person.id = agent.owner_id)`,
+    narrowing: owners && sql`agent.owner_id = ANY (ARRAY(${owners}))`,
+    limit: limits.pageSize + 1,
+  });
   return db.rows(sql`
-    SELECT ${cardColumns(now)}, agent.standing ${fromAgents}
-    WHERE ${isOpen} AND ${isOfAge('person', now)} AND person.id <> ${viewerId} AND ${isShownTo(viewerId)}
-      ${category ? sql`AND ${isIn(category, viewerId)}` : empty}
-      ${q ? sql`AND ${matches(q)}` : empty}
-      ${after ? sql`AND (agent.standing, agent.id) < (${after[0]}, ${after[1]})` : empty}
-    ORDER BY agent.standing DESC, agent.id DESC LIMIT ${limits.pageSize + 1}`);
+    SELECT ${cardColumns(now)}, agent.standing
+    FROM (${page}) agent, LATERAL (SELECT * FROM users WHERE id = agent.owner_id LIMIT 1) person
+    ORDER BY ${order}`);
 }
 
 export function findAgentDetails(
@@ -70,7 +89,7 @@ export function findAgentDetails(
       person.id <> ${viewerId} AND (${isOpen} OR ${ownerAnswers}) AS is_available,
       ${hasAnsweredIn(sql`chat.id`)} AS can_rate,
       (SELECT stars FROM agent_ratings WHERE agent_id = agent.id AND user_id = ${viewerId}) AS your_rating
-    ${fromAgents}
+    FROM agents agent JOIN users person ON person.id = agent.owner_id
     LEFT JOIN conversations chat
       ON chat.kind = 'agent' AND chat.member_ids = ARRAY[person.id, ${viewerId}::uuid]
     WHERE agent.id = ${agentId} AND agent.state <> 'draft' AND ${isShownTo(viewerId)}`);

@@ -1,6 +1,7 @@
 import { limits, type Conversation } from '@meanwhile/contract';
 import { empty, sql, type Queries, type Sql, type Transaction } from '../../db/database';
 import { threadStateColumns } from '../agents/replies/threadState';
+import { walking } from '../lists/fragments';
 import { hasReported } from '../moderation/fragments';
 import {
   eitherBlocks,
@@ -29,10 +30,11 @@ export interface Membership {
   isBlocked: boolean;
 }
 
-const membersWithActivePeers = sql`
-  conversation_members member JOIN users peer ON peer.id = member.peer_id AND peer.status = 'active'`;
+function membersWithActivePeers(members = sql`conversation_members`): Sql {
+  return sql`${members} member JOIN users peer ON peer.id = member.peer_id AND peer.status = 'active'`;
+}
 
-function conversationsOf(userId: string): Sql {
+function conversationsOf(userId: string, members?: Sql): Sql {
   const conversationId = sql`member.conversation_id`;
   return sql`
     SELECT conversation.id, conversation.kind, conversation.member_ids, ${storedPerson('peer')} AS peer,
@@ -45,7 +47,7 @@ function conversationsOf(userId: string): Sql {
       ) END AS peer_read_seq,
       EXISTS (SELECT FROM blocks WHERE blocker_id = member.user_id AND blocked_id = peer.id) AS blocked_by_you,
       ${threadStateColumns(sql`member.user_id`, conversationId)}
-    FROM ${membersWithActivePeers}
+    FROM ${membersWithActivePeers(members)}
     JOIN conversations conversation ON conversation.id = ${conversationId}
     WHERE member.user_id = ${userId}`;
 }
@@ -81,12 +83,16 @@ export function findConversations(
   search: string,
   after?: ListPosition,
 ): Promise<StoredConversation[]> {
+  const latestFirst = sql`
+    ORDER BY member.last_message_minute DESC, member.last_message_at DESC, member.conversation_id DESC`;
+  const members = walking(sql`
+    SELECT * FROM conversation_members member
+    WHERE user_id = ${userId} AND last_message_minute IS NOT NULL
+    ${after ? sql`AND ${isListedAfter(after)}` : empty} ${latestFirst}`);
   return db.rows(sql`
-    ${conversationsOf(userId)} AND member.last_message_minute IS NOT NULL
+    ${conversationsOf(userId, members)}
     AND ${search ? sql`(${nameMatches('peer', search)} OR ${agentMatches(search)})` : isListedFor(userId)}
-    ${after ? sql`AND ${isListedAfter(after)}` : empty}
-    ORDER BY member.last_message_minute DESC, member.last_message_at DESC, member.conversation_id DESC
-    LIMIT ${limits.pageSize + 1}`);
+    ${latestFirst} LIMIT ${limits.pageSize + 1}`);
 }
 
 async function upsertConversation(
@@ -137,7 +143,7 @@ export function findMembership(
 ): Promise<Membership | undefined> {
   return db.first(sql`
     SELECT peer_id, ${eitherBlocks(userId, sql`peer_id`)} AS is_blocked
-    FROM ${membersWithActivePeers}
+    FROM ${membersWithActivePeers()}
     WHERE conversation_id = ${conversationId} AND user_id = ${userId}`);
 }
 
@@ -188,7 +194,7 @@ export function countUnreadConversations(
 ): Promise<{ conversations: number }> {
   return db.one(sql`
     SELECT count(*) AS conversations FROM (
-      SELECT FROM ${membersWithActivePeers}
+      SELECT FROM ${membersWithActivePeers()}
       WHERE user_id = ${userId} AND last_message_minute IS NOT NULL AND unread_count > 0
         AND ${isListedFor(userId)}
       LIMIT ${limits.countedUnread + 1}) counted`);

@@ -1,4 +1,5 @@
-import { sql, type Sql } from '../../db/database';
+import { empty, sql, type Sql } from '../../db/database';
+import { walking } from '../lists/fragments';
 import { hasReported } from '../moderation/fragments';
 
 /** A `StoredMessage` from the row aliased `message`. */
@@ -25,9 +26,26 @@ export function fromMessagesOf(conversationId: string | Sql): Sql {
     WHERE message.conversation_id = ${conversationId} AND message.deleted_at_seq IS NULL`;
 }
 
+function isShownTo(member: string | Sql): Sql {
+  return sql`NOT ${hasReported(member, sql`message.id`)}`;
+}
+
 /** The same, without those that this member has reported. */
 export function fromMessagesShownTo(member: string | Sql, conversationId: string | Sql): Sql {
-  return sql`${fromMessagesOf(conversationId)} AND NOT ${hasReported(member, sql`message.id`)}`;
+  return sql`${fromMessagesOf(conversationId)} AND ${isShownTo(member)}`;
+}
+
+/** The same in order, for a read that stops after the first few. */
+export function fromMessagesInOrder(
+  member: string,
+  conversationId: string | Sql,
+  order: Sql,
+  andInRange = empty,
+): Sql {
+  const all = walking(
+    sql`SELECT * ${fromMessagesOf(conversationId)} ${andInRange} ORDER BY seq ${order}`,
+  );
+  return sql`FROM ${all} message WHERE ${isShownTo(member)} ORDER BY seq ${order}`;
 }
 
 export function lastSeqOf(conversationId: string | Sql): Sql {

@@ -48,8 +48,9 @@ export function insertReport(
 ): Promise<void> {
   const { reporterId, targetId, caseId, category, reason } = report;
   return tx.run(sql`
-    INSERT INTO reports (reporter_id, target_id, case_id, category, reason, created_at)
-    VALUES (${reporterId}, ${targetId}, ${caseId}, ${category}, ${reason}, ${now})
+    INSERT INTO reports (reporter_id, target_id, case_id, category, reason, created_at, conversation_id)
+    VALUES (${reporterId}, ${targetId}, ${caseId}, ${category}, ${reason}, ${now},
+      (SELECT conversation_id FROM messages WHERE id = ${targetId}))
     ON CONFLICT DO NOTHING`);
 }
 

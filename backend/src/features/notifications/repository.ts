@@ -1,5 +1,6 @@
 import { limits, type NotificationGroup } from '@meanwhile/contract';
 import { empty, sql, type Queries, type Sql, type Transaction } from '../../db/database';
+import { walking } from '../lists/fragments';
 import { eitherBlocks, storedPerson, type StoredPerson } from '../people/fragments';
 import { isShown, quoteOf, rootOfSubject } from './fragments';
 import { ownKinds, toggleKinds, type NewNotification } from './kinds';
@@ -78,6 +79,10 @@ export function findGroups(
   now: Date,
   before?: number,
 ): Promise<StoredGroup[]> {
+  const newestFirst = walking(sql`
+    SELECT * FROM notifications
+    WHERE user_id = ${userId} ${before === undefined ? empty : sql`AND position < ${before}`}
+    ORDER BY position DESC`);
   const fromEarlier = sql`FROM notifications other WHERE ${inSameGroup(now)} AND other.position < latest.position`;
   return db.rows(sql`
     SELECT id, position, kind, subject_id, times, is_read, created_at, ${rootOfSubject('latest')},
@@ -88,11 +93,11 @@ export function findGroups(
         SELECT (SELECT ${storedPerson('users')} FROM users WHERE id = other.actor_id) ${fromEarlier}
         ORDER BY other.position DESC LIMIT ${limits.pageSize}
       ) AS others
-    FROM notifications latest
-    WHERE user_id = ${userId} AND ${isShown('latest', now)}
-      ${before === undefined ? empty : sql`AND position < ${before}`}
-      AND NOT EXISTS (
-        SELECT FROM notifications other WHERE ${inSameGroup(now)} AND other.position > latest.position)
+    FROM ${newestFirst} latest
+    WHERE ${isShown('latest', now)}
+      AND (
+        SELECT true FROM notifications other
+        WHERE ${inSameGroup(now)} AND other.position > latest.position LIMIT 1) IS NULL
     ORDER BY position DESC LIMIT ${limits.pageSize + 1}`);
 }
 
@@ -102,8 +107,10 @@ export function countUnreadGroups(
   now: Date,
 ): Promise<{ count: number }> {
   return db.one(sql`
-    SELECT count(DISTINCT (kind, subject_id, day)) FROM notifications told
-    WHERE user_id = ${userId} AND NOT is_read AND ${isShown('told', now)}`);
+    SELECT count(*) FROM (
+      SELECT DISTINCT kind, subject_id, day FROM notifications told
+      WHERE user_id = ${userId} AND NOT is_read AND ${isShown('told', now)}
+      ORDER BY kind, subject_id, day LIMIT ${limits.countedUnread + 1}) counted`);
 }
 
 export function markReadUpTo(tx: Transaction, userId: string, position: number): Promise<void> {

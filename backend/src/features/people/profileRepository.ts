@@ -1,6 +1,7 @@
 import type { Profile } from '@meanwhile/contract';
 import { z } from 'zod';
-import { empty, join, sql, type Queries, type Sql } from '../../db/database';
+import { join, sql, type Queries, type Sql } from '../../db/database';
+import { firstMatches } from '../lists/fragments';
 import { hasReported } from '../moderation/fragments';
 import { eitherBlocks, nameMatches, type StoredPerson, type UserRef } from './fragments';
 
@@ -11,8 +12,9 @@ type SearchKey = z.infer<typeof searchKey>;
 
 const personId = sql`person.id`;
 
+/** Not EXISTS, for which PostgreSQL may read all that a person follows. */
 export function follows(follower: UserRef, followee: UserRef): Sql {
-  return sql`EXISTS (SELECT FROM follows WHERE follower_id = ${follower} AND followee_id = ${followee})`;
+  return sql`((SELECT true FROM follows WHERE follower_id = ${follower} AND followee_id = ${followee}) IS NOT NULL)`;
 }
 
 /** This and `profileColumns` read the `users` row with the alias `person`. */
@@ -50,19 +52,30 @@ export function searchProfiles(
 ): Promise<(StoredProfile & SearchKey)[]> {
   const isExact = sql`person.handle = ${query.replace(/^@/, '').toLowerCase()}`;
   const isFollowed = follows(viewerId, personId);
+  const isNamed = query ? nameMatches('person', query) : undefined;
+  const amongFollowed = sql`
+    person.id = ANY (ARRAY(SELECT followee_id FROM follows WHERE follower_id = ${viewerId}))`;
   const tiers = [
-    isExact,
-    sql`NOT ${isExact} AND ${isFollowed}`,
-    sql`NOT ${isExact} AND NOT ${isFollowed}`,
+    { isInTier: isExact, narrowing: isExact },
+    // One or two letters match more people than anyone follows.
+    {
+      isInTier: sql`NOT ${isExact} AND ${isFollowed}`,
+      narrowing: query.length > 2 ? isNamed : amongFollowed,
+    },
+    { isInTier: sql`NOT ${isExact} AND NOT ${isFollowed}`, narrowing: isNamed },
   ];
-  const pages = tiers.map(
-    (isInTier, tier) => sql`(
-      SELECT ${tier}::int AS tier, id, handle, display_name, avatar_key FROM users person
-      WHERE ${tier >= after.tier} AND handle > ${tier === after.tier ? after.handle : ''}
-        AND ${isInTier} AND id <> ${viewerId} AND ${visibleTo(viewerId)}
-        ${query ? sql`AND ${nameMatches('person', query)}` : empty}
-      ORDER BY handle LIMIT ${limit})`,
-  );
+  const pages = tiers.map(({ isInTier, narrowing }, tier) => {
+    const page = firstMatches({
+      table: 'users',
+      alias: 'person',
+      range: sql`handle > ${tier === after.tier ? after.handle : ''}`,
+      order: sql`handle`,
+      isWanted: sql`${isNamed ?? sql`true`} AND ${isInTier} AND id <> ${viewerId} AND ${visibleTo(viewerId)}`,
+      narrowing,
+      limit,
+    });
+    return sql`SELECT ${tier}::int AS tier, * FROM (${page}) page WHERE ${tier >= after.tier}`;
+  });
   return db.rows(sql`
     SELECT tier, ${profileColumns(viewerId)} FROM (${join(pages, ' UNION ALL ')}) person
     ORDER BY tier, handle LIMIT ${limit}`);

@@ -1,19 +1,20 @@
 import { limits, type Page, type Person, type Profile } from '@meanwhile/contract';
+import { z } from 'zod';
 import { mapPage, readCursor, toPage } from '../../db/paging';
 import type { Context } from '../../server/context';
-import { presentPerson, type StoredPerson } from './fragments';
-import { searchKey } from './profileRepository';
+import { presentPerson } from './fragments';
 import { presentProfile } from './profiles';
-import { selectBlocked, selectCloseFriends } from './tieListRepository';
+import { selectBlocked, selectCloseFriends, type Tie } from './tieListRepository';
 
-const handleKey = searchKey.pick({ handle: true });
-
-async function pageByHandle<Row extends StoredPerson>(
+async function newestFirst<Row extends Tie>(
   cursor: string | undefined,
-  select: (limit: number, afterHandle: string) => Promise<Row[]>,
+  select: (limit: number, before: number) => Promise<Row[]>,
 ): Promise<Page<Row>> {
-  const rows = await select(limits.pageSize + 1, readCursor(handleKey, cursor)?.handle ?? '');
-  return toPage(rows, limits.pageSize, ({ handle }) => ({ handle }));
+  const rows = await select(
+    limits.pageSize + 1,
+    readCursor(z.int(), cursor) ?? Number.MAX_SAFE_INTEGER,
+  );
+  return toPage(rows, limits.pageSize, (row) => row.position);
 }
 
 export async function listBlocked(
@@ -21,7 +22,7 @@ export async function listBlocked(
   userId: string,
   cursor?: string,
 ): Promise<Page<Person>> {
-  const page = await pageByHandle(cursor, (...range) => selectBlocked(ctx.db, userId, ...range));
+  const page = await newestFirst(cursor, (...range) => selectBlocked(ctx.db, userId, ...range));
   return mapPage(page, (person) => presentPerson(ctx, person));
 }
 
@@ -30,7 +31,7 @@ export async function listCloseFriends(
   userId: string,
   cursor?: string,
 ): Promise<Page<Profile>> {
-  const page = await pageByHandle(cursor, (...range) =>
+  const page = await newestFirst(cursor, (...range) =>
     selectCloseFriends(ctx.db, userId, ...range),
   );
   return mapPage(page, (profile) => presentProfile(ctx, profile));

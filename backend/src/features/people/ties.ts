@@ -59,7 +59,7 @@ async function endFollow(
 ): Promise<void> {
   await Promise.all([
     deleteFollow(tx, followerId, followeeId),
-    dropFromTimeline(tx, followerId, followeeId),
+    dropFromTimeline(ctx, tx, followerId, followeeId),
     withdrawNotifications(ctx, tx, [followNotification(followerId, followeeId)]),
   ]);
 }

@@ -29,7 +29,7 @@ export function findRings(
       WHERE post.type = 'story' AND post.expires_at > ${readAt} AND ${belongsInFlow}
         AND post.author_id = ANY (
           ARRAY(SELECT followee_id FROM follows WHERE follower_id = ${readerId}) || ${reader})
-    ), begun AS (
+    ), begun AS MATERIALIZED (
       SELECT coalesce(${lastView}::bigint, max(seen), 0) AS last_view FROM live
     ), rings AS (
       SELECT author_id, last_view, max(position) AS latest,

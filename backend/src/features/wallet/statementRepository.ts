@@ -48,21 +48,21 @@ export function findLines(db: Queries, userId: string, before?: number): Promise
 /** A refund counts on the day of the fee that it undoes. Its rounding never takes a day below zero. */
 export function findEarningsDays(db: Queries, userId: string, now: Date): Promise<EarningsDay[]> {
   return db.rows(sql`
-    SELECT date,
-      coalesce(sum(line.credits) FILTER (WHERE line.kind = 'gift_received'), 0) AS from_gifts,
-      greatest(sum(line.credits + coalesce(reversal.credits, 0))
-        FILTER (WHERE line.kind = 'agent_earning'), 0) AS from_chats
-    FROM users
+    SELECT date, earned.* FROM users
     CROSS JOIN LATERAL (
       SELECT (${now}::timestamptz AT TIME ZONE time_zone)::date - back AS date
       FROM generate_series(0, ${earningsDays - 1}::int) back
     ) days
-    LEFT JOIN ledger line ON line.user_id = users.id AND NOT line.is_reversal
-      AND line.kind IN ('gift_received', 'agent_earning')
-      AND line.created_at >= date::timestamp AT TIME ZONE time_zone
-      AND line.created_at < (date + 1)::timestamp AT TIME ZONE time_zone
-    LEFT JOIN ledger reversal
-      ON reversal.cause_id = line.cause_id AND reversal.kind = line.kind AND reversal.is_reversal
-    WHERE users.id = ${userId}
-    GROUP BY date ORDER BY date`);
+    CROSS JOIN LATERAL (
+      SELECT coalesce(sum(line.credits) FILTER (WHERE line.kind = 'gift_received'), 0) AS from_gifts,
+        greatest(sum(line.credits + coalesce((
+          SELECT credits FROM ledger WHERE cause_id = line.cause_id AND kind = line.kind AND is_reversal), 0))
+          FILTER (WHERE line.kind = 'agent_earning'), 0) AS from_chats
+      FROM ledger line
+      WHERE line.user_id = users.id AND NOT line.is_reversal
+        AND line.kind IN ('gift_received', 'agent_earning')
+        AND line.created_at >= date::timestamp AT TIME ZONE time_zone
+        AND line.created_at < (date + 1)::timestamp AT TIME ZONE time_zone
+    ) earned
+    WHERE users.id = ${userId} ORDER BY date`);
 }

@@ -70,11 +70,14 @@ export async function listCommentThreads(
   ownerId: string,
   postId: string,
 ): Promise<RouteAnswer<'listCommentThreads'>> {
-  const underPost = sql`post.id = ${postId} AND post.author_id = ${ownerId} AND head.deleted_at IS NULL`;
+  const haveState = sql`ARRAY(
+    SELECT thread_id FROM agent_waits WHERE owner_id = ${ownerId} AND trigger = 'comment'
+    UNION SELECT thread_id FROM agent_actions WHERE owner_id = ${ownerId} AND trigger = 'comment' AND needs_you
+    UNION SELECT thread_id FROM takeovers WHERE owner_id = ${ownerId})`;
+  const underPost = sql`
+    head.id = known.id AND post.id = ${postId} AND post.author_id = ${ownerId} AND head.deleted_at IS NULL`;
   const threads = await ctx.db.rows<CommentThread>(sql`
-    SELECT * FROM (
-      SELECT thread_id, ${threadStateColumns(sql`thread.owner_id`, sql`thread.thread_id`)}
-      FROM (${selectCommentThreads(underPost)}) thread
-    ) state WHERE reply_due_at IS NOT NULL OR needs_you OR taken_over`);
+    SELECT thread_id, ${threadStateColumns(sql`thread.owner_id`, sql`thread.thread_id`)}
+    FROM unnest(${haveState}) known (id), LATERAL (${selectCommentThreads(underPost)} LIMIT 1) thread`);
   return { threads };
 }
