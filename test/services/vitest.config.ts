@@ -2,7 +2,7 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    include: ['test/services/*.test.ts'],
+    include: ['test/services/**/*.test.ts'],
     globalSetup: 'test/support/templateDatabase.ts',
     maxWorkers: 2,
     testTimeout: 60_000,

@@ -41,10 +41,10 @@ function isListening(port: number): Promise<boolean> {
 export async function startService(
   program: string,
   argumentsFor: (place: Place) => string[] | Promise<string[]>,
-  { env = {}, isReady = isListening } = {},
+  { env = {}, isReady = isListening, port = 0 } = {},
 ): Promise<Service> {
   const folder = await mkdtemp(path.join(tmpdir(), `meanwhile-${program}-`));
-  const place = { port: await freePort(), folder };
+  const place = { port: port || (await freePort()), folder };
   const child = spawn(program, await argumentsFor(place), {
     cwd: folder,
     env: { PATH: process.env.PATH, HOME: folder, ...env },
