@@ -20,10 +20,10 @@ export async function joinCluster(
   const { redisUrl } = dependencies.settings;
   let redis: Awaited<ReturnType<typeof shareEvents>> | undefined;
   const isOutOfTouch = (): boolean => redis?.pulse.isOutOfTouch ?? false;
-  const catchUp = startCatchUp(io, db, dependencies.log, isOutOfTouch);
   const catchUpEverywhere = (): void => (redis ? redis.pulse.skip() : catchUp.request());
 
   const releaseDatabase = await claimDatabase(dependencies, catchUpEverywhere);
+  const catchUp = startCatchUp(io, db, dependencies.log, isOutOfTouch);
   if (redisUrl) redis = await shareEvents(io, redisUrl, dependencies, catchUp.request);
   // A commit whose answer was lost has happened all the same, and its events never left.
   db.pool.on('release', (error) => error && isConnectionLost(error) && catchUpEverywhere());

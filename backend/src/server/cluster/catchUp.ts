@@ -1,4 +1,3 @@
-import { clearInterval, setInterval } from 'node:timers';
 import type { ServerEventName } from '@meanwhile/contract';
 import type { Logger } from 'pino';
 import type { Server } from 'socket.io';
@@ -53,7 +52,7 @@ export function startCatchUp(
     isBusy = true;
     await step().catch((err: unknown) => log.warn({ err }, 'phones cannot catch up yet'));
     isBusy = false;
-  }, second).unref();
+  }, second);
 
   return { request: () => void (isRequested = true), stop: () => clearInterval(stepping) };
 }
