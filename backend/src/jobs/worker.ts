@@ -31,7 +31,7 @@ interface Run {
   done: Promise<void>;
 }
 
-const pollMs = 100;
+const pollMs = 50;
 const retryMs = 10 * second;
 
 export function startWorker(ctx: Context, jobs: Job[]): Worker {

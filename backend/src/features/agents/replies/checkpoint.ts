@@ -7,7 +7,13 @@ import { venues } from '../venues';
 import { findReplyRequest } from './briefing';
 import { endWait } from './endWaits';
 import { lockAgents } from './locks';
-import { findThreadOfWait, findWait, type Wait } from './waitRepository';
+import type { Thread } from './threadState';
+import { findWait, type Wait, type WaitKey } from './waitRepository';
+
+/** A wait whose timer this process holds. */
+export interface Claim extends Thread, WaitKey {
+  timer: Timer;
+}
 
 const longestTypingHoldMs = minute;
 
@@ -40,18 +46,16 @@ async function goesAhead(tx: Transaction, wait: Wait, now: Date): Promise<boolea
  */
 export function checkpoint<Result>(
   ctx: Context,
-  timer: Timer,
+  claim: Claim,
   step: (tx: Transaction, wait: Wait) => Promise<Result>,
 ): Promise<Result | Date | void> {
   return ctx.db.transaction(async (tx) => {
-    const thread = await findThreadOfWait(tx, timer.subjectId);
-    if (!thread) return;
     const now = ctx.clock.now();
     const [, , isOurs, wait] = await Promise.all([
-      venues[thread.trigger].lock(tx, thread),
-      lockAgents(tx, [thread.ownerId], 'act'),
-      stillHolds(tx, timer),
-      findWait(tx, thread, now),
+      venues[claim.trigger].lock(tx, claim),
+      lockAgents(tx, [claim.ownerId], 'act'),
+      stillHolds(tx, claim.timer),
+      findWait(tx, claim, now),
     ]);
     if (!isOurs || !wait) return;
 

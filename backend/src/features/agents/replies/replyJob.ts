@@ -1,7 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { minute, second, shifted } from '../../../adapters/clock';
 import type { Transaction } from '../../../db/database';
-import type { Timer } from '../../../jobs/timers';
 import type { Job } from '../../../jobs/worker';
 import type { Context } from '../../../server/context';
 import { referralByPhrase } from '../crisis/referral';
@@ -9,12 +8,13 @@ import { venues } from '../venues';
 import type { Draft, ReplyRequest } from '../writing/types';
 import { writeReply } from '../writing/writeReply';
 import { findReplyRequest } from './briefing';
-import { checkpoint } from './checkpoint';
+import { checkpoint, type Claim } from './checkpoint';
 import { endWait } from './endWaits';
 import { hearVoiceNotes } from './hearing';
 import {
   closeWait,
   countRewrite,
+  findThreadOfWait,
   markBeingWritten,
   markFailing,
   replyTimerKind,
@@ -30,7 +30,10 @@ export const replyJob: Job = {
   concurrency: (ctx) => ctx.settings.modelConcurrency,
 
   async run(ctx, timer, signal) {
-    const request = await takeIn(ctx, timer, signal);
+    const thread = await findThreadOfWait(ctx.db, timer.subjectId);
+    if (!thread) return;
+    const claim = { ...thread, timer };
+    const request = await takeIn(ctx, claim, signal);
     if (!request || request instanceof Date) return request;
 
     let draft: Draft;
@@ -39,25 +42,25 @@ export const replyJob: Job = {
     } catch (err) {
       signal.throwIfAborted();
       ctx.log.warn({ err }, 'the model gave no reply');
-      return checkpoint(ctx, timer, (tx, wait) => retryOrGiveUp(ctx, tx, wait));
+      return checkpoint(ctx, claim, (tx, wait) => retryOrGiveUp(ctx, tx, wait));
     }
-    return checkpoint(ctx, timer, (tx, wait) => deliver(ctx, tx, wait, request, draft));
+    return checkpoint(ctx, claim, (tx, wait) => deliver(ctx, tx, wait, request, draft));
   },
 };
 
 /** What there is to answer. Voice notes are listened to only once a reply is known to be allowed. */
 async function takeIn(
   ctx: Context,
-  timer: Timer,
+  claim: Claim,
   signal: AbortSignal,
 ): Promise<ReplyRequest | Date | void> {
   const read = (): Promise<ReplyRequest | Date | void> =>
-    checkpoint(ctx, timer, (tx, wait) => begin(ctx, tx, wait));
+    checkpoint(ctx, claim, (tx, wait) => begin(ctx, tx, wait));
   const request = await read();
   if (!request || request instanceof Date) return request;
   if (!request.unanswered.some((turn) => turn.unseen === 'voice note')) return request;
 
-  await hearVoiceNotes(ctx, timer.subjectId, signal);
+  await hearVoiceNotes(ctx, claim.id, signal);
   return read();
 }
 
