@@ -1,6 +1,7 @@
 import path from 'node:path';
 import type {} from '@meanwhile/dev/page/showLanguage';
 import type { Page } from '@playwright/test';
+import { expectAccessible } from './accessibility';
 
 const { SCREENS_LANGUAGE: language = '', SCREENS_WIDTH: width = '' } = process.env;
 const folder = path.join(import.meta.dirname, '../../../screens', language, width);
@@ -24,6 +25,7 @@ export async function shoot(phone: Page, name: string): Promise<void> {
     await phone.emulateMedia({ colorScheme });
     await phone.waitForTimeout(settleMs);
     await phone.screenshot({ path: path.join(folder, files[colorScheme]) });
+    if (!width && !language) await expectAccessible(phone, files[colorScheme]);
   }
   // The specs find controls by their English names.
   if (language) await showLanguage(phone, 'en');
