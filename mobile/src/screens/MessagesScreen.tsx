@@ -7,8 +7,8 @@ import { IconButton } from '../components/IconButton';
 import { Screen } from '../components/Screen';
 import { SearchField } from '../components/SearchField';
 import { Stack } from '../components/Stack';
+import { useSearch } from '../components/useSearch';
 import { ConversationList } from '../features/chat/list/ConversationList';
-import { useSearch } from '../features/people/useSearch';
 import { SelfStatusBar } from '../features/self/SelfStatusBar';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { useReason } from '../../api/useReason';
 import { useAppSelector } from '../../app/hooks';
 import { Notice } from '../../components/Notice';
+import { OnDark } from '../../theme/OnDark';
 import { spacing } from '../../theme/tokens';
-import { OnDark } from '../media/OnDark';
 import { AttachmentTile } from './AttachmentTile';
 import { selectAttachments } from './state/postDraft';
 

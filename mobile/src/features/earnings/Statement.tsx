@@ -10,11 +10,11 @@ import { useReason } from '../../api/useReason';
 import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
 import { rowEstimate } from '../../components/rowEstimate';
+import { RowsSkeleton } from '../../components/RowsSkeleton';
 import { SectionTitle } from '../../components/SectionTitle';
 import { Stack } from '../../components/Stack';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { sizes, spacing } from '../../theme/tokens';
-import { PeopleSkeleton } from '../people/PeopleSkeleton';
 import { useListTransactionsInfiniteQuery } from './earningsApi';
 import { Overview } from './Overview';
 import { TransactionRow } from './TransactionRow';
@@ -39,7 +39,7 @@ export function Statement(): ReactElement {
         </View>
       );
     }
-    if (list.isFetchingNextPage || (!lines && isOnline)) return <PeopleSkeleton rows={2} />;
+    if (list.isFetchingNextPage || (!lines && isOnline)) return <RowsSkeleton rows={2} />;
     if (lines?.length !== 0) return null;
     return (
       <EmptyState

@@ -3,6 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useToday } from '../../api/useToday';
 import { Chip } from '../../components/Chip';
 import { FieldBox } from '../../components/FieldBox';
 import { FieldFrame } from '../../components/FieldFrame';
@@ -10,7 +11,6 @@ import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
 import { Stack } from '../../components/Stack';
 import { useDevice } from '../../device/DeviceContext';
-import { useToday } from '../onboarding/useToday';
 import type { ItemFields } from './itemFields';
 
 /** Null is no end date, and empty is one that is still to be chosen. */

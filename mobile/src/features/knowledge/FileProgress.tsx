@@ -5,7 +5,7 @@ import { toPercent } from '../../components/progress';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Row } from '../../components/Row';
 import { RowSummary } from '../../components/RowSummary';
-import { TypingDots } from '../chat/thread/TypingDots';
+import { TypingDots } from '../../components/TypingDots';
 import { kindIcons } from './icons';
 
 export function FileProgress({ name, progress }: { name: string; progress: number }): ReactElement {

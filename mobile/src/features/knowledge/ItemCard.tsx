@@ -1,13 +1,13 @@
 import type { KnowledgeItem } from '@meanwhile/contract';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
+import { useToday } from '../../api/useToday';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { makeStyles } from '../../theme/makeStyles';
-import { useToday } from '../onboarding/useToday';
 import { kindIcons } from './icons';
 import { ItemTags } from './ItemTags';
 import { hasEnded } from './measures';

@@ -3,10 +3,10 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useToday } from '../../api/useToday';
 import { Row } from '../../components/Row';
 import { Tag } from '../../components/Tag';
 import { formatDate } from '../../i18n/dates';
-import { useToday } from '../onboarding/useToday';
 import { audienceIcons } from './icons';
 import { hasEnded } from './measures';
 

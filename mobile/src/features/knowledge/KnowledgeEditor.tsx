@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SearchField } from '../../components/SearchField';
 import { Stack } from '../../components/Stack';
-import { useSearch } from '../people/useSearch';
+import { useSearch } from '../../components/useSearch';
 import { AddKnowledge } from './AddKnowledge';
 import { EditItemSheet } from './EditItemSheet';
 import { ItemList } from './ItemList';

@@ -9,8 +9,8 @@ import { Row } from '../../components/Row';
 import { Stack } from '../../components/Stack';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
+import { useAgo } from '../../i18n/useAgo';
 import { PersonSummary } from '../people/PersonSummary';
-import { useAgo } from '../self/activity/useAgo';
 import { ReportedContent } from './ReportedContent';
 
 interface Props {

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EmptyState } from '../../components/EmptyState';
-import { PagedRows } from '../people/PagedRows';
+import { PagedRows } from '../../components/PagedRows';
 import { useWatching } from '../posts/replies/useWatching';
 import { CaseCard } from './CaseCard';
 import { DecisionSheet } from './DecisionSheet';

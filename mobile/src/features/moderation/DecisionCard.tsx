@@ -7,8 +7,8 @@ import { Card } from '../../components/Card';
 import { Row } from '../../components/Row';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
+import { useAgo } from '../../i18n/useAgo';
 import { PersonSummary } from '../people/PersonSummary';
-import { useAgo } from '../self/activity/useAgo';
 import { actionLooks } from './actionLooks';
 import { undoOf } from './undoOf';
 

@@ -2,12 +2,12 @@ import { ageOn, limits } from '@meanwhile/contract';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useToday } from '../../api/useToday';
 import { Button } from '../../components/Button';
 import { FieldBox } from '../../components/FieldBox';
 import { FieldFrame } from '../../components/FieldFrame';
 import { useDevice } from '../../device/DeviceContext';
 import { useSignUpForm } from './SignUpForm';
-import { useToday } from './useToday';
 
 interface Props {
   onOldEnough(): void;

@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EmptyState } from '../../components/EmptyState';
+import { PagedRows } from '../../components/PagedRows';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { PagedRows } from './PagedRows';
 import { peopleApi } from './peopleApi';
 import { PersonRow } from './PersonRow';
 

@@ -4,10 +4,10 @@ import { OfflineNotice } from '../../api/OfflineNotice';
 import { SearchField } from '../../components/SearchField';
 import { SectionTitle } from '../../components/SectionTitle';
 import { Stack } from '../../components/Stack';
+import { useSearch } from '../../components/useSearch';
 import { PersonRow } from './PersonRow';
 import { SearchResults } from './SearchResults';
 import { Suggestions } from './Suggestions';
-import { useSearch } from './useSearch';
 
 interface Props {
   /** For choosing whom to write to. Until something is typed, the people you follow come first. */

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EmptyState } from '../../components/EmptyState';
-import { PagedRows } from './PagedRows';
+import { PagedRows } from '../../components/PagedRows';
 import { peopleApi } from './peopleApi';
 
 interface Props {

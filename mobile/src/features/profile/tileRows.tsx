@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Row } from '../../components/Row';
 import { Skeleton } from '../../components/Skeleton';
-import { TALL_SHAPE } from '../camera/TallFrame';
+import { TALL_SHAPE } from '../media/TallFrame';
 import type { Rows } from '../posts/list/EntryList';
 import type { Entry } from '../posts/state/readPosts';
 

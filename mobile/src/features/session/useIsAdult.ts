@@ -1,5 +1,5 @@
 import { ageOn, limits } from '@meanwhile/contract';
-import { useToday } from '../onboarding/useToday';
+import { useToday } from '../../api/useToday';
 import { useMe } from './useMe';
 
 export function useIsAdult(): boolean {

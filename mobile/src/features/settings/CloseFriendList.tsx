@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EmptyState } from '../../components/EmptyState';
-import { PagedRows } from '../people/PagedRows';
+import { PagedRows } from '../../components/PagedRows';
 import { peopleApi } from '../people/peopleApi';
 import { FriendChoice } from './FriendChoice';
 

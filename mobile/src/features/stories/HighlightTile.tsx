@@ -6,7 +6,7 @@ import { Tappable } from '../../components/Tappable';
 import { formatDate, MINUTE_MS } from '../../i18n/dates';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { makeStyles } from '../../theme/makeStyles';
-import { OnDark } from '../media/OnDark';
+import { OnDark } from '../../theme/OnDark';
 import { Photo } from '../media/Photo';
 import { usePost } from '../posts/usePost';
 

@@ -8,13 +8,13 @@ import { ProgressRing } from '../../../components/ProgressRing';
 import { Row } from '../../../components/Row';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
+import { TypingDots } from '../../../components/TypingDots';
 import { useToast } from '../../../components/useToast';
 import { formatDuration } from '../../../i18n/dates';
 import { FIXED_SHAPE_FONT_SCALE } from '../../../theme/tokens';
 import { chatApi } from '../state/chatApi';
 import { useTakeover } from '../useTakeover';
 import { useTimeLeft } from '../useTimeLeft';
-import { TypingDots } from './TypingDots';
 
 interface Props {
   threadId: string;

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import type { ReactElement } from 'react';
+import { TypingDots } from '../../../components/TypingDots';
 import { makeStyles } from '../../../theme/makeStyles';
-import { TypingDots } from './TypingDots';
 import { useBubbleStyles } from './useBubbleStyles';
 
 export function DotsBubble({ label, byAgent }: { label: string; byAgent?: boolean }): ReactElement {

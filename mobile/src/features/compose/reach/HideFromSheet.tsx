@@ -10,8 +10,8 @@ import { SearchField } from '../../../components/SearchField';
 import { Sheet } from '../../../components/Sheet';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
+import { useSearch } from '../../../components/useSearch';
 import { sizes } from '../../../theme/tokens';
-import { useSearch } from '../../people/useSearch';
 import { PeopleChoices } from './PeopleChoices';
 
 interface Props {

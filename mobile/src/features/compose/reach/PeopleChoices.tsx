@@ -12,10 +12,10 @@ import { ErrorState } from '../../../components/ErrorState';
 import { Icon } from '../../../components/Icon';
 import { Notice } from '../../../components/Notice';
 import { Row } from '../../../components/Row';
+import { RowsSkeleton } from '../../../components/RowsSkeleton';
 import { Stack } from '../../../components/Stack';
 import { Tappable } from '../../../components/Tappable';
 import { peopleApi } from '../../people/peopleApi';
-import { PeopleSkeleton } from '../../people/PeopleSkeleton';
 import { PersonSummary } from '../../people/PersonSummary';
 
 interface Props {
@@ -40,7 +40,7 @@ export function PeopleChoices({ query, chosen, limit, onToggle }: Props): ReactE
         onRetry={list.refetch}
       />
     ) : (
-      <PeopleSkeleton rows={3} />
+      <RowsSkeleton rows={3} />
     );
   }
   if (!people.length) {

@@ -14,7 +14,7 @@ import { Row } from '../../../components/Row';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { makeStyles } from '../../../theme/makeStyles';
-import { OnDark } from '../OnDark';
+import { OnDark } from '../../../theme/OnDark';
 import { Photo } from '../Photo';
 import { Stage } from './Stage';
 import { useZoom } from './useZoom';

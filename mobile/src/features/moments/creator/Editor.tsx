@@ -12,7 +12,7 @@ import { Stack } from '../../../components/Stack';
 import { useIsInView } from '../../../navigation/useIsInView';
 import { spacing } from '../../../theme/tokens';
 import { DarkScreen } from '../../camera/DarkScreen';
-import { TallFrame } from '../../camera/TallFrame';
+import { TallFrame } from '../../media/TallFrame';
 import { Soundtrack } from '../music/Soundtrack';
 import { Stage } from '../stage/Stage';
 import { Canvas } from './Canvas';

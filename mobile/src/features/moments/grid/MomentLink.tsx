@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Tappable, type TappableProps } from '../../../components/Tappable';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { makeStyles } from '../../../theme/makeStyles';
-import { OnDark } from '../../media/OnDark';
+import { OnDark } from '../../../theme/OnDark';
 
 interface Props extends Pick<TappableProps, 'style' | 'children'> {
   post: Post;

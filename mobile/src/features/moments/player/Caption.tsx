@@ -6,10 +6,10 @@ import { Sheet } from '../../../components/Sheet';
 import { Stack } from '../../../components/Stack';
 import { Tappable } from '../../../components/Tappable';
 import { Text } from '../../../components/Text';
+import { useAgo } from '../../../i18n/useAgo';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { FIXED_SHAPE_FONT_SCALE, sizes, spacing } from '../../../theme/tokens';
 import { PostTags } from '../../posts/card/PostTags';
-import { useAgo } from '../../self/activity/useAgo';
 import { TrackName } from './TrackName';
 
 export function Caption({ post }: { post: Post }): ReactElement {

@@ -9,9 +9,9 @@ import { useAppDispatch } from '../../../app/hooks';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { ErrorState } from '../../../components/ErrorState';
+import { RowsSkeleton } from '../../../components/RowsSkeleton';
 import { Sheet } from '../../../components/Sheet';
 import { spacing } from '../../../theme/tokens';
-import { PeopleSkeleton } from '../../people/PeopleSkeleton';
 import { useEntries } from '../../posts/list/useEntries';
 import { postsApi } from '../../posts/postsApi';
 import { ReplyComposer } from '../../posts/replies/ReplyComposer';
@@ -48,7 +48,7 @@ export function RepliesSheet({ postId, onClose }: Props): ReactElement {
   function whileEmpty(): ReactElement {
     const { currentData, error, isFetching, refetch } = query;
     if (currentData) return <EmptyState icon={MessageCircle} message={t('posts.replies.empty')} />;
-    if (!error) return <PeopleSkeleton rows={2} />;
+    if (!error) return <RowsSkeleton rows={2} />;
     return <ErrorState reason={reasonFor(error)} retrying={isFetching} onRetry={refetch} />;
   }
 

@@ -9,9 +9,9 @@ import { Row } from '../../../components/Row';
 import { Stack } from '../../../components/Stack';
 import { Tappable } from '../../../components/Tappable';
 import { Text } from '../../../components/Text';
+import { useAgo } from '../../../i18n/useAgo';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { sizes, spacing } from '../../../theme/tokens';
-import { useAgo } from '../../self/activity/useAgo';
 import { PostMenu } from './PostMenu';
 
 export function Byline({ post, canHide }: { post: Post; canHide?: boolean }): ReactElement {

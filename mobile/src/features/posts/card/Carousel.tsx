@@ -5,7 +5,7 @@ import { View, type AccessibilityActionEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { makeStyles } from '../../../theme/makeStyles';
-import { OnDark } from '../../media/OnDark';
+import { OnDark } from '../../../theme/OnDark';
 import { aspectRatioOf } from '../../media/shape';
 import { CarouselMarks } from './CarouselMarks';
 import { Slide } from './Slide';

@@ -8,7 +8,7 @@ import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { useDevice } from '../../../device/DeviceContext';
 import { makeStyles } from '../../../theme/makeStyles';
-import { OnDark } from '../../media/OnDark';
+import { OnDark } from '../../../theme/OnDark';
 import { ConfirmAgeSheet } from './ConfirmAgeSheet';
 
 const BLUR = 36;

@@ -8,10 +8,10 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useAppDispatch } from '../../../app/hooks';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
+import { RowsSkeleton } from '../../../components/RowsSkeleton';
 import { SectionTitle } from '../../../components/SectionTitle';
 import { Stack } from '../../../components/Stack';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { PeopleSkeleton } from '../../people/PeopleSkeleton';
 import { CommentThreadBar } from '../../self/CommentThreadBar';
 import { PostCard } from '../card/PostCard';
 import { EntryList, type ListHandle } from '../list/EntryList';
@@ -69,7 +69,7 @@ export function Discussion({ post: { id, replyToId } }: { post: Post }): ReactEl
         query={query}
         entries={entries}
         renderEntry={renderEntry}
-        skeleton={<PeopleSkeleton rows={2} />}
+        skeleton={<RowsSkeleton rows={2} />}
         empty={
           replies.length ? undefined : (
             <EmptyState icon={MessageCircle} message={t('posts.replies.empty')} />

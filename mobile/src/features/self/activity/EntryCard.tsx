@@ -10,6 +10,7 @@ import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Row';
 import { Tag } from '../../../components/Tag';
 import { Tappable } from '../../../components/Tappable';
+import { useAgo } from '../../../i18n/useAgo';
 import { makeStyles } from '../../../theme/makeStyles';
 import { sizes } from '../../../theme/tokens';
 import { useOpenProfile } from '../../profile/useOpenProfile';
@@ -18,7 +19,6 @@ import { EntryQuestion } from './EntryQuestion';
 import { EntryTitle } from './EntryTitle';
 import { TakeoverButton } from './TakeoverButton';
 import type { ThreadEntry } from './threadEntry';
-import { useAgo } from './useAgo';
 import { useOpenThread } from './useOpenThread';
 
 interface Props {

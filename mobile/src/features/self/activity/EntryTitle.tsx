@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
-import { useAgo } from './useAgo';
+import { useAgo } from '../../../i18n/useAgo';
 
 export function EntryTitle({ entry }: { entry: AgentAction }): ReactElement {
   const { t } = useTranslation();

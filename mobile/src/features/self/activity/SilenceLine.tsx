@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { Stack } from '../../../components/Stack';
 import { Tappable } from '../../../components/Tappable';
 import { Text } from '../../../components/Text';
+import { useAgo } from '../../../i18n/useAgo';
 import { makeStyles } from '../../../theme/makeStyles';
 import { SilenceReason } from './SilenceReason';
 import type { ThreadEntry } from './threadEntry';
-import { useAgo } from './useAgo';
 import { useOpenThread } from './useOpenThread';
 
 interface Props {

@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import type { PickedMedia } from '../../../device/files';
 import { makeStyles } from '../../../theme/makeStyles';
-import { TALL_SHAPE } from '../../camera/TallFrame';
 import { Photo } from '../../media/Photo';
+import { TALL_SHAPE } from '../../media/TallFrame';
 import { Video } from '../../media/Video';
 import { fitOf } from '../fitOf';
 

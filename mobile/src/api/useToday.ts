@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import { useNow } from '../../api/useNow';
+import { useNow } from './useNow';
 
 /** The date where the phone is, as `YYYY-MM-DD`. */
 export function useToday(): string {

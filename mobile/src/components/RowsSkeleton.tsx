@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../components/Card';
-import { Row } from '../../components/Row';
-import { Skeleton } from '../../components/Skeleton';
-import { Stack } from '../../components/Stack';
-import { sizes } from '../../theme/tokens';
+import { sizes } from '../theme/tokens';
+import { Card } from './Card';
+import { Row } from './Row';
+import { Skeleton } from './Skeleton';
+import { Stack } from './Stack';
 
 /** Stands in for rows of people or conversations. */
-export function PeopleSkeleton({ rows = 5 }: { rows?: number }): ReactElement {
+export function RowsSkeleton({ rows = 5 }: { rows?: number }): ReactElement {
   const { t } = useTranslation();
   return (
     <Stack role="progressbar" aria-label={t('common.loading')} gap="sm" gutter>

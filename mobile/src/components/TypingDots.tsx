@@ -7,9 +7,9 @@ import Animated, {
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
-import { Row } from '../../../components/Row';
-import { makeStyles } from '../../../theme/makeStyles';
-import { motion } from '../../../theme/motion';
+import { makeStyles } from '../theme/makeStyles';
+import { motion } from '../theme/motion';
+import { Row } from './Row';
 
 const DIAMETER = 6;
 const DIMMED = 0.3;

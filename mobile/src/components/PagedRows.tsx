@@ -2,13 +2,13 @@ import { LegendList } from '@legendapp/list/react-native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
-import { useIsOnline } from '../../api/useIsOnline';
-import { useReason } from '../../api/useReason';
-import { ErrorState } from '../../components/ErrorState';
-import { Notice } from '../../components/Notice';
-import { rowEstimate } from '../../components/rowEstimate';
-import { sizes, spacing } from '../../theme/tokens';
-import { PeopleSkeleton } from './PeopleSkeleton';
+import { useIsOnline } from '../api/useIsOnline';
+import { useReason } from '../api/useReason';
+import { sizes, spacing } from '../theme/tokens';
+import { ErrorState } from './ErrorState';
+import { Notice } from './Notice';
+import { rowEstimate } from './rowEstimate';
+import { RowsSkeleton } from './RowsSkeleton';
 
 interface Props<Item> {
   /** What an infinite query's hook returns. */
@@ -27,7 +27,7 @@ interface Props<Item> {
   bottomInset: number;
 }
 
-/** Rows of people or conversations, with their loading, empty and error states. */
+/** The rows of a paged list, with its loading, empty and error states. */
 export function PagedRows<Item extends { id: string }>({
   list,
   rows,
@@ -50,7 +50,7 @@ export function PagedRows<Item extends { id: string }>({
         {hasFailed && (
           <ErrorState reason={reasonFor(error)} retrying={isFetching} onRetry={refetch} />
         )}
-        {!hasFailed && (currentData ? empty : <PeopleSkeleton />)}
+        {!hasFailed && (currentData ? empty : <RowsSkeleton />)}
       </ScrollView>
     );
   }
@@ -72,7 +72,7 @@ export function PagedRows<Item extends { id: string }>({
         estimatedItemSize={rowEstimate(sizes.conversationRow + spacing.sm)}
         recycleItems={false}
         onEndReached={() => hasNextPage && list.fetchNextPage()}
-        ListFooterComponent={list.isFetchingNextPage ? <PeopleSkeleton rows={1} /> : null}
+        ListFooterComponent={list.isFetchingNextPage ? <RowsSkeleton rows={1} /> : null}
         renderScrollComponent={renderScroller}
         style={styles.list}
         contentContainerStyle={{ paddingBottom: bottomInset }}

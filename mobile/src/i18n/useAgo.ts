@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useNow } from '../../../api/useNow';
-import { formatAgo } from '../../../i18n/dates';
+import { useNow } from '../api/useNow';
+import { formatAgo } from './dates';
 
 const RENEW_MS = 30_000;
 
