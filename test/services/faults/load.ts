@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as pause } from 'node:timers/promises';
 import { sql } from '@meanwhile/backend/src/db/database';
-import { replyTimerKind } from '@meanwhile/backend/src/features/agents/replies/waitRepository';
+import { replyTimerKind } from '@meanwhile/backend/src/features/agents/replies/waitQueue';
 import { setTimers } from '@meanwhile/backend/src/jobs/timers';
 import { mayPass } from '@meanwhile/mobile/src/api/failure';
 import { sendMessage } from '@meanwhile/mobile/src/features/chat/state/chatThunks';

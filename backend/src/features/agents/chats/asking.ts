@@ -5,7 +5,8 @@ import type { Context } from '../../../server/context';
 import { hold } from '../../wallet/ledger';
 import { languagesOfCrisis } from '../crisis/phrases';
 import { announceThreads } from '../replies/threadState';
-import { closeWait, insertWaits, queueBehindOthers } from '../replies/waitRepository';
+import { queueBehindOthers } from '../replies/waitQueue';
+import { closeWait, insertWaits } from '../replies/waitRepository';
 
 /** Such a message gets crisis resources, which are free and wait for nothing. */
 export function asksForHelp(text: string): boolean {

@@ -3,7 +3,7 @@ import type { Transaction } from '../../../db/database';
 import { setTimer } from '../../../jobs/timers';
 import type { Context } from '../../../server/context';
 import { refund, settle } from '../../wallet/ledger';
-import { startNextWaits } from '../replies/waitRepository';
+import { startNextWaits } from '../replies/waitQueue';
 import type { EndedWait } from '../venues/venue';
 import { findQuestionsAnsweredBy } from './repository';
 import { withdrawalJob } from './withdrawal';

@@ -9,7 +9,8 @@ import type { Draft } from '../writing/types';
 import { reasonNotToAnswer } from './permission';
 import { digestsOf } from './shownKnowledge';
 import { announceActivity } from './threadState';
-import { replyTimerKind, type WaitKey } from './waitRepository';
+import { replyTimerKind } from './waitQueue';
+import { type WaitKey } from './waitRepository';
 
 /** Either a reply or a silence. */
 export interface Ending extends Pick<Draft, 'promptKnowledgeIds' | 'referral'> {

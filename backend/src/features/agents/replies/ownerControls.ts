@@ -5,7 +5,7 @@ import { requireMembership } from '../../messages/conversations';
 import { cancelForbiddenWaits } from './endWaits';
 import { lockAgents } from './locks';
 import { announceActivity, findThreadState, type Thread } from './threadState';
-import { bringWaitsForward } from './waitRepository';
+import { bringWaitsForward } from './waitQueue';
 
 export async function requireConversation(
   ctx: Context,

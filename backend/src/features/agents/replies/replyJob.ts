@@ -11,13 +11,13 @@ import { findReplyRequest } from './briefing';
 import { checkpoint, type Claim } from './checkpoint';
 import { endWait } from './endWaits';
 import { hearVoiceNotes } from './hearing';
+import { replyTimerKind } from './waitQueue';
 import {
   closeWait,
   countRewrite,
   findThreadOfWait,
   markBeingWritten,
   markFailing,
-  replyTimerKind,
   type Wait,
 } from './waitRepository';
 

@@ -3,9 +3,8 @@ import { sql, type Queries, type Transaction } from '../../../db/database';
 import { setTimers } from '../../../jobs/timers';
 import { venues } from '../venues';
 import { reasonNotToAnswer } from './permission';
-import { hasOpenWait, selectThreads, type Thread } from './threadState';
-
-export const replyTimerKind = 'agent_reply';
+import { hasOpenWait, type Thread } from './threadState';
+import { inSameThread, isBehindAnother, replyTimerKind } from './waitQueue';
 
 export interface NewWait extends Thread {
   personId: string;
@@ -27,10 +26,6 @@ export interface Wait extends NewWait {
 }
 
 export type WaitKey = Pick<Wait, 'id' | 'trigger'>;
-
-const inSameThread = sql`owner_id = wait.owner_id AND thread_id = wait.thread_id`;
-const isBehindAnother = sql`
-  EXISTS (SELECT FROM agent_waits WHERE ${inSameThread} AND first_seq < wait.first_seq)`;
 
 /** Starts those that are allowed and have no open wait to join. */
 export function insertWaits(
@@ -94,20 +89,6 @@ export function closeWait(tx: Transaction, { id, trigger }: WaitKey): Promise<vo
     WHERE id = ${id} AND last_seq IS NULL`);
 }
 
-/** If an earlier wait is ahead of it, puts off a wait's timer until `startNextWaits`, or `latest`. */
-export function queueBehindOthers(tx: Transaction, { id }: WaitKey, latest: Date): Promise<void> {
-  const queued = sql`
-    SELECT id, ${latest}::timestamptz FROM agent_waits wait WHERE id = ${id} AND ${isBehindAnother}`;
-  return tx.run(setTimers(replyTimerKind, queued));
-}
-
-export function startNextWaits(tx: Transaction, threads: Thread[], now: Date): Promise<void> {
-  const next = sql`
-    SELECT id, ${now}::timestamptz FROM agent_waits wait
-    WHERE (owner_id, thread_id) IN (${selectThreads(threads)}) AND NOT ${isBehindAnother}`;
-  return tx.run(setTimers(replyTimerKind, next));
-}
-
 export function markBeingWritten(tx: Transaction, id: string): Promise<void> {
   return tx.run(sql`UPDATE agent_waits SET is_being_written = true WHERE id = ${id}`);
 }
@@ -130,18 +111,4 @@ export function markOwnerTyping(
   return db.run(sql`
     UPDATE agent_waits SET owner_types_until = ${until}
     WHERE owner_id = ${ownerId} AND thread_id = ${threadId}`);
-}
-
-export function bringWaitsForward(
-  tx: Transaction,
-  { ownerId, threadId }: Thread,
-  now: Date,
-): Promise<void> {
-  return tx.run(sql`
-    WITH hurried AS (
-      UPDATE agent_waits SET due_at = least(due_at, ${now}), owner_types_until = NULL
-      WHERE owner_id = ${ownerId} AND thread_id = ${threadId}
-      RETURNING id, due_at
-    )
-    ${setTimers(replyTimerKind, sql`TABLE hurried`)}`);
 }
