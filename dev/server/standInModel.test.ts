@@ -1,3 +1,4 @@
+import { briefing } from '@meanwhile/backend/src/features/agents/writing/briefing.fixture';
 import { checkOutput } from '@meanwhile/backend/src/features/agents/writing/checkOutput';
 import { outlinePrompt } from '@meanwhile/backend/src/features/agents/writing/outline';
 import { buildPrompt } from '@meanwhile/backend/src/features/agents/writing/prompt';
@@ -5,22 +6,6 @@ import { titleFrom } from '@meanwhile/backend/src/features/knowledge/title';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { standInModel } from './standInModel';
-
-const briefing = {
-  agentId: 'agent',
-  revision: 0,
-  agentName: 'Maya’s Digital Self',
-  persona:
-    'A potter from Lisbon who is warm and brief, and secretly tired of talking about glazes.',
-  toneSamples: ['hey! so glad you asked'],
-  avoidTopics: ['politics', 'the kiln fire'],
-  involvesMinor: false,
-  ownerName: 'Maya Chen',
-  personName: 'Sam Lee',
-  personLanguage: 'en',
-  closeness: 'public' as const,
-  today: '2030-06-12',
-};
 
 const notes = Object.entries({
   classes:

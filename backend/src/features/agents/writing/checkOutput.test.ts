@@ -2,24 +2,9 @@ import { limits, storable } from '@meanwhile/contract';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { ModelFailure } from '../../../adapters/model/modelFailure';
+import { briefing } from './briefing.fixture';
 import { checkOutput } from './checkOutput';
 import { instructions } from './instructions';
-
-const briefing = {
-  agentId: 'agent',
-  revision: 0,
-  agentName: 'Maya’s Digital Self',
-  persona:
-    'A potter from Lisbon who is warm and brief, and secretly tired of talking about glazes.',
-  toneSamples: ['hey! so glad you asked'],
-  avoidTopics: ['politics', 'the kiln fire'],
-  involvesMinor: false,
-  ownerName: 'Maya Chen',
-  personName: 'Sam Lee',
-  personLanguage: 'en',
-  closeness: 'public' as const,
-  today: '2030-06-12',
-};
 
 const notes = [
   { knowledgeId: 'mugs', title: 'Mugs', text: 'A mug costs €22.' },

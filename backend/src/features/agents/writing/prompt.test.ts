@@ -1,25 +1,10 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { estimateTokens } from '../../../adapters/model/tokens';
+import { briefing } from './briefing.fixture';
 import { instructions, silenceAllowed } from './instructions';
 import { outlinePrompt } from './outline';
 import { buildPrompt } from './prompt';
-
-const briefing = {
-  agentId: 'agent',
-  revision: 0,
-  agentName: 'Maya’s Digital Self',
-  persona:
-    'A potter from Lisbon who is warm and brief, and secretly tired of talking about glazes.',
-  toneSamples: ['hey! so glad you asked'],
-  avoidTopics: ['politics', 'the kiln fire'],
-  involvesMinor: false,
-  ownerName: 'Maya Chen',
-  personName: 'Sam Lee',
-  personLanguage: 'en',
-  closeness: 'public' as const,
-  today: '2030-06-12',
-};
 
 const person = (text) => ({ author: 'person' as const, text });
 const agent = (text) => ({ author: 'agent' as const, text });
