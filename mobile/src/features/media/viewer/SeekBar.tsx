@@ -1,7 +1,8 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type GestureResponderEvent } from 'react-native';
+import { View } from 'react-native';
 import { describeProgress, toPercent } from '../../../components/progress';
+import { Slider } from '../../../components/Slider';
 import { makeStyles } from '../../../theme/makeStyles';
 
 const STEP = 0.1;
@@ -15,35 +16,22 @@ interface Props {
 export function SeekBar({ value, onSeek }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [width, setWidth] = useState(1);
-  const seek = (to: number): void => onSeek(toPercent(to) / 100);
-  const follow = ({ nativeEvent }: GestureResponderEvent): void =>
-    seek(nativeEvent.locationX / width);
 
   return (
-    <View
+    <Slider
       {...describeProgress(t('media.position'), value)}
-      role="slider"
-      accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-      onAccessibilityAction={({ nativeEvent }) =>
-        seek(value + (nativeEvent.actionName === 'increment' ? STEP : -STEP))
-      }
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-      onStartShouldSetResponder={() => true}
-      onResponderGrant={follow}
-      onResponderMove={follow}
-      style={styles.target}
+      onStep={(direction) => onSeek(toPercent(value + direction * STEP) / 100)}
+      onDrag={onSeek}
     >
       <View style={styles.track}>
         <View style={[styles.played, { width: `${toPercent(value)}%` }]} />
         <View style={styles.thumb} />
       </View>
-    </View>
+    </Slider>
   );
 }
 
-const useStyles = makeStyles(({ colors, radius, sizes, spacing }) => ({
-  target: { flex: 1, height: sizes.touch, justifyContent: 'center' },
+const useStyles = makeStyles(({ colors, radius, spacing }) => ({
   track: {
     height: spacing.xs,
     flexDirection: 'row',
