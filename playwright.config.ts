@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { cameraFile } from './test/browser/support/camera';
 import { findChromium } from './test/browser/support/chromium';
@@ -10,6 +11,8 @@ export default defineConfig({
   globalSetup: './test/browser/support/prepareRun.ts',
   outputDir: `test-results/${run}`,
   fullyParallel: true,
+  // Each worker runs a server with its own connections, and PostgreSQL allows 100 by default.
+  workers: Math.min(availableParallelism(), 3),
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 120_000,
