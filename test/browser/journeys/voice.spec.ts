@@ -20,6 +20,8 @@ test('voice notes recorded on one phone play on the other, one at a time', async
   await phone.mouse.up();
   await mic(phone).click();
   await speakFor(phone, 2);
+  await button(phone, 'Back').click();
+  await button(phone, 'Keep it').click();
   await button(phone, 'Send voice note').click();
 
   await expect(bubble(maya, ': Voice note')).toHaveCount(2);
@@ -36,6 +38,13 @@ test('voice notes recorded on one phone play on the other, one at a time', async
   await expect(second).not.toHaveAttribute('aria-valuenow', '0');
   await expect(button(maya, 'Play voice note')).toHaveCount(2);
   await expect(maya.getByText('didn’t play')).toBeHidden();
+
+  await mic(phone).click();
+  await speakFor(phone, 1);
+  await button(phone, 'Back').click();
+  await button(phone, 'Discard').click();
+  await expect(phone.getByRole('tab', { name: 'Messages' })).toBeVisible();
+  expect(await robin.messages(thread)).toHaveLength(3);
 
   await mic(maya).click();
   await speakFor(maya, 1);

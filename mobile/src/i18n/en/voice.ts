@@ -10,6 +10,11 @@ export const voice = {
   full: 'That’s the {{minutes}}-minute limit. Send it or delete it.',
   tooShort: 'That was too short. Hold the microphone while you speak, or tap it.',
   notRecorded: 'The microphone didn’t record. Another app may be using it.',
+  leave: {
+    title: 'Discard your recording?',
+    message: 'It hasn’t been sent, and leaving deletes it.',
+    keep: 'Keep it',
+  },
   play: 'Play voice note',
   pause: 'Pause voice note',
   position: 'Position in voice note',

@@ -12,6 +12,11 @@ export const voice: Texts['voice'] = {
   full: 'Llegaste al límite de {{minutes}} minutos. Envíala o elimínala.',
   tooShort: 'Fue muy corta. Mantén el micrófono mientras hablas o tócalo.',
   notRecorded: 'El micrófono no grabó. Puede que otra app lo esté usando.',
+  leave: {
+    title: '¿Descartar la grabación?',
+    message: 'No se ha enviado y se eliminará si sales.',
+    keep: 'Conservarla',
+  },
   play: 'Reproducir nota de voz',
   pause: 'Pausar nota de voz',
   position: 'Posición en la nota de voz',

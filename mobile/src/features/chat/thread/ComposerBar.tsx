@@ -10,6 +10,7 @@ import { Text } from '../../../components/Text';
 import { makeStyles } from '../../../theme/makeStyles';
 import { MicButton } from '../../voice/MicButton';
 import { MicNotices } from '../../voice/MicNotices';
+import { RecordingGuard } from '../../voice/RecordingGuard';
 import { RecordingStrip } from '../../voice/RecordingStrip';
 import type { Recorded } from '../../voice/take';
 import { useMicButton } from '../../voice/useMicButton';
@@ -57,6 +58,7 @@ export function ComposerBar({
   return (
     <>
       <MicNotices mic={mic} />
+      {onRecorded && <RecordingGuard mic={mic} />}
       {room <= SHOW_LIMIT_WITHIN && (
         <Text
           aria-live="polite"
