@@ -16,6 +16,7 @@ import {
 import { onboarding } from '../support/onboarding';
 import { openTab } from '../support/phone';
 import { heading, shown, talkCard } from '../support/profile';
+import { nameOperator } from '../support/settings';
 import { rings } from '../support/stories';
 
 const savedOn = (phone: Phone) =>
@@ -64,6 +65,7 @@ test('a message reported on one phone leads to a ban from the moderator’s, unt
   world,
   openPhone,
 }) => {
+  nameOperator(world);
   const address = 'dex@example.com';
   const dex = await world.signUp({ address, displayName: 'Dex Harlow' });
   const robin = await world.signUp();
@@ -98,11 +100,14 @@ test('a message reported on one phone leads to a ban from the moderator’s, unt
   await expect(card(staff, scam)).toBeHidden();
 
   await expect(offender.getByText(banReason)).toBeVisible();
+  const appeal = offender.getByRole('link', { name: 'Appeal this ban' });
+  await expect(appeal).toContainText('help@example.com');
   await button(offender, 'Back to sign-in').click();
   const signIn = onboarding(offender, world);
   await signIn.giveAddress(address);
   await signIn.giveCode(address);
   await expect(heading(offender, 'Your account is banned')).toBeVisible();
+  await expect(appeal).toBeVisible();
   await expect(offender.getByText(banReason)).toBeVisible();
 
   await staff.getByRole('radio', { name: 'Decisions' }).click();

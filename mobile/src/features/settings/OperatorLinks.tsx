@@ -1,12 +1,11 @@
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
-import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useToast } from '../../components/useToast';
-import { useDevice } from '../../device/DeviceContext';
+import { ContactRow } from './ContactRow';
 import { Group } from './Group';
 import { GroupRow } from './GroupRow';
 import { settingsApi } from './settingsApi';
+import { useOpenAddress } from './useOpenAddress';
 
 interface Props {
   title?: string;
@@ -17,14 +16,8 @@ interface Props {
 /** The privacy policy and the contact address, where the operator has set them. */
 export function OperatorLinks({ title, children }: Props): ReactElement | null {
   const { t } = useTranslation();
-  const { links } = useDevice();
-  const toast = useToast();
+  const open = useOpenAddress();
   const { contactEmail, privacyUrl } = settingsApi.useGetOperatorQuery().data ?? {};
-
-  function open(address: string, url = address): void {
-    links.open(url).catch(() => toast.error(t('settings.notOpened', { address })));
-  }
-
   if (!children && !contactEmail && !privacyUrl) return null;
   return (
     <Group title={title}>
@@ -37,15 +30,7 @@ export function OperatorLinks({ title, children }: Props): ReactElement | null {
           onPress={() => open(privacyUrl)}
         />
       ) : null}
-      {contactEmail ? (
-        <GroupRow
-          isExternal
-          icon={Mail}
-          title={t('settings.contact')}
-          subtitle={contactEmail}
-          onPress={() => open(contactEmail, `mailto:${contactEmail}`)}
-        />
-      ) : null}
+      <ContactRow title={t('settings.contact')} />
     </Group>
   );
 }

@@ -71,6 +71,7 @@ export const moderation = {
     reason: 'The moderator’s reason',
     effect:
       'While the ban lasts you can’t sign in, your profile is hidden and your Digital Self is silent.',
+    appeal: 'Appeal this ban',
     leave: 'Back to sign-in',
   },
 };

@@ -73,6 +73,7 @@ export const moderation: Texts['moderation'] = {
     reason: 'El motivo',
     effect:
       'Mientras dure la expulsión no podrás iniciar sesión, tu perfil estará oculto y tu Yo Digital no responderá.',
+    appeal: 'Apelar la expulsión',
     leave: 'Volver al inicio de sesión',
   },
 };

@@ -7,6 +7,7 @@ import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { OnboardingCard } from '../../features/onboarding/OnboardingCard';
 import { banNotice } from '../../features/session/banNotice';
+import { ContactRow } from '../../features/settings/ContactRow';
 
 export function BannedScreen({ reason }: { reason: string }): ReactElement {
   const { t } = useTranslation();
@@ -21,6 +22,7 @@ export function BannedScreen({ reason }: { reason: string }): ReactElement {
       <Text variant="small" tone="muted" align="center">
         {t('moderation.banned.effect')}
       </Text>
+      <ContactRow title={t('moderation.banned.appeal')} />
       <Button
         label={t('moderation.banned.leave')}
         variant="secondary"
