@@ -1,6 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import type { TestLogin } from '../devApi';
 import { onMemoryChange, phoneMemory, type PhoneMemory } from '../device/phoneMemory';
+import { savedPreferences, savedSlot } from '../device/savedPreferences';
 import { devApi } from './devServer';
 
 export interface Phone {
@@ -30,6 +31,9 @@ export async function signInOnFirstVisit(logins: TestLogin[]): Promise<void> {
   if (logins.some(({ id }) => localStorage.getItem(communityKey)?.includes(id))) return;
   const seeded = phones.filter((phone) => logins.some(({ handle }) => handle === phone.firstLogin));
   await Promise.all(seeded.map((phone) => resetPhone(phone, phone.firstLogin)));
+  // The panel's hint starts in Messages.
+  const preferences = savedPreferences({ appearance: 'dark', lastTab: 'Messages' });
+  for (const { memory } of seeded) memory.write(savedSlot, preferences);
   localStorage.setItem(communityKey, logins.map(({ id }) => id).join());
 }
 

@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { TabRoutes } from '../navigation/routes';
 import type { Appearance } from '../theme/ThemeProvider';
 
-interface Preferences {
+export interface Preferences {
   appearance: Appearance;
   areMomentsMuted?: boolean;
   /** The app reopens where it was left. */

@@ -8,7 +8,7 @@ async function openDesk(page: Page) {
   await page.goto('/');
   await page.locator('iframe').first().waitFor();
   for (const frame of await page.locator('iframe').all())
-    await openTab(frame.contentFrame(), 'Messages');
+    await frame.contentFrame().getByRole('tab', { name: 'Messages', selected: true }).waitFor();
   return {
     page,
     owner: page.frameLocator('[title="Owner’s phone"]'),

@@ -1,5 +1,6 @@
 import { startSession } from '@meanwhile/backend/src/features/accounts/sessions';
 import { storageKey, type PhoneSwitch } from '@meanwhile/dev/device/phoneMemory';
+import { savedPreferences, savedSlot } from '@meanwhile/dev/device/savedPreferences';
 import type { Permission } from '@meanwhile/mobile/src/device/permissions';
 import type { TabRoutes } from '@meanwhile/mobile/src/navigation/routes';
 import type { FrameLocator, Page } from '@playwright/test';
@@ -23,8 +24,7 @@ export const openTab = (phone: Page | FrameLocator, tab: TabName) =>
 const name = 'test';
 
 // Following the system lets a test change the theme without leaving the screen.
-const savedState = (lastTab?: TabName) =>
-  JSON.stringify({ preferences: JSON.stringify({ appearance: 'system', lastTab }) });
+const savedState = (lastTab?: TabName) => savedPreferences({ appearance: 'system', lastTab });
 
 /** A banner would cover controls and repeat their words, so a test that wants one asks. */
 const heldPushes = [name, 'owner', 'visitor'].map((phone) => ({
@@ -41,7 +41,7 @@ export function pageStorage({ site }: World, entries: typeof heldPushes = []) {
 
 export async function phoneStorage(world: World, who?: Someone, tab?: TabName) {
   const { ctx } = world.site;
-  const localStorage = [{ name: storageKey(name, 'app/persist:saved'), value: savedState(tab) }];
+  const localStorage = [{ name: storageKey(name, savedSlot), value: savedState(tab) }];
   if (who) {
     const { refreshToken } = await startSession(ctx, ctx.db, (await world.person(who)).id);
     localStorage.push({ name: storageKey(name, 'refreshToken'), value: refreshToken });
