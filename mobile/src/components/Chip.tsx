@@ -10,10 +10,19 @@ interface Props extends Omit<TappableProps, 'children' | 'onPress'> {
   icon?: Glyph;
   /** Set on a chip that is a choice, and left out of one that is an action. */
   selected?: boolean;
+  compact?: boolean;
   onPress(): void;
 }
 
-export function Chip({ label, icon, selected, onPress, style, ...rest }: Props): ReactElement {
+export function Chip({
+  label,
+  icon,
+  selected,
+  compact,
+  onPress,
+  style,
+  ...rest
+}: Props): ReactElement {
   const styles = useStyles();
   return (
     <Tappable
@@ -24,7 +33,7 @@ export function Chip({ label, icon, selected, onPress, style, ...rest }: Props):
       onPress={() => onPress()}
       style={[styles.target, style]}
     >
-      <Row style={[styles.chip, selected && styles.selected]}>
+      <Row style={[styles.chip, compact && styles.compact, selected && styles.selected]}>
         {icon && <Icon icon={icon} size="sm" tone={selected ? 'accent' : 'muted'} />}
         <Text variant="label">{label}</Text>
       </Row>
@@ -42,6 +51,11 @@ const useStyles = makeStyles(({ colors, radius, sizes, spacing }) => ({
     borderWidth: sizes.hairline,
     borderColor: colors.raised,
     backgroundColor: colors.raised,
+  },
+  compact: {
+    minWidth: sizes.touch,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.sm + spacing.xxs,
   },
   selected: { borderColor: colors.accentBorder, backgroundColor: colors.accentFill },
 }));

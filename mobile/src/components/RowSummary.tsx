@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import type { Tone } from '../theme/tones';
+import { useIsNarrow } from '../theme/useIsNarrow';
 import type { Glyph } from './Icon';
 import { IconDisc } from './IconDisc';
 import { Row } from './Row';
@@ -16,15 +17,16 @@ export interface RowSummaryProps {
 
 /** An icon disc, a title and a subtitle: the start of most rows. */
 export function RowSummary({ icon, title, subtitle, tone }: RowSummaryProps): ReactElement {
+  const isNarrow = useIsNarrow();
   return (
-    <Row gap="md" grow>
-      {icon && <IconDisc icon={icon} tone={tone} />}
+    <Row gap={isNarrow ? 'sm' : 'md'} grow>
+      {icon && <IconDisc icon={icon} tone={tone} size={isNarrow ? 'sm' : 'md'} />}
       <Stack grow>
-        <Text variant="strong" tone={tone === 'danger' ? tone : 'default'}>
+        <Text variant={isNarrow ? 'label' : 'strong'} tone={tone === 'danger' ? tone : 'default'}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="small" tone="muted">
+          <Text variant={isNarrow ? 'caption' : 'small'} tone="muted">
             {subtitle}
           </Text>
         ) : null}

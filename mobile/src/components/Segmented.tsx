@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { makeStyles } from '../theme/makeStyles';
 import { sizes } from '../theme/tokens';
+import { useIsNarrow } from '../theme/useIsNarrow';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
@@ -20,7 +21,7 @@ export function Segmented<Value extends string | number>({
   onChange,
 }: Props<Value>): ReactElement {
   const styles = useStyles();
-  const isNarrow = useWindowDimensions().width < sizes.narrowScreen;
+  const isNarrow = useIsNarrow();
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option) => {

@@ -29,5 +29,11 @@ export function SheetRow({ selected, disabled, onPress, ...summary }: Props): Re
 }
 
 const useStyles = makeStyles(({ sizes, spacing }) => ({
-  row: { minHeight: sizes.sheetRow, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  row: {
+    minHeight: sizes.sheetRow,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.xs,
+  },
 }));

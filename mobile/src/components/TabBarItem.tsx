@@ -42,7 +42,7 @@ export function TabBarItem({ name, options, focused, onPress }: Props): ReactEle
         {waiting > 0 && (
           <View style={styles.badge}>
             <View style={styles.badgeRim}>
-              <CountPill count={waiting} />
+              <CountPill small count={waiting} />
             </View>
           </View>
         )}
@@ -83,7 +83,7 @@ const useStyles = makeStyles(({ colors, radius, sizes, spacing }) => ({
     alignItems: 'flex-start',
   },
   badgeRim: {
-    left: '70%',
+    left: '60%',
     padding: spacing.xxs,
     borderRadius: radius.pill,
     backgroundColor: colors.floating,

@@ -1,32 +1,34 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
+import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '../theme/makeStyles';
 import { Icon } from './Icon';
 import { Row } from './Row';
 import { Text } from './Text';
 import { useArrival } from './useArrival';
+import { useTabBarInset } from './useTabBarInset';
 
-const DROP = 16;
+const RISE = 16;
 
 export interface ToastProps {
   message: string;
   tone: 'accent' | 'danger';
 }
 
-/** Sits under the header, clear of its buttons and of the keyboard, and lets touches through. */
-export function Toast({ message, tone }: ToastProps): ReactElement {
+/** Floats above the tab bar, a composer or a form's button, and lets touches through. */
+export function Toast({ message, tone, lift }: ToastProps & { lift: number }): ReactElement {
   const styles = useStyles();
-  const { top } = useSafeAreaInsets();
+  const bottom = useTabBarInset() + lift;
+  const { height: keyboardShift } = useReanimatedKeyboardAnimation();
   const arrival = useArrival();
-  const dropIn = useAnimatedStyle(() => ({
+  const riseIn = useAnimatedStyle(() => ({
     opacity: arrival.get(),
-    transform: [{ translateY: (arrival.get() - 1) * DROP }],
+    transform: [{ translateY: keyboardShift.get() + (1 - arrival.get()) * RISE }],
   }));
   return (
-    <Animated.View style={[styles.lane, { top }, dropIn]}>
+    <Animated.View style={[styles.lane, { bottom }, riseIn]}>
       <Row role={tone === 'danger' ? 'alert' : 'status'} gap="sm" style={styles.toast}>
         <Icon icon={tone === 'danger' ? CircleAlert : CircleCheck} tone={tone} />
         <Text variant="label">{message}</Text>
@@ -40,11 +42,11 @@ const useStyles = makeStyles(({ colors, floatingShadow, radius, sizes, spacing }
     position: 'absolute',
     left: spacing.md,
     right: spacing.md,
-    paddingTop: sizes.header + spacing.xs,
+    alignItems: 'center',
     pointerEvents: 'none',
   },
   toast: {
-    minHeight: sizes.field,
+    maxWidth: '100%',
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radius.card,

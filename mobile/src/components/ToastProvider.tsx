@@ -5,7 +5,13 @@ import { ToasterContext, type Toaster } from './useToast';
 
 const SHOWN_FOR_MS = { accent: 3000, danger: 6000 };
 
-export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
+interface Props {
+  /** Raises toasts over controls that stand taller than the tab bar. */
+  lift?: number;
+  children: ReactNode;
+}
+
+export function ToastProvider({ lift = 0, children }: Props): ReactElement {
   const [toast, setToast] = useState<ToastProps | null>(null);
   const toaster = useMemo<Toaster>(
     () => ({
@@ -25,7 +31,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   return (
     <ToasterContext value={toaster}>
       {children}
-      {toast && <Toast key={toast.message} {...toast} />}
+      {toast && <Toast key={toast.message} {...toast} lift={lift} />}
     </ToasterContext>
   );
 }

@@ -13,6 +13,7 @@ import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { sizes } from '../../theme/tokens';
+import { useIsNarrow } from '../../theme/useIsNarrow';
 import { OptionsButton } from '../chat/thread/OptionsButton';
 import { GiftSheet } from '../gifts/GiftSheet';
 import { FilledStar } from '../hub/FilledStar';
@@ -24,6 +25,7 @@ export function AgentHeader({ agent }: { agent: AgentDetails }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const openProfile = useOpenProfile();
+  const isNarrow = useIsNarrow();
   const [sheet, setSheet] = useState<'rating' | 'gift' | 'menu'>();
   const close = (): void => setSheet(undefined);
   const { canRate, owner, yourRating } = agent;
@@ -52,12 +54,12 @@ export function AgentHeader({ agent }: { agent: AgentDetails }): ReactElement {
           onPress={() => openProfile(owner.id)}
         >
           <Row gap="md" style={{ minHeight: sizes.touch }}>
-            <Avatar ring name={name} url={owner.avatarUrl} />
+            {!isNarrow && <Avatar ring name={name} url={owner.avatarUrl} />}
             <Stack grow>
               <Text variant="strong" numberOfLines={1}>
                 {agent.name}
               </Text>
-              <Text variant="small" tone="self" numberOfLines={1}>
+              <Text variant="caption" tone="self" numberOfLines={2}>
                 {t('agentChat.subtitle', { name })}
               </Text>
             </Stack>

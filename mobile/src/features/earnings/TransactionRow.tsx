@@ -38,20 +38,24 @@ export function TransactionRow({ line }: { line: WalletTransaction }): ReactElem
       <Row gap="md">
         <IconDisc {...looks[line.isReversal ? 'reversal' : line.kind]} />
         <Stack grow gap="xxs">
-          <Text variant="label">{title}</Text>
-          <Text variant="caption" tone="muted">
-            {note ? t('earnings.noteAndTime', { note, when }) : when}
-          </Text>
-        </Stack>
-        <Stack align="flex-end">
-          <Text variant="strong" tone={line.credits > 0 ? 'accent' : 'default'}>
-            {amount}
-          </Text>
-          {isSpending && (
-            <Text variant="caption" tone="muted">
-              {t('earnings.fromCredits')}
+          <Row gap="sm" align="baseline">
+            <Stack grow>
+              <Text variant="label">{title}</Text>
+            </Stack>
+            <Text variant="strong" tone={line.credits > 0 ? 'accent' : 'default'}>
+              {amount}
             </Text>
-          )}
+          </Row>
+          <Row gap="xs" justify="space-between" wrap>
+            <Text variant="caption" tone="muted">
+              {note ? t('earnings.noteAndTime', { note, when }) : when}
+            </Text>
+            {isSpending && (
+              <Text variant="caption" tone="muted">
+                {t('earnings.fromCredits')}
+              </Text>
+            )}
+          </Row>
         </Stack>
       </Row>
     </Card>

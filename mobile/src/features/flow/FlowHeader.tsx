@@ -2,20 +2,19 @@ import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { Header } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
 import { Mark } from '../../components/Mark';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { sizes } from '../../theme/tokens';
+import { useIsNarrow } from '../../theme/useIsNarrow';
 import { NotificationsButton } from '../notifications/NotificationsButton';
 
 export function FlowHeader(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const isNarrow = useWindowDimensions().width < sizes.narrowScreen;
+  const isNarrow = useIsNarrow();
   return (
     <Header
       actions={

@@ -7,13 +7,16 @@ import { Row } from '../../components/Row';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useIsNarrow } from '../../theme/useIsNarrow';
 import { PriceTag } from './PriceTag';
 import { RatingLine } from './RatingLine';
 
 export function AgentCard({ agent }: { agent: HubAgent }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const isNarrow = useIsNarrow();
   const { id, name, owner, tagline } = agent;
+  const price = <PriceTag price={agent.pricePerMessageCredits} />;
   return (
     <Card gap="sm" onPress={() => navigation.navigate('AgentChat', { agentId: id })}>
       <Row gap="md">
@@ -26,10 +29,13 @@ export function AgentCard({ agent }: { agent: HubAgent }): ReactElement {
             {t('hub.by', { name: owner.displayName })}
           </Text>
         </Stack>
-        <PriceTag price={agent.pricePerMessageCredits} />
+        {!isNarrow && price}
       </Row>
       {tagline ? <Text>{tagline}</Text> : null}
-      <RatingLine agent={agent} />
+      <Row gap="sm" justify="space-between" wrap>
+        <RatingLine agent={agent} />
+        {isNarrow && price}
+      </Row>
     </Card>
   );
 }

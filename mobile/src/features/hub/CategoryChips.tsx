@@ -27,6 +27,7 @@ export function CategoryChips({ value, onChange }: Props): ReactElement {
       {[undefined, ...hubCategory.options].map((category) => (
         <Chip
           key={category ?? 'all'}
+          compact
           role="radio"
           label={t(`hub.categories.${category ?? 'all'}`)}
           selected={category === value}

@@ -20,12 +20,12 @@ export function NotificationsButton(): ReactElement {
         onPress={() => navigation.navigate('Notifications')}
       />
       <View aria-hidden style={styles.count}>
-        <CountPill count={count} />
+        <CountPill small count={count} />
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  count: { position: 'absolute', top: -spacing.xs, right: -spacing.xs, pointerEvents: 'none' },
+  count: { position: 'absolute', top: -spacing.xxs, right: 0, pointerEvents: 'none' },
 });

@@ -6,21 +6,24 @@ import { Row } from '../../components/Row';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { sizes } from '../../theme/tokens';
+import { useIsNarrow } from '../../theme/useIsNarrow';
 
 interface Props {
   person: Person;
   note?: string;
   hideAvatar?: boolean;
+  nameLines?: number;
 }
 
-export function PersonSummary({ person, note, hideAvatar }: Props): ReactElement {
+export function PersonSummary({ person, note, hideAvatar, nameLines = 2 }: Props): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const { avatarUrl, displayName, handle } = person;
   return (
-    <Row gap="md" style={{ minHeight: sizes.touch }}>
-      {!hideAvatar && <Avatar name={displayName} url={avatarUrl} />}
+    <Row gap={isNarrow ? 'sm' : 'md'} style={{ minHeight: sizes.touch }}>
+      {!hideAvatar && <Avatar name={displayName} url={avatarUrl} size={isNarrow ? 'sm' : 'md'} />}
       <Stack grow align="flex-start">
-        <Text variant="strong" numberOfLines={1}>
+        <Text variant="strong" numberOfLines={nameLines}>
           {displayName}
         </Text>
         <Text variant="small" tone="muted" numberOfLines={1}>

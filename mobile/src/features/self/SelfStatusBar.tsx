@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { Card } from '../../components/Card';
 import { IconDisc } from '../../components/IconDisc';
 import { MarkIcon } from '../../components/MarkIcon';
@@ -8,7 +7,7 @@ import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { sizes } from '../../theme/tokens';
+import { useIsNarrow } from '../../theme/useIsNarrow';
 import { useGetMyAgentQuery } from './agentApi';
 import { statusOf, statusTones } from './status';
 import { StatusButton } from './StatusButton';
@@ -20,7 +19,7 @@ export function SelfStatusBar(): ReactElement {
   const { t } = useTranslation();
   const { data: agent, isError, refetch } = useGetMyAgentQuery();
   const count = useThreadsNeedingYou();
-  const isNarrow = useWindowDimensions().width < sizes.narrowScreen;
+  const isNarrow = useIsNarrow();
 
   if (!agent) {
     if (!isError) return <StatusSkeleton compact />;

@@ -1,14 +1,13 @@
 import type { Agent } from '@meanwhile/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
 import { Row } from '../../components/Row';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { makeStyles } from '../../theme/makeStyles';
-import { sizes } from '../../theme/tokens';
+import { useIsNarrow } from '../../theme/useIsNarrow';
 import { useMe } from '../session/useMe';
 import { useGetAwaySummaryQuery } from './activityApi';
 import { statusOf, statusTones } from './status';
@@ -19,7 +18,7 @@ export function SelfStatusCard({ agent }: { agent: Agent }): ReactElement {
   const styles = useStyles();
   const me = useMe();
   const { data: summary } = useGetAwaySummaryQuery();
-  const isNarrow = useWindowDimensions().width < sizes.narrowScreen;
+  const isNarrow = useIsNarrow();
   const status = statusOf(agent);
 
   return (

@@ -10,6 +10,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { PagedRows } from '../../components/PagedRows';
 import { Row } from '../../components/Row';
 import { Stack } from '../../components/Stack';
+import { useIsNarrow } from '../../theme/useIsNarrow';
 import { peopleApi } from '../people/peopleApi';
 import { PersonSummary } from '../people/PersonSummary';
 import { useBlockPerson } from '../people/useBlockPerson';
@@ -37,6 +38,7 @@ export function BlockedList(): ReactElement {
 
 function BlockedRow({ person }: { person: Person }): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const [isAsking, setAsking] = useState(false);
   const block = useBlockPerson(person.id, () => setAsking(false));
   const name = person.displayName;
@@ -44,7 +46,7 @@ function BlockedRow({ person }: { person: Person }): ReactElement {
     <Card compact>
       <Row gap="sm">
         <Stack grow>
-          <PersonSummary person={person} />
+          <PersonSummary person={person} hideAvatar={isNarrow} />
         </Stack>
         <Button
           compact

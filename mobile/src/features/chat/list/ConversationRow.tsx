@@ -13,6 +13,7 @@ import { Text } from '../../../components/Text';
 import { formatStamp, MINUTE_MS } from '../../../i18n/dates';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { makeStyles } from '../../../theme/makeStyles';
+import { useIsNarrow } from '../../../theme/useIsNarrow';
 import { useChatRole } from '../../agentChat/useChatRole';
 import { Preview } from './Preview';
 
@@ -27,6 +28,7 @@ export const ConversationRow = memo(function ConversationRow({
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
+  const isNarrow = useIsNarrow();
   const { id, agentName, kind, peer, unreadCount } = conversation;
   const isVisitor = useChatRole(conversation) === 'visitor';
 
@@ -34,9 +36,14 @@ export const ConversationRow = memo(function ConversationRow({
     <Card
       compact
       onPress={() => navigation.navigate('Chat', { conversationId: id })}
-      style={styles.card}
+      style={[styles.card, isNarrow && styles.narrow]}
     >
-      <Avatar name={peer.displayName} url={peer.avatarUrl} size="lg" ring={isVisitor} />
+      <Avatar
+        name={peer.displayName}
+        url={peer.avatarUrl}
+        size={isNarrow ? 'md' : 'lg'}
+        ring={isVisitor}
+      />
       <Stack grow gap="xs">
         <Row gap="sm" justify="space-between">
           <Text variant="strong" numberOfLines={1}>
@@ -87,6 +94,7 @@ const useStyles = makeStyles(({ sizes, spacing }) => ({
     gap: spacing.md,
     paddingVertical: spacing.sm,
   },
+  narrow: { gap: spacing.sm },
   stamp: { flexShrink: 0 },
   summary: { minHeight: spacing.xl },
 }));

@@ -1,9 +1,8 @@
 import type { Person } from '@meanwhile/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { Tappable } from '../../../components/Tappable';
-import { sizes } from '../../../theme/tokens';
+import { useIsNarrow } from '../../../theme/useIsNarrow';
 import { PersonSummary } from '../../people/PersonSummary';
 import { useIsFollowing } from '../../people/useIsFollowing';
 import { useOpenProfile } from '../../profile/useOpenProfile';
@@ -12,14 +11,14 @@ import { useOpenProfile } from '../../profile/useOpenProfile';
 export function PeerButton({ peer }: { peer: Person }): ReactElement {
   const { t } = useTranslation();
   const openProfile = useOpenProfile();
-  const isNarrow = useWindowDimensions().width < sizes.narrowScreen;
+  const isNarrow = useIsNarrow();
   const hasCallButtons = useIsFollowing(peer.id);
   return (
     <Tappable
       aria-label={t('profile.open', { name: peer.displayName })}
       onPress={() => openProfile(peer.id)}
     >
-      <PersonSummary person={peer} hideAvatar={isNarrow && hasCallButtons} />
+      <PersonSummary person={peer} nameLines={1} hideAvatar={isNarrow && hasCallButtons} />
     </Tappable>
   );
 }
