@@ -19,7 +19,7 @@ import { standInStores } from './standInStore';
 import { standInSpeech } from './standInSpeech';
 import { switchableModel } from './switchableModel';
 
-export interface DevServerOptions {
+interface DevServerOptions {
   port: number;
   pagePort: number;
   databaseUrl: string;

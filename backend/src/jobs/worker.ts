@@ -20,7 +20,7 @@ export interface Job {
   run(ctx: Context, timer: Timer, signal: AbortSignal): Promise<Date | void>;
 }
 
-export interface Worker {
+interface Worker {
   wake(): void;
   stop(): Promise<void>;
 }

@@ -2,7 +2,7 @@ import type { Fact } from './facts';
 import type { Remark } from './remarks';
 import { simplify, termsOf } from './words';
 
-export interface Finding {
+interface Finding {
   facts: Fact[];
   /** False when the facts bear on the question, but may not settle it. */
   isSure: boolean;

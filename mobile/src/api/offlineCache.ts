@@ -16,7 +16,7 @@ type ApiState = ReturnType<typeof api.reducer>;
 type Queries = ApiState['queries'];
 
 /** By endpoint: how to shorten an answer that grows without pages. */
-export type Trimmers = Record<string, (data: never) => unknown>;
+type Trimmers = Record<string, (data: never) => unknown>;
 
 const pagedData = z.object({ pages: z.array(z.unknown()), pageParams: z.array(z.unknown()) });
 

@@ -6,7 +6,7 @@ import type { Realtime, RealtimeObserver } from './realtime';
 const ACKNOWLEDGE_WITHIN_MS = 10_000;
 const BACKOFF_MS = { first: 500, longest: 10_000 };
 
-export interface RealtimeParts {
+interface RealtimeParts {
   serverUrl: string;
   credentials: Credentials;
   observer: RealtimeObserver;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Modal } from 'react-native';
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
 
-export interface SheetProps extends SheetPanelProps {
+interface SheetProps extends SheetPanelProps {
   visible: boolean;
 }
 

@@ -6,7 +6,7 @@ import { toneColors, type Tone } from '../theme/tones';
 import { useTheme } from '../theme/useTheme';
 import { isRightToLeft } from './textDirection';
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   tone?: Tone;
   align?: 'left' | 'center' | 'right';

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 const PREFIX = 'meanwhile://';
 
-export interface Link {
+interface Link {
   kind: 'posts' | 'people';
   id: string;
 }

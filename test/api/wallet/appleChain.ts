@@ -7,7 +7,7 @@ import {
 } from '@peculiar/x509';
 import { CompactSign } from 'jose';
 
-export interface Link {
+interface Link {
   certificate: X509Certificate;
   privateKey: CryptoKey;
 }

@@ -23,7 +23,7 @@ export async function mayasFollower(world: World, account?: { displayName: strin
 }
 
 /** Keeps hold of the page's connections, so that their bytes can be counted. */
-export function watchPeers(phone: Phone, iceTransportPolicy: RTCIceTransportPolicy) {
+function watchPeers(phone: Phone, iceTransportPolicy: RTCIceTransportPolicy) {
   return phone.evaluate(
     (policy) => {
       window.peers = [];

@@ -2,8 +2,7 @@ import type { Locator } from '@playwright/test';
 import { button } from './chat';
 import type { Phone } from './fixtures';
 
-export const choice = (phone: Phone, name: string) =>
-  phone.getByRole('radio', { name, exact: true });
+const choice = (phone: Phone, name: string) => phone.getByRole('radio', { name, exact: true });
 
 export async function pickClip(phone: Phone, file: Parameters<Phone['setInputFiles']>[1]) {
   const chooser = phone.waitForEvent('filechooser');

@@ -15,7 +15,7 @@ interface Place {
   folder: string;
 }
 
-export interface Service extends Place {
+interface Service extends Place {
   stop(): Promise<void>;
 }
 

@@ -2,7 +2,7 @@ import { createTransport } from 'nodemailer';
 import { second } from '../clock';
 import type { Mail } from './mail';
 
-export interface SmtpSettings {
+interface SmtpSettings {
   /** `smtp://` or `smtps://`, with the user and password if the server wants them. */
   url: string;
   from: string;

@@ -4,7 +4,7 @@ import type { ChatModel } from './model';
 import { ModelFailure } from './modelFailure';
 import { openAiHost, type HostSettings } from './openAiHost';
 
-export interface ChatSettings extends HostSettings {
+interface ChatSettings extends HostSettings {
   name: string;
   contextTokens: number;
 }

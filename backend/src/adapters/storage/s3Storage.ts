@@ -3,7 +3,7 @@ import { NotFound, S3 } from '@aws-sdk/client-s3';
 import { minute, second } from '../clock';
 import type { Storage } from './storage';
 
-export interface Bucket {
+interface Bucket {
   url: string;
   name: string;
   region: string;

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { readSignedByApple } from './appleSignature';
 import type { Store } from './store';
 
-export interface AppleSettings {
+interface AppleSettings {
   bundleId: string;
   rootFingerprint: string;
 }

@@ -9,7 +9,7 @@ export interface StoredCall extends Omit<Call, 'caller'> {
   isBlocked: boolean;
 }
 
-export type NewCall = Pick<Call, 'conversationId' | 'callerId' | 'calleeId' | 'mode'>;
+type NewCall = Pick<Call, 'conversationId' | 'callerId' | 'calleeId' | 'mode'>;
 export type Ending = Exclude<Call['state'], 'ringing' | 'active'>;
 
 const columns = sql`

@@ -8,8 +8,8 @@ import { hasReported } from '../moderation/fragments';
 import { nameMatches, storedPerson, wordsMatch, type StoredPerson } from '../people/fragments';
 import { follows, visibleTo } from '../people/profileRepository';
 
-export type Stored<Shown extends HubAgent> = Omit<Shown, 'owner'> & { owner: StoredPerson };
-export type HubPosition = [standing: number, id: string];
+type Stored<Shown extends HubAgent> = Omit<Shown, 'owner'> & { owner: StoredPerson };
+type HubPosition = [standing: number, id: string];
 
 interface Search {
   q: string;

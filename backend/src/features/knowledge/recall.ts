@@ -12,7 +12,7 @@ export interface Passage {
   text: string;
 }
 
-export interface Inquiry extends Listener {
+interface Inquiry extends Listener {
   /** The messages to answer, each on a line of its own. */
   question: string;
   /** What was said before them, oldest first. */

@@ -28,7 +28,7 @@ export interface Delivery {
   isQuiet?: boolean;
 }
 
-export interface Appended {
+interface Appended {
   /** One for each submission, in order. */
   outcomes: (Message | Refusal)[];
   /** Only what is new: neither refused nor repeated. */

@@ -23,7 +23,7 @@ export type StoredConversation = Omit<Conversation, 'peer' | 'lastMessage'> & {
   peer: StoredPerson;
   lastMessage: StoredMessage | null;
 };
-export type ListPosition = [lastMessageAt: string, id: string];
+type ListPosition = [lastMessageAt: string, id: string];
 
 export interface Membership {
   peerId: string;

@@ -12,7 +12,7 @@ export type NewMessage = Pick<
 > &
   Partial<Pick<Message, 'body' | 'waveform' | 'lat' | 'lng' | 'call'>>;
 
-export interface Admission {
+interface Admission {
   /** Null if the sender is no member, or the other person is gone. */
   recipientId: string | null;
   isBlocked: boolean;
@@ -82,7 +82,7 @@ export function insertMessages(tx: Transaction, messages: StoredMessage[]): void
       AND member.conversation_id = ANY (${conversationIds})`);
 }
 
-export type Direction = 'older' | 'newer';
+type Direction = 'older' | 'newer';
 
 /** Nearest to `seq` first. */
 export async function findMessages(

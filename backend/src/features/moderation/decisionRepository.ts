@@ -2,7 +2,7 @@ import { limits, type Decision } from '@meanwhile/contract';
 import { empty, sql, type Queries } from '../../db/database';
 import { storedPerson, type StoredPerson } from '../people/fragments';
 
-export interface StoredDecision extends Omit<Decision, 'moderator' | 'subject'> {
+interface StoredDecision extends Omit<Decision, 'moderator' | 'subject'> {
   position: number;
   moderator: StoredPerson;
   subject: StoredPerson;

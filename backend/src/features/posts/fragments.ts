@@ -3,7 +3,7 @@ import { hasReported } from '../moderation/fragments';
 import { closeness, eitherBlocks, type UserRef } from '../people/fragments';
 
 /** The injected clock's time, or a column that holds it. */
-export type TimeRef = Date | Sql;
+type TimeRef = Date | Sql;
 
 function isUnexpired(alias: string, now: TimeRef): Sql {
   const post = raw(alias);

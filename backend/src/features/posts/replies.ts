@@ -5,7 +5,7 @@ import type { Context } from '../../server/context';
 import { notify } from '../notifications/notify';
 import { countRepliesAbove, insertPost, lockPost, type Draft, type ReplyFacts } from './repository';
 
-export type NewReply = Pick<Draft, 'authorId' | 'text' | 'byAgent'> &
+type NewReply = Pick<Draft, 'authorId' | 'text' | 'byAgent'> &
   Partial<Draft> & { replyToId: string };
 
 /** An answer to an answer joins the thread of the same top-level reply. */

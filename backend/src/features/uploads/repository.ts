@@ -1,12 +1,12 @@
 import { sql, type Queries, type Transaction } from '../../db/database';
 import type { StoredMedia } from './media';
 
-export interface OwnUpload {
+interface OwnUpload {
   ownerId: string;
   uploadId: string;
 }
 
-export interface Hold {
+interface Hold {
   holderId: string;
   uploadId: string;
 }

@@ -3,12 +3,12 @@ import { empty, sql, type Queries } from '../../db/database';
 import { eitherBlocks, storedPerson, type StoredPerson } from '../people/fragments';
 import type { Balances } from './balances';
 
-export interface StoredLine extends Omit<WalletTransaction, 'other'> {
+interface StoredLine extends Omit<WalletTransaction, 'other'> {
   position: number;
   other: StoredPerson | null;
 }
 
-export interface EarningsDay {
+interface EarningsDay {
   date: string;
   fromGifts: number;
   fromChats: number;

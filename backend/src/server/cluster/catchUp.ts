@@ -5,7 +5,7 @@ import { second } from '../../adapters/clock';
 import type { Queries } from '../../db/database';
 import { findOpenSessions } from '../../features/accounts/sessions';
 
-export interface CatchUp {
+interface CatchUp {
   /** Every phone on this server may have missed an event. */
   request(): void;
   stop(): void;

@@ -1,4 +1,4 @@
-export interface Beat {
+interface Beat {
   serverId: string;
   number: number;
   isLast: boolean;

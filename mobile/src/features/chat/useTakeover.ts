@@ -7,7 +7,7 @@ import { conversationChanged } from './state/cache';
 import { chatApi } from './state/chatApi';
 
 /** Each action resolves with whether the server confirmed it, and says why if it did not. */
-export interface Takeover {
+interface Takeover {
   takeOver(): Promise<boolean>;
   handBack(): Promise<boolean>;
   isPending: boolean;

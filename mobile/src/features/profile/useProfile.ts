@@ -5,7 +5,7 @@ import { failedWith } from '../../api/failure';
 import { useAppDispatch } from '../../app/hooks';
 import { peopleApi, reloadProfile } from '../people/peopleApi';
 
-export interface ProfileRequest {
+interface ProfileRequest {
   profile?: FullProfile;
   error?: unknown;
   isMissing: boolean;

@@ -5,7 +5,7 @@ import { useRehearseMutation } from './rehearsalApi';
 
 const EXCHANGES_SENT = 10;
 
-export interface Exchange {
+interface Exchange {
   question: string;
   answer?: RehearsalReply;
 }

@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
 import type { Subject } from './subject';
 
-export interface Reporting {
+interface Reporting {
   isReporting: boolean;
   report(subject: Subject): void;
 }

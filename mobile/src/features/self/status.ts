@@ -2,7 +2,7 @@ import type { Agent } from '@meanwhile/contract';
 import type { Tone } from '../../theme/tones';
 
 /** `quiet` is active, with its answers to messages switched off. */
-export type Status = Agent['state'] | 'quiet';
+type Status = Agent['state'] | 'quiet';
 
 export function statusOf({ state, autoDm }: Agent): Status {
   return state === 'active' && !autoDm ? 'quiet' : state;

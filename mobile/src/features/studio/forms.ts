@@ -21,7 +21,7 @@ export type ListingControl = Control<
 
 /** `slot` picks the incoming message that prompts a sample, and stays when others are removed. */
 const sample = z.object({ slot: z.int(), isPrompted: z.boolean(), text: z.string() });
-export type Sample = z.infer<typeof sample>;
+type Sample = z.infer<typeof sample>;
 
 export const toneForm = z.object({
   toneSamples: z

@@ -2,7 +2,7 @@ import type { Silence } from '@meanwhile/contract';
 import { sql, type Queries, type Sql } from '../../../db/database';
 import type { Thread } from '../replies/threadState';
 
-export interface Outcome extends Thread {
+interface Outcome extends Thread {
   personId: string;
   replyId: string | null;
   silence: Silence | null;

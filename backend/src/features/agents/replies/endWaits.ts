@@ -13,7 +13,7 @@ import { replyTimerKind } from './waitQueue';
 import { type WaitKey } from './waitRepository';
 
 /** Either a reply or a silence. */
-export interface Ending extends Pick<Draft, 'promptKnowledgeIds' | 'referral'> {
+interface Ending extends Pick<Draft, 'promptKnowledgeIds' | 'referral'> {
   outputMessageId?: string;
   silence?: Silence | Sql;
   knowledgeIds?: string[];

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { findJson, proseOf } from '../../../adapters/model/output';
 
-export interface Answer {
+interface Answer {
   /** Empty only if the model chose to say nothing. */
   reply: string;
   noteNumbers: number[];

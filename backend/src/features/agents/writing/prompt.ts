@@ -4,7 +4,7 @@ import { answerFormat } from './instructions';
 import { firstThatFit, quote, tokensOf, type MessageLine, type NoteLine } from './lines';
 import { recentLines, type Outline } from './outline';
 
-export interface Prompt {
+interface Prompt {
   chat: ChatRequest;
   /** Note number 1 is the first of these. */
   notes: Passage[];

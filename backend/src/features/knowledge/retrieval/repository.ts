@@ -22,7 +22,7 @@ export interface Listener {
   today: string;
 }
 
-export interface VectorRun {
+interface VectorRun {
   reaches: number;
   isLast: boolean;
   dimensions: number;

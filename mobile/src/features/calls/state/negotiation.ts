@@ -9,7 +9,7 @@ interface Parts {
   fetchIceServers(): Promise<IceServer[]>;
 }
 
-export interface Negotiation {
+interface Negotiation {
   /** Only the caller offers, so offers never cross. Offering again looks for a new route. */
   offer(): Promise<void>;
   receive(signal: Handshake): Promise<void>;

@@ -3,7 +3,7 @@ import { toFailure, type Failure } from '../../../api/failure';
 import { serverEvent } from '../../../api/serverEvents';
 import type { Services } from '../../../api/services';
 
-export type TranslationState =
+type TranslationState =
   | { status: 'pending' }
   | { status: 'failed'; failure: Failure }
   | { status: 'shown' | 'hidden'; text: string };

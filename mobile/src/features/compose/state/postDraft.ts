@@ -15,7 +15,7 @@ export interface Attachment extends HeldFile {
   failure?: Failure;
 }
 
-export interface PostDraft {
+interface PostDraft {
   text: string;
   reach: Reach;
   attachments: Attachment[];

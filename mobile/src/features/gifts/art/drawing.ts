@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 /** Each holds values spread evenly over one loop. The first is the pose of the still picture. */
-export type Moves = Partial<Record<'x' | 'y' | 'turn' | 'scale' | 'stretch' | 'opacity', number[]>>;
+type Moves = Partial<Record<'x' | 'y' | 'turn' | 'scale' | 'stretch' | 'opacity', number[]>>;
 
 /** A part that moves as one, drawn on a square of 100. */
 export interface Part extends Moves {
