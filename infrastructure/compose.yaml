@@ -23,7 +23,7 @@ x-server: &server
     METRICS_HOST: 0.0.0.0
     METRICS_PORT: '9464'
   extra_hosts: ['host.docker.internal:host-gateway']
-  volumes: ['media:/data/media']
+  volumes: ['media:/data/media', './keys:/etc/keys:ro']
   depends_on:
     postgres: { condition: service_healthy }
     redis: { condition: service_healthy }
@@ -71,10 +71,19 @@ services:
     image: coturn/coturn:4.6
     # The relay uses too many ports to publish one by one.
     network_mode: host
+    # It reads the certificate's key as root, and then becomes nobody.
+    user: root
+    environment:
+      TURN_SECRET: ${TURN_SECRET:?}
+    # Anyone on this machine can read a command line, so the secret goes into a copy of the settings.
+    entrypoint: [sh, -ec]
     command:
-      - --realm=${DOMAIN:?}
-      - --external-ip=${PUBLIC_IP:?}
-      - --static-auth-secret=${TURN_SECRET:?}
+      - |
+        umask 077
+        cat /etc/coturn/turnserver.conf > /run/turnserver.conf
+        echo "static-auth-secret=$$TURN_SECRET" >> /run/turnserver.conf
+        exec turnserver -c /run/turnserver.conf --proc-user=nobody --proc-group=nogroup \
+          --realm=${DOMAIN:?} --external-ip=${PUBLIC_IP:?}
     volumes:
       - ./coturn/turnserver.conf:/etc/coturn/turnserver.conf:ro
       - ./certificates:/etc/certificates:ro

@@ -2,14 +2,17 @@ import { spawnSync } from 'node:child_process';
 import { createSocket } from 'node:dgram';
 import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
+import { request } from 'node:http';
 import path from 'node:path';
+import { json } from 'node:stream/consumers';
 import { allSettings } from '@meanwhile/backend/src/config/dependencies';
 import { readSettings } from '@meanwhile/backend/src/config/environment';
-import { timings } from '@meanwhile/contract';
+import { Refusal, timings } from '@meanwhile/contract';
 import { parse as parseEnv } from 'dotenv';
 import { expect, onTestFinished, test } from 'vitest';
 import { parse as parseYaml } from 'yaml';
-import { loopback, startService } from './support/service';
+import { startNginx } from './support/nginx';
+import { freePort, loopback, startService } from './support/service';
 
 const folder = path.resolve(import.meta.dirname, '../../infrastructure');
 const read = (file: string) => readFileSync(path.join(folder, file), 'utf8');
@@ -32,15 +35,31 @@ test('the compose file and a filled-in .env give a server all that it requires',
     expect(env).toHaveProperty(name);
     return env[name];
   });
-  const { environment } = parseYaml(compose, { merge: true }).services['server-1'];
+  const { services } = parseYaml(compose, { merge: true });
+  const { environment } = services['server-1'];
 
   const settings = readSettings(allSettings, { ...env, ...environment });
   expect(Object.keys(settings)).toEqual(expect.arrayContaining(Object.keys(environment)));
+  expect(services.coturn.environment.TURN_SECRET).toBe(filledIn.TURN_SECRET);
+  expect(services.coturn.command.join()).not.toContain(filledIn.TURN_SECRET);
 });
 
 test('nginx waits longer than Agent Chat may take', () => {
   const [, seconds] = /proxy_read_timeout (\d+)s;/.exec(read('nginx/nginx.conf'));
   expect(Number(seconds) * 1000).toBeGreaterThan(timings.agentAnswerMs);
+});
+
+test('nginx refuses an oversized body in the same JSON as a server', async () => {
+  const nginx = await startNginx([await freePort(), await freePort()]);
+  onTestFinished(nginx.stop);
+  const headers = { 'content-length': 2_000_000 };
+  const sending = request(`${nginx.url}/posts`, { method: 'POST', headers });
+  sending.write('{');
+  const [response] = await once(sending, 'response');
+  const body = await json(response).finally(() => sending.destroy());
+
+  expect(response.statusCode).toBe(413);
+  expect(body).toEqual({ error: new Refusal('request_too_large').toJSON() });
 });
 
 test('coturn takes only credentials made from its secret, and relays to no local peer', async () => {
