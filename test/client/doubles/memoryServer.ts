@@ -21,8 +21,6 @@ type Answers = {
   ) => RouteAnswer<Name> | Promise<RouteAnswer<Name>>;
 };
 
-export type MemoryServer = Awaited<ReturnType<typeof startMemoryServer>>;
-
 /** Thrown by an answer, it cuts the connection. */
 export class LineCut extends Error {}
 

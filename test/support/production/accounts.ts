@@ -9,8 +9,6 @@ import type { AgentChanges, SignedIn } from '@meanwhile/contract';
 import { activeAgent } from '../activeAgent';
 import { TestPerson } from '../person';
 
-export type Accounts = ReturnType<typeof openAccounts>;
-
 /** Makes accounts straight in a migrated database, with no sign-in code. */
 export function openAccounts(databaseUrl: string) {
   const db = openDatabase(databaseUrl, 4, createLogger('silent'));
