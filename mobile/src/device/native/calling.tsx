@@ -1,11 +1,21 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Vibration } from 'react-native';
+import { Platform, StyleSheet, Vibration } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
+import { PERMISSIONS, request } from 'react-native-permissions';
 import { mediaDevices, RTCPeerConnection, RTCView, type MediaStream } from 'react-native-webrtc';
 import type { Calling, Peer, PeerObserver, StreamViewProps } from '../calling';
+import ongoingCall from './specs/NativeOngoingCallAndroid';
 
 const VIBRATION_PATTERN_MS = [0, 800, 1200];
 const UNTIL_STOPPED = -1;
+const ANDROID_12 = 31;
+
+/** InCallManager looks for Bluetooth headsets only if this is granted before it starts. */
+async function askToUseHeadsets(): Promise<void> {
+  if (Platform.OS === 'android' && Platform.Version >= ANDROID_12) {
+    await request(PERMISSIONS.ANDROID.BLUETOOTH_CONNECT);
+  }
+}
 
 function createPeer(stream: MediaStream, observer: PeerObserver): Peer {
   const peer = new RTCPeerConnection({});
@@ -32,9 +42,11 @@ function StreamView({ stream, isMirrored, isOnTop }: StreamViewProps): ReactElem
 
 export const calling: Calling = {
   async capture(mode) {
+    await askToUseHeadsets();
     const video = mode === 'video' && { facingMode: 'user' };
     const stream = await mediaDevices.getUserMedia({ audio: true, video });
     InCallManager.start({ media: video ? 'video' : 'audio' });
+    ongoingCall?.start();
     return {
       stream,
       createPeer: (observer) => createPeer(stream, observer),
@@ -42,6 +54,7 @@ export const calling: Calling = {
         for (const track of stream.getTracks()) track.stop();
         stream.release();
         InCallManager.stop();
+        ongoingCall?.stop();
       },
     };
   },

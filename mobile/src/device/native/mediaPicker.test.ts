@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { createThumbnail } from 'react-native-create-thumbnail';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { describe, expect, it, vi } from 'vitest';
@@ -8,6 +9,7 @@ vi.mock('react-native-image-picker', () => ({
   launchImageLibrary: vi.fn(),
 }));
 
+vi.mock('react-native', () => ({ Platform: {} }));
 vi.mock('react-native-create-thumbnail', () => ({ createThumbnail: vi.fn() }));
 
 const uri = 'file:///cache/1';
@@ -62,4 +64,14 @@ it('gives photos and videos with their measures, up to the limit', async () => {
 it.each(['/cache/1', uri])('gives the poster at %s as a URI', async (path) => {
   vi.mocked(createThumbnail).mockResolvedValueOnce({ path });
   expect(await mediaPicker.posterOf({ uri: 'file:///clip.mp4' })).toMatchObject({ uri });
+});
+
+it.each([
+  ['ios', '/my clips/1.mp4'],
+  ['android', 'file:///my%20clips/1.mp4'],
+])('names the video as the thumbnail library reads it on %s', async (system, url) => {
+  Platform.OS = system;
+  vi.mocked(createThumbnail).mockResolvedValueOnce({ path: uri });
+  await mediaPicker.posterOf({ uri: 'file:///my%20clips/1.mp4' });
+  expect(createThumbnail).toHaveBeenLastCalledWith(expect.objectContaining({ url }));
 });

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { createThumbnail } from 'react-native-create-thumbnail';
 import {
   launchCamera,
@@ -8,6 +9,7 @@ import {
   type OptionsCommon,
 } from 'react-native-image-picker';
 import type { MediaPicker, PickedMedia } from '../files';
+import { toPath } from './paths';
 
 const POSTER_SIDE = 1280;
 
@@ -60,7 +62,9 @@ export const mediaPicker: MediaPicker = {
     return allOf(await launchImageLibrary(options)).slice(0, limit);
   },
 
-  async posterOf({ uri: url }) {
+  async posterOf({ uri }) {
+    // The library reads a local file by its URI on Android, but by its path on iOS.
+    const url = Platform.OS === 'ios' ? toPath(uri) : uri;
     const { path } = await createThumbnail({ url, maxWidth: POSTER_SIDE, maxHeight: POSTER_SIDE });
     // Android answers with a URI, and iOS with a bare path.
     return { uri: path.replace(/^\//, 'file:///'), name: 'poster.jpg', mimeType: 'image/jpeg' };

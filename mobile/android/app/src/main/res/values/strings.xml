@@ -1,3 +1,4 @@
 <resources>
-    <string name="app_name">Meanwhile</string>
+    <string name="app_name" translatable="false">Meanwhile</string>
+    <string name="ongoing_call">Call in progress</string>
 </resources>

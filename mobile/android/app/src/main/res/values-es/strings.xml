@@ -1,0 +1,3 @@
+<resources>
+    <string name="ongoing_call">Llamada en curso</string>
+</resources>
