@@ -67,7 +67,7 @@ export default defineConfig(
   { files: ['mobile/src/**'], rules: forbidImports([...tooling, 'backend'], nativeOnly) },
   { files: ['mobile/src/device/native/**'], rules: forbidImports([...tooling, 'backend']) },
   {
-    files: ['mobile/*.config.js'],
+    files: ['mobile/*.config.js', 'dev/phone/*.cjs'],
     languageOptions: { sourceType: 'commonjs', globals: { __dirname: 'readonly' } },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },

@@ -1,39 +1,31 @@
 import type { CreditPack } from '@meanwhile/contract';
 import { createRoot } from 'react-dom/client';
-
-const choices = {
-  paid: 'Buy',
-  pending: 'Leave pending',
-  refused: 'Be refused',
-  crash: 'Buy, then crash before finishing',
-  cancelled: 'Cancel',
-};
-type Choice = keyof typeof choices;
+import { storeChoices, storeNote, storeTitle, type StoreChoice } from './standInBilling';
 
 // A root of its own, because the store draws its sheet over the app.
 const layer = createRoot(document.body.appendChild(document.createElement('div')));
 
-export function askBuyer({ credits }: CreditPack, price: string): Promise<Choice> {
+export function askBuyer({ credits }: CreditPack, price: string): Promise<StoreChoice> {
   return new Promise((resolve) => {
     layer.render(
       <dialog
         ref={(dialog) => dialog?.showModal()}
         className="store"
-        aria-label="Test store"
+        aria-label={storeTitle}
         onClose={({ currentTarget }) => {
-          resolve((currentTarget.returnValue || 'cancelled') as Choice);
+          resolve((currentTarget.returnValue || 'cancelled') as StoreChoice);
           layer.render(null);
         }}
       >
-        <h2>Test store</h2>
+        <h2>{storeTitle}</h2>
         <div className="store-item">
           <img src="/mark.svg" alt="" />
           <span>{credits.toLocaleString('en')} credits</span>
           {price}
         </div>
-        <p>No money moves. A pending payment is approved when the app next starts.</p>
+        <p>{storeNote}</p>
         <form method="dialog">
-          {Object.entries(choices).map(([choice, label]) => (
+          {storeChoices.map(({ choice, label }) => (
             <button key={choice} value={choice}>
               {label}
             </button>

@@ -1,7 +1,6 @@
 import type { PushMessage } from '@meanwhile/contract';
 import { createRoot } from 'react-dom/client';
-
-const shownForMs = 5000;
+import { bannerShownForMs } from './standInPush';
 
 // A root of its own, because a phone's system draws its banners over the app.
 const tray = createRoot(document.body.appendChild(document.createElement('div')));
@@ -13,7 +12,7 @@ function dismiss(): void {
 
 export function raiseBanner({ title, body }: PushMessage, onTap: () => void): void {
   clearTimeout(leaving);
-  leaving = setTimeout(dismiss, shownForMs);
+  leaving = setTimeout(dismiss, bannerShownForMs);
   tray.render(
     <aside key={title + body} className="push" aria-label="Push" onClick={dismiss}>
       <button className="push-open" onClick={onTap}>
