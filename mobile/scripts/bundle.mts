@@ -34,6 +34,7 @@ for (const platform of ['android', 'ios']) {
     '--dev=false',
     '--minify=false',
     `--bundle-output=${bundle}`,
+    `--sourcemap-output=${bundle}.map`,
     `--assets-dest=${folder}`,
   ]);
   run(hermesc, ['-emit-binary', '-O', '-w', '-out', bytecode, bundle]);
