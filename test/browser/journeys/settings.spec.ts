@@ -1,7 +1,7 @@
-import { button } from '../support/chat';
+import { button, row } from '../support/chat';
 import { expect, test } from '../support/fixtures';
 import { heading, shown } from '../support/profile';
-import { goBack, nameOperator, openSettings, row, toggle } from '../support/settings';
+import { goBack, nameOperator, openSettings, toggle } from '../support/settings';
 
 test('acceptance check 12: typing the handle deletes the account, signs out, and hides the profile', async ({
   world,

@@ -1,6 +1,7 @@
+import { row } from '../support/chat';
 import { expect, shoot, test } from '../support/fixtures';
 import { heading, shown } from '../support/profile';
-import { goBack, nameOperator, openSettings, row, toggle } from '../support/settings';
+import { goBack, nameOperator, openSettings, toggle } from '../support/settings';
 
 test('settings', async ({ world, openPhone }) => {
   nameOperator(world);

@@ -6,7 +6,7 @@ export const button = (phone: Phone, name: string) =>
   phone.getByRole('button', { name, exact: true });
 export const composer = (phone: Phone) => phone.getByRole('textbox', { name: 'Message' });
 
-/** A conversation in the list. */
+/** A conversation or a setting, by the words that it starts with. */
 export const row = (phone: Phone, name: string) =>
   phone.getByRole('button', { name: new RegExp(`^${name}`) });
 

@@ -2,8 +2,6 @@ import { button } from './chat';
 import type { Phone, World } from './fixtures';
 import { openTab } from './phone';
 
-export const row = (phone: Phone, title: string) =>
-  phone.getByRole('button', { name: new RegExp(`^${title}`) });
 export const toggle = (phone: Phone, name: string | RegExp) => phone.getByRole('switch', { name });
 export const goBack = (phone: Phone) => button(phone, 'Back').click();
 
