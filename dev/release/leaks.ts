@@ -12,7 +12,6 @@ const productSources = [
 const markers = [
   addressOf(''),
   storeTitle,
-  'stand-in',
   'standIn',
   'TestLogin',
   'testLogin',
