@@ -1,5 +1,5 @@
 import { raw, sql, type Queries, type Sql } from '../../db/database';
-import { walking } from '../lists/fragments';
+import { walking } from '../../db/walking';
 import { isBefore, placeOf, type Place } from '../posts/place';
 import { belongsInFlow, readerRow } from './fragments';
 import type { Candidate } from './ranking';

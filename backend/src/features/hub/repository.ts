@@ -1,9 +1,9 @@
 import { limits, type AgentDetails, type HubAgent, type HubCategory } from '@meanwhile/contract';
 import { empty, sql, type Queries, type Sql, type Transaction } from '../../db/database';
+import { firstMatches } from '../../db/walking';
 import { isOfAge } from '../accounts/fragments';
 import { hasAnsweredIn } from '../agents/chats/repository';
 import { isTakenOver } from '../agents/replies/threadState';
-import { firstMatches } from '../lists/fragments';
 import { hasReported } from '../moderation/fragments';
 import { nameMatches, storedPerson, wordsMatch, type StoredPerson } from '../people/fragments';
 import { follows, visibleTo } from '../people/profileRepository';

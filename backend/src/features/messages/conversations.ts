@@ -13,19 +13,21 @@ import { mapPage, readCursor, toPage } from '../../db/paging';
 import type { Context } from '../../server/context';
 import { presentPerson } from '../people/fragments';
 import * as repository from './conversationRepository';
+import { findConversation, findConversations, type StoredConversation } from './listRepository';
 import { presentMessage } from './present';
+import { advanceReadMark } from './readMarkRepository';
 
 export {
-  countUnreadConversations,
   ensureAgentChat,
   ensureConversation,
   findReachability,
   lockConversations,
 } from './conversationRepository';
+export { countUnreadConversations } from './listRepository';
 
 const listPosition = z.tuple([instant, id]);
 
-function present(ctx: Context, stored: repository.StoredConversation): Conversation {
+function present(ctx: Context, stored: StoredConversation): Conversation {
   const lastMessage = stored.lastMessage && presentMessage(ctx, stored.lastMessage);
   return { ...stored, peer: presentPerson(ctx, stored.peer), lastMessage };
 }
@@ -45,7 +47,7 @@ export async function getConversation(
   userId: string,
   conversationId: string,
 ): Promise<Conversation> {
-  const stored = await repository.findConversation(ctx.db, userId, conversationId);
+  const stored = await findConversation(ctx.db, userId, conversationId);
   if (!stored) throw new Refusal('not_found');
   return present(ctx, stored);
 }
@@ -66,12 +68,7 @@ export async function listConversations(
   userId: string,
   { q, cursor }: RouteRequest<'listConversations'>['query'],
 ): Promise<Page<Conversation>> {
-  const rows = await repository.findConversations(
-    ctx.db,
-    userId,
-    q,
-    readCursor(listPosition, cursor),
-  );
+  const rows = await findConversations(ctx.db, userId, q, readCursor(listPosition, cursor));
   const page = toPage(rows, limits.pageSize, (row) => [row.lastMessageAt, row.id]);
   return mapPage(page, (row) => present(ctx, row));
 }
@@ -86,7 +83,7 @@ export function markRead(
     const [{ peerId, isBlocked }, , mark] = await Promise.all([
       requireMembership(tx, userId, conversationId),
       repository.lockConversations(tx, [conversationId]),
-      repository.advanceReadMark(tx, userId, conversationId, seq),
+      advanceReadMark(tx, userId, conversationId, seq),
     ]);
     if (!mark) return;
     const audience = isBlocked ? [userId] : [userId, peerId];

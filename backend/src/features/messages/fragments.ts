@@ -1,5 +1,5 @@
 import { empty, sql, type Sql } from '../../db/database';
-import { walking } from '../lists/fragments';
+import { walking } from '../../db/walking';
 import { hasReported } from '../moderation/fragments';
 
 /** A `StoredMessage` from the row aliased `message`. */

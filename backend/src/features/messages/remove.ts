@@ -2,8 +2,9 @@ import type { Transaction } from '../../db/database';
 import type { Context } from '../../server/context';
 import { deleteTranslations } from '../translation/service';
 import { releaseUploads } from '../uploads/service';
-import { lockConversations, recountUnread } from './conversationRepository';
+import { lockConversations } from './conversationRepository';
 import { eraseMessage, type MessagePlace } from './messageRepository';
+import { recountUnread } from './readMarkRepository';
 
 /** The one way out of a conversation. The caller has decided that the message may go. */
 export async function removeMessage(

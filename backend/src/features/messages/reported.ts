@@ -1,9 +1,10 @@
 import type { Transaction } from '../../db/database';
 import type { Context } from '../../server/context';
 import { onMessageDeleted, onMessageHidden } from '../agents/replies/triggers';
-import { findMemberIds, lockConversations, recountUnread } from './conversationRepository';
+import { findMemberIds, lockConversations } from './conversationRepository';
 import { findMessagePlace } from './messageRepository';
 import { removeMessage } from './remove';
+import { recountUnread } from './readMarkRepository';
 
 /** Call it once the report is stored. To the reporter's phones and Digital Self, the message is deleted. */
 export async function hideReportedMessage(

@@ -1,6 +1,6 @@
 import { limits, type NotificationGroup } from '@meanwhile/contract';
 import { empty, sql, type Queries, type Sql, type Transaction } from '../../db/database';
-import { walking } from '../lists/fragments';
+import { walking } from '../../db/walking';
 import { eitherBlocks, storedPerson, type StoredPerson } from '../people/fragments';
 import { isShown, quoteOf, rootOfSubject } from './fragments';
 import { ownKinds, toggleKinds, type NewNotification } from './kinds';

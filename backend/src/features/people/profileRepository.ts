@@ -1,7 +1,7 @@
 import type { Profile } from '@meanwhile/contract';
 import { z } from 'zod';
 import { join, sql, type Queries, type Sql } from '../../db/database';
-import { firstMatches } from '../lists/fragments';
+import { firstMatches } from '../../db/walking';
 import { hasReported } from '../moderation/fragments';
 import { eitherBlocks, nameMatches, type StoredPerson, type UserRef } from './fragments';
 

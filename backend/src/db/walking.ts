@@ -1,4 +1,4 @@
-import { raw, sql, type Sql } from '../../db/database';
+import { raw, sql, type Sql } from './database';
 
 /**
  * Makes an ordered query a subquery that yields its rows one by one, until the page around it is
