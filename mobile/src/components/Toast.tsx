@@ -17,10 +17,10 @@ export interface ToastProps {
   tone: 'accent' | 'danger';
 }
 
-/** Floats above the tab bar, a composer or a form's button, and lets touches through. */
-export function Toast({ message, tone, lift }: ToastProps & { lift: number }): ReactElement {
+/** Floats above the keyboard and the tab bar or composer, and lets touches through. */
+export function Toast({ message, tone }: ToastProps): ReactElement {
   const styles = useStyles();
-  const bottom = useTabBarInset() + lift;
+  const bottom = useTabBarInset();
   const { height: keyboardShift } = useReanimatedKeyboardAnimation();
   const arrival = useArrival();
   const riseIn = useAnimatedStyle(() => ({
@@ -43,6 +43,8 @@ const useStyles = makeStyles(({ colors, floatingShadow, radius, sizes, spacing }
     left: spacing.md,
     right: spacing.md,
     alignItems: 'center',
+    // Clears a second row of buttons too, such as Take over in a chat.
+    paddingBottom: sizes.button + spacing.xs,
     pointerEvents: 'none',
   },
   toast: {

@@ -5,13 +5,7 @@ import { ToasterContext, type Toaster } from './useToast';
 
 const SHOWN_FOR_MS = { accent: 3000, danger: 6000 };
 
-interface Props {
-  /** Raises toasts over controls that stand taller than the tab bar. */
-  lift?: number;
-  children: ReactNode;
-}
-
-export function ToastProvider({ lift = 0, children }: Props): ReactElement {
+export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<ToastProps | null>(null);
   const toaster = useMemo<Toaster>(
     () => ({
@@ -31,7 +25,7 @@ export function ToastProvider({ lift = 0, children }: Props): ReactElement {
   return (
     <ToasterContext value={toaster}>
       {children}
-      {toast && <Toast key={toast.message} {...toast} lift={lift} />}
+      {toast && <Toast key={toast.message} {...toast} />}
     </ToasterContext>
   );
 }

@@ -4,7 +4,6 @@ import { Modal, Platform } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 import { ToastProvider } from '../../../components/ToastProvider';
 import { ThemeProvider } from '../../../theme/ThemeProvider';
-import { sizes } from '../../../theme/tokens';
 import { isOver } from '../state/callView';
 import { useSwitchboard } from '../useSwitchboard';
 import { CallScreen } from './CallScreen';
@@ -18,7 +17,7 @@ export function CallOverlay(): ReactElement | null {
 
   const screen = (
     <ThemeProvider appearance="dark">
-      <ToastProvider lift={sizes.touch}>
+      <ToastProvider>
         <CallScreen view={view} />
       </ToastProvider>
     </ThemeProvider>
