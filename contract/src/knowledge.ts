@@ -24,6 +24,8 @@ export const knowledgeItem = z.object({
   title: z.string(),
   /** Of a file, only the first `limits.filePreviewLength` characters, except when it is added. */
   text: z.string(),
+  /** The file as it was uploaded. Null for a note. */
+  fileUrl: z.string().nullable(),
   /** The size of the whole text, which counts towards `limits.knowledgeBytes`. */
   bytes: z.int(),
   audience,

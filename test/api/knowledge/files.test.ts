@@ -27,6 +27,7 @@ test('a file is added whole, listed by its start, and edited without losing text
   const file = await addFile(owner, title, text, { endsOn: '2030-01-31' });
   const bytes = Buffer.byteLength(text);
   expect(file).toMatchObject({ kind: 'file', title, text, bytes, endsOn: '2030-01-31' });
+  expect(await (await fetch(String(file.fileUrl))).text()).toBe(text);
 
   const renamed = await edit(owner, file, { title: 'Menu', audience: 'followers' });
   expect(renamed).toEqual({

@@ -2,6 +2,8 @@ import { limits, type KnowledgeItem, type KnowledgeUsage } from '@meanwhile/cont
 import { empty, sql, type Queries, type Sql } from '../../db/database';
 import { folded } from '../people/fragments';
 
+export type StoredItem = Omit<KnowledgeItem, 'fileUrl'> & { fileKey: string | null };
+
 export interface StoredText {
   text: string;
   searchText: string;
@@ -13,7 +15,8 @@ export type Details = Pick<KnowledgeItem, 'title' | 'audience'> & {
   endsOn?: string | null;
 };
 
-const detailColumns = sql`id, agent_id, kind, title, bytes, audience, ends_on, tokens, created_at`;
+const detailColumns = sql`id, agent_id, kind, title, bytes, audience, ends_on, tokens, created_at,
+  (SELECT media ->> 'key' FROM uploads WHERE uploads.id = upload_id) AS file_key`;
 const itemColumns = sql`${detailColumns},
   CASE kind WHEN 'file' THEN substr(text, 1, ${limits.filePreviewLength}) ELSE text END AS text`;
 
@@ -32,7 +35,7 @@ export function listItems(
   search: string,
   before: number | undefined,
   count: number,
-): Promise<(KnowledgeItem & { position: number })[]> {
+): Promise<(StoredItem & { position: number })[]> {
   return db.rows(sql`
     SELECT ${itemColumns}, position FROM knowledge_items
     WHERE ${ownedBy(ownerId)}
@@ -47,7 +50,7 @@ export function findByClientId(
   db: Queries,
   ownerId: string,
   clientId: string,
-): Promise<KnowledgeItem | undefined> {
+): Promise<StoredItem | undefined> {
   return db.first(sql`
     SELECT ${detailColumns}, text FROM knowledge_items
     WHERE ${ownedBy(ownerId)} AND client_id = ${clientId}`);
@@ -57,7 +60,7 @@ export function findItem(
   db: Queries,
   agentId: string,
   id: string,
-): Promise<(KnowledgeItem & Details & { uploadId: string | null }) | undefined> {
+): Promise<(StoredItem & Details & { uploadId: string | null }) | undefined> {
   return db.first(sql`
     SELECT ${itemColumns}, is_title_from_text, upload_id FROM knowledge_items
     WHERE id = ${id} AND agent_id = ${agentId}`);
@@ -79,8 +82,8 @@ export async function insertItem(
       actionId?: string;
     },
   now: Date,
-): Promise<KnowledgeItem> {
-  const inserted = await db.one<Omit<KnowledgeItem, 'text'>>(sql`
+): Promise<StoredItem> {
+  const inserted = await db.one<Omit<StoredItem, 'text'>>(sql`
     INSERT INTO knowledge_items (agent_id, client_id, kind, upload_id, action_id, title, search_title,
       is_title_from_text, text, search_text, audience, ends_on, tokens, created_at)
     VALUES (${item.agentId}, ${item.clientId}, ${item.kind}, ${item.uploadId},
@@ -99,7 +102,7 @@ export function updateText(db: Queries, id: string, stored: StoredText): Promise
     WHERE id = ${id}`);
 }
 
-export function updateDetails(db: Queries, id: string, details: Details): Promise<KnowledgeItem> {
+export function updateDetails(db: Queries, id: string, details: Details): Promise<StoredItem> {
   return db.one(sql`
     UPDATE knowledge_items
     SET title = ${details.title}, search_title = ${folded(details.title)},

@@ -12,6 +12,7 @@ import { mapPage, readCursor, toPage } from '../../db/paging';
 import type { Context } from '../../server/context';
 import { reviseAgent } from '../agents/revision';
 import { readUploadText } from '../documents/service';
+import { mediaLink } from '../uploads/links';
 import { attachUploads, releaseUploads, requireOwnUpload } from '../uploads/service';
 import {
   deleteItem,
@@ -23,10 +24,15 @@ import {
   updateDetails,
   updateText,
   type Details,
+  type StoredItem,
 } from './repository';
 import { indexKnowledge } from './retrieval/embeddingJob';
 import { toStoredText } from './storedText';
 import { titleFrom } from './title';
+
+function presentItem(ctx: Context, { fileKey, ...item }: StoredItem): KnowledgeItem {
+  return { ...item, fileUrl: fileKey && mediaLink(ctx, fileKey) };
+}
 
 /** The owner's own title, or else the file's name, or else the first words. */
 function naming(
@@ -59,7 +65,7 @@ export async function listKnowledge(
     measureItems(ctx.db, ownerId),
   ]);
   const page = toPage(rows, limits.pageSize, (row) => row.position);
-  return { ...mapPage(page, ({ position, ...item }) => item), usage };
+  return { ...mapPage(page, ({ position, ...item }) => presentItem(ctx, item)), usage };
 }
 
 export async function addKnowledge(
@@ -76,7 +82,7 @@ export async function addKnowledge(
   return ctx.db.transaction(async (tx) => {
     const { agentId } = await reviseAgent(tx, ownerId);
     const addedBefore = body.clientId && (await findByClientId(tx, ownerId, body.clientId));
-    if (addedBefore) return addedBefore;
+    if (addedBefore) return presentItem(ctx, addedBefore);
 
     // It may have been discarded while it was being read.
     if (body.kind === 'file') await requireOwnUpload(tx, ownerId, body.uploadId, 'uploadId');
@@ -87,7 +93,7 @@ export async function addKnowledge(
     }
     await refuseIfOverfull(tx, ownerId);
     await indexKnowledge(ctx, tx, item.id);
-    return item;
+    return presentItem(ctx, item);
   });
 }
 
@@ -117,7 +123,7 @@ export function updateKnowledge(
     const item = await updateDetails(tx, id, { ...edited, ...named });
     await refuseIfOverfull(tx, ownerId);
     await indexKnowledge(ctx, tx, item.id);
-    return item;
+    return presentItem(ctx, item);
   });
 }
 
