@@ -11,7 +11,9 @@ test('notifications', async ({ world, openPhone }) => {
 
   const displayName = 'Maximiliana Featherstonehaugh-Cholmondeley';
   await tellOfMissedCall(world.site.ctx, await world.signUp({ displayName }), maya);
-  await follow(await world.signUp({ displayName: 'ليلى منصور' }), maya);
+  for (const displayName of ['Ana Costa', 'Ben Okafor', 'ليلى منصور']) {
+    await follow(await world.signUp({ displayName }), maya);
+  }
   await tellOfMissedCall(world.site.ctx, theo, maya);
   await tellOfMissedCall(world.site.ctx, theo, maya);
   await bell(phone).click();

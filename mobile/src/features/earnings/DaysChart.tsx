@@ -46,6 +46,7 @@ export function DaysChart({ days }: Pick<Earnings, 'days'>): ReactElement {
           <View
             accessible
             role="slider"
+            tabIndex={0}
             aria-label={t('earnings.chart.label')}
             aria-valuemin={0}
             aria-valuemax={last}

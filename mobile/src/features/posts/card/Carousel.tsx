@@ -40,7 +40,14 @@ export function Carousel({ postId, media, isHeld, onPress }: Props): ReactElemen
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
         accessible
-        role={total > 1 ? 'slider' : 'img'}
+        {...(total > 1
+          ? {
+              role: 'slider',
+              'aria-valuemin': 1,
+              'aria-valuemax': total,
+              'aria-valuenow': page + 1,
+            }
+          : { role: 'img' })}
         aria-label={t(isVideo ? 'posts.media.video' : 'posts.media.image', {
           place: page + 1,
           total,
