@@ -16,7 +16,7 @@ const firstPacks: Record<Handle, CreditPack['id']> = {
   priya: 'credits_50',
 };
 
-export async function buy(stage: Stage, who: Handle, packId: CreditPack['id']): Promise<void> {
+async function buy(stage: Stage, who: Handle, packId: CreditPack['id']): Promise<void> {
   const receipt = standInReceipt({ userId: stage.ids[who], packId });
   await stage.call(who, 'addPurchase', { body: { receipt } });
 }
