@@ -17,7 +17,7 @@ export async function openNotifications(phone: Phone): Promise<void> {
 export async function awaitPushes({ site: { ctx } }: World, phone: Phone, { id }: TestPerson) {
   await phone.showPushes();
   await expect
-    .poll(async () => (await findRecipient(ctx.db, id, ctx.clock.now()))?.tokens)
+    .poll(async () => (await findRecipient(ctx.db, id, 'messages', ctx.clock.now()))?.tokens)
     .toHaveLength(1);
 }
 
