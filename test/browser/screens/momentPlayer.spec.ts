@@ -26,6 +26,8 @@ test('the Moments player', async ({ openPhone }) => {
   await phone.goOffline();
   await shoot(phone, 'moments-paused-offline');
   await phone.goOnline();
+  // Someone else's Moment has the tallest rail.
+  await swipe(phone, 'down');
   await phone.setViewportSize({ width: 320, height: 568 });
   await shoot(phone, 'moments-small-phone');
   await phone.setViewportSize({ width: 430, height: 932 });

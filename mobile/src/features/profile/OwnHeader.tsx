@@ -1,9 +1,9 @@
 import type { FullProfile } from '@meanwhile/contract';
 import Bookmark from 'lucide-react-native/icons/bookmark';
-import Coins from 'lucide-react-native/icons/coins';
 import Link from 'lucide-react-native/icons/link';
 import Pencil from 'lucide-react-native/icons/pencil';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
+import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -26,7 +26,7 @@ export function OwnHeader({ profile }: { profile: FullProfile }): ReactElement {
         shortcuts={
           <>
             <IconButton
-              icon={Coins}
+              icon={Wallet}
               label={t('wallet.title')}
               onPress={() => navigation.navigate('Credits')}
             />

@@ -31,7 +31,7 @@ export function SelfStatusCard({ agent }: { agent: Agent }): ReactElement {
           ring={agent.state === 'active'}
         />
         <Stack grow>
-          <Text variant="strong" numberOfLines={2}>
+          <Text variant={isNarrow ? 'label' : 'strong'} numberOfLines={2}>
             {agent.name}
           </Text>
           <Row wrap aria-live="polite" style={styles.line}>

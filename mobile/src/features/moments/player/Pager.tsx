@@ -8,6 +8,7 @@ import Animated from 'react-native-reanimated';
 import { IconButton } from '../../../components/IconButton';
 import { useDevice } from '../../../device/DeviceContext';
 import { makeStyles } from '../../../theme/makeStyles';
+import { useIsNarrow } from '../../../theme/useIsNarrow';
 import { usePager } from './usePager';
 import { usePlayerInsets } from './usePlayerInsets';
 
@@ -26,6 +27,7 @@ export function Pager({ ids, page, height, renderPage, onTurn }: Props): ReactEl
   const styles = useStyles();
   const { MousePaging } = useDevice();
   const { top } = usePlayerInsets();
+  const isNarrow = useIsNarrow();
   const { drag, movement, turnBy } = usePager({ page, count: ids.length, height, onTurn });
   const first = Math.max(page - 1, 0);
 
@@ -51,7 +53,7 @@ export function Pager({ ids, page, height, renderPage, onTurn }: Props): ReactEl
     <View style={StyleSheet.absoluteFill}>
       {MousePaging ? <MousePaging onTurn={turnBy}>{pages}</MousePaging> : pages}
       {ids.length > 1 && (
-        <View style={[styles.steps, { top }]}>
+        <View style={[styles.steps, isNarrow ? styles.atLeft : styles.atRight, { top }]}>
           <IconButton
             icon={ChevronUp}
             variant="ghost"
@@ -79,11 +81,13 @@ const useStyles = makeStyles(({ colors, radius, sizes, spacing }) => ({
   strip: { position: 'absolute', left: 0, right: 0 },
   steps: {
     position: 'absolute',
-    right: spacing.gutter,
     marginTop: sizes.header,
     flexDirection: 'row',
     gap: spacing.sm,
     borderRadius: radius.pill,
     backgroundColor: colors.scrim,
   },
+  atRight: { right: spacing.gutter },
+  // The smallest phones are short too, and their rail reaches up to the header.
+  atLeft: { left: spacing.gutter },
 }));

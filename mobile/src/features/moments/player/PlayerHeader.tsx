@@ -11,6 +11,7 @@ import { Header } from '../../../components/Header';
 import { IconButton } from '../../../components/IconButton';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { makeStyles } from '../../../theme/makeStyles';
+import { useIsNarrow } from '../../../theme/useIsNarrow';
 import { usePlayerInsets } from './usePlayerInsets';
 
 export function PlayerHeader({ onBack }: { onBack?(): void }): ReactElement {
@@ -19,6 +20,7 @@ export function PlayerHeader({ onBack }: { onBack?(): void }): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const { top } = usePlayerInsets();
+  const isNarrow = useIsNarrow();
   const isMuted = useAppSelector(selectAreMomentsMuted);
   const actions = (
     <>
@@ -41,13 +43,17 @@ export function PlayerHeader({ onBack }: { onBack?(): void }): ReactElement {
   return (
     <View style={[styles.header, { top }]}>
       <Header title={t('tabs.moments')} onBack={onBack} actions={actions} />
-      <OfflineNotice message={t('moments.offline')} style={styles.notice} />
+      <OfflineNotice
+        message={t('moments.offline')}
+        style={[styles.notice, isNarrow && styles.underSteps]}
+      />
     </View>
   );
 }
 
-const useStyles = makeStyles(({ colors, spacing }) => ({
+const useStyles = makeStyles(({ colors, sizes, spacing }) => ({
   header: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
   mute: { backgroundColor: colors.scrim },
   notice: { width: '52%', marginLeft: spacing.gutter },
+  underSteps: { marginTop: sizes.touch + spacing.sm },
 }));
