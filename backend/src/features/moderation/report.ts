@@ -11,7 +11,6 @@ import { copyHolds } from '../uploads/service';
 import { ensureCase, insertReport, isReportedBy } from './caseRepository';
 import { takeSnapshot } from './snapshots';
 
-
 /** To the Digital Self of a post's author, a comment that they report is as good as deleted. */
 async function leaveCommentUnanswered(
   ctx: Context,
