@@ -35,7 +35,7 @@ export function PagedRows<Item extends { id: string }>({
   empty,
   bottomInset,
 }: Props<Item>): ReactElement {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const reasonFor = useReason();
   const isOnline = useIsOnline();
   const { currentData, error, hasNextPage, isFetching, refetch } = list;
@@ -67,6 +67,7 @@ export function PagedRows<Item extends { id: string }>({
       ) : null}
       <LegendList
         data={rows}
+        extraData={i18n.language}
         keyExtractor={(item) => item.id}
         renderItem={({ item }) => <View style={styles.row}>{renderRow(item)}</View>}
         estimatedItemSize={rowEstimate(sizes.conversationRow + spacing.sm)}

@@ -149,8 +149,8 @@ export const studio: Texts['studio'] = {
     preview: 'Lo que leyó',
     previewWhole: 'Si algo está mal, elimina el archivo y añade una nota en su lugar.',
     previewCut: 'Este es el principio. Leyó el archivo entero.',
-    save: 'Guardar archivo',
-    delete: 'Eliminar archivo',
+    save: 'Guardar',
+    delete: 'Eliminar',
     deleteTitle: '¿Eliminar este archivo?',
   },
   end: {

@@ -93,6 +93,7 @@ const useStyles = makeStyles(({ colors, radius, sizes, spacing }) => ({
     height: sizes.cover,
     alignItems: 'center',
     justifyContent: 'center',
+    paddingHorizontal: spacing.md,
     overflow: 'hidden',
     borderRadius: radius.card,
     backgroundColor: colors.track,
