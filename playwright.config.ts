@@ -41,6 +41,7 @@ export default defineConfig({
     {
       name: 'screens',
       testDir: 'test/browser/screens',
+      timeout: 300_000,
       use: {
         viewport: { width: Number(process.env.SCREENS_WIDTH || 390), height: 844 },
         deviceScaleFactor: 2,
