@@ -20,7 +20,10 @@ export function transport(key: string | undefined): typeof fetch {
     });
     return new Response(await answer.body.text(), {
       status: answer.statusCode,
-      headers: Object.entries(answer.headers).map(([name, value]) => [name, String(value)]),
+      headers: Object.entries(answer.headers).map(([name, value]): [string, string] => [
+        name,
+        String(value),
+      ]),
     });
   };
 }
