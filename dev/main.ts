@@ -28,6 +28,7 @@ async function main(): Promise<void> {
   await ensurePortIsFree('PORT', settings.PORT);
   await ensurePortIsFree('APP_PORT', settings.APP_PORT);
   await ensureDatabase(settings.DATABASE_URL);
+  console.log('  Starting. The first time takes longer, as it also seeds the database.');
 
   const starting = startDevServer({
     port: settings.PORT,

@@ -120,6 +120,11 @@ select {
     flex: 1;
   }
 
+  > select ~ button {
+    flex: none;
+    padding-inline: 10px;
+  }
+
   [aria-pressed='false'] {
     background: none;
     color: var(--muted);
