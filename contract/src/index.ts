@@ -24,6 +24,7 @@ export * from './rehearsal';
 export * from './route';
 export * from './routes';
 export * from './settings';
+export * from './storable';
 export * from './stories';
 export * from './threads';
 export * from './uploads';

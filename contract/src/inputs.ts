@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { isRefusalCode, Refusal, type RefusalCode } from './refusals';
+import { storable } from './storable';
 
 /** Gives a check its reason, so that a form and the server refuse in the same words. */
 export function because(code: RefusalCode): { error: RefusalCode } {
@@ -17,13 +18,6 @@ export function parseOrRefuse<Schema extends z.ZodType>(
   const field = path.join('.') || undefined;
   if (isRefusalCode(message)) throw new Refusal(message, { field });
   throw new Refusal('invalid_value', { field, message: field ? `${field}: ${message}` : message });
-}
-
-// PostgreSQL can store neither NUL nor half of a surrogate pair.
-const unstorable = /[\0\ud800-\udfff]/gu;
-
-export function storable(text: string): string {
-  return text.replace(unstorable, '');
 }
 
 /** Text as a person types or pastes it. */

@@ -9,6 +9,7 @@ import cors from 'cors';
 import { Router } from 'express';
 import { seedIfEmpty } from '../seed/seed';
 import type { SeedDependencies } from '../seed/stage';
+import { builtPrograms } from './builtPrograms';
 import { devRoutes } from './devRoutes';
 import { createInbox } from './inbox';
 import { loopback, originsOf, refuseOtherSites } from './loopback';
@@ -65,6 +66,7 @@ export async function startDevServer(options: DevServerOptions): Promise<Running
       relay: options.relay,
       trustedProxies: 0,
       modelConcurrency: 64,
+      programsFolder: await builtPrograms(),
     },
     log,
     storage: folderStorage(options.mediaFolder),

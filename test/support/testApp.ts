@@ -8,6 +8,7 @@ import type { Dependencies, ServerSettings } from '@meanwhile/backend/src/server
 import { createRateLimiter } from '@meanwhile/backend/src/server/rateLimiter';
 import { startServer, type RunningServer } from '@meanwhile/backend/src/server/startServer';
 import type { AgentChanges, SignedIn } from '@meanwhile/contract';
+import { builtPrograms } from '@meanwhile/dev/server/builtPrograms';
 import { standInStores } from '@meanwhile/dev/server/standInStore';
 import { inject } from 'vitest';
 import { activeAgent } from './activeAgent';
@@ -63,6 +64,7 @@ export class TestApp {
         secret: 'a secret that only these tests ever use',
         trustedProxies: 0,
         modelConcurrency: 16,
+        programsFolder: await builtPrograms(),
         ...settings,
       },
       clock: this.clock,

@@ -32,6 +32,8 @@ export function serverFromEnvironment(env: Environment): ServerSettings {
     trustedProxies: settings.TRUSTED_PROXIES,
     drainMs: settings.DRAIN_MS,
     modelConcurrency: settings.MODEL_CONCURRENCY,
+    // The build puts all of its files side by side.
+    programsFolder: import.meta.dirname,
     contactEmail: settings.CONTACT_EMAIL,
     privacyUrl: settings.PRIVACY_URL,
     relay: relayFromEnvironment(env),

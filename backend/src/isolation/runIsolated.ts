@@ -3,17 +3,10 @@ import { once } from 'node:events';
 import path from 'node:path';
 import { Readable, type Writable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
-import { fileURLToPath } from 'node:url';
 
 export interface Caps {
   ms: number;
   memoryBytes: number;
-}
-
-/** A program lies beside the module that runs it, both in the source and in the build. */
-export function programBeside(moduleUrl: string, name: string): string {
-  const { dir, ext } = path.parse(fileURLToPath(moduleUrl));
-  return path.format({ dir, name, ext });
 }
 
 /**
@@ -29,7 +22,7 @@ export async function runIsolated<Answer extends object>(
   const child = fork(program, [JSON.stringify(task), JSON.stringify(caps)], {
     cwd: path.dirname(program),
     env: {},
-    execArgv: program.endsWith('.ts') ? ['--import', 'tsx'] : [],
+    execArgv: [],
     serialization: 'advanced',
     stdio: ['pipe', 'ignore', 'ignore', 'ipc'],
   });

@@ -28,6 +28,8 @@ export interface ServerSettings {
   drainMs?: number;
   /** How many replies this process writes at once. */
   modelConcurrency: number;
+  /** Holds the built programs that read documents and convert recordings. */
+  programsFolder: string;
   /** Where people can write to the operator. */
   contactEmail?: string;
   privacyUrl?: string;

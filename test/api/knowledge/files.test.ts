@@ -122,8 +122,8 @@ test('reading stops at the time cap, and at the memory cap for a file that unpac
 
   expect(
     await Promise.all([
-      runReader('pdf', Readable.from(packed), { ms: day, memoryBytes: 256 * megabyte }),
-      runReader('pdf', Readable.from(packed), { ...readerCaps, ms: 1 }),
+      runReader(app.ctx, 'pdf', Readable.from(packed), { ms: day, memoryBytes: 256 * megabyte }),
+      runReader(app.ctx, 'pdf', Readable.from(packed), { ...readerCaps, ms: 1 }),
     ]),
   ).toEqual(Array(2).fill({ code: 'file_too_complex' }));
 });

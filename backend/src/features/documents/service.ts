@@ -24,7 +24,7 @@ export async function readUploadText(
   if (!format) throw new Refusal('file_no_text', { field });
 
   const text = await turnsOf(ctx)(ownerId, async () => {
-    const reading = await runReader(format, await ctx.storage.read(key));
+    const reading = await runReader(ctx, format, await ctx.storage.read(key));
     if ('text' in reading) return reading.text;
     throw new Refusal(reading.code, { field, message: reading.message });
   });

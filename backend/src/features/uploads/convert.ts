@@ -1,5 +1,6 @@
+import path from 'node:path';
 import { Refusal } from '@meanwhile/contract';
-import { programBeside, runIsolated, type Caps } from '../../isolation/runIsolated';
+import { runIsolated, type Caps } from '../../isolation/runIsolated';
 import { takeTurns } from '../../isolation/turns';
 import { perServer, type Context } from '../../server/context';
 import type { Prepared } from './media';
@@ -16,12 +17,12 @@ export interface Converted {
   fault?: string;
 }
 
-const converter = programBeside(import.meta.url, 'converterProcess');
 const caps: Caps = { ms: 60_000, memoryBytes: 1024 * 1024 * 1024 };
 const turnsOf = perServer(() => takeTurns(3));
 
 /** In a process of its own, since these parsers would otherwise hold up the whole server. */
 export async function convert(ctx: Context, ownerId: string, task: Conversion): Promise<Prepared> {
+  const converter = path.join(ctx.settings.programsFolder, 'converterProcess.js');
   const answer = await turnsOf(ctx)(ownerId, () => runIsolated<Converted>(converter, task, caps));
   if (answer?.prepared) return answer.prepared;
   if (answer?.fault) throw new Error(answer.fault);
