@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { giftType } from './gifts';
 import { because, id, instant, typedText } from './inputs';
 import { limits } from './limits';
 import { person } from './people';
@@ -6,7 +7,16 @@ import { byId, pageOf, paging, type Routes } from './route';
 import { threadState } from './threads';
 import { media } from './uploads';
 
-export const messageKind = z.enum(['text', 'image', 'video', 'voice', 'file', 'location', 'call']);
+export const messageKind = z.enum([
+  'text',
+  'image',
+  'video',
+  'voice',
+  'file',
+  'location',
+  'call',
+  'gift',
+]);
 export type MessageKind = z.infer<typeof messageKind>;
 
 /** How loud a voice note is along its length. */
@@ -41,6 +51,8 @@ export const message = z.object({
   waveform: waveform.nullable(),
   /** Only the server writes these, with the caller as the sender. */
   call: callLine.nullable(),
+  /** Nor can a phone write these: a gift to a Digital Self leaves one in the sender's Agent Chat. */
+  gift: giftType.nullable(),
   createdAt: instant,
 });
 export type Message = z.infer<typeof message>;

@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { timings } from '@meanwhile/contract';
 import { beforeEach, expect, test } from 'vitest';
 import { useServer } from '../../support/server';
+import { theWait } from '../../support/thread';
+import { ask } from '../hub/steps';
 import { moment, notFound, on, post, readAll, setStatus } from '../posts/steps';
 
 const app = useServer();
@@ -39,6 +41,30 @@ test.each([
   expect(gift).toMatchObject({ targetKind, senderId: fan.id, ownerId: owner.id });
   await expectCakes(1);
   expect(await owner.events('gift:received')).toEqual([gift]);
+});
+
+test('a gift to a Digital Self is one line in its Agent Chat, which asks nothing', async () => {
+  const agent = await owner.setAgent({ pricePerMessageCredits: 5 });
+  const chatId = async () => (await fan.call('getAgent', on(agent))).conversationId;
+  await expect(give(fan, agent, { giftTypeId: 'crown' })).rejects.toMatchObject({ status: 402 });
+  expect(await chatId()).toBeNull();
+
+  const once = { clientId: randomUUID() };
+  const [{ giftType }] = await Promise.all([give(fan, agent, once), give(fan, agent, once)]);
+  await app.advance(theWait);
+  const chat = { id: await chatId() };
+  const lines = await fan.messages(chat);
+  expect(lines).toMatchObject([{ kind: 'gift', gift: giftType, senderId: fan.id }]);
+  expect(await owner.events('message:new')).toEqual(lines);
+  expect(await owner.activity()).toEqual([]);
+  expect(app.model.requests).toEqual([]);
+  await expectCakes(1);
+
+  await ask(fan, agent, { body: 'Open today?' });
+  expect(await owner.activity()).toMatchObject([{ question: 'Open today?', attachments: [] }]);
+  expect(JSON.stringify(app.model.requests)).not.toMatch(/cake/i);
+  await fan.call('deleteMessage', on(lines[0]));
+  expect(await fan.call('getWallet')).toMatchObject({ credits: 145 });
 });
 
 test('the notification opens the gift, for its two people only, until a block', async () => {

@@ -51,6 +51,7 @@ test('a wrong message is refused alone, and leaves no gap', async () => {
     [{ kind: 'voice', uploadId: long.id }, 'voice_too_long'],
     [{ kind: 'voice', uploadId: long.id, waveform: Array(65).fill(1) }, 'invalid_value'],
     [{ kind: 'location', lat: 91, lng: 0 }, 'location_invalid'],
+    [{ kind: 'gift', gift: { id: 'crown' } }, 'invalid_value'],
     [{ kind: 'call', call: { mode: 'voice', state: 'missed', durationSec: 0 } }, 'invalid_value'],
     [{ kind: 'image', uploadId: photo.id }, 2],
   ];

@@ -1,6 +1,7 @@
 import { priceList } from '../support/attachments';
 import { bubble, composer, openChat, row, write } from '../support/chat';
 import { expect, test } from '../support/fixtures';
+import { sendGift } from '../support/gifts';
 import {
   agentCard,
   balance,
@@ -27,6 +28,12 @@ test('acceptance check 10: when the model fails, a paid message is refunded and 
   await expect(phone.getByRole('dialog')).toContainText('5 credits a message');
   await button(phone, 'Agree and chat').click();
 
+  await composer(phone).fill(starterQuestion);
+  await phone.goOffline();
+  await expect(phone.getByText('Paid messages need a connection')).toBeVisible();
+  await expect(button(phone, 'Send')).toBeDisabled();
+  await phone.goOnline();
+
   await world.setModel('fail');
   await write(phone, starterQuestion);
   await expect(phone.getByText('your 5 credits were refunded')).toBeVisible();
@@ -50,7 +57,7 @@ test('acceptance check 10: when the model fails, a paid message is refunded and 
   expect(await robin.call('getWallet', {})).toMatchObject({ credits: 45 });
 });
 
-test('a visitor finds an agent, asks by voice and file, and rates it; its owner raises the price and takes over', async ({
+test('a visitor finds an agent, gives it a gift, asks by voice and file, and rates it; its owner raises the price and takes over', async ({
   world,
   openPhone,
 }) => {
@@ -68,6 +75,11 @@ test('a visitor finds an agent, asks by voice and file, and rates it; its owner 
   await button(phone, 'Agree and chat').click();
   await expect(phone.getByText('You’re talking to an AI')).toBeVisible();
   await expect(phone.getByText('Kofi Mensah can read this chat')).toBeVisible();
+
+  await button(phone, 'Send a gift').click();
+  await sendGift(phone, 'Coffee');
+  await expect(phone.getByText('A gift from you')).toBeVisible();
+  await expect(balance(phone, 40)).toBeVisible();
 
   await holdMic(phone, 1, button(phone, 'Dictate a message'));
   await phone.mouse.up();
@@ -103,15 +115,16 @@ test('a visitor finds an agent, asks by voice and file, and rates it; its owner 
   await write(phone, 'Why are my loaves flat?');
   await expect(phone.getByRole('dialog')).toContainText('gone up from 5 to 9');
   await button(phone, 'Agree and chat').click();
-  await expect(balance(phone, 45)).toBeVisible();
+  await expect(balance(phone, 35)).toBeVisible();
   await button(phone, 'Try again').click();
   await expect(replyFrom(phone, 'Kofi Mensah', 'proof')).toBeVisible();
-  await expect(balance(phone, 36)).toBeVisible();
+  await expect(balance(phone, 26)).toBeVisible();
 
   await button(kofi, 'Back').click();
   await openTab(kofi, 'Messages');
   await expect(row(kofi, 'Robin Ellis')).toContainText('Agent Chat');
   await openChat(kofi, 'Robin Ellis');
+  await expect(kofi.getByText('A gift for your Digital Self').first()).toBeVisible();
   await button(kofi, 'About Robin Ellis').click();
   await button(kofi.getByRole('dialog'), /^Take over/).click();
   await write(kofi, 'Kofi here. Bring a loaf by!');
@@ -121,12 +134,12 @@ test('a visitor finds an agent, asks by voice and file, and rates it; its owner 
   await expect(agentCard(phone, 'Crumb')).toContainText('6 ratings');
   await openTab(phone, 'Messages');
   await row(phone, 'Crumb').click();
-  await composer(phone).fill('I will!');
   await phone.goOffline();
-  await expect(phone.getByText('You can send again when you’re back')).toBeVisible();
-  await expect(button(phone, 'Send')).toBeDisabled();
+  await expect(phone.getByText('Messages will be sent when you’re back').last()).toBeVisible();
+  await write(phone, 'Thank you.');
+  await write(phone, 'I will!');
+  await expect(bubble(phone, 'pending: I will!')).toBeVisible();
   await phone.goOnline();
-  await button(phone, 'Send').click();
   await expect(bubble(kofi, /^Robin Ellis, .*I will!/)).toBeVisible();
 });
 

@@ -1,6 +1,7 @@
 import { Refusal, type Gift, type GiftType, type NewGift, type Page } from '@meanwhile/contract';
 import type { Transaction } from '../../db/database';
 import type { Context } from '../../server/context';
+import { showGiftInChat } from '../hub/chat';
 import { getAgentDetails } from '../hub/service';
 import { notify } from '../notifications/notify';
 import { presentPerson } from '../people/fragments';
@@ -59,6 +60,8 @@ export function sendGift(ctx: Context, senderId: string, wanted: NewGift): Promi
     const gift = present(ctx, stored);
     const { id, giftTypeId, targetKind } = gift;
     const credits = gift.giftType.costCredits;
+    // A conversation is locked before any wallet.
+    await (targetKind === 'agent' ? showGiftInChat(ctx, tx, gift) : countGift(tx, gift.targetId));
     await pay(ctx, tx, {
       id,
       payerId: senderId,
@@ -67,7 +70,6 @@ export function sendGift(ctx: Context, senderId: string, wanted: NewGift): Promi
       giftTypeId,
       targetKind,
     });
-    if (targetKind !== 'agent') await countGift(tx, gift.targetId);
     await notify(ctx, tx, [{ userId: ownerId, kind: 'gift', actorId: senderId, subjectId: id }]);
     tx.afterCommit(() => ctx.live.tell([ownerId], 'gift:received', gift));
     return gift;

@@ -1,12 +1,14 @@
+import { randomUUID } from 'node:crypto';
 import {
   Refusal,
   type AgentDetails,
   type AgentExchange,
   type AgentQuestion,
+  type Gift,
   type HubAgent,
   type Message,
 } from '@meanwhile/contract';
-import type { Queries } from '../../db/database';
+import type { Queries, Transaction } from '../../db/database';
 import type { Context } from '../../server/context';
 import { asksForHelp, startPaidWait } from '../agents/chats/asking';
 import { awaitReply } from '../agents/chats/awaitReply';
@@ -41,6 +43,39 @@ function feeFor(agent: AgentDetails, { body, price }: AgentQuestion): number {
   return agent.pricePerMessageCredits;
 }
 
+/** Locks the visitor's Agent Chat. A new one starts with the greeting that they saw. */
+async function enterChat(
+  ctx: Context,
+  tx: Transaction,
+  agent: { agentId: string; ownerId: string },
+  personId: string,
+): Promise<string> {
+  const { ownerId } = agent;
+  const conversationId = await ensureAgentChat(tx, agent, personId);
+  const [lastSeqs] = await Promise.all([
+    lockConversations(tx, [conversationId]),
+    lockAgents(tx, [ownerId], 'act'),
+  ]);
+  if (lastSeqs.get(conversationId) === 0) {
+    await openWithGreeting(ctx, tx, { ownerId, personId }, conversationId);
+  }
+  return conversationId;
+}
+
+/** The line starts no reply, and raises no push beside that of the gift's notification. */
+export async function showGiftInChat(ctx: Context, tx: Transaction, gift: Gift): Promise<void> {
+  const { targetId: agentId, ownerId, senderId, giftType } = gift;
+  await appendMessage(ctx, tx, {
+    clientId: randomUUID(),
+    conversationId: await enterChat(ctx, tx, { agentId, ownerId }, senderId),
+    senderId,
+    byAgent: false,
+    kind: 'gift',
+    gift: giftType,
+    isQuiet: true,
+  });
+}
+
 /** Stores a visitor's message, its fee and its wait together, or none of them. */
 export async function askAgent(
   ctx: Context,
@@ -55,18 +90,13 @@ export async function askAgent(
   const document = uploadId && (await readUploadText(ctx, senderId, uploadId));
 
   return ctx.db.transaction(async (tx) => {
-    const conversationId = await ensureAgentChat(tx, { agentId, ownerId }, senderId);
-    const [lastSeqs, , repeated, agent] = await Promise.all([
-      lockConversations(tx, [conversationId]),
-      lockAgents(tx, [ownerId], 'act'),
+    const conversationId = await enterChat(ctx, tx, { agentId, ownerId }, senderId);
+    const [repeated, agent] = await Promise.all([
       findRepeated(ctx, tx, { senderId, clientId }, agentId),
       getAgentDetails(ctx, senderId, agentId, tx),
     ]);
     if (repeated) return repeated;
     const credits = feeFor(agent, question);
-    if (lastSeqs.get(conversationId) === 0) {
-      await openWithGreeting(ctx, tx, { ownerId, personId: senderId }, conversationId);
-    }
 
     const asksAgent = !agent.ownerAnswers;
     const kind = uploadId ? 'file' : 'text';

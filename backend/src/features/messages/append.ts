@@ -54,11 +54,12 @@ function toStored(
     lng: sent.lng ?? null,
     lang: sent.body && !sent.byAgent ? lang : null,
     call: sent.call ?? null,
+    gift: sent.gift ?? null,
     createdAt,
   };
 }
 
-/** The one way into a conversation, for people, agents and calls alike. A refusal fails no other message. */
+/** The one way into a conversation, for people, agents, calls and gifts alike. A refusal fails no other message. */
 export async function appendMessages(
   ctx: Context,
   tx: Transaction,
@@ -85,7 +86,8 @@ export async function appendMessages(
     if (earlierInBatch) return earlierInBatch.message;
     if (!admission?.recipientId) return new Refusal('not_found');
     if (admission.isBlocked) return new Refusal('blocked');
-    if (admission.reachesAgent && !sent.asksAgent) return new Refusal('agent_chat_only');
+    if (admission.reachesAgent && !sent.asksAgent && !sent.gift)
+      return new Refusal('agent_chat_only');
     const media = attachments.get(sent) ?? null;
     if (media instanceof Refusal) return media;
 

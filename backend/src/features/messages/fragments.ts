@@ -8,7 +8,7 @@ export const messageJson = sql`json_build_object(
   'seq', message.seq, 'senderId', message.sender_id, 'byAgent', message.by_agent,
   'kind', message.kind, 'body', message.body, 'media', message.media, 'waveform', message.waveform,
   'lat', message.lat, 'lng', message.lng, 'lang', message.lang, 'call', message.call,
-  'createdAt', iso(message.created_at))`;
+  'gift', message.gift, 'createdAt', iso(message.created_at))`;
 
 /** What the row aliased `message` says: its text, its caption, or what was heard in it. */
 export const messageWords = sql`coalesce(message.transcript, message.body)`;
@@ -16,8 +16,8 @@ export const messageWords = sql`coalesce(message.transcript, message.body)`;
 /** Whether the file in the row aliased `message` was read for a Digital Self. */
 export const hasDocument = sql`EXISTS (SELECT FROM message_documents WHERE message_id = message.id)`;
 
-/** Whether someone sent the row aliased `message`. Nobody sends the line that a call leaves. */
-export const isSent = sql`message.kind <> 'call'`;
+/** Whether someone sent the row aliased `message`. Nobody sends the line that a call or a gift leaves. */
+export const isSent = sql`message.kind NOT IN ('call', 'gift')`;
 
 /** `FROM` and `WHERE` for the undeleted messages of a conversation, aliased `message`. */
 export function fromMessagesOf(conversationId: string | Sql): Sql {

@@ -10,7 +10,7 @@ export type NewMessage = Pick<
   Message,
   'clientId' | 'conversationId' | 'senderId' | 'byAgent' | 'kind'
 > &
-  Partial<Pick<Message, 'body' | 'waveform' | 'lat' | 'lng' | 'call'>>;
+  Partial<Pick<Message, 'body' | 'waveform' | 'lat' | 'lng' | 'call' | 'gift'>>;
 
 interface Admission {
   /** Null if the sender is no member, or the other person is gone. */
@@ -59,11 +59,11 @@ export function insertMessages(tx: Transaction, messages: StoredMessage[]): void
   tx.enqueue(sql`
     WITH stored AS (
       INSERT INTO messages (id, client_id, conversation_id, seq, sender_id, by_agent, kind, body,
-        media, waveform, lat, lng, lang, call, created_at)
+        media, waveform, lat, lng, lang, call, gift, created_at)
       SELECT * FROM json_to_recordset(${JSON.stringify(messages)}) AS sent (
         id uuid, "clientId" uuid, "conversationId" uuid, seq int, "senderId" uuid,
         "byAgent" boolean, kind text, body text, media jsonb, waveform smallint[],
-        lat float8, lng float8, lang text, call jsonb, "createdAt" timestamptz)
+        lat float8, lng float8, lang text, call jsonb, gift jsonb, "createdAt" timestamptz)
       RETURNING conversation_id, seq, sender_id, call, created_at
     ), latest AS (
       SELECT conversation_id, max(seq) AS seq, max(created_at) AS at,
@@ -152,7 +152,8 @@ export function eraseMessage(
   return tx.run(sql`
     WITH erased AS (
       UPDATE messages SET body = '', media = NULL, waveform = NULL, transcript = NULL,
-        lat = NULL, lng = NULL, lang = NULL, call = NULL, deleted_at_seq = ${lastSeqOf(conversationId)}
+        lat = NULL, lng = NULL, lang = NULL, call = NULL, gift = NULL,
+        deleted_at_seq = ${lastSeqOf(conversationId)}
       WHERE id = ${id} AND deleted_at_seq IS NULL
     )
     DELETE FROM message_documents WHERE message_id = ${id}`);

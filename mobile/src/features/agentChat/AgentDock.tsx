@@ -31,13 +31,14 @@ export function AgentDock({ agent, onCheckAgain }: Props): ReactElement {
   const price = priceOf(agent);
   const agreed = useAppSelector((state) => agentChats.selectors.agreedPrice(state, id));
   const isAsking = useAppSelector((state) => Boolean(outbox.selectors.nextIn(state, id)));
-  const isOpen = isOnline && isAvailable && !isAsking;
+  // Offline, free messages queue like any others. A payment never does.
+  const isOpen = isAvailable && (isOnline ? !isAsking : price === 0);
   const isGated = price > Math.min(agreed, wallet?.credits ?? Infinity);
 
   return (
     <Stack gap="sm" style={dockPadding}>
       <BreakReminder />
-      <OfflineNotice message={t('agentChat.offline')} />
+      <OfflineNotice message={t(price ? 'agentChat.offlinePaid' : 'agentChat.offline')} />
       {isOnline && !isAvailable && (
         <Notice
           tone="warning"

@@ -1,15 +1,17 @@
 import type { Message } from '@meanwhile/contract';
 import type { TFunction } from 'i18next';
 import { formatDuration } from '../../i18n/dates';
+import { giftName } from '../gifts/giftName';
 import { formatCoordinates } from './location/formatCoordinates';
 import { placeOf } from './location/placeOf';
 
-type Content = Pick<Message, 'kind' | 'body' | 'media' | 'lat' | 'lng' | 'call'>;
+type Content = Pick<Message, 'kind' | 'body' | 'media' | 'lat' | 'lng' | 'call' | 'gift'>;
 
 function detailOf(message: Content, t: TFunction): string | undefined {
-  const { body, media, call } = message;
+  const { body, media, call, gift } = message;
   const place = placeOf(message);
   const seconds = (media ?? call)?.durationSec;
+  if (gift) return giftName(gift, t);
   if (place) return formatCoordinates(place, t);
   return body || media?.name || (seconds ? formatDuration(seconds * 1000) : undefined);
 }

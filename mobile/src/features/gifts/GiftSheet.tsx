@@ -45,6 +45,7 @@ function Shop({ target, recipient, onClose }: Omit<Props, 'visible'>): ReactElem
   // One for each gift type, so that trying again after a lost answer does not pay twice.
   const clientIds = useRef<Record<string, string>>({});
   const isShort = failedWith(error, 'top_up_needed');
+  const reason = failedWith(error, 'not_found') ? t('gifts.shop.gone') : error && reasonFor(error);
 
   async function send(): Promise<void> {
     if (!chosen) return;
@@ -71,7 +72,7 @@ function Shop({ target, recipient, onClose }: Omit<Props, 'visible'>): ReactElem
       footer={
         <>
           <OfflineNotice message={t('gifts.shop.offline')} />
-          {error && isOnline && !isShort && <Notice tone="danger" message={reasonFor(error)} />}
+          {reason && isOnline && !isShort ? <Notice tone="danger" message={reason} /> : null}
           <Button
             label={
               chosen ? t('gifts.shop.send', { cost: chosen.costCredits }) : t('gifts.shop.choose')

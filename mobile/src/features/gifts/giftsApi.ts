@@ -2,6 +2,7 @@ import type { Gift, GiftType, NewGift, Page } from '@meanwhile/contract';
 import { api, fromRoute } from '../../api/api';
 import { serverEvent } from '../../api/serverEvents';
 import type { AppThunk, Listen } from '../../app/storeTypes';
+import { reloadAgent } from '../hub/hubApi';
 import { postsApi } from '../posts/postsApi';
 import { selectPost } from '../posts/state/posts';
 import { celebrations } from './celebrations';
@@ -35,6 +36,10 @@ export function giftListeners(listen: Listen): void {
   });
   listen({
     matcher: giftsApi.endpoints.sendGift.matchFulfilled,
-    effect: ({ payload }, { dispatch }) => dispatch(showNewGift(payload)),
+    effect({ payload: gift }, { dispatch }) {
+      dispatch(showNewGift(gift));
+      // The gift may be what starts the Agent Chat.
+      if (gift.targetKind === 'agent') dispatch(reloadAgent(gift.targetId));
+    },
   });
 }

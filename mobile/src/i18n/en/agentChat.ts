@@ -8,7 +8,8 @@ export const agentChat = {
   greeting: '{{name}} greets you: {{text}}',
   thinking: '{{name}} is thinking',
   ownerSide: 'Agent Chat: {{name}} is talking to your Digital Self.',
-  offline: 'You’re offline. You can send again when you’re back.',
+  offline: 'You’re offline. Messages will be sent when you’re back.',
+  offlinePaid: 'You’re offline. Paid messages need a connection.',
   paused: '{{name}} is paused and isn’t taking messages. Nothing is charged.',
   checkAgain: 'Check again',
   takenOver: '{{name}} has taken over and answers in person. Messages are free.',
@@ -29,7 +30,7 @@ export const agentChat = {
     agree: 'Agree and chat',
     topUp: 'Top up to chat',
     refund: 'You pay for each reply',
-    refundHint: 'If it can’t reply, you’re refunded',
+    refundHint: 'Even one that says it doesn’t know. If no reply comes, you’re refunded.',
     ai: 'You’ll be talking to an AI',
   },
   missing: {

@@ -57,6 +57,7 @@ export const chat = {
     file: 'File',
     location: 'Location',
     call: 'Call',
+    gift: 'Gift',
     withDetail: '{{kind}} · {{detail}}',
   },
   calls: {

@@ -20,10 +20,12 @@ export const gifts = {
     share: 'They earn {{percent}}%',
     choose: 'Choose a gift',
     send: 'Send for {{cost, number}} credits',
+    gone: 'This can’t receive gifts any more. You weren’t charged.',
     offline: 'You’re offline. You can send gifts when you’re back.',
   },
   sent: 'sent to {{name}}',
   received: 'from {{name}}',
+  fromYou: 'A gift from you',
   spoken: '{{gift}} {{who}}',
   worth: 'Worth {{cost, number}} credits',
   forTheir: {

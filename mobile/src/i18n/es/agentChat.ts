@@ -10,7 +10,8 @@ export const agentChat: Texts['agentChat'] = {
   greeting: '{{name}} te saluda: {{text}}',
   thinking: '{{name}} está pensando',
   ownerSide: 'Chat de agente: {{name}} habla con tu Yo Digital.',
-  offline: 'Sin conexión. Podrás escribir cuando vuelva.',
+  offline: 'Sin conexión. Los mensajes se enviarán cuando vuelva.',
+  offlinePaid: 'Sin conexión. Podrás enviar mensajes de pago cuando vuelva.',
   paused: '{{name}} está en pausa y no recibe mensajes. No se cobra nada.',
   checkAgain: 'Comprobar',
   takenOver: '{{name}} tomó el control y responde en persona. Los mensajes son gratis.',
@@ -30,7 +31,7 @@ export const agentChat: Texts['agentChat'] = {
     agree: 'Aceptar y chatear',
     topUp: 'Recargar para chatear',
     refund: 'Pagas por cada respuesta',
-    refundHint: 'Si no responde, te lo devolvemos',
+    refundHint: 'Incluso si dice que no sabe. Si no responde, te lo devolvemos.',
     ai: 'Hablarás con una IA',
   },
   missing: {

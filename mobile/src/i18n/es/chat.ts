@@ -64,6 +64,7 @@ export const chat: Texts['chat'] = {
     file: 'Archivo',
     location: 'Ubicación',
     call: 'Llamada',
+    gift: 'Regalo',
     withDetail: '{{kind}} · {{detail}}',
   },
   calls: {

@@ -22,10 +22,12 @@ export const gifts: Texts['gifts'] = {
     share: 'Gana el {{percent}}%',
     choose: 'Elige un regalo',
     send: 'Enviar por {{cost, number}} créditos',
+    gone: 'Esto ya no puede recibir regalos. No te cobramos nada.',
     offline: 'Sin conexión. Podrás enviar regalos cuando vuelva.',
   },
   sent: 'para {{name}}',
   received: 'de {{name}}',
+  fromYou: 'Un regalo tuyo',
   spoken: '{{gift}} {{who}}',
   worth: 'Vale {{cost, number}} créditos',
   forTheir: {

@@ -1,6 +1,6 @@
 import type { Message, PushTopic } from '@meanwhile/contract';
 import { sql, type Queries, type Sql } from '../../../db/database';
-import { fromMessagesShownTo } from '../../messages/fragments';
+import { fromMessagesShownTo, isSent } from '../../messages/fragments';
 import { eitherBlocks, type UserRef } from '../../people/fragments';
 import { hasMuted } from '../../settings/fragments';
 import { isShown, rootOfSubject } from '../fragments';
@@ -71,14 +71,14 @@ export function findBurstEndingAt(
     LATERAL (
       SELECT message.seq, message.kind, message.body, message.by_agent, count(*) OVER ()
       ${fromMessagesShownTo(sql`member.user_id`, sql`ending.conversation_id`)}
-        AND message.sender_id = sender.id AND message.kind <> 'call' AND message.created_at > ${since}
+        AND message.sender_id = sender.id AND ${isSent} AND message.created_at > ${since}
         AND message.seq > greatest(member.read_seq, member.pushed_seq)
       ORDER BY message.seq DESC LIMIT 1
     ) burst
     WHERE ending.id = ${messageId} AND NOT ${eitherBlocks(sql`member.user_id`, sql`sender.id`)}
       AND NOT EXISTS (
         SELECT FROM messages later WHERE later.conversation_id = ending.conversation_id
-          AND later.seq > ending.seq AND later.sender_id = ending.sender_id)`);
+          AND later.seq > ending.seq AND later.sender_id = ending.sender_id AND later.kind <> 'gift')`);
 }
 
 export function markPushed(db: Queries, { conversationId, userId, seq }: Burst): Promise<void> {

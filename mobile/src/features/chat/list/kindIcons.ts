@@ -1,6 +1,7 @@
 import type { MessageKind } from '@meanwhile/contract';
 import FileText from 'lucide-react-native/icons/file-text';
 import Film from 'lucide-react-native/icons/film';
+import Gift from 'lucide-react-native/icons/gift';
 import Image from 'lucide-react-native/icons/image';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Mic from 'lucide-react-native/icons/mic';
@@ -14,4 +15,5 @@ export const kindIcons: Record<Exclude<MessageKind, 'text'>, Glyph> = {
   file: FileText,
   location: MapPin,
   call: Phone,
+  gift: Gift,
 };

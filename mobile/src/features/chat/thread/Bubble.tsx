@@ -4,6 +4,7 @@ import { useAppSelector } from '../../../app/hooks';
 import { Tappable } from '../../../components/Tappable';
 import { formatTime } from '../../../i18n/dates';
 import { CallLine } from '../../calls/CallLine';
+import { GiftLine } from '../../gifts/GiftLine';
 import { AttachmentBubble } from '../bubbles/AttachmentBubble';
 import { VoiceBubble } from '../bubbles/VoiceBubble';
 import { Words } from '../bubbles/Words';
@@ -22,7 +23,7 @@ interface Props {
 export function Bubble({ entry, peerName, onOpen, onOpenMenu }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useBubbleStyles();
-  const { id, byAgent, delivery, isMine, kind, senderId } = entry;
+  const { id, byAgent, delivery, gift, isMine, kind, senderId } = entry;
   const translation = useAppSelector((state) => translations.selectors.shownText(state, id));
   const side = isMine ? 'mine' : 'theirs';
   const label = t(delivery ? 'chat.bubble.labelWithMark' : 'chat.bubble.label', {
@@ -34,6 +35,7 @@ export function Bubble({ entry, peerName, onOpen, onOpenMenu }: Props): ReactEle
   const shared = { entry, label, onOpenMenu };
 
   if (kind === 'call' && senderId) return <CallLine message={{ ...entry, senderId }} />;
+  if (gift) return <GiftLine gift={gift} isMine={isMine} createdAt={entry.createdAt} />;
   if (kind === 'voice') return <VoiceBubble {...shared} />;
   if (kind !== 'text') {
     return <AttachmentBubble {...shared} translation={translation} onOpen={onOpen} />;

@@ -81,6 +81,7 @@ export const toEntry = weakMapMemoize((unsent: Unsent): Entry => {
     lng,
     lang: null,
     call: null,
+    gift: null,
     createdAt: writtenAt,
     byAgent: false,
     isMine: true,
