@@ -9,7 +9,7 @@ let building: Promise<string> | undefined;
 async function buildPrograms(): Promise<string> {
   const { outputFiles } = await build({
     absWorkingDir: backend,
-    entryPoints: ['src/features/*/*Process.ts'],
+    entryPoints: ['src/features/**/*Process.ts'],
     entryNames: '[name]',
     bundle: true,
     splitting: true,
