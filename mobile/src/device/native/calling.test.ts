@@ -65,3 +65,13 @@ it('vibrates only for an incoming call, until the ringing stops', () => {
   expect(InCallManager.stopRingtone).toHaveBeenCalledOnce();
   expect(Vibration.cancel).toHaveBeenCalledAfter(Vibration.vibrate);
 });
+
+it.each([
+  ['voice', true, [true]],
+  ['voice', false, [null]],
+  ['video', false, [null, false]],
+])('in a %s call, routes a speaker that is set to %s by %j', async (mode, isOn, flags) => {
+  await calling.capture(mode);
+  calling.setSpeaker(isOn);
+  expect(InCallManager.setForceSpeakerphoneOn.mock.calls.flat()).toEqual(flags);
+});

@@ -9,6 +9,10 @@ import ongoingCall from './specs/NativeOngoingCallAndroid';
 const VIBRATION_PATTERN_MS = [0, 800, 1200];
 const UNTIL_STOPPED = -1;
 const ANDROID_12 = 31;
+/** The library documents null for this, but its types leave it out. */
+const USUAL_ROUTE = null as unknown as boolean;
+
+let isVideoCall = false;
 
 /** InCallManager looks for Bluetooth headsets only if this is granted before it starts. */
 async function askToUseHeadsets(): Promise<void> {
@@ -43,7 +47,8 @@ function StreamView({ stream, isMirrored, isOnTop }: StreamViewProps): ReactElem
 export const calling: Calling = {
   async capture(mode) {
     await askToUseHeadsets();
-    const video = mode === 'video' && { facingMode: 'user' };
+    isVideoCall = mode === 'video';
+    const video = isVideoCall && { facingMode: 'user' };
     const stream = await mediaDevices.getUserMedia({ audio: true, video });
     InCallManager.start({ media: video ? 'video' : 'audio' });
     ongoingCall?.start();
@@ -73,6 +78,12 @@ export const calling: Calling = {
     };
   },
 
-  setSpeaker: (isOn) => InCallManager.setForceSpeakerphoneOn(isOn),
+  setSpeaker(isOn) {
+    // Android takes "off" for the earpiece: it skips a Bluetooth headset, and fails with a wired one.
+    if (!isOn) InCallManager.setForceSpeakerphoneOn(USUAL_ROUTE);
+    // With no headset, a video call's usual route is the speaker.
+    if (isOn || isVideoCall) InCallManager.setForceSpeakerphoneOn(isOn);
+  },
+
   StreamView,
 };

@@ -11,6 +11,8 @@ export async function recordClip(
   output: CameraVideoOutput,
   stop: AbortSignal,
 ): Promise<PickedMedia> {
+  // iOS would record HEVC, which not every Android phone plays. Android ignores this.
+  await output.setOutputSettings({ codec: 'h264' });
   const recorder = await output.createRecorder({});
   const path = await new Promise<string>((resolve, reject) => {
     const finish = (): void => void recorder.stopRecording().catch(reject);

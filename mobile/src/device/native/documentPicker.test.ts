@@ -5,7 +5,7 @@ import { documentPicker } from './documentPicker';
 vi.mock('@react-native-documents/picker', () => ({
   pick: vi.fn(),
   keepLocalCopy: vi.fn(),
-  errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
+  errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED', IN_PROGRESS: 'ASYNC_OP_IN_PROGRESS' },
   isErrorWithCode: (error) => 'code' in error,
 }));
 
@@ -32,9 +32,22 @@ it('fills in a missing name and type', async () => {
   });
 });
 
-it('gives null when the person cancels', async () => {
-  vi.mocked(pick).mockRejectedValueOnce({ code: 'OPERATION_CANCELED' });
+it('copies a file whose name has slashes, and keeps the name', async () => {
+  expect(await choose({ name: 'Prices 1/2.pdf' }, copied)).toMatchObject({
+    name: 'Prices 1/2.pdf',
+  });
+  expect(keepLocalCopy.mock.lastCall[0].files).toMatchObject([{ fileName: 'Prices 1_2.pdf' }]);
+});
+
+it.each(['OPERATION_CANCELED', 'ASYNC_OP_IN_PROGRESS'])('gives null for %s', async (code) => {
+  vi.mocked(pick).mockRejectedValueOnce({ code });
   expect(await documentPicker.pickDocument()).toBeNull();
+});
+
+it('fails when the phone has no picker', async () => {
+  const refusal = { code: 'UNABLE_TO_OPEN_FILE_TYPE' };
+  vi.mocked(pick).mockRejectedValueOnce(refusal);
+  await expect(documentPicker.pickDocument()).rejects.toBe(refusal);
 });
 
 it('fails when the file cannot be copied', async () => {

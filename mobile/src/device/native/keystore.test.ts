@@ -1,4 +1,4 @@
-import { setGenericPassword } from 'react-native-keychain';
+import { getGenericPassword, setGenericPassword } from 'react-native-keychain';
 import { beforeEach, expect, it, vi } from 'vitest';
 import { keystore } from './keystore';
 import { storage } from './storage';
@@ -7,7 +7,8 @@ const { keychain, appData } = vi.hoisted(() => ({ keychain: new Map(), appData: 
 
 vi.mock('react-native-keychain', () => ({
   ACCESSIBLE: {},
-  getGenericPassword: async ({ service }) => keychain.get(service) ?? false,
+  ERROR_CODE: { INTERNAL_ERROR: 'E_INTERNAL_ERROR' },
+  getGenericPassword: vi.fn(async ({ service }) => keychain.get(service) ?? false),
   setGenericPassword: vi.fn(async (_name, password, { service }) =>
     keychain.set(service, { password }),
   ),
@@ -51,4 +52,22 @@ it('does not take unreadable storage for a new install', async () => {
 it('fails when the keychain does not save', async () => {
   vi.mocked(setGenericPassword).mockResolvedValueOnce(false);
   await expect(keystore.write('next')).rejects.toThrow('did not save');
+});
+
+it('has no token on a phone restored from a backup', async () => {
+  keychain.clear();
+  expect(await keystore.read()).toBeNull();
+});
+
+it('wipes a token that can no longer be decrypted', async () => {
+  vi.mocked(getGenericPassword).mockRejectedValueOnce({ code: 'E_INTERNAL_ERROR' });
+  expect(await keystore.read()).toBeNull();
+  expect(keychain.size).toBe(0);
+});
+
+it('keeps the token while the keychain is out of reach', async () => {
+  const refusal = { code: 'E_STORAGE_ACCESS_ERROR' };
+  vi.mocked(getGenericPassword).mockRejectedValueOnce(refusal);
+  await expect(keystore.read()).rejects.toBe(refusal);
+  expect(await keystore.read()).toBe('secret');
 });

@@ -1,5 +1,6 @@
 import {
   ACCESSIBLE,
+  ERROR_CODE,
   getGenericPassword,
   resetGenericPassword,
   setGenericPassword,
@@ -13,14 +14,22 @@ const service = 'app.meanwhile.session';
 // found without it was left by an earlier install.
 const installMark = 'keystore:used';
 
+async function startAfresh(): Promise<null> {
+  await keystore.clear();
+  return null;
+}
+
 export const keystore: Keystore = {
   async read(): Promise<string | null> {
-    if ((await storage.getItem(installMark)) === null) {
-      await keystore.clear();
-      return null;
-    }
-    const entry = await getGenericPassword({ service });
-    return entry ? entry.password : null;
+    if ((await storage.getItem(installMark)) === null) return startAfresh();
+    return getGenericPassword({ service }).then(
+      (entry) => (entry ? entry.password : null),
+      (error: { code?: string }) => {
+        // Android has lost the key, for one. No retry helps, so the app would never open again.
+        if (error.code === ERROR_CODE.INTERNAL_ERROR) return startAfresh();
+        throw error;
+      },
+    );
   },
 
   async write(refreshToken: string): Promise<void> {

@@ -16,3 +16,12 @@ it('rejects with the reason when the phone finds none', async () => {
   Geolocation.getCurrentPosition.mockImplementation((_, fail) => fail({ message: 'Timed out' }));
   await expect(location.current()).rejects.toThrow('The phone gave no location: Timed out');
 });
+
+it('makes do with the network where GPS fails', async () => {
+  Geolocation.getCurrentPosition.mockImplementation((succeed, fail, { enableHighAccuracy }) =>
+    enableHighAccuracy
+      ? fail({ message: 'No location provider available.' })
+      : succeed({ coords: { latitude: 38, longitude: -9 } }),
+  );
+  expect(await location.current()).toEqual({ lat: 38, lng: -9 });
+});

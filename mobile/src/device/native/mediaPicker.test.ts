@@ -75,3 +75,24 @@ it.each([
   await mediaPicker.posterOf({ uri: 'file:///my%20clips/1.mp4' });
   expect(createThumbnail).toHaveBeenLastCalledWith(expect.objectContaining({ url }));
 });
+
+it.each([
+  ['android', { width: 1920, height: 1080, duration: 7 }, [1920, 1080, 7000]],
+  ['android', { width: 0, height: 0, duration: 0 }, [undefined, undefined, undefined]],
+  ['ios', { width: 1920, height: 1080, duration: 7 }, [undefined, undefined, 7000]],
+])('on %s keeps only the true measures of %j', async (system, measures, expected) => {
+  Platform.OS = system;
+  const assets = [{ uri, type: 'video/mp4', ...measures }];
+  vi.mocked(launchImageLibrary).mockResolvedValueOnce({ assets });
+  const [video] = await mediaPicker.pickMedia({ limit: 1, kinds: ['video'] });
+  expect([video.width, video.height, video.durationMs]).toEqual(expected);
+});
+
+it.each([
+  [{ width: 640, height: 480 }, 1280, 960],
+  [{}, 720, 1280],
+])('asks for a poster in the shape of %j', async (measures, maxWidth, maxHeight) => {
+  vi.mocked(createThumbnail).mockResolvedValueOnce({ path: uri });
+  await mediaPicker.posterOf({ uri, ...measures });
+  expect(createThumbnail.mock.lastCall[0]).toMatchObject({ maxWidth, maxHeight });
+});

@@ -8,7 +8,7 @@ import {
   type MediaType,
   type OptionsCommon,
 } from 'react-native-image-picker';
-import type { MediaPicker, PickedMedia } from '../files';
+import type { LocalFile, MediaPicker, PickedMedia } from '../files';
 import { toPath } from './paths';
 
 const POSTER_SIDE = 1280;
@@ -25,15 +25,17 @@ const photoOptions: OptionsCommon = {
 function toMedia({ uri, fileName, type, fileSize, width, height, duration }: Asset): PickedMedia {
   if (!uri) throw new Error('The picker gave nothing: no file');
   const isVideo = type?.startsWith('video/');
+  // iOS measures a video before it is turned upright, so a tall one may seem wide.
+  const isShapeKnown = width && height && !(isVideo && Platform.OS === 'ios');
   return {
     kind: isVideo ? 'video' : 'image',
     uri,
     name: fileName ?? (isVideo ? 'video.mp4' : 'photo.jpg'),
     mimeType: type ?? 'image/jpeg',
     bytes: fileSize,
-    width,
-    height,
-    durationMs: duration && Math.round(duration * 1000),
+    ...(isShapeKnown ? { width, height } : {}),
+    // The library gives 0 for what it could not read.
+    durationMs: duration ? Math.round(duration * 1000) : undefined,
   };
 }
 
@@ -62,10 +64,16 @@ export const mediaPicker: MediaPicker = {
     return allOf(await launchImageLibrary(options)).slice(0, limit);
   },
 
-  async posterOf({ uri }) {
+  async posterOf({ uri, width = 9, height = 16 }: LocalFile & Partial<PickedMedia>) {
     // The library reads a local file by its URI on Android, but by its path on iOS.
     const url = Platform.OS === 'ios' ? toPath(uri) : uri;
-    const { path } = await createThumbnail({ url, maxWidth: POSTER_SIDE, maxHeight: POSTER_SIDE });
+    // Before Android 8.1 the frame is stretched to these. The camera's clips are 9:16.
+    const scale = POSTER_SIDE / Math.max(width, height);
+    const { path } = await createThumbnail({
+      url,
+      maxWidth: Math.round(width * scale),
+      maxHeight: Math.round(height * scale),
+    });
     // Android answers with a URI, and iOS with a bare path.
     return { uri: path.replace(/^\//, 'file:///'), name: 'poster.jpg', mimeType: 'image/jpeg' };
   },
