@@ -65,6 +65,8 @@ export interface ServerEvents extends CallServerEvents {
   'thread:changed': ThreadState & { threadId: string };
   'agent:changed': Agent;
   'activity:changed': Record<string, never>;
+  /** They and all their posts are out of your sight, for a reason that is not given. */
+  'person:gone': { userId: string };
   /** One arrived, was read or was withdrawn. */
   'notifications:changed': Record<string, never>;
   /** To the owner of what it was sent to. */

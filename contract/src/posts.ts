@@ -40,8 +40,8 @@ export const post = z.object({
 });
 export type Post = z.infer<typeof post>;
 
-/** A repost is listed as the original, with who reposted it. */
-export const listedPost = post.extend({ repostedBy: person.nullable() });
+/** A repost is listed as the original, with who reposted it. Both fields are null for any other entry. */
+export const listedPost = post.extend({ repostOfId: id.nullable(), repostedBy: person.nullable() });
 export type ListedPost = z.infer<typeof listedPost>;
 
 /** A reply, with the first few answers to it. */

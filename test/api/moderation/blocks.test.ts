@@ -1,9 +1,15 @@
 import { randomUUID } from 'node:crypto';
+import { selectIsConnected } from '@meanwhile/mobile/src/api/connectionSlice';
+import { postsApi } from '@meanwhile/mobile/src/features/posts/postsApi';
+import { selectPost } from '@meanwhile/mobile/src/features/posts/state/posts';
 import { expect, test } from 'vitest';
+import { eventually } from '../../client/client';
 import { useServer } from '../../support/server';
 import { theWait } from '../../support/thread';
 import { endings, ring } from '../calls/steps';
+import { leave } from '../deletion/steps';
 import { ask } from '../hub/steps';
+import { phoneOf } from '../offline/phones';
 import { moment, on, post, react, reply } from '../posts/steps';
 import { readsShowing } from './steps';
 
@@ -125,5 +131,26 @@ test.each(directions)(
     }
     await app.advance(theWait);
     expect(await viewer.messages(chat)).toEqual(history);
+  },
+);
+
+test.each([...directions, ['a deleted account’s follower', ({ other }) => leave(other)]] as const)(
+  '%s loses the other’s posts from an open app, and is not told why',
+  async (_, part) => {
+    const [viewer, other] = await Promise.all([app.signUp(), app.signUp()]);
+    await viewer.call('follow', on(other));
+    const [theirs, own, phone] = await Promise.all([
+      post(other),
+      post(viewer),
+      phoneOf(app, viewer),
+    ]);
+    const held = () => [theirs, own].filter(({ id }) => selectPost(phone.state(), id));
+    await eventually(() => selectIsConnected(phone.state())).toBe(true);
+    await phone.dispatch(postsApi.endpoints.getFeed.initiate('following'));
+    expect(held()).toEqual([theirs, own]);
+
+    await part({ viewer, other });
+    await eventually(held).toEqual([own]);
+    expect(await viewer.events('person:gone')).toEqual([{ userId: other.id }]);
   },
 );

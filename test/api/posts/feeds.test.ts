@@ -20,14 +20,16 @@ test('a post is in Following once, for as long as someone followed shares it', a
     await reader.call('follow', on(fan));
     await react(fan, subject, 'repost');
   }
-  expect(await feed(reader)).toMatchObject([{ id: subject.id, repostedBy: { id: fans[0].id } }]);
+  expect(await feed(reader)).toMatchObject([
+    { id: subject.id, repostOfId: subject.id, repostedBy: { id: fans[0].id } },
+  ]);
   await unreact(fans[0], subject, 'repost');
   await reader.call('unfollow', on(fans[1]));
   expect(await feed(reader)).toMatchObject([{ repostedBy: { id: fans[2].id } }]);
   await setStatus(app, fans[2], 'banned');
   expect(await feed(reader)).toEqual([]);
   await reader.call('follow', on(author));
-  expect(await feed(reader)).toMatchObject([{ repostedBy: null }]);
+  expect(await feed(reader)).toMatchObject([{ repostOfId: null, repostedBy: null }]);
 });
 
 test('follows and posts at the same moment miss nothing', async () => {
@@ -155,6 +157,11 @@ test('a page costs a fixed number of queries, sign-in included', async () => {
   const more = await postMany(author, 25);
   await Promise.all(more.flatMap((each) => [react(reader, each, 'save'), reply(reader, subject)]));
   expect(await costs()).toEqual(pinned);
+
+  await Promise.all(more.map((each) => reply(reader, each)));
+  expect(await costs()).toEqual(pinned);
+  await reader.call('block', on(await app.signUp()));
+  expect(await costs()).toEqual({ following: 4, forYou: 5, saved: 4, profile: 6, replies: 6 });
 });
 
 test.each(['following', 'forYou'])('%s refuses a cursor that is not its own', async (tab) => {

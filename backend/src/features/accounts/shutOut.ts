@@ -5,6 +5,7 @@ import { lockAgents } from '../agents/replies/locks';
 import { findOwnersOwing } from '../agents/replies/waitRepository';
 import { endCallOf } from '../calls/ending';
 import { discardShelvedFollows, restoreFollows, shelveFollows } from '../people/shelvedFollows';
+import { screenRepliesOf } from '../posts/service';
 import { clearBan, deleteSessionsOf, saveStatus } from './standingRepository';
 
 /** Ends all that an account has under way: its access, its call, and every reply owed to it or by it. */
@@ -21,7 +22,8 @@ export async function shutOut(
   const ownerIds = [userId, ...(await findOwnersOwing(tx, userId))];
   await lockAgents(tx, ownerIds, 'change');
   for (const ownerId of ownerIds) await cancelForbiddenWaits(ctx, tx, ownerId);
-  await shelveFollows(tx, userId);
+  const [followerIds] = await Promise.all([shelveFollows(tx, userId), screenRepliesOf(tx, userId)]);
+  tx.afterCommit(() => ctx.live.tell(followerIds, 'person:gone', { userId }));
 
   // A ban leaves the sessions, which open nothing now, so that a phone that was off still learns why.
   if (status === 'banned')

@@ -4,14 +4,24 @@ import type { Context } from '../../server/context';
 import { presentPerson } from '../people/fragments';
 import { requireVisible } from '../people/profiles';
 import { place } from '../posts/place';
-import { presentPost } from '../posts/present';
+import { presenterOf } from '../posts/present';
 import { viewerOf } from '../posts/service';
 import { pageForYou } from './forYou';
 import { findFollowing, findMadeBy, findSaved, findSharedBy, type Entry } from './listRepository';
 
-function present(ctx: Context, page: Page<Omit<Entry, 'place'>>): Page<ListedPost> {
+async function present(
+  ctx: Context,
+  viewerId: string,
+  page: Page<Omit<Entry, 'place'>>,
+): Promise<Page<ListedPost>> {
+  const presentPost = await presenterOf(
+    ctx,
+    viewerId,
+    page.items.map(({ post }) => post),
+  );
   return mapPage(page, ({ post, repostedBy }) =>
-    Object.assign(presentPost(ctx, post), {
+    Object.assign(presentPost(post), {
+      repostOfId: repostedBy ? post.id : null,
       repostedBy: repostedBy ? presentPerson(ctx, repostedBy) : null,
     }),
   );
@@ -27,10 +37,14 @@ export async function getFeed(
   { tab, cursor }: RouteRequest<'getFeed'>['query'],
 ): Promise<Page<ListedPost>> {
   if (tab === 'forYou') {
-    return present(ctx, await pageForYou(ctx, { readerId, pool: 'posts' }, cursor));
+    return present(ctx, readerId, await pageForYou(ctx, { readerId, pool: 'posts' }, cursor));
   }
   const before = readCursor(place, cursor);
-  return present(ctx, byPlace(await findFollowing(ctx.db, readerId, ctx.clock.now(), before)));
+  return present(
+    ctx,
+    readerId,
+    byPlace(await findFollowing(ctx.db, readerId, ctx.clock.now(), before)),
+  );
 }
 
 export async function listMoments(
@@ -38,7 +52,7 @@ export async function listMoments(
   readerId: string,
   cursor?: string,
 ): Promise<Page<ListedPost>> {
-  return present(ctx, await pageForYou(ctx, { readerId, pool: 'moments' }, cursor));
+  return present(ctx, readerId, await pageForYou(ctx, { readerId, pool: 'moments' }, cursor));
 }
 
 export async function listUserPosts(
@@ -55,7 +69,7 @@ export async function listUserPosts(
   const entries = await (tab === 'posts'
     ? findSharedBy(ctx.db, viewer, personId, before)
     : findMadeBy(ctx.db, viewer, personId, tab, before));
-  return present(ctx, byPlace(entries));
+  return present(ctx, viewerId, byPlace(entries));
 }
 
 export async function listSavedPosts(
@@ -64,5 +78,9 @@ export async function listSavedPosts(
   cursor?: string,
 ): Promise<Page<ListedPost>> {
   const before = readCursor(place, cursor);
-  return present(ctx, byPlace(await findSaved(ctx.db, readerId, ctx.clock.now(), before)));
+  return present(
+    ctx,
+    readerId,
+    byPlace(await findSaved(ctx.db, readerId, ctx.clock.now(), before)),
+  );
 }

@@ -4,11 +4,13 @@ function involves(userId: string): Sql {
   return sql`(follower_id = ${userId} OR followee_id = ${userId})`;
 }
 
-/** Takes someone's follows, in both directions, out of everyone's counts. */
-export function shelveFollows(tx: Transaction, userId: string): Promise<void> {
-  return tx.run(sql`
-    WITH ended AS (DELETE FROM follows WHERE ${involves(userId)} RETURNING *)
-    INSERT INTO shelved_follows SELECT * FROM ended ON CONFLICT DO NOTHING`);
+/** Takes someone's follows, in both directions, out of everyone's counts. Answers with who followed them. */
+export async function shelveFollows(tx: Transaction, userId: string): Promise<string[]> {
+  const { followerIds } = await tx.one<{ followerIds: string[] }>(sql`
+    WITH ended AS (DELETE FROM follows WHERE ${involves(userId)} RETURNING *),
+      shelved AS (INSERT INTO shelved_follows SELECT * FROM ended ON CONFLICT DO NOTHING)
+    SELECT ARRAY(SELECT follower_id FROM ended WHERE followee_id = ${userId}) AS follower_ids`);
+  return followerIds;
 }
 
 /** A follow stays shelved for as long as the other person is shut out too. */

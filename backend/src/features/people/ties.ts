@@ -88,6 +88,8 @@ export async function block(ctx: Context, userId: string, personId: string): Pro
       deleteCloseFriend(tx, personId, userId),
     ]);
   });
+  ctx.live.tell([personId], 'person:gone', { userId });
+  ctx.live.tell([userId], 'person:gone', { userId: personId });
   await endCallBetween(ctx, userId, personId);
 }
 

@@ -6,9 +6,10 @@ import { share } from '../feeds/sharing';
 import { scheduleExpiry } from '../stories/expiry';
 import { holdUploads } from '../uploads/service';
 import { requireMedia } from './mediaRules';
-import { showPost, viewerOf } from './reading';
+import { showPost } from './reading';
 import { storeReply } from './replies';
 import { claimClientId, insertPost, type Draft, type PostFacts } from './repository';
+import { viewerOf } from './viewer';
 
 const topLevel = { rootId: null, replyToId: null, addresseeId: null };
 

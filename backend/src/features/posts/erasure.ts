@@ -21,4 +21,5 @@ export const postErasures: Erasure[] = [
   // A Digital Self's answer may repeat what it was asked.
   deletingPosts((userId) => sql`addressee_id = ${userId} AND by_agent`),
   deleting('hidden_posts', 'user_id'),
+  deleting('screened_repliers', 'author_id'),
 ];

@@ -4,11 +4,14 @@ import type { Context } from '../../server/context';
 import { presentPerson, storedPerson, type StoredPerson, type UserRef } from '../people/fragments';
 import { presentMedia, type StoredMedia } from '../uploads/media';
 import { suitsAgeOf } from './fragments';
+import { countHiddenReplies, mayHideReplies } from './replyCountRepository';
+import { viewerOf } from './viewer';
 
 export interface StoredPost extends Omit<Post, 'authorId' | 'author' | 'media' | 'counts'> {
   author: StoredPerson;
   media: StoredMedia[];
   replies: number;
+  mayHideReplies: boolean;
   likes: number;
   reposts: number;
   gifts: number;
@@ -25,6 +28,7 @@ export function storedPost(viewer: UserRef, alias: string): Sql {
     ${post}.age_restricted AS "ageRestricted", NOT ${suitsAgeOf(viewer, alias)} AS "isBlurred",
     ${post}.reply_count AS replies, ${post}.like_count AS likes, ${post}.repost_count AS reposts,
     ${post}.gift_count AS gifts, iso(${post}.created_at) AS "createdAt",
+    ${mayHideReplies(viewer, alias)} AS "mayHideReplies",
     CASE WHEN ${post}.author_id = ${viewer} THEN ${post}.hidden_from ELSE '{}' END AS "hiddenFrom",
     (SELECT ${storedPerson('poster')} FROM users poster WHERE poster.id = ${post}.author_id) AS author,
     ARRAY(
@@ -33,7 +37,9 @@ export function storedPost(viewer: UserRef, alias: string): Sql {
   ) fields)`;
 }
 
-export function presentPost(ctx: Context, post: StoredPost): Post {
+function presentPost(ctx: Context, post: StoredPost, hiddenReplies = 0): Post {
+  // A reply may have come between the two reads.
+  const replies = post.isBlurred ? 0 : Math.max(post.replies - hiddenReplies, 0);
   return {
     id: post.id,
     authorId: post.author.id,
@@ -49,10 +55,24 @@ export function presentPost(ctx: Context, post: StoredPost): Post {
     ageRestricted: post.ageRestricted,
     isBlurred: post.isBlurred,
     replyToId: post.replyToId,
-    counts: { replies: post.replies, likes: post.likes, reposts: post.reposts, gifts: post.gifts },
+    counts: { replies, likes: post.likes, reposts: post.reposts, gifts: post.gifts },
     yourReactions: post.yourReactions,
     expiresAt: post.expiresAt,
     isHighlight: post.isHighlight,
     createdAt: post.createdAt,
   };
+}
+
+/** How to present any of a page's posts. Only a page that may hide replies from the viewer costs more queries. */
+export async function presenterOf(
+  ctx: Context,
+  viewerId: string,
+  posts: StoredPost[],
+): Promise<(post: StoredPost) => Post> {
+  const ids = posts.filter((post) => post.mayHideReplies).map((post) => post.id);
+  const counted = ids.length
+    ? await countHiddenReplies(ctx.db, await viewerOf(ctx, viewerId), ids)
+    : [];
+  const hiddenUnder = new Map(counted.map(({ id, hidden }) => [id, hidden]));
+  return (post) => presentPost(ctx, post, hiddenUnder.get(post.id));
 }

@@ -1,22 +1,17 @@
 import { limits, Refusal, type Page, type Post, type Reply } from '@meanwhile/contract';
 import { mapPage, readCursor, toPage } from '../../db/paging';
 import type { Context } from '../../server/context';
-import { isAdult } from '../accounts/age';
-import { getUser } from '../accounts/repository';
 import type { Viewer } from './fragments';
 import { place } from './place';
-import { presentPost } from './present';
+import { presenterOf } from './present';
 import { findPost, findReplies } from './readRepository';
-
-export async function viewerOf(ctx: Context, id: string): Promise<Viewer> {
-  const now = ctx.clock.now();
-  return { id, now, isAdult: isAdult(now, await getUser(ctx.db, id)) };
-}
+import { viewerOf } from './viewer';
 
 export async function showPost(ctx: Context, viewer: Viewer, id: string): Promise<Post> {
   const found = await findPost(ctx.db, viewer, id);
   if (!found) throw new Refusal('not_found');
-  return presentPost(ctx, found.post);
+  const present = await presenterOf(ctx, viewer.id, [found.post]);
+  return present(found.post);
 }
 
 export async function getPost(ctx: Context, viewerId: string, id: string): Promise<Post> {
@@ -36,8 +31,10 @@ export async function listReplies(
     showPost(ctx, viewer, id),
   ]);
   const page = toPage(rows, limits.pageSize, (row) => row.place);
+  const shown = page.items.flatMap(({ reply, answers }) => [reply, ...answers]);
+  const present = await presenterOf(ctx, viewerId, shown);
   return mapPage(page, ({ reply, answers }) => ({
-    ...presentPost(ctx, reply),
-    answers: answers.map((answer) => presentPost(ctx, answer)),
+    ...present(reply),
+    answers: answers.map(present),
   }));
 }

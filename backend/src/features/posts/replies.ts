@@ -3,6 +3,7 @@ import { Refusal } from '@meanwhile/contract';
 import type { Transaction } from '../../db/database';
 import type { Context } from '../../server/context';
 import { notify } from '../notifications/notify';
+import { screenReply } from './replyCountRepository';
 import { countRepliesAbove, insertPost, lockPost, type Draft, type ReplyFacts } from './repository';
 
 type NewReply = Pick<Draft, 'authorId' | 'text' | 'byAgent'> &
@@ -37,6 +38,9 @@ export async function storeReply(
   };
   const reply = await insertPost(tx, draft, where, ctx.clock.now());
   await countRepliesAbove(tx, reply, +1);
+  const isNarrowed =
+    draft.audience !== 'public' || draft.hiddenFrom.length > 0 || draft.ageRestricted;
+  if (isNarrowed) await screenReply(tx, reply);
   await notify(ctx, tx, [
     {
       userId: reply.addresseeId,

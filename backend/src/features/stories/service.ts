@@ -2,7 +2,7 @@ import { limits, Refusal, type Page, type Story } from '@meanwhile/contract';
 import { z } from 'zod';
 import { readCursor, toPage } from '../../db/paging';
 import type { Context } from '../../server/context';
-import { presentPost } from '../posts/present';
+import { presenterOf } from '../posts/present';
 import { getPost } from '../posts/service';
 import { findRings, insertView, type RingPlace } from './repository';
 
@@ -15,12 +15,13 @@ export async function listStories(
 ): Promise<Page<Story>> {
   const rings = await findRings(ctx.db, readerId, ctx.clock.now(), readCursor(ringPlace, cursor));
   const { items, nextCursor } = toPage(rings, limits.pageSize, (ring) => ring.place);
-  return {
-    items: items
-      .flatMap((ring) => ring.stories)
-      .map(({ post, isSeen }) => ({ ...presentPost(ctx, post), isSeen })),
-    nextCursor,
-  };
+  const stories = items.flatMap((ring) => ring.stories);
+  const present = await presenterOf(
+    ctx,
+    readerId,
+    stories.map(({ post }) => post),
+  );
+  return { items: stories.map(({ post, isSeen }) => ({ ...present(post), isSeen })), nextCursor };
 }
 
 export async function markStorySeen(ctx: Context, userId: string, storyId: string): Promise<void> {

@@ -3,7 +3,7 @@ import { api, fromRoute } from '../../api/api';
 import { serverEvent } from '../../api/serverEvents';
 import type { AppThunk, Listen } from '../../app/storeTypes';
 import { chatApi } from '../chat/state/chatApi';
-import { peopleApi } from '../people/peopleApi';
+import { peopleApi, reloadProfile } from '../people/peopleApi';
 import { posts } from '../posts/state/posts';
 import { targetOf, type Subject } from './subject';
 
@@ -33,7 +33,7 @@ function relistConversations(): AppThunk<unknown> {
   });
 }
 
-/** Takes what was reported, and whoever was blocked, out of what the phone holds. */
+/** Takes what was reported, and whoever is blocked or gone, out of what the phone holds. */
 export function reportListeners(listen: Listen): void {
   listen({
     matcher: reportsApi.endpoints.report.matchFulfilled,
@@ -61,6 +61,17 @@ export function reportListeners(listen: Listen): void {
       if (isBlocked) dispatch(posts.actions.authorRemoved(id));
       dispatch(relistConversations());
       dispatch(invalidateTags([...previews]));
+      await extra.flush();
+    },
+  });
+
+  // Feeds are not fetched again, which would reorder them under the person's thumb.
+  listen({
+    actionCreator: serverEvent('person:gone'),
+    async effect({ payload: { userId } }, { dispatch, extra, getState }) {
+      dispatch(posts.actions.authorRemoved(userId));
+      const { data: profile } = peopleApi.endpoints.getProfile.select(userId)(getState());
+      if (profile) dispatch(reloadProfile(userId));
       await extra.flush();
     },
   });

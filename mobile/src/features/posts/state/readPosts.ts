@@ -31,7 +31,7 @@ export function readPage(
     const askedIn = getState().posts.revision;
     const page = await ask(http, { cursor: cursor ?? undefined });
     const found: Post[] = [];
-    const items = page.items.map(({ repostedBy, answers, isSeen, ...post }) => {
+    const items = page.items.map(({ repostOfId: _id, repostedBy, answers, isSeen, ...post }) => {
       found.push(post, ...(answers ?? []));
       return { id: post.id, repostedBy, isSeen, answerIds: answers?.map(({ id }) => id) };
     });
