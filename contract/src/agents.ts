@@ -38,6 +38,8 @@ export const agent = agentSettings.extend({
   ownerId: id,
   toneSamples: z.array(z.string()),
   state: z.enum(['draft', 'active', 'paused', 'suspended']),
+  /** The moderator's words, for as long as it is suspended. */
+  suspensionReason: z.string(),
   /** Null until someone has rated it. */
   ratingAvg: z.number().nullable(),
   ratingCount: z.int(),

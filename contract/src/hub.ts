@@ -10,12 +10,14 @@ import { byId, pageOf, paging, type Routes } from './route';
 export const hubAgent = agent
   .pick({
     id: true,
+    ownerId: true,
     name: true,
     tagline: true,
     category: true,
     pricePerMessageCredits: true,
     ratingAvg: true,
     ratingCount: true,
+    createdAt: true,
   })
   .extend({ owner: person });
 export type HubAgent = z.infer<typeof hubAgent>;

@@ -31,6 +31,16 @@ const reason = typedText(limits.reasonLength).default('');
 export const newReport = reportTarget.extend({ reason, category: reportCategory.default('other') });
 export type NewReport = z.infer<typeof newReport>;
 
+export const report = reportTarget.extend({
+  id,
+  reporterId: id,
+  category: reportCategory,
+  reason: z.string(),
+  state: z.enum(['open', 'dismissed', 'actioned']),
+  createdAt: instant,
+});
+export type Report = z.infer<typeof report>;
+
 /** What was reported, as it was at the time. */
 export const snapshot = z.object({
   kind: z.enum([...postType.options, 'reply', 'message', 'user', 'agent']),
@@ -72,6 +82,8 @@ export const decision = z.object({
   agentId: id,
   /** What had been reported. Null when an earlier decision is undone. */
   about: snapshot.shape.kind.nullable(),
+  /** Its first words, and how many files it held. Never shown to its author, and gone with their account. */
+  excerpt: z.object({ text: z.string(), mediaCount: z.int() }).nullable(),
   reason: z.string(),
   /** A ban or a suspension that still holds, and so can be undone. */
   isInForce: z.boolean(),
@@ -83,8 +95,10 @@ export const moderationRoutes = {
   report: {
     method: 'POST',
     path: '/reports',
-    summary: 'Reports something that you can see, and hides it from you. A repeat changes nothing.',
+    summary:
+      'Reports something that you can see, and hides it from you. A repeat answers with the first report.',
     body: newReport,
+    answer: report,
   },
   listCases: {
     method: 'GET',

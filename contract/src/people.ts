@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { id, typedText } from './inputs';
+import { id, instant, typedText } from './inputs';
 import { limits } from './limits';
 import { byId, pageOf, paging, type Routes } from './route';
 
@@ -31,6 +31,7 @@ export const fullProfile = profile.extend({
   }),
   /** Their Digital Self, while it is active. */
   agent: z.object({ id, name: z.string(), openToChat: z.boolean() }).nullable(),
+  createdAt: instant,
 });
 export type FullProfile = z.infer<typeof fullProfile>;
 

@@ -41,9 +41,12 @@ export type TransactionState = z.infer<typeof transactionState>;
 /** One line of the ledger. A person's lines add up to `credits` plus `earnedCredits`. */
 export const walletTransaction = z.object({
   id,
+  userId: id,
   kind: transactionKind,
   /** Negative when they left the wallet. */
   credits: z.int(),
+  /** The store's own id of a purchase. Null on every other line. */
+  externalRef: z.string().nullable(),
   /** `failed` once a later line has reversed it. */
   state: transactionState,
   /** It undoes an earlier line of the same kind: a refund, or the return of a failed payout. */

@@ -6,6 +6,7 @@ import { theWait } from '../../support/thread';
 import { ring } from '../calls/steps';
 import { ask } from '../hub/steps';
 import { sendContent, uploadRecording } from '../messages/steps';
+import { newModerator, report } from '../moderation/steps';
 import { moment, on, post, react, reply } from '../posts/steps';
 import { upload, uploadPhoto } from '../uploads/steps';
 
@@ -97,7 +98,7 @@ async function spending(scene: Scene) {
 }
 
 export async function useEveryFeature(scene: Scene) {
-  const { leaver, friend, friendsPost } = scene;
+  const { app, leaver, friend, friendsPost } = scene;
   for (const [one, other] of bothWays(scene)) {
     await one.call('follow', on(other));
     await one.call('addCloseFriend', on(other));
@@ -120,4 +121,8 @@ export async function useEveryFeature(scene: Scene) {
   for (const [targetKind, { id: targetId }] of Object.entries(targets)) {
     await friend.call('report', { body: { targetKind, targetId, reason: `They said ${mark}` } });
   }
+  const removed = await post(leaver, { text });
+  const { moderator, decide } = await newModerator(app);
+  await report(moderator, 'post', removed);
+  await decide(removed, 'remove');
 }

@@ -54,9 +54,11 @@ test('a case is decided once, never by its subject, and the record says by whom'
   expect((await moderator.call('listDecisions')).items[0]).toMatchObject({
     ...input.body,
     about: 'post',
+    excerpt: { text: target.text, mediaCount: 0 },
     moderator: { id: moderator.id },
     subject: { id: target.authorId },
   });
+  expect((await accused.moderator.call('listDecisions')).items[0].excerpt).toBeNull();
 });
 
 test('a removed paid reply goes for both people, and is refunded', async () => {
@@ -93,7 +95,7 @@ test('a ban tells why, ends access, calls and follows, and can be lifted', async
 });
 
 const suspend = async ({ owner }) =>
-  judge('agent', await owner.call('getMyAgent'), 'suspend_agent');
+  judge('agent', await owner.call('getMyAgent'), 'suspend_agent', 'It insults people');
 const stops = [
   ['a suspension', suspend],
   ['the owner’s ban', ({ owner }) => judge('user', owner, 'ban')],
@@ -127,16 +129,17 @@ test.each(stops)('%s refunds a paid question', async (_, stop) => {
   expect([403, 404]).toContain((await outcome).status);
 });
 
-test('an owner can resume a suspended Digital Self only once it is restored', async () => {
+test('an owner learns why their Digital Self is suspended, and can resume it only once it is restored', async () => {
   const owner = await app.owner();
   const moderator = await suspend({ owner });
+  expect(await owner.call('getMyAgent')).toMatchObject({ suspensionReason: 'It insults people' });
   for (const state of ['active', 'paused'] as const) {
     await expect(owner.setAgent({ state })).rejects.toMatchObject({ code: 'agent_suspended' });
   }
   await moderator.call('restoreAgent', on(await owner.call('getMyAgent')));
   expect((await owner.events('agent:changed')).slice(-2)).toMatchObject([
-    { state: 'suspended' },
-    { state: 'paused' },
+    { state: 'suspended', suspensionReason: 'It insults people' },
+    { state: 'paused', suspensionReason: '' },
   ]);
   expect(await owner.setAgent({ state: 'active' })).toMatchObject({ state: 'active' });
 });

@@ -96,8 +96,28 @@ test('only what one can see of others can be reported, but a block stops no repo
   await expect(report(visitor, 'user', { id: randomUUID() })).rejects.toMatchObject(notFound);
   await expect(report(visitor, 'message', message)).rejects.toMatchObject({ code: 'not_yourself' });
   await visitor.call('block', on(owner));
-  await expect(report(owner, 'user', visitor)).resolves.toBeUndefined();
-  await expect(report(owner, 'message', message)).resolves.toBeUndefined();
+  await expect(report(owner, 'user', visitor)).resolves.toMatchObject({ state: 'open' });
+  await expect(report(owner, 'message', message)).resolves.toMatchObject({ state: 'open' });
+});
+
+test('a report answers with itself, and a repeat with its present state', async () => {
+  const [reporter, target] = [await app.signUp(), await post(await app.signUp())];
+  const [first, twin] = await Promise.all([1, 2].map(() => report(reporter, 'post', target)));
+  expect(first).toEqual({
+    id: twin.id,
+    reporterId: reporter.id,
+    targetKind: 'post',
+    targetId: target.id,
+    category: 'other',
+    reason: 'Unkind',
+    state: 'open',
+    createdAt: twin.createdAt,
+  });
+  await (await newModerator(app)).decide(target, 'remove');
+  expect(await report(reporter, 'post', target, { reason: 'Again' })).toEqual({
+    ...first,
+    state: 'actioned',
+  });
 });
 
 test('reports are grouped by target', async () => {

@@ -48,6 +48,9 @@ test('a transaction counts once, however often it is signed', async () => {
   const transaction = transactionOf(buyer, { quantity: 2 });
   await present(buyer, transaction);
   expect(await present(buyer, transaction)).toMatchObject({ credits: 100 });
+  expect(await transactionsOf(buyer)).toMatchObject([
+    { userId: buyer.id, externalRef: transaction.transactionId },
+  ]);
 });
 
 test.each([

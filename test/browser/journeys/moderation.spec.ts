@@ -1,7 +1,8 @@
+import { activeAgent } from '../../support/activeAgent';
 import { bubble, button, openChat, row, write } from '../support/chat';
 import { expect, test, type Phone } from '../support/fixtures';
 import { card, newFollower, publish } from '../support/flow';
-import { giftPill, sendGift } from '../support/gifts';
+import { sendGift } from '../support/gifts';
 import {
   banReason,
   banReasonField,
@@ -29,12 +30,16 @@ test('acceptance check 11: after A blocks B, B’s messages and gifts fail and A
   const nora = await world.signUp({ displayName: 'Nora Quinn' });
   const robin = await newFollower(world, nora);
   await nora.call('follow', { params: { id: robin.id } });
-  await robin.buy();
+  await Promise.all([robin.buy(), nora.setAgent(activeAgent)]);
   await publish(nora, 'The boat floats.');
   await publish(robin, 'Boats are overrated.');
   await world.send(nora, robin, 'Please stop.');
   const [a, b] = await Promise.all([openPhone(nora, 'Flow'), openPhone(robin, 'Flow')]);
-  await giftPill(card(b, 'The boat floats.')).click();
+  await expect(card(b, 'The boat floats.')).toBeVisible();
+  await b.openLink(`meanwhile://people/${nora.id}`);
+  await talkCard(b).click();
+  await button(b, 'Send a gift').click();
+  await savedOn(b).toContain('The boat floats.');
   await savedOn(a).toContain('Boats are overrated.');
 
   await card(a, 'Boats are overrated.').getByRole('button', { name: 'Post options' }).click();
@@ -44,10 +49,16 @@ test('acceptance check 11: after A blocks B, B’s messages and gifts fail and A
   await expect(card(a, 'Boats are overrated.')).toBeHidden();
   await savedOn(a).not.toContain('Boats are overrated.');
 
+  await savedOn(b).not.toContain('The boat floats.');
   await sendGift(b, 'Heart');
-  await expect(b.getByRole('dialog').getByRole('alert')).toBeVisible();
+  await expect(b.getByRole('dialog').getByRole('alert')).toContainText('You weren’t charged');
   expect(await robin.call('getWallet')).toMatchObject({ credits: 50 });
   await b.keyboard.press('Escape');
+  await button(b, 'Back').click();
+  await expect(shown(b, 'This profile doesn’t exist')).toBeVisible();
+  await button(b, 'Back').click();
+  await expect(card(b, 'Boats are overrated.')).toBeVisible();
+  await expect(card(b, 'The boat floats.')).toBeHidden();
 
   await openTab(b, 'Messages');
   await b.getByPlaceholder('Search').fill('Nora');
@@ -94,7 +105,7 @@ test('a message reported on one phone leads to a ban from the moderator’s, unt
   await expect(staff.getByText('Hello, neighbour.')).toHaveCount(0);
   await card(staff, scam).getByRole('button', { name: 'Ban' }).click();
   await confirm(staff, 'Ban Dex Harlow?', 'Ban');
-  await expect(staff.getByText('Tell them why they are banned.')).toBeVisible();
+  await expect(staff.getByText('Tell them why.')).toBeVisible();
   await banReasonField(staff).fill(banReason);
   await confirm(staff, 'Ban Dex Harlow?', 'Ban');
   await expect(card(staff, scam)).toBeHidden();
@@ -111,6 +122,7 @@ test('a message reported on one phone leads to a ban from the moderator’s, unt
   await expect(offender.getByText(banReason)).toBeVisible();
 
   await staff.getByRole('radio', { name: 'Decisions' }).click();
+  await expect(card(staff, banReason)).toContainText(scam);
   await card(staff, banReason).getByRole('button', { name: 'Lift ban' }).click();
   await confirm(staff, 'Lift the ban on Dex Harlow?', 'Lift ban');
   await expect(card(staff, 'Ban lifted')).toContainText('Dex Harlow');

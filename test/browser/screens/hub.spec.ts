@@ -1,5 +1,6 @@
 import { openChat, row, write } from '../support/chat';
 import { expect, shoot, test } from '../support/fixtures';
+import { celebration, sendGift } from '../support/gifts';
 import {
   agentCard,
   choice,
@@ -8,7 +9,9 @@ import {
   replyFrom,
   starterQuestion,
 } from '../support/hub';
-import { button, openStudio } from '../support/self';
+import { moderator } from '../support/moderation';
+import { button, openStudio, selfTab } from '../support/self';
+import { nameOperator } from '../support/settings';
 
 test('the Hub and Agent Chat', async ({ world, openPhone }) => {
   const phone = await openPhone(await payingVisitor(world));
@@ -21,6 +24,10 @@ test('the Hub and Agent Chat', async ({ world, openPhone }) => {
   await shoot(phone, 'agent-chat-new');
   await write(phone, starterQuestion);
   await expect(replyFrom(phone, 'Kofi Mensah', 'once a day')).toBeVisible();
+  await button(phone, 'Send a gift').click();
+  await sendGift(phone, 'Coffee');
+  await expect(celebration(phone, 'Coffee')).toBeVisible();
+  await expect(celebration(phone, 'Coffee')).toBeHidden();
   await shoot(phone, 'agent-chat');
   await world.setModel('fail');
   await write(phone, 'Why are my loaves flat?');
@@ -42,4 +49,22 @@ test('the Hub and Agent Chat', async ({ world, openPhone }) => {
   await openStudio(kofi);
   await button(kofi, /^Hub listing/).click();
   await shoot(kofi, 'agent-studio-listing');
+});
+
+test('a suspended Digital Self', async ({ world, openPhone }) => {
+  nameOperator(world);
+  const [kofi, staff] = await Promise.all([world.person('kofi'), world.person(moderator)]);
+  const { id: targetId } = await kofi.call('getMyAgent');
+  await staff.call('report', { body: { targetKind: 'agent', targetId } });
+  const { items } = await staff.call('listCases', { query: {} });
+  const reason = 'It told several people to leave raw dough out for a week.';
+  await staff.call('decideCase', {
+    params: { id: items.find((item) => item.targetId === targetId).id },
+    body: { action: 'suspend_agent', reason },
+  });
+  const phone = await openPhone(kofi);
+  await selfTab(phone).click();
+  await expect(phone.getByText(reason)).toBeVisible();
+  await expect(phone.getByText('Appeal this suspension')).toBeVisible();
+  await shoot(phone, 'self-suspended');
 });

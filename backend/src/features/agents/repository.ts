@@ -6,7 +6,7 @@ export function findAgent(db: Queries, ownerId: string): Promise<Agent> {
   return db.one(sql`
     SELECT id, owner_id, name, persona, tone_samples, avoid_topics, auto_dm, answers, auto_comment,
       greeter, open_to_chat, tagline, category, price_per_message_credits, rating_avg, rating_count,
-      state, created_at
+      state, suspension_reason, created_at
     FROM agents WHERE owner_id = ${ownerId}`);
 }
 
@@ -23,7 +23,8 @@ export function saveAgent(db: Queries, agent: Agent): Promise<void> {
       auto_dm = ${agent.autoDm}, answers = ${agent.answers}, auto_comment = ${agent.autoComment},
       greeter = ${agent.greeter}, open_to_chat = ${agent.openToChat}, state = ${agent.state},
       tagline = ${agent.tagline}, folded_words = ${folded(`${agent.name} ${agent.tagline}`)},
-      category = ${agent.category}, price_per_message_credits = ${agent.pricePerMessageCredits}
+      category = ${agent.category}, price_per_message_credits = ${agent.pricePerMessageCredits},
+      suspension_reason = ${agent.suspensionReason}
     WHERE id = ${agent.id}`);
 }
 

@@ -6,9 +6,18 @@ import { applyAgent } from './service';
 
 export { findOwnerOf } from './repository';
 
-export async function suspendAgent(ctx: Context, tx: Transaction, ownerId: string): Promise<void> {
+export async function suspendAgent(
+  ctx: Context,
+  tx: Transaction,
+  ownerId: string,
+  suspensionReason: string,
+): Promise<void> {
   await reviseAgent(tx, ownerId);
-  await applyAgent(ctx, tx, { ...(await findAgent(tx, ownerId)), state: 'suspended' });
+  await applyAgent(ctx, tx, {
+    ...(await findAgent(tx, ownerId)),
+    state: 'suspended',
+    suspensionReason,
+  });
 }
 
 /** Leaves it paused, since only its owner may let it speak again. False if it was not suspended. */
@@ -20,6 +29,6 @@ export async function endSuspension(
   await reviseAgent(tx, ownerId);
   const agent = await findAgent(tx, ownerId);
   if (agent.state !== 'suspended') return false;
-  await applyAgent(ctx, tx, { ...agent, state: 'paused' });
+  await applyAgent(ctx, tx, { ...agent, state: 'paused', suspensionReason: '' });
   return true;
 }

@@ -25,7 +25,8 @@ function isShownTo(viewerId: string): Sql {
 
 function cardColumns(now: Date): Sql {
   return sql`
-    agent.id, agent.name, agent.tagline, agent.category, agent.rating_avg, agent.rating_count,
+    agent.id, agent.owner_id, agent.name, agent.tagline, agent.category,
+    agent.rating_avg, agent.rating_count, agent.created_at,
     CASE WHEN ${isOfAge('person', now)} THEN agent.price_per_message_credits ELSE 0 END
       AS price_per_message_credits,
     ${storedPerson('person')} AS owner`;

@@ -2,11 +2,11 @@ import {
   limits,
   type ModerationCase,
   type NewReport,
+  type Report,
   type ReportTarget,
 } from '@meanwhile/contract';
 import { sql, type Queries, type Sql, type Transaction } from '../../db/database';
 import { storedPerson, type StoredPerson } from '../people/fragments';
-import { hasReported } from './fragments';
 import type { Evidence, StoredSnapshot } from './snapshots';
 
 export interface StoredCase extends Omit<ModerationCase, 'author' | 'snapshot' | 'actions'> {
@@ -17,14 +17,19 @@ export interface StoredCase extends Omit<ModerationCase, 'author' | 'snapshot' |
   isSuspended: boolean;
 }
 
-export async function isReportedBy(
+function selectReports(source: Sql): Sql {
+  return sql`
+    SELECT report.id, reporter_id, target_kind, report.target_id, category, reason, state, report.created_at
+    FROM ${source} report JOIN moderation_cases filed ON filed.id = case_id`;
+}
+
+export function findReport(
   db: Queries,
   reporterId: string,
   targetId: string,
-): Promise<boolean> {
-  return Boolean(
-    await db.first(sql`SELECT WHERE ${hasReported(reporterId, sql`${targetId}::uuid`)}`),
-  );
+): Promise<Report | undefined> {
+  return db.first(sql`
+    ${selectReports(sql`reports`)} WHERE reporter_id = ${reporterId} AND report.target_id = ${targetId}`);
 }
 
 /** Answers with the target's open case, which is `newId` only if it had none. */
@@ -41,17 +46,21 @@ export function ensureCase(
     RETURNING id`);
 }
 
+/** Of two at the same moment, both answer with the first. */
 export function insertReport(
   tx: Transaction,
   report: NewReport & { reporterId: string; caseId: string },
   now: Date,
-): Promise<void> {
+): Promise<Report> {
   const { reporterId, targetId, caseId, category, reason } = report;
-  return tx.run(sql`
-    INSERT INTO reports (reporter_id, target_id, case_id, category, reason, created_at, conversation_id)
-    VALUES (${reporterId}, ${targetId}, ${caseId}, ${category}, ${reason}, ${now},
-      (SELECT conversation_id FROM messages WHERE id = ${targetId}))
-    ON CONFLICT DO NOTHING`);
+  return tx.one(sql`
+    WITH stored AS (
+      INSERT INTO reports (reporter_id, target_id, case_id, category, reason, created_at, conversation_id)
+      VALUES (${reporterId}, ${targetId}, ${caseId}, ${category}, ${reason}, ${now},
+        (SELECT conversation_id FROM messages WHERE id = ${targetId}))
+      ON CONFLICT (reporter_id, target_id) DO UPDATE SET id = reports.id
+      RETURNING *)
+    ${selectReports(sql`stored`)}`);
 }
 
 /** Nobody reads or decides a case about themselves. */

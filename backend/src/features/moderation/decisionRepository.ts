@@ -8,7 +8,7 @@ interface StoredDecision extends Omit<Decision, 'moderator' | 'subject'> {
   subject: StoredPerson;
 }
 
-interface NewDecision extends Partial<Pick<Decision, 'about' | 'reason'>> {
+interface NewDecision extends Partial<Pick<Decision, 'about' | 'excerpt' | 'reason'>> {
   moderatorId: string;
   subjectId: string;
   action: Decision['action'];
@@ -16,18 +16,25 @@ interface NewDecision extends Partial<Pick<Decision, 'about' | 'reason'>> {
 
 export function insertDecision(
   db: Queries,
-  { moderatorId, subjectId, action, about, reason = '' }: NewDecision,
+  { moderatorId, subjectId, action, about, excerpt, reason = '' }: NewDecision,
   now: Date,
 ): Promise<void> {
   return db.run(sql`
-    INSERT INTO moderation_decisions (moderator_id, subject_id, action, about, reason, created_at)
-    VALUES (${moderatorId}, ${subjectId}, ${action}, ${about}, ${reason}, ${now})`);
+    INSERT INTO moderation_decisions (moderator_id, subject_id, action, about, excerpt, reason, created_at)
+    VALUES (${moderatorId}, ${subjectId}, ${action}, ${about}, ${excerpt && JSON.stringify(excerpt)},
+      ${reason}, ${now})`);
 }
 
-export function findDecisions(db: Queries, before?: number): Promise<StoredDecision[]> {
+/** The excerpt of a message would tell its author who had reported it. */
+export function findDecisions(
+  db: Queries,
+  readerId: string,
+  before?: number,
+): Promise<StoredDecision[]> {
   return db.rows(sql`
     SELECT decision.id, position, action, about, reason, decision.created_at, agent.id AS agent_id,
       ${storedPerson('moderator')} AS moderator, ${storedPerson('subject')} AS subject,
+      CASE WHEN subject.id <> ${readerId} AND subject.status <> 'deleted' THEN excerpt END AS excerpt,
       ((action = 'ban' AND subject.status = 'banned')
         OR (action = 'suspend_agent' AND agent.state = 'suspended' AND subject.status <> 'deleted'))
       AND position = (

@@ -9,6 +9,7 @@ import { releaseUploads } from '../uploads/service';
 import { closeCase, deleteReports, lockOpenCase, type StoredCase } from './caseRepository';
 import { insertDecision } from './decisionRepository';
 import { actionsFor, requireModerator } from './queue';
+import { excerptOf } from './snapshots';
 
 async function removeContent(
   ctx: Context,
@@ -40,15 +41,19 @@ export function decideCase(
 
     const subjectId = open.author.id;
     if (action !== 'dismiss') await removeContent(ctx, tx, open);
-    if (action === 'suspend_agent') await suspendAgent(ctx, tx, subjectId);
+    if (action === 'suspend_agent') await suspendAgent(ctx, tx, subjectId, reason);
     if (action === 'ban') await shutOut(ctx, tx, subjectId, 'banned', reason);
 
     await closeCase(tx, caseId, action === 'dismiss' ? 'dismissed' : 'actioned');
     await releaseUploads(ctx, tx, caseId);
     // People and Digital Selves go on changing, so they come back into view and can be reported anew.
     if (open.targetKind === 'user' || open.targetKind === 'agent') await deleteReports(tx, caseId);
-    const about = open.snapshot.kind;
-    await insertDecision(tx, { moderatorId, subjectId, action, about, reason }, ctx.clock.now());
+    const content = { about: open.snapshot.kind, excerpt: excerptOf(open.snapshot) };
+    await insertDecision(
+      tx,
+      { moderatorId, subjectId, action, reason, ...content },
+      ctx.clock.now(),
+    );
   });
 }
 

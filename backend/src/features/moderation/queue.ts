@@ -64,7 +64,7 @@ export async function listDecisions(
   cursor?: string,
 ): Promise<Page<Decision>> {
   await requireModerator(ctx.db, moderatorId);
-  const rows = await findDecisions(ctx.db, readCursor(z.int(), cursor));
+  const rows = await findDecisions(ctx.db, moderatorId, readCursor(z.int(), cursor));
   const page = toPage(rows, limits.pageSize, (row) => row.position);
   return mapPage(page, ({ position, moderator, subject, ...facts }) => ({
     ...facts,

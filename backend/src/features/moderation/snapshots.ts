@@ -1,6 +1,7 @@
-import type { ReportTarget, ReportTargetKind, Snapshot } from '@meanwhile/contract';
+import type { Decision, ReportTarget, ReportTargetKind, Snapshot } from '@meanwhile/contract';
 import { sql, type Queries, type Sql } from '../../db/database';
 import { isSent, messageWords } from '../messages/fragments';
+import { previewOf } from '../notifications/preview';
 import { visibleOrBlurredTo, type Viewer } from '../posts/fragments';
 import type { StoredMedia } from '../uploads/service';
 
@@ -51,4 +52,9 @@ export function takeSnapshot(
     FROM (${reportable[targetKind](reporter, targetId)})
       target (author_id, kind, title, text, media, by_agent, created_at)
     WHERE (SELECT status = 'active' FROM users WHERE id = target.author_id)`);
+}
+
+/** What a decision keeps of a snapshot once its case is closed. */
+export function excerptOf({ title, text, media }: StoredSnapshot): Decision['excerpt'] {
+  return { text: previewOf([title, text].filter(Boolean).join(' · ')), mediaCount: media.length };
 }

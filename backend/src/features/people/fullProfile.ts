@@ -11,6 +11,6 @@ export async function getProfile(
 ): Promise<FullProfile> {
   const profile = await findFullProfile(ctx.db, await viewerOf(ctx, viewerId), personId);
   if (!profile) throw new Refusal('not_found');
-  const { bio, counts, agent } = profile;
-  return { ...presentProfile(ctx, profile), bio, counts, agent };
+  const { bio, counts, agent, createdAt } = profile;
+  return { ...presentProfile(ctx, profile), bio, counts, agent, createdAt };
 }

@@ -24,7 +24,7 @@ export function findFullProfile(
   id: string,
 ): Promise<(StoredProfile & Omit<FullProfile, 'avatarUrl'>) | undefined> {
   return db.first(sql`
-    SELECT ${profileColumns(viewer.id)}, person.bio,
+    SELECT ${profileColumns(viewer.id)}, person.bio, person.created_at,
       json_build_object(
         'posts', ${postCount(viewer)},
         'followers', coalesce(tally.followers, 0),

@@ -29,7 +29,8 @@ export function findBalances(db: Queries, userId: string): Promise<Balances | un
 
 export function findLines(db: Queries, userId: string, before?: number): Promise<StoredLine[]> {
   return db.rows(sql`
-    SELECT line.id, line.position, line.kind, line.credits, line.is_reversal, line.created_at,
+    SELECT line.id, line.user_id, line.position, line.kind, line.credits, line.is_reversal,
+      line.created_at, purchase.external_ref,
       CASE WHEN line.is_reversal THEN 'done'
         ELSE coalesce(payment.state, purchase.state, payout.state) END AS state,
       coalesce(payment.gift_type_id, purchase.pack_id) AS item_id, payment.target_kind,

@@ -8,6 +8,7 @@ import { Row } from '../../components/Row';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { useAgo } from '../../i18n/useAgo';
+import { makeStyles } from '../../theme/makeStyles';
 import { PersonSummary } from '../people/PersonSummary';
 import { actionLooks } from './actionLooks';
 import { undoOf } from './undoOf';
@@ -19,8 +20,9 @@ interface Props {
 
 export function DecisionCard({ decision, onUndo }: Props): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const ago = useAgo(decision.createdAt);
-  const { about, action, isInForce, moderator, reason, subject } = decision;
+  const { about, action, excerpt, isInForce, moderator, reason, subject } = decision;
   return (
     <Card role="article" gap="md">
       <Row wrap gap="sm">
@@ -28,6 +30,14 @@ export function DecisionCard({ decision, onUndo }: Props): ReactElement {
         {about && <Tag tone="accent" label={t(`moderation.kinds.${about}`)} />}
       </Row>
       <PersonSummary person={subject} />
+      {excerpt && (
+        <Card compact gap="xs" style={styles.inset}>
+          {excerpt.text ? <Text variant="small">{excerpt.text}</Text> : null}
+          <Text variant="caption" tone="muted">
+            {t('moderation.excerpt', { count: excerpt.mediaCount })}
+          </Text>
+        </Card>
+      )}
       {reason ? <Text variant="small">{t('moderation.quote', { words: reason })}</Text> : null}
       <Text variant="caption" tone="muted">
         {t('moderation.decidedBy', { name: moderator.displayName, ago })}
@@ -44,3 +54,5 @@ export function DecisionCard({ decision, onUndo }: Props): ReactElement {
     </Card>
   );
 }
+
+const useStyles = makeStyles(({ colors }) => ({ inset: { backgroundColor: colors.background } }));

@@ -13,6 +13,7 @@ import { SectionTitle } from '../../components/SectionTitle';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useKnowledgeSummary } from '../knowledge/useKnowledgeSummary';
 import { SelfStatusCard } from '../self/SelfStatusCard';
+import { SuspensionNotice } from '../self/SuspensionNotice';
 import { AutonomyEditor } from './AutonomyEditor';
 import { HubRows } from './HubRows';
 import { TopicsRow } from './TopicsRow';
@@ -28,6 +29,7 @@ export function StudioOverview({ agent }: { agent: Agent }): ReactElement {
     <FormScreen gap="sm" header={<Header title={t('studio.title')} onBack={navigation.goBack} />}>
       <OfflineNotice message={t('studio.offline')} />
       <SelfStatusCard agent={agent} />
+      {agent.state === 'suspended' && <SuspensionNotice agent={agent} />}
       <NavRow
         icon={MarkIcon}
         tone="self"

@@ -20,11 +20,15 @@ export const moderation = {
   reports_one: '{{count}} report',
   reports_other: '{{count}} reports',
   asReported: 'As it was when reported',
+  excerpt_zero: 'What was reported',
+  excerpt_one: 'Reported with {{count}} attachment',
+  excerpt_other: 'Reported with {{count}} attachments',
   quote: '“{{words}}”',
   decidedBy: 'By {{name}} · {{ago}}',
   note: 'Note for the record (optional)',
   banReason: 'The reason they will see',
-  banReasonMissing: 'Tell them why they are banned.',
+  banReasonMissing: 'Tell them why.',
+  appealSuspension: 'Appeal this suspension',
   actions: {
     dismiss: {
       label: 'Dismiss',

@@ -22,11 +22,15 @@ export const moderation: Texts['moderation'] = {
   reports_one: '{{count}} denuncia',
   reports_other: '{{count}} denuncias',
   asReported: 'Tal como estaba al denunciarse',
+  excerpt_zero: 'Lo que se denunció',
+  excerpt_one: 'Se denunció con {{count}} adjunto',
+  excerpt_other: 'Se denunció con {{count}} adjuntos',
   quote: '«{{words}}»',
   decidedBy: 'Por {{name}} · {{ago}}',
   note: 'Nota para el registro (opcional)',
   banReason: 'El motivo que verá',
-  banReasonMissing: 'Explícale el motivo de la expulsión.',
+  banReasonMissing: 'Explícale el motivo.',
+  appealSuspension: 'Apelar la suspensión',
   actions: {
     dismiss: {
       label: 'Desestimar',

@@ -54,6 +54,7 @@ export function MessageSheet({ conversationId, peer, entry, actions }: Props): R
     );
   }
 
+  const wasSent = kind !== 'call' && kind !== 'gift';
   return (
     <Sheet visible title={t('chat.menu.title')} onClose={actions.close}>
       <Card compact gap="xs" tone={byAgent ? 'self' : 'plain'}>
@@ -63,7 +64,7 @@ export function MessageSheet({ conversationId, peer, entry, actions }: Props): R
         </Text>
       </Card>
       {failure ? <Notice tone="danger" message={failure} /> : null}
-      {id && kind !== 'text' && kind !== 'voice' && kind !== 'call' ? (
+      {id && kind !== 'text' && kind !== 'voice' && wasSent ? (
         <SheetRow
           icon={ArrowUpRight}
           title={t(`chat.menu.open.${kind}`)}
@@ -90,7 +91,7 @@ export function MessageSheet({ conversationId, peer, entry, actions }: Props): R
           onPress={() => (id ? remove(id) : dispatch(cancelMessage(clientId)))}
         />
       )}
-      {id && !isMine && kind !== 'call' ? (
+      {id && !isMine && wasSent ? (
         <ReportRow
           subject={{ kind: 'message', id, conversationId, author: peer }}
           onChosen={actions.close}

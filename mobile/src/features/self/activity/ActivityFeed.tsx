@@ -12,6 +12,7 @@ import { Stack } from '../../../components/Stack';
 import { useTabBarInset } from '../../../components/useTabBarInset';
 import { makeStyles } from '../../../theme/makeStyles';
 import { useGetAwaySummaryQuery, useListActivityInfiniteQuery } from '../activityApi';
+import { SuspensionNotice } from '../SuspensionNotice';
 import { ActivitySkeleton } from './ActivitySkeleton';
 import { AwayTitle } from './AwayTitle';
 import { DeleteReplySheet } from './DeleteReplySheet';
@@ -111,6 +112,13 @@ export function ActivityFeed({ agent }: { agent: Agent }): ReactElement {
         estimatedItemSize={rowEstimate(SHORTEST_ROW)}
         recycleItems={false}
         onEndReached={() => activity.hasNextPage && activity.fetchNextPage()}
+        ListHeaderComponent={
+          agent.state === 'suspended' ? (
+            <Stack gutter gap="sm" style={styles.row}>
+              <SuspensionNotice agent={agent} />
+            </Stack>
+          ) : undefined
+        }
         ListFooterComponent={
           <Stack gutter style={{ paddingBottom }}>
             {renderEnd()}
