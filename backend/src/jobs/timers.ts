@@ -48,27 +48,37 @@ export function claimDueTimers(
     RETURNING id, kind, subject_id, lease_token`);
 }
 
-/** Answers with the tokens that still hold. The other timers were cancelled or claimed again. */
-export async function renewLeases(db: Queries, timers: Timer[]): Promise<Set<string>> {
-  const held = sql`
+function isHeldAs(timers: Timer[]): Sql {
+  return sql`
     id = ANY (${timers.map((timer) => timer.id)})
     AND lease_token = ANY (${timers.map((timer) => timer.leaseToken)})`;
-  // A locked timer is being ended, and waiting for it could close a circle of locks.
-  const rows = await db.rows<Pick<Timer, 'leaseToken'>>(sql`
-    WITH renewed AS (
-      UPDATE timers SET leased_until = ${leaseEnd}
-      WHERE id IN (SELECT id FROM timers WHERE ${held} FOR UPDATE SKIP LOCKED)
-    )
-    SELECT lease_token FROM timers WHERE ${held}`);
+}
+
+async function findTokens(db: Queries, query: Sql): Promise<Set<string>> {
+  const rows = await db.rows<Pick<Timer, 'leaseToken'>>(query);
   return new Set(rows.map((row) => row.leaseToken));
 }
 
-/** Locks the timer for the rest of a transaction, and tells whether this claim still holds. */
+/** Answers with the tokens that still hold. The other timers were cancelled or claimed again. */
+export function renewLeases(db: Queries, timers: Timer[]): Promise<Set<string>> {
+  // A locked timer is being ended, and waiting for it could close a circle of locks.
+  const renewal = sql`
+    WITH renewed AS (
+      UPDATE timers SET leased_until = ${leaseEnd}
+      WHERE id IN (SELECT id FROM timers WHERE ${isHeldAs(timers)} FOR UPDATE SKIP LOCKED)
+    )
+    SELECT lease_token FROM timers WHERE ${isHeldAs(timers)}`;
+  return findTokens(db, renewal);
+}
+
+/** Locks the timers for the rest of a transaction, and answers with the tokens that still hold. */
+export function lockHeldTimers(db: Queries, timers: Timer[]): Promise<Set<string>> {
+  return findTokens(db, sql`SELECT lease_token FROM timers WHERE ${isHeldAs(timers)} FOR UPDATE`);
+}
+
+/** The same for one timer. */
 export async function stillHolds(db: Queries, timer: Timer): Promise<boolean> {
-  return Boolean(
-    await db.first(sql`
-    SELECT id FROM timers WHERE id = ${timer.id} AND lease_token = ${timer.leaseToken} FOR UPDATE`),
-  );
+  return (await lockHeldTimers(db, [timer])).size > 0;
 }
 
 export function postponeTimer(db: Queries, timer: Timer, dueAt: Date): Promise<void> {

@@ -13,11 +13,12 @@ export interface Job {
   kind: string;
   concurrency(ctx: Context): number;
   /**
-   * Does the work of a due timer, and answers with a time if it should run again. After a crash
-   * it runs again too: work that must happen once checks `stillHolds` in its last transaction.
+   * Does the work of a due timer. Answers with a time if it should run again, or with `finished` if it
+   * has removed the timer itself. After a crash it runs again too: work that must happen once checks
+   * `stillHolds` in its last transaction.
    * `signal` aborts when the timer is cancelled or the server stops.
    */
-  run(ctx: Context, timer: Timer, signal: AbortSignal): Promise<Date | void>;
+  run(ctx: Context, timer: Timer, signal: AbortSignal): Promise<Date | 'finished' | void>;
 }
 
 interface Worker {
@@ -47,6 +48,7 @@ export function startWorker(ctx: Context, jobs: Job[]): Worker {
       log.error({ err, kind: job.kind }, 'job failed');
       return shifted(clock.now(), retryMs);
     });
+    if (again === 'finished') return;
     await (again ? postponeTimer(db, timer, again) : finishTimer(db, timer));
   }
 

@@ -1,4 +1,5 @@
-import type { Context } from '../../server/context';
+import { inBatches } from '../../db/batches';
+import { perServer, type Context } from '../../server/context';
 import { embedQueries } from './retrieval/embed';
 import { embedWhatIsMissing } from './retrieval/embeddingJob';
 import { queriesFor } from './retrieval/queries';
@@ -21,6 +22,14 @@ interface Inquiry extends Listener {
   fits(passages: Passage[]): boolean;
 }
 
+const listsPerRead = 50;
+
+const listerOf = perServer((ctx) =>
+  inBatches(listsPerRead, (listeners: Listener[]) =>
+    listHearable(ctx.db, listeners, ctx.models.embedding?.name),
+  ),
+);
+
 function toPassage({ item: { source }, text }: Hit): Passage {
   return { knowledgeId: source.id, title: source.title, text };
 }
@@ -32,7 +41,7 @@ function whole(item: OpenItem): Passage {
 /** What this person may hear, most relevant first: whole items if all fit, or else their passages. */
 export async function recall(ctx: Context, inquiry: Inquiry): Promise<Passage[]> {
   // Never cached. The caches are reached only through this list, so they need no invalidation.
-  const sources = await listHearable(ctx.db, inquiry, ctx.models.embedding?.name);
+  const sources = await listerOf(ctx)(inquiry);
   await embedWhatIsMissing(ctx, sources);
   const items = await openItems(ctx, sources);
   const queries = queriesFor(inquiry.question, inquiry.thread);

@@ -1,5 +1,5 @@
 import { storable } from '@meanwhile/contract';
-import { sql, type Queries } from '../../db/database';
+import { sql, type Queries, type Sql } from '../../db/database';
 import type { DocumentText } from '../documents/service';
 import { fromMessagesOf } from './fragments';
 
@@ -21,13 +21,10 @@ export function saveDocument(
     VALUES (${messageId}, ${name}, ${storable(bounded(text))})`);
 }
 
-export function findLatestDocument(
-  db: Queries,
-  conversationId: string,
-  upToSeq: number,
-): Promise<DocumentText | undefined> {
-  return db.first(sql`
-    SELECT name, text FROM message_documents JOIN (
+/** A `DocumentText` as JSON, or null. */
+export function latestDocument(conversationId: Sql, upToSeq: Sql): Sql {
+  return sql`(
+    SELECT json_build_object('name', name, 'text', text) FROM message_documents JOIN (
       SELECT id, seq ${fromMessagesOf(conversationId)} AND kind = 'file' AND seq <= ${upToSeq}
-    ) sent ON sent.id = message_id ORDER BY sent.seq DESC LIMIT 1`);
+    ) sent ON sent.id = message_id ORDER BY sent.seq DESC LIMIT 1)`;
 }

@@ -6,7 +6,7 @@ import { hold } from '../../wallet/ledger';
 import { languagesOfCrisis } from '../crisis/phrases';
 import { announceThreads } from '../replies/threadState';
 import { queueBehindOthers } from '../replies/waitQueue';
-import { closeWait, insertWaits } from '../replies/waitRepository';
+import { closeWaits, insertWaits } from '../replies/waitRepository';
 
 /** Such a message gets crisis resources, which are free and wait for nothing. */
 export function asksForHelp(text: string): boolean {
@@ -27,8 +27,8 @@ export async function startPaidWait(
   const [wait] = await insertWaits(tx, 'hub_chat', [wanted], now);
   if (!wait) throw new Refusal('agent_paused');
 
+  closeWaits(tx, wait.trigger, [wait]);
   await Promise.all([
-    closeWait(tx, wait),
     asksForHelp(question.body) || queueBehindOthers(tx, wait, shifted(now, timings.agentAnswerMs)),
     announceThreads(ctx, tx, [wait]),
   ]);

@@ -1,9 +1,11 @@
+import type { Trigger } from '@meanwhile/contract';
 import { sql, type Queries, type Sql } from '../../../db/database';
 import { isOfAge } from '../../accounts/fragments';
 import { hasDocument, messageWords } from '../../messages/fragments';
-import { closeness } from '../../people/fragments';
+import { closeness, type UserRef } from '../../people/fragments';
 import { fromTurns, fromUnanswered, venues } from '../venues';
-import type { Briefing, ReplyRequest, Turn } from '../writing/types';
+import type { Venue } from '../venues/venue';
+import type { Briefing } from '../writing/types';
 import { restsOnWithdrawnKnowledge } from './shownKnowledge';
 import type { Wait } from './waitRepository';
 
@@ -11,71 +13,72 @@ export const historyLength = 20;
 export const longestBurst = 100;
 export const unnamedPerson = 'Visitor';
 
-const turnColumns = sql`${messageWords} AS text, CASE message.kind
+const unseen = sql`CASE message.kind
   WHEN 'image' THEN 'photo' WHEN 'video' THEN 'video'
   WHEN 'file' THEN CASE WHEN NOT ${hasDocument} THEN 'file' END
   WHEN 'location' THEN 'location pin'
   WHEN 'voice' THEN CASE WHEN ${messageWords} = '' THEN 'voice note' END
-  END AS unseen`;
+  END`;
+
+const author = sql`CASE
+  WHEN sender_id = wait.person_id THEN 'person' WHEN sender_id <> wait.owner_id THEN 'other'
+  WHEN by_agent THEN 'agent' ELSE 'owner' END`;
+
+/** Leaves out whatever a venue's readers, or its owner, should not learn through the reply. */
+function selectBriefing(
+  owner: UserRef,
+  person: UserRef,
+  now: Date,
+  { isPublic, isAnonymous }: Partial<Venue> = {},
+): Sql {
+  const areAdults = sql`${isOfAge('owner', now)} AND ${isOfAge('person', now)}`;
+  // Even a language could give a visitor away, so the owner's stands in for it.
+  return sql`
+    SELECT agent.id AS "agentId", agent.revision, agent.name AS "agentName", agent.persona,
+      agent.tone_samples AS "toneSamples", agent.avoid_topics AS "avoidTopics",
+      owner.display_name AS "ownerName", (${now}::timestamptz AT TIME ZONE owner.time_zone)::date AS today,
+      ${isAnonymous ? unnamedPerson : sql`person.display_name`}::text AS "personName",
+      ${isAnonymous ? sql`owner` : sql`person`}.language AS "personLanguage",
+      ${isPublic ? 'public' : closeness(owner, person)}::audience AS closeness,
+      ${isPublic ? sql`true` : sql`NOT (${areAdults})`} AS "involvesMinor"
+    FROM agents agent, users owner, users person
+    WHERE agent.owner_id = ${owner} AND owner.id = agent.owner_id AND person.id = ${person}`;
+}
 
 export function findBriefing(
   db: Queries,
   { ownerId, personId }: Pick<Wait, 'ownerId' | 'personId'>,
   now: Date,
 ): Promise<Briefing> {
-  return db.one(sql`
-    SELECT agent.id AS agent_id, agent.revision, agent.name AS agent_name, agent.persona, agent.tone_samples,
-      agent.avoid_topics, owner.display_name AS owner_name, person.display_name AS person_name,
-      person.language AS person_language, ${closeness(ownerId, personId)} AS closeness,
-      (${now}::timestamptz AT TIME ZONE owner.time_zone)::date AS today,
-      NOT (${isOfAge('owner', now)} AND ${isOfAge('person', now)}) AS involves_minor
-    FROM agents agent, users owner, users person
-    WHERE agent.owner_id = ${ownerId} AND owner.id = agent.owner_id AND person.id = ${personId}`);
+  return db.one(selectBriefing(ownerId, personId, now));
 }
 
-/** Leaves out whatever the venue's readers, or its owner, should not learn through the reply. */
-async function findBriefingFor(db: Queries, wait: Wait, now: Date): Promise<Briefing> {
-  const { isPublic, isAnonymous } = venues[wait.trigger];
-  // Even a language could give a visitor away, so the owner's stands in for it.
-  const personId = isAnonymous ? wait.ownerId : wait.personId;
-  return {
-    ...(await findBriefing(db, { ownerId: wait.ownerId, personId }, now)),
-    ...(isPublic && { closeness: 'public', involvesMinor: true }),
-    ...(isAnonymous && { personName: unnamedPerson }),
-  };
+/** The last of these as `Turn`s, oldest first. */
+function latestTurns(fromMessages: Sql, count: number): Sql {
+  return sql`ARRAY(
+    SELECT turn FROM (
+      SELECT seq, json_build_object('author', ${author}, 'text', ${messageWords}, 'unseen', ${unseen}) AS turn
+      ${fromMessages} ORDER BY seq DESC LIMIT ${count}
+    ) latest ORDER BY seq)`;
 }
 
 /** The owner's side counts to the present, as an earlier reply may have landed after this wait began. */
-function selectHistory({ trigger }: Wait, briefing: Briefing): Sql {
+function fromHistory(trigger: Trigger): Sql {
+  const listener = { closeness: sql`briefing.closeness`, today: sql`briefing.today` };
   return sql`
-    SELECT ${turnColumns}, CASE
-      WHEN sender_id = wait.person_id THEN 'person' WHEN sender_id <> wait.owner_id THEN 'other'
-      WHEN by_agent THEN 'agent' ELSE 'owner' END AS author
     ${fromTurns(trigger)} WHERE (seq < wait.first_seq OR sender_id = wait.owner_id)
-      AND NOT (by_agent AND ${restsOnWithdrawnKnowledge(briefing)})
-    ORDER BY seq DESC LIMIT ${historyLength}`;
+    AND NOT (by_agent AND ${restsOnWithdrawnKnowledge(listener)})`;
 }
 
-function selectUnanswered({ trigger }: Wait): Sql {
-  return sql`
-    SELECT ${turnColumns}, 'person' AS author ${fromUnanswered(trigger)}
-    ORDER BY seq DESC LIMIT ${longestBurst}`;
-}
-
-export async function findReplyRequest(db: Queries, wait: Wait, now: Date): Promise<ReplyRequest> {
-  const { cue, findSetting } = venues[wait.trigger];
-  const briefing = await findBriefingFor(db, wait, now);
-  const [{ history, unanswered }, setting] = await Promise.all([
-    db.one<{ history: Turn[]; unanswered: Turn[] }>(sql`
-      SELECT ARRAY(SELECT to_json(turn) FROM (${selectHistory(wait, briefing)}) turn) AS history,
-        ARRAY(SELECT to_json(turn) FROM (${selectUnanswered(wait)}) turn) AS unanswered
-      FROM agent_waits wait WHERE wait.id = ${wait.id}`),
-    findSetting?.(db, wait),
-  ]);
-  return {
-    briefing,
-    setting,
-    history: history.reverse(),
-    unanswered: cue ? [cue] : unanswered.reverse(),
-  };
+/** A `ReplyRequest` for the row aliased `wait`. */
+export function replyRequest(trigger: Trigger, now: Date): Sql {
+  const { cue, setting } = venues[trigger];
+  const unanswered = cue
+    ? sql`${JSON.stringify([cue])}::json`
+    : latestTurns(fromUnanswered(trigger), longestBurst);
+  return sql`(
+    SELECT json_strip_nulls(json_build_object(
+      'briefing', briefing, 'setting', ${setting}::json,
+      'history', ${latestTurns(fromHistory(trigger), historyLength)}, 'unanswered', ${unanswered}))
+    FROM (${selectBriefing(sql`wait.owner_id`, sql`wait.person_id`, now, venues[trigger])}) briefing)`;
 }

@@ -1,69 +1,87 @@
-import { minute, second, shifted } from '../../../adapters/clock';
+import type { Trigger } from '@meanwhile/contract';
+import { second } from '../../../adapters/clock';
 import type { Transaction } from '../../../db/database';
-import { stillHolds, type Timer } from '../../../jobs/timers';
-import type { Context } from '../../../server/context';
-import { referralByPhrase } from '../crisis/referral';
+import { sharingTransactions } from '../../../db/sharing';
+import { lockHeldTimers, type Timer } from '../../../jobs/timers';
+import { perServer, type Context } from '../../../server/context';
 import { venues } from '../venues';
-import { findReplyRequest } from './briefing';
-import { endWait } from './endWaits';
+import { endEachWait } from './endWaits';
 import { lockAgents } from './locks';
 import type { Thread } from './threadState';
-import { findWait, type Wait, type WaitKey } from './waitRepository';
+import { decide, type Step, type Verdict } from './verdicts';
+import { closeWaits, findWaits, type Wait, type WaitKey } from './waitRepository';
 
 /** A wait whose timer this process holds. */
 export interface Claim extends Thread, WaitKey {
   timer: Timer;
 }
 
-const longestTypingHoldMs = minute;
-
-function heldUntil(wait: Wait, now: Date): Date | undefined {
-  // Replies in a thread go out in order, and each knows the one before.
-  if (wait.isBehindAnother) return shifted(now, second);
-  if (!wait.ownerTypesUntil || venues[wait.trigger].isLive) return undefined;
-  const until = Math.min(
-    Date.parse(wait.ownerTypesUntil),
-    Date.parse(wait.dueAt) + longestTypingHoldMs,
-  );
-  return until > now.getTime() ? new Date(until) : undefined;
+interface Arrival {
+  claim: Claim;
+  step: Step;
 }
 
-function repliesLeft({ trigger, repliesInLastHour }: Wait): number {
-  return venues[trigger].hourlyLimit.replies - repliesInLastHour;
-}
+type Lane = (arrival: Arrival) => Promise<Verdict>;
 
-/** Crisis resources cost no model call, so they pass a reply that is stuck, and may pass the hourly limit. */
-async function goesAhead(tx: Transaction, wait: Wait, now: Date): Promise<boolean> {
-  if (repliesLeft(wait) + venues[wait.trigger].hourlyLimit.extraInCrisis <= 0) return false;
-  if (repliesLeft(wait) > 0 && !wait.isBehindAnother) return false;
-  return referralByPhrase(await findReplyRequest(tx, wait, now)) !== undefined;
-}
+export const mostAtOnce = 50;
+
+const lanesOf = perServer((): Partial<Record<Trigger, Lane>> => ({}));
 
 /**
- * Runs a step of a reply, under the locks that a message, a pause or a takeover also takes, and only
- * if every condition still holds. Otherwise it answers with when to look again, or with nothing if
- * the wait is over.
+ * Decides a step of a reply and carries it out, under the locks that a message, a pause or a takeover
+ * also takes. Replies that arrive together share the transaction.
  */
-export function checkpoint<Result>(
-  ctx: Context,
-  claim: Claim,
-  step: (tx: Transaction, wait: Wait) => Promise<Result>,
-): Promise<Result | Date | void> {
-  return ctx.db.transaction(async (tx) => {
-    const now = ctx.clock.now();
-    const [, , isOurs, wait] = await Promise.all([
-      venues[claim.trigger].lock(tx, claim),
-      lockAgents(tx, [claim.ownerId], 'act'),
-      stillHolds(tx, claim.timer),
-      findWait(tx, claim, now),
-    ]);
-    if (!isOurs || !wait) return;
+export function checkpoint(ctx: Context, claim: Claim, step: Step): Promise<Verdict> {
+  const lane = (lanesOf(ctx)[claim.trigger] ??= openLane(ctx, claim.trigger));
+  return lane({ claim, step });
+}
 
-    if (wait.forbiddenBecause) return endWait(ctx, tx, wait, { silence: wait.forbiddenBecause });
-    if (await goesAhead(tx, wait, now)) return step(tx, wait);
-    if (repliesLeft(wait) <= 0) {
-      return endWait(ctx, tx, wait, { silence: 'hourly_limit', needsYou: true });
-    }
-    return heldUntil(wait, now) ?? step(tx, wait);
+function openLane(ctx: Context, trigger: Trigger): Lane {
+  const { per } = venues[trigger].hourlyLimit;
+  return sharingTransactions(ctx, {
+    maxSize: mostAtOnce,
+    keptApartBy: ({ claim }) => (per === 'thread' ? claim.threadId : claim.ownerId),
+    work: (tx, arrivals) => pass(ctx, tx, trigger, arrivals),
   });
+}
+
+async function pass(
+  ctx: Context,
+  tx: Transaction,
+  trigger: Trigger,
+  arrivals: Arrival[],
+): Promise<Verdict[]> {
+  const now = ctx.clock.now();
+  const claims = arrivals.map(({ claim }) => claim);
+  const ownerIds = claims.map(({ ownerId }) => ownerId);
+  const timers = claims.map(({ timer }) => timer);
+  const [, , heldTokens, waits] = await Promise.all([
+    venues[trigger].lock(tx, claims),
+    lockAgents(tx, ownerIds, 'act'),
+    lockHeldTimers(tx, timers),
+    findWaits(tx, trigger, claims, now),
+  ]);
+
+  const decided: (Verdict & { wait: Wait })[] = [];
+  const verdicts = arrivals.map(({ claim, step }) => {
+    const wait = waits.find(({ id }) => id === claim.id);
+    if (!wait || !heldTokens.has(claim.timer.leaseToken)) return {};
+    const verdict = decide(wait, now, step);
+    decided.push({ wait, ...verdict });
+    if (verdict.ending?.reply) tx.afterCommit(() => observeLateness(ctx, wait));
+    return verdict;
+  });
+
+  const going = decided.flatMap(({ wait, progress }) =>
+    progress ? { id: wait.id, ...progress } : [],
+  );
+  const ended = decided.flatMap(({ wait, ending }) => (ending ? { wait, ...ending } : []));
+  closeWaits(tx, trigger, going);
+  await endEachWait(ctx, tx, trigger, ended);
+  return verdicts;
+}
+
+function observeLateness(ctx: Context, { trigger, dueAt }: Wait): void {
+  const lateMs = ctx.clock.now().getTime() - Date.parse(dueAt);
+  ctx.metrics?.replyLateness.observe({ trigger }, Math.max(lateMs, 0) / second);
 }

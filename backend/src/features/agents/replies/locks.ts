@@ -1,4 +1,4 @@
-import { sql, type Transaction } from '../../../db/database';
+import { sql, type Sql, type Transaction } from '../../../db/database';
 
 /**
  * Whatever starts a wait or stores a reply holds its agent's lock to `act`, shared with others.
@@ -12,14 +12,19 @@ export function lockAgents(
   ownerIds: string[],
   purpose: 'act' | 'change',
 ): Promise<void> {
-  const keys = [...new Set(ownerIds.map(lockKey))].sort((a, b) => a - b);
   const lock = purpose === 'act' ? sql`pg_advisory_xact_lock_shared` : sql`pg_advisory_xact_lock`;
-  return tx.run(sql`SELECT count(${lock}(key)) FROM unnest(${keys}::bigint[]) key`);
+  return lockInOrder(tx, lock, ownerIds.map(lockKey));
 }
 
 /** Replies that count against one limit, across threads, take turns on this. */
-export function lockHourlyLimit(tx: Transaction, ownerId: string): Promise<void> {
-  return tx.run(sql`SELECT pg_advisory_xact_lock(${-lockKey(ownerId)}::bigint)`);
+export function lockHourlyLimits(tx: Transaction, agents: { ownerId: string }[]): Promise<void> {
+  const keys = agents.map(({ ownerId }) => -lockKey(ownerId));
+  return lockInOrder(tx, sql`pg_advisory_xact_lock`, keys);
+}
+
+function lockInOrder(tx: Transaction, lock: Sql, keys: number[]): Promise<void> {
+  const sorted = [...new Set(keys)].sort((a, b) => a - b);
+  return tx.run(sql`SELECT count(${lock}(key)) FROM unnest(${sorted}::bigint[]) key`);
 }
 
 /** The id's last 48 bits, which are random. */

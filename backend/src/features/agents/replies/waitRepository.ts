@@ -2,6 +2,8 @@ import type { Silence, Trigger } from '@meanwhile/contract';
 import { sql, type Queries, type Transaction } from '../../../db/database';
 import { setTimers } from '../../../jobs/timers';
 import { venues } from '../venues';
+import type { ReplyRequest } from '../writing/types';
+import { replyRequest } from './briefing';
 import { reasonNotToAnswer } from './permission';
 import { hasOpenWait, type Thread } from './threadState';
 import { inSameThread, isBehindAnother, replyTimerKind } from './waitQueue';
@@ -23,9 +25,13 @@ export interface Wait extends NewWait {
   forbiddenBecause: Silence | null;
   isBehindAnother: boolean;
   repliesInLastHour: number;
+  request: ReplyRequest;
 }
 
 export type WaitKey = Pick<Wait, 'id' | 'trigger'>;
+
+/** What has changed for a wait that goes on. */
+export type Progress = Partial<Pick<Wait, 'isBeingWritten' | 'failingSince' | 'rewrites'>>;
 
 /** Starts those that are allowed and have no open wait to join. */
 export function insertWaits(
@@ -53,8 +59,13 @@ export function insertWaits(
     SELECT id, trigger, owner_id, thread_id FROM started`);
 }
 
-export function findThreadOfWait(db: Queries, id: string): Promise<(Thread & WaitKey) | undefined> {
-  return db.first(sql`SELECT id, trigger, owner_id, thread_id FROM agent_waits WHERE id = ${id}`);
+export async function findThreadsOfWaits(
+  db: Queries,
+  ids: string[],
+): Promise<((Thread & WaitKey) | undefined)[]> {
+  const waits = await db.rows<Thread & WaitKey>(sql`
+    SELECT id, trigger, owner_id, thread_id FROM agent_waits WHERE id = ANY (${ids})`);
+  return ids.map((id) => waits.find((wait) => wait.id === id));
 }
 
 /** Whose Digital Selves owe this person a reply. */
@@ -64,43 +75,40 @@ export async function findOwnersOwing(db: Queries, personId: string): Promise<st
   return waits.map(({ ownerId }) => ownerId);
 }
 
-export function findWait(
+export function findWaits(
   tx: Transaction,
-  { id, trigger }: WaitKey,
+  trigger: Trigger,
+  keys: WaitKey[],
   now: Date,
-): Promise<Wait | undefined> {
+): Promise<Wait[]> {
   const underSameLimit =
     venues[trigger].hourlyLimit.per === 'thread'
       ? inSameThread
       : sql`owner_id = wait.owner_id AND trigger = wait.trigger`;
-  return tx.first(sql`
+  return tx.rows(sql`
     SELECT id, trigger, owner_id, thread_id, person_id, source_id, first_seq, due_at, owner_types_until,
       failing_since, rewrites, is_being_written, ${reasonNotToAnswer(trigger, now)} AS forbidden_because,
-      ${isBehindAnother} AS is_behind_another,
+      ${isBehindAnother} AS is_behind_another, ${replyRequest(trigger, now)} AS request,
       (SELECT count(*) FROM agent_actions WHERE ${underSameLimit} AND silence IS NULL
         AND created_at > ${now}::timestamptz - interval '1 hour') AS replies_in_last_hour
-    FROM agent_waits wait WHERE id = ${id}`);
+    FROM agent_waits wait WHERE id = ANY (${keys.map(({ id }) => id)})`);
 }
 
-/** From here on, a new message starts a wait of its own. */
-export function closeWait(tx: Transaction, { id, trigger }: WaitKey): Promise<void> {
-  return tx.run(sql`
-    UPDATE agent_waits wait SET last_seq = ${venues[trigger].lastSeq}
-    WHERE id = ${id} AND last_seq IS NULL`);
-}
-
-export function markBeingWritten(tx: Transaction, id: string): Promise<void> {
-  return tx.run(sql`UPDATE agent_waits SET is_being_written = true WHERE id = ${id}`);
-}
-
-export function markFailing(tx: Transaction, id: string, since: Date): Promise<void> {
-  return tx.run(sql`UPDATE agent_waits SET failing_since = ${since} WHERE id = ${id}`);
-}
-
-export function countRewrite(tx: Transaction, id: string): Promise<void> {
-  return tx.run(
-    sql`UPDATE agent_waits SET rewrites = rewrites + 1, is_being_written = false WHERE id = ${id}`,
-  );
+/** From here on, a new message starts a wait of its own. Also stores each one's progress. */
+export function closeWaits(
+  tx: Transaction,
+  trigger: Trigger,
+  waits: (Progress & { id: string })[],
+): void {
+  if (waits.length === 0) return;
+  tx.enqueue(sql`
+    UPDATE agent_waits wait SET last_seq = coalesce(last_seq, ${venues[trigger].lastSeq}),
+      is_being_written = coalesce(progress."isBeingWritten", is_being_written),
+      failing_since = coalesce(progress."failingSince", failing_since),
+      rewrites = coalesce(progress.rewrites, wait.rewrites)
+    FROM json_to_recordset(${JSON.stringify(waits)})
+      AS progress (id uuid, "isBeingWritten" boolean, "failingSince" timestamptz, rewrites int)
+    WHERE wait.id = progress.id AND wait.id = ANY (${waits.map(({ id }) => id)})`);
 }
 
 export function markOwnerTyping(

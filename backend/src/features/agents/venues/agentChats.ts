@@ -1,5 +1,5 @@
 import { sql } from '../../../db/database';
-import { findLatestDocument } from '../../messages/documents';
+import { latestDocument } from '../../messages/documents';
 import { onQuestionsEnded } from '../chats/endings';
 import { directMessages } from './directMessages';
 import type { Venue } from './venue';
@@ -9,13 +9,10 @@ export const agentChats: Venue = {
   ...directMessages,
   isSwitchedOn: sql`agent.open_to_chat`,
   isInAudience: () => sql`wait.person_id <> wait.owner_id`,
+  setting: sql`json_build_object(
+    'kind', 'chat', 'file', ${latestDocument(sql`wait.thread_id`, sql`wait.first_seq`)})`,
   triesAgain: false,
   isLive: true,
-
-  findSetting: async (db, { threadId, firstSeq }) => ({
-    kind: 'chat',
-    file: await findLatestDocument(db, threadId, firstSeq),
-  }),
 
   onEnded: onQuestionsEnded,
 };

@@ -3,7 +3,7 @@ import { hasReported } from '../../moderation/fragments';
 import { isMeantFor, visibleTo } from '../../posts/fragments';
 import { storeReply } from '../../posts/replies';
 import { lockRoot } from '../../posts/repository';
-import { lockHourlyLimit } from '../replies/locks';
+import { lockHourlyLimits } from '../replies/locks';
 import type { Venue } from './venue';
 
 const owner = sql`wait.owner_id`;
@@ -34,30 +34,30 @@ export const comments: Venue = {
   turns,
   lastSeq: sql`(SELECT max(comment.position) ${fromThread})`,
   postId: sql`(SELECT root_id FROM posts WHERE id = wait.thread_id)`,
+  setting: sql`(
+    SELECT json_build_object('kind', 'comment', 'post', post.text)
+    FROM posts head JOIN posts post ON post.id = head.root_id WHERE head.id = wait.thread_id)`,
   hourlyLimit: { replies: 20, per: 'agent', extraInCrisis: 0 },
   triesAgain: true,
   isPublic: true,
   isAnonymous: false,
 
-  lock: (tx, { ownerId, threadId }) =>
-    Promise.all([lockRoot(tx, threadId), lockHourlyLimit(tx, ownerId)]),
+  lock: (tx, threads) =>
+    Promise.all([
+      ...threads.map(({ threadId }) => lockRoot(tx, threadId)),
+      lockHourlyLimits(tx, threads),
+    ]),
 
-  findSetting: (db, { threadId }) =>
-    db.one(sql`
-      SELECT 'comment' AS kind, post.text AS post
-      FROM posts head JOIN posts post ON post.id = head.root_id WHERE head.id = ${threadId}`),
-
-  async store(ctx, tx, wait, text) {
-    // Addressed to the person's own comment, so that they are the one who is told.
-    const { id: replyToId } = await tx.one<{ id: string }>(sql`
-      SELECT turn.id FROM agent_waits wait, LATERAL (${turns}) turn
-      WHERE wait.id = ${wait.id} AND turn.sender_id = ${person} LIMIT 1`);
-    const reply = await storeReply(ctx, tx, {
-      authorId: wait.ownerId,
-      byAgent: true,
-      text,
-      replyToId,
-    });
-    return reply.id;
+  async store(ctx, tx, replies) {
+    const ids: string[] = [];
+    for (const { wait, text } of replies) {
+      // Addressed to the person's own comment, so that they are the one who is told.
+      const { id: replyToId } = await tx.one<{ id: string }>(sql`
+        SELECT turn.id FROM agent_waits wait, LATERAL (${turns}) turn
+        WHERE wait.id = ${wait.id} AND turn.sender_id = ${person} LIMIT 1`);
+      const reply = { authorId: wait.ownerId, byAgent: true, text, replyToId };
+      ids.push((await storeReply(ctx, tx, reply)).id);
+    }
+    return ids;
   },
 };

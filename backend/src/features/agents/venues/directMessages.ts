@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { Refusal } from '@meanwhile/contract';
 import { sql } from '../../../db/database';
-import { appendMessage } from '../../messages/append';
+import { appendMessages, type Submission } from '../../messages/append';
 import { lockConversations } from '../../messages/conversations';
 import { fromMessagesShownTo, isSent, lastSeqOf } from '../../messages/fragments';
 import { closeness } from '../../people/fragments';
@@ -17,17 +18,25 @@ export const directMessages: Venue = {
   isPublic: false,
   isAnonymous: false,
 
-  lock: (tx, { threadId }) => lockConversations(tx, [threadId]),
+  lock: (tx, threads) =>
+    lockConversations(
+      tx,
+      threads.map(({ threadId }) => threadId),
+    ),
 
-  async store(ctx, tx, { ownerId, threadId }, body) {
-    const reply = await appendMessage(ctx, tx, {
+  async store(ctx, tx, replies) {
+    const messages = replies.map(({ wait, text }): Submission => ({
       clientId: randomUUID(),
-      conversationId: threadId,
-      senderId: ownerId,
+      conversationId: wait.threadId,
+      senderId: wait.ownerId,
       byAgent: true,
       kind: 'text',
-      body,
+      body: text,
+    }));
+    const { outcomes } = await appendMessages(ctx, tx, messages);
+    return outcomes.map((outcome) => {
+      if (outcome instanceof Refusal) throw outcome;
+      return outcome.id;
     });
-    return reply.id;
   },
 };

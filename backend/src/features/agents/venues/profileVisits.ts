@@ -1,6 +1,6 @@
 import { sql } from '../../../db/database';
 import { hasReported } from '../../moderation/fragments';
-import { lockHourlyLimit } from '../replies/locks';
+import { lockHourlyLimits } from '../replies/locks';
 import type { Venue } from './venue';
 
 /** A greeting is a thread of its own, with one turn. */
@@ -13,6 +13,7 @@ export const profileVisits: Venue = {
       NULL AS transcript
     FROM greetings WHERE id = wait.thread_id AND text IS NOT NULL`,
   lastSeq: sql`0`,
+  setting: sql`json_build_object('kind', 'greeting')`,
   cue: {
     author: 'person',
     text: 'Hello! Whose profile is this, what do they do, and what can I ask you about?',
@@ -22,12 +23,12 @@ export const profileVisits: Venue = {
   isPublic: true,
   isAnonymous: true,
 
-  lock: (tx, { ownerId }) => lockHourlyLimit(tx, ownerId),
+  lock: lockHourlyLimits,
 
-  findSetting: async () => ({ kind: 'greeting' }),
-
-  async store(_ctx, tx, { threadId }, text) {
-    await tx.run(sql`UPDATE greetings SET text = ${text} WHERE id = ${threadId}`);
-    return threadId;
+  async store(_ctx, tx, replies) {
+    for (const { wait, text } of replies) {
+      tx.enqueue(sql`UPDATE greetings SET text = ${text} WHERE id = ${wait.threadId}`);
+    }
+    return replies.map(({ wait }) => wait.threadId);
   },
 };

@@ -1,15 +1,21 @@
 import type { Silence } from '@meanwhile/contract';
-import type { Queries, Sql, Transaction } from '../../../db/database';
+import type { Sql, Transaction } from '../../../db/database';
 import type { Context } from '../../../server/context';
 import type { Thread } from '../replies/threadState';
 import type { Wait } from '../replies/waitRepository';
-import type { Draft, Setting, Turn } from '../writing/types';
+import type { Draft, Turn } from '../writing/types';
 
 export interface EndedWait extends Thread {
   personId: string;
   sourceId: string;
   silence: Silence | null;
   referral: Draft['referral'] | null;
+  needsYou: boolean;
+}
+
+export interface Reply {
+  wait: Wait;
+  text: string;
 }
 
 /** All that differs between the places where an agent speaks. Its SQL reads the row aliased `wait`. */
@@ -22,6 +28,8 @@ export interface Venue {
   lastSeq: Sql;
   /** The post that the thread is under. */
   postId?: Sql;
+  /** A `Setting`, as JSON. */
+  setting?: Sql;
   /** What there is to answer where people write nothing. */
   cue?: Turn;
   hourlyLimit: { replies: number; per: 'thread' | 'agent'; extraInCrisis: number };
@@ -33,11 +41,10 @@ export interface Venue {
   isPublic: boolean;
   /** Neither the model nor the owner learns who the person is, so nothing here needs the owner. */
   isAnonymous: boolean;
-  /** Keeps out others who would write in the thread or count against the same limit. */
-  lock(tx: Transaction, thread: Thread): Promise<unknown>;
-  findSetting?(db: Queries, wait: Wait): Promise<Setting>;
-  /** Answers with the id of the stored reply. */
-  store(ctx: Context, tx: Transaction, wait: Wait, text: string): Promise<string>;
+  /** Keeps out others who would write in these threads or count against the same limits. */
+  lock(tx: Transaction, threads: Thread[]): Promise<unknown>;
+  /** Answers with the ids of the stored replies, in order. */
+  store(ctx: Context, tx: Transaction, replies: Reply[]): Promise<string[]>;
   /** Runs in the transaction that ends these waits, however they end. */
   onEnded?(ctx: Context, tx: Transaction, ended: EndedWait[]): Promise<void>;
 }

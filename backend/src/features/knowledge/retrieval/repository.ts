@@ -31,7 +31,7 @@ interface VectorRun {
 
 function sources(model: string | undefined): Sql {
   return sql`
-    SELECT id, digest, title, is_title_from_text, tokens, bytes,
+    SELECT id, position, digest, title, is_title_from_text, tokens, bytes,
       coalesce(run.reaches, 0) AS embedded_passages, coalesce(run.is_last, false) AS is_embedded
     FROM knowledge_items item LEFT JOIN LATERAL (
       SELECT reaches, is_last FROM knowledge_vectors
@@ -40,15 +40,24 @@ function sources(model: string | undefined): Sql {
     ) run ON true`;
 }
 
-export function listHearable(
+/** For each listener, the newest first. */
+export async function listHearable(
   db: Queries,
-  { agentId, closeness, today }: Listener,
+  listeners: Listener[],
   model: string | undefined,
-): Promise<Source[]> {
-  return db.rows(sql`
-    ${sources(model)}
-    WHERE agent_id = ${agentId} AND ${mayBeHeard(closeness, today)}
-    ORDER BY position DESC`);
+): Promise<Source[][]> {
+  const isHeard = mayBeHeard({ closeness: sql`listener.closeness`, today: sql`listener.today` });
+  const rows = await db.rows<Source & { place: number }>(sql`
+    SELECT listener.place, source.* FROM unnest(
+      ${listeners.map((listener) => listener.agentId)}::uuid[],
+      ${listeners.map((listener) => listener.closeness)}::audience[],
+      ${listeners.map((listener) => listener.today)}::date[]
+    ) WITH ORDINALITY AS listener (agent_id, closeness, today, place), LATERAL (
+      ${sources(model)} WHERE agent_id = listener.agent_id AND ${isHeard} OFFSET 0
+    ) source ORDER BY position DESC`);
+  const lists = listeners.map((): Source[] => []);
+  for (const { place, ...source } of rows) lists[place - 1]?.push(source);
+  return lists;
 }
 
 export function findSource(db: Queries, id: string, model: string): Promise<Source | undefined> {
@@ -58,16 +67,30 @@ export function findSource(db: Queries, id: string, model: string): Promise<Sour
 // Decoding a whole large file at once would hold up the event loop.
 const charactersPerRead = 2_000_000;
 
-/** Undefined if the item has been reworded or deleted meanwhile. */
-export async function readText(db: Queries, source: Source): Promise<string | undefined> {
+/** A piece of each item's text. Null if the item has been reworded or deleted meanwhile. */
+export async function readPieces(
+  db: Queries,
+  items: Source[],
+  start = 1,
+): Promise<(string | null)[]> {
+  const rows = await db.rows<{ piece: string | null }>(sql`
+    SELECT (
+      SELECT substr(text, ${start}, ${charactersPerRead}) FROM knowledge_items
+      WHERE id = wanted.id AND digest = wanted.digest) AS piece
+    FROM unnest(${items.map(({ id }) => id)}::uuid[], ${items.map(({ digest }) => digest)}::text[])
+      WITH ORDINALITY AS wanted (id, digest, place)
+    ORDER BY place`);
+  return rows.map(({ piece }) => piece);
+}
+
+/** The whole of one text, however long. */
+export async function readText(db: Queries, source: Source): Promise<string | null> {
   let text = '';
   for (let start = 1; start <= source.bytes; start += charactersPerRead) {
-    const row = await db.first<{ piece: string }>(sql`
-      SELECT substr(text, ${start}, ${charactersPerRead}) AS piece FROM knowledge_items
-      WHERE id = ${source.id} AND digest = ${source.digest}`);
-    if (!row) return undefined;
-    if (!row.piece) break;
-    text += row.piece;
+    const [piece] = await readPieces(db, [source], start);
+    if (piece === null) return null;
+    if (!piece) break;
+    text += piece;
   }
   return text;
 }

@@ -17,58 +17,29 @@ export interface WordIndex {
 
 const passagesPerIndex = 512;
 const passagesPerTurn = 32;
-const digitBits = 10;
-const digits = 1 << digitBits;
-
-/** The positions of the terms, in ascending order of term. A radix sort: stable, and linear. */
-function sortedOrder(terms: number[]): Uint32Array {
-  let order = new Uint32Array(terms.length);
-  for (let at = 0; at < order.length; at++) order[at] = at;
-  for (let shift = 0; shift < termBits; shift += digitBits) {
-    const digitOf = (term = 0): number => (term >>> shift) & (digits - 1);
-    const ends = new Uint32Array(digits);
-    for (const term of terms) ends[digitOf(term)] = (ends[digitOf(term)] ?? 0) + 1;
-    for (let digit = 0, sum = 0; digit < ends.length; digit++)
-      ends[digit] = sum += ends[digit] ?? 0;
-
-    const next = new Uint32Array(terms.length);
-    for (let from = order.length - 1; from >= 0; from--) {
-      const at = order[from] ?? 0;
-      const digit = digitOf(terms[at]);
-      const to = (ends[digit] ?? 0) - 1;
-      ends[digit] = to;
-      next[to] = at;
-    }
-    order = next;
-  }
-  return order;
-}
 
 async function buildIndex(heading: string, passages: string[]): Promise<WordIndex> {
+  // Each is a term and its passage in one number, so that a typed array's own sort can order them.
   const found: number[] = [];
-  const holders: number[] = [];
   const lengths = new Uint16Array(passages.length);
   for (const [number, passage] of passages.entries()) {
     if (number % passagesPerTurn === 0) await takeTurn();
     const inPassage = termsOf(heading + passage);
     lengths[number] = inPassage.length;
-    for (const term of inPassage) {
-      found.push(term);
-      holders.push(number);
-    }
+    for (const term of inPassage) found.push(term * passagesPerIndex + number);
   }
-  return { ...invert(found, holders), lengths };
+  return { lengths, ...invert(new Float64Array(found).sort()) };
 }
 
-function invert(found: number[], holders: number[]): Omit<WordIndex, 'lengths'> {
+function invert(found: Float64Array): Omit<WordIndex, 'lengths'> {
   const terms: number[] = [];
   const starts: number[] = [];
   const postings = new Uint16Array(found.length);
   const repeats = new Uint8ClampedArray(found.length);
   let end = 0;
-  for (const at of sortedOrder(found)) {
-    const term = found[at] ?? 0;
-    const holder = holders[at] ?? 0;
+  for (const pair of found) {
+    const term = Math.floor(pair / passagesPerIndex);
+    const holder = pair - term * passagesPerIndex;
     const isNewTerm = term !== terms.at(-1);
     if (isNewTerm) {
       terms.push(term);
