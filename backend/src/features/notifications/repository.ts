@@ -67,11 +67,6 @@ export function markWithdrawn(
     RETURNING id, told.user_id`);
 }
 
-const inSameGroup = (now: Date): Sql => sql`
-  (other.user_id, other.kind, other.subject_id, other.day)
-    = (latest.user_id, latest.kind, latest.subject_id, latest.day)
-  AND ${isShown('other', now)}`;
-
 /** A group takes the place of its latest row, so it is never split between pages. */
 export function findGroups(
   db: Queries,
@@ -83,7 +78,11 @@ export function findGroups(
     SELECT * FROM notifications
     WHERE user_id = ${userId} ${before === undefined ? empty : sql`AND position < ${before}`}
     ORDER BY position DESC`);
-  const fromEarlier = sql`FROM notifications other WHERE ${inSameGroup(now)} AND other.position < latest.position`;
+  const inSameGroup = sql`
+    (other.user_id, other.kind, other.subject_id, other.day)
+      = (latest.user_id, latest.kind, latest.subject_id, latest.day)
+    AND ${isShown(userId, 'other', now)}`;
+  const fromEarlier = sql`FROM notifications other WHERE ${inSameGroup} AND other.position < latest.position`;
   return db.rows(sql`
     SELECT id, position, kind, subject_id, times, is_read, created_at, ${rootOfSubject('latest')},
       ${quoteOf('latest', now)} AS quote,
@@ -94,10 +93,10 @@ export function findGroups(
         ORDER BY other.position DESC LIMIT ${limits.pageSize}
       ) AS others
     FROM ${newestFirst} latest
-    WHERE ${isShown('latest', now)}
+    WHERE ${isShown(userId, 'latest', now)}
       AND (
         SELECT true FROM notifications other
-        WHERE ${inSameGroup(now)} AND other.position > latest.position LIMIT 1) IS NULL
+        WHERE ${inSameGroup} AND other.position > latest.position LIMIT 1) IS NULL
     ORDER BY position DESC LIMIT ${limits.pageSize + 1}`);
 }
 
@@ -109,7 +108,7 @@ export function countUnreadGroups(
   return db.one(sql`
     SELECT count(*) FROM (
       SELECT DISTINCT kind, subject_id, day FROM notifications told
-      WHERE user_id = ${userId} AND NOT is_read AND ${isShown('told', now)}
+      WHERE user_id = ${userId} AND NOT is_read AND ${isShown(userId, 'told', now)}
       ORDER BY kind, subject_id, day LIMIT ${limits.countedUnread + 1}) counted`);
 }
 

@@ -53,7 +53,7 @@ export function findUnreadNotification(
     SELECT user_id, actor_id, kind, subject_id, ${rootOfSubject('told')},
       (SELECT display_name FROM users WHERE id = told.actor_id) AS actor_name
     FROM notifications told
-    WHERE id = ${id} AND NOT is_read AND created_at > ${since} AND ${isShown('told', now)}`);
+    WHERE id = ${id} AND NOT is_read AND created_at > ${since} AND ${isShown(sql`told.user_id`, 'told', now)}`);
 }
 
 /** What is still unread and untold up to this message. Nothing if a later one will speak for it. */
