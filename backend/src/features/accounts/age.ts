@@ -1,4 +1,5 @@
 import { ageOn, limits, Refusal } from '@meanwhile/contract';
+import { calendarOf } from './calendars';
 
 interface Born {
   birthDate: string;
@@ -9,8 +10,7 @@ const oldestAge = 120;
 
 /** A birthday starts at midnight where the person is. */
 export function ageAt(now: Date, { birthDate, timeZone }: Born): number {
-  // Swedish writes dates as YYYY-MM-DD.
-  return ageOn(now.toLocaleDateString('sv', { timeZone }), birthDate);
+  return ageOn(calendarOf(timeZone).format(now), birthDate);
 }
 
 export function requireAgeToJoin(now: Date, person: Born): void {

@@ -1,4 +1,5 @@
 import { perServer, type Context } from '../../server/context';
+import { calendarOf } from './calendars';
 import { listTimeZones } from './repository';
 
 /** PostgreSQL's names for each zone, under the one name that `Intl` gives them all. */
@@ -6,7 +7,7 @@ const spellingsOn = perServer(() => new Map<string, Set<string>>());
 
 function intlName(timeZone: string): string | undefined {
   try {
-    return new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone;
+    return calendarOf(timeZone).resolvedOptions().timeZone;
   } catch (error) {
     if (error instanceof RangeError) return undefined;
     throw error;
