@@ -1,6 +1,6 @@
 import { get, type FieldPath, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { toFailure } from './failure';
-import { useReason } from './useReason';
+import { reasonKey, serverWords } from './useReason';
 
 /**
  * Returns a function that shows a failure beside the field that the server named. Any other goes
@@ -10,11 +10,12 @@ export function useFormRefusal<Values extends FieldValues>(
   form: Pick<UseFormReturn<Values>, 'getValues' | 'setError'>,
   fallback?: FieldPath<Values>,
 ): (error: unknown) => void {
-  const reasonFor = useReason();
   return (error) => {
-    const { field } = toFailure(error);
+    const failure = toFailure(error);
+    const { field } = failure;
     const isOnForm = field !== undefined && get(form.getValues(), field) !== undefined;
     const place = isOnForm ? (field as FieldPath<Values>) : (fallback ?? 'root');
-    form.setError(place, { type: 'server', message: reasonFor(error) }, { shouldFocus: true });
+    const message = serverWords(failure) ?? reasonKey(failure);
+    form.setError(place, { type: 'server', message }, { shouldFocus: true });
   };
 }

@@ -1,7 +1,6 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { isRefusalCode } from '@meanwhile/contract';
 import { useForm, type FieldValues, type UseFormProps, type UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
 /** A form checked by one of the contract's schemas, so that it refuses as the server would. */
@@ -9,8 +8,6 @@ export function useZodForm<Values extends FieldValues, Parsed>(
   schema: z.ZodType<Parsed, Values>,
   options?: Omit<UseFormProps<NoInfer<Values>, unknown, NoInfer<Parsed>>, 'resolver'>,
 ): UseFormReturn<Values, unknown, Parsed> {
-  const { t } = useTranslation();
-
   const resolver = standardSchemaResolver<Values, unknown, Parsed>({
     '~standard': {
       version: 1,
@@ -20,7 +17,7 @@ export function useZodForm<Values extends FieldValues, Parsed>(
         if (result.success) return { value: result.data };
         const issues = result.error.issues.map(({ path, message }) => ({
           path,
-          message: t(`refusals.${isRefusalCode(message) ? message : 'invalid_value'}`),
+          message: `refusals.${isRefusalCode(message) ? message : 'invalid_value'}`,
         }));
         return { issues };
       },

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+import { useFormError } from '../api/useFormError';
 import { TextField, type TextFieldProps } from './TextField';
 
 interface Props<Values extends FieldValues, Parsed> extends Omit<
@@ -15,6 +16,7 @@ export function FormField<Values extends FieldValues, Parsed = Values>({
   name,
   ...rest
 }: Props<Values, Parsed>): ReactElement {
+  const wordsFor = useFormError();
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
@@ -24,7 +26,7 @@ export function FormField<Values extends FieldValues, Parsed = Values>({
       {...rest}
       ref={ref}
       value={value ?? ''}
-      error={fieldState.error?.message}
+      error={wordsFor(fieldState.error)}
       onChangeText={onChange}
       onBlur={onBlur}
     />

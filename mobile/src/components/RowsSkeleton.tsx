@@ -6,11 +6,17 @@ import { Row } from './Row';
 import { Skeleton } from './Skeleton';
 import { Stack } from './Stack';
 
+interface Props {
+  rows?: number;
+  /** Turn it off in a sheet, which has its own. */
+  gutter?: boolean;
+}
+
 /** Stands in for rows of people or conversations. */
-export function RowsSkeleton({ rows = 5 }: { rows?: number }): ReactElement {
+export function RowsSkeleton({ rows = 5, gutter = true }: Props): ReactElement {
   const { t } = useTranslation();
   return (
-    <Stack role="progressbar" aria-label={t('common.loading')} gap="sm" gutter>
+    <Stack role="progressbar" aria-label={t('common.loading')} gap="sm" gutter={gutter}>
       {Array.from({ length: rows }, (_, index) => (
         <Card key={index} compact>
           <Row gap="md">

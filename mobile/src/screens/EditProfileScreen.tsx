@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { OfflineNotice } from '../api/OfflineNotice';
+import { useFormError } from '../api/useFormError';
 import { useFormRefusal } from '../api/useFormRefusal';
 import { useAppDispatch } from '../app/hooks';
 import { Button } from '../components/Button';
 import { DiscardSheet } from '../components/DiscardSheet';
+import { FormNotice } from '../components/FormNotice';
 import { FormScreen } from '../components/FormScreen';
 import { Header } from '../components/Header';
-import { Notice } from '../components/Notice';
 import { useToast } from '../components/useToast';
 import { PhotoEditor } from '../features/profile/PhotoEditor';
 import { ProfileFields } from '../features/profile/ProfileFields';
@@ -19,10 +19,12 @@ import { useDiscardGuard } from '../navigation/useDiscardGuard';
 
 export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): ReactElement {
   const { t } = useTranslation();
+  const wordsFor = useFormError();
   const dispatch = useAppDispatch();
   const toast = useToast();
   const form = useProfileForm();
   const { errors, isDirty, isSubmitting } = useFormState({ control: form.control });
+  const refusal = wordsFor(errors.root);
   const showRefusal = useFormRefusal(form);
   const { sheet, leaveSaved } = useDiscardGuard(isDirty);
 
@@ -40,11 +42,7 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
       header={<Header title={t('profile.edit.title')} onBack={navigation.goBack} />}
       footer={
         <>
-          {errors.root?.message ? (
-            <Notice tone="danger" message={errors.root.message} />
-          ) : (
-            <OfflineNotice message={t('profile.edit.offline')} />
-          )}
+          <FormNotice refusal={refusal} />
           <Button label={t('common.save')} loading={isSubmitting} onPress={save} />
         </>
       }

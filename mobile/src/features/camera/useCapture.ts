@@ -1,10 +1,10 @@
 import { limits } from '@meanwhile/contract';
 import { useEffect, useRef, useState, type RefObject } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { CameraHandle, CameraMode } from '../../device/camera';
 import { useDevice } from '../../device/DeviceContext';
 import type { PickedMedia } from '../../device/files';
 import { formatFileSize } from '../../i18n/fileSize';
+import { useWording } from '../../i18n/useWording';
 import { useIsInView } from '../../navigation/useIsInView';
 import { usePermission, type PermissionGate } from '../permissions/usePermission';
 
@@ -38,14 +38,13 @@ export function useCapture(
   camera: RefObject<CameraHandle | null>,
   { modes, minSeconds, maxSeconds, onCaptured }: CaptureRules,
 ): Capturing {
-  const { t } = useTranslation();
   const { mediaPicker } = useDevice();
   const photos = usePermission('photos');
   const isInView = useIsInView();
   const recording = useRef<AbortController>(undefined);
   const [isBusy, setBusy] = useState(false);
   const [elapsedMs, setElapsedMs] = useState<number>();
-  const [problem, setProblem] = useState<string>();
+  const [problem, setProblem] = useWording();
 
   useEffect(() => () => recording.current?.abort(), [isInView]);
 
@@ -53,7 +52,7 @@ export function useCapture(
     if (!camera.current) return;
     setProblem(undefined);
     setBusy(true);
-    await take(camera.current).catch(() => setProblem(t('camera.failed')));
+    await take(camera.current).catch(() => setProblem((t) => t('camera.failed')));
     setBusy(false);
   }
 
@@ -72,7 +71,8 @@ export function useCapture(
       clearInterval(ticker);
       setElapsedMs(undefined);
     });
-    if (durationMs < minSeconds * 1000) setProblem(t('camera.interrupted', { min: minSeconds }));
+    if (durationMs < minSeconds * 1000)
+      setProblem((t) => t('camera.interrupted', { min: minSeconds }));
     else onCaptured({ ...clip, durationMs });
   }
 
@@ -83,7 +83,7 @@ export function useCapture(
     const [picked] = await mediaPicker.pickMedia({ limit: 1, kinds });
     if (!picked) return;
     if ((picked.bytes ?? 0) <= limits.uploadBytes) onCaptured(picked);
-    else setProblem(t('camera.tooLarge', { size: formatFileSize(limits.uploadBytes, t) }));
+    else setProblem((t) => t('camera.tooLarge', { size: formatFileSize(limits.uploadBytes, t) }));
   }
 
   return {
@@ -95,6 +95,6 @@ export function useCapture(
     takePhoto: () => shoot((handle) => handle.takePhoto().then(onCaptured)),
     record: () => shoot(record),
     stop: () => recording.current?.abort(),
-    pick: () => pick().catch(() => setProblem(t('compose.pickFailed'))),
+    pick: () => pick().catch(() => setProblem((t) => t('compose.pickFailed'))),
   };
 }

@@ -1,6 +1,8 @@
-import { useReason } from '../../api/useReason';
+import { useTranslation } from 'react-i18next';
+import { reasonOf } from '../../api/useReason';
 import { useAppDispatch } from '../../app/hooks';
 import { useToast } from '../../components/useToast';
+import type { Wording } from '../../i18n/useWording';
 import { commentThreadsApi } from '../self/commentThreadsApi';
 import { useStillRunning } from '../self/useStillRunning';
 import { conversationChanged } from './state/cache';
@@ -26,16 +28,16 @@ const endpoints = {
  */
 export function useTakeover(
   threadId: string,
-  onFailure?: (message: string) => void,
+  onFailure?: (reason: Wording) => void,
   trigger: keyof typeof endpoints = 'dm',
 ): Takeover {
   const dispatch = useAppDispatch();
   const toast = useToast();
-  const reasonFor = useReason();
+  const { t } = useTranslation();
   const stillRunning = useStillRunning();
   const [requestTakeOver, takingOver] = endpoints[trigger].takeOver.useMutation();
   const [requestHandBack, handingBack] = endpoints[trigger].handBack.useMutation();
-  const say = onFailure ?? toast.error;
+  const say = onFailure ?? ((reason: Wording) => toast.error(reason(t)));
 
   return {
     isPending: takingOver.isLoading || handingBack.isLoading,
@@ -49,7 +51,7 @@ export function useTakeover(
 
     async handBack() {
       const { error } = await requestHandBack(threadId);
-      if (error) say(reasonFor(error));
+      if (error) say(reasonOf(error));
       else dispatch(conversationChanged({ id: threadId, takenOver: false }));
       return !error;
     },

@@ -1,7 +1,7 @@
 import { limits } from '@meanwhile/contract';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as uuid } from 'uuid';
 import { useAppDispatch, useAppSelector } from '../../app/hooks';
@@ -13,6 +13,7 @@ import { Text } from '../../components/Text';
 import { useDevice } from '../../device/DeviceContext';
 import type { PickedMedia } from '../../device/files';
 import { formatFileSize } from '../../i18n/fileSize';
+import { useWording } from '../../i18n/useWording';
 import { PermissionHelp } from '../permissions/PermissionHelp';
 import { usePermission, type PermissionGate } from '../permissions/usePermission';
 import { postDraft, selectAttachments } from './state/postDraft';
@@ -31,7 +32,7 @@ export function AddMedia({ isPicking, onPickingChange }: Picking): ReactElement 
   const { mediaPicker } = useDevice();
   const photos = usePermission('photos');
   const camera = usePermission('camera');
-  const [problem, setProblem] = useState<string>();
+  const [problem, setProblem] = useWording();
   const { length } = useAppSelector(selectAttachments);
   const room = limits.postMedia - length;
 
@@ -50,10 +51,10 @@ export function AddMedia({ isPicking, onPickingChange }: Picking): ReactElement 
         .map(({ kind, ...file }) => ({ key: uuid(), kind, file }));
       dispatch(postDraft.actions.attached(attachments));
       if (!picked.every(fits)) {
-        setProblem(t('compose.tooLarge', { size: formatFileSize(limits.uploadBytes, t) }));
+        setProblem((t) => t('compose.tooLarge', { size: formatFileSize(limits.uploadBytes, t) }));
       }
     } catch {
-      setProblem(t('compose.pickFailed'));
+      setProblem((t) => t('compose.pickFailed'));
     } finally {
       onPickingChange(false);
     }

@@ -1,11 +1,10 @@
 import { newPost, postText, type NewPost, type Post } from '@meanwhile/contract';
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { v4 as uuid } from 'uuid';
 import { mayPass } from '../../api/failure';
 import { useIsOnline } from '../../api/useIsOnline';
-import { useReason } from '../../api/useReason';
+import { reasonOf } from '../../api/useReason';
 import { useAppDispatch, useAppSelector } from '../../app/hooks';
+import { useWording } from '../../i18n/useWording';
 import { postsApi } from '../posts/postsApi';
 import { toPostFields } from './reach/reach';
 import { postDraft, selectIsBlank, selectPostDraft } from './state/postDraft';
@@ -32,14 +31,12 @@ export function isAsSent(post: Post, sent: NewPost): boolean {
 }
 
 export function usePublish(onPosted: () => void): Publishing {
-  const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const reasonFor = useReason();
   const isOnline = useIsOnline();
   const isBlank = useAppSelector(selectIsBlank);
   const { clientId, text, reach, attachments } = useAppSelector(selectPostDraft);
   const [createPost, { isLoading: isPosting }] = postsApi.useCreatePostMutation();
-  const [problem, setProblem] = useState<string>();
+  const [problem, setProblem] = useWording();
   const uploadIds = attachments.flatMap(({ uploadId }) => uploadId ?? []);
   const isReady =
     isOnline &&
@@ -59,12 +56,12 @@ export function usePublish(onPosted: () => void): Publishing {
 
     const { data: post, error } = await createPost(body);
     if (!post) {
-      setProblem(t('compose.failed', { reason: reasonFor(error) }));
+      setProblem((t) => t('compose.failed', { reason: reasonOf(error)(t) }));
       // The server may have swept an old draft's uploads away.
       if (!mayPass(error)) for (const { key } of attachments) dispatch(retried(key));
     } else if (clientId && !isAsSent(post, body)) {
       dispatch(identified(uuid()));
-      setProblem(t('compose.postedEarlier'));
+      setProblem((t) => t('compose.postedEarlier'));
     } else {
       dispatch(cleared());
       onPosted();

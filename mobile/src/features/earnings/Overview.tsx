@@ -1,30 +1,28 @@
+import type { Earnings } from '@meanwhile/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useReason } from '../../api/useReason';
 import { Card } from '../../components/Card';
-import { ErrorState } from '../../components/ErrorState';
 import { Skeleton } from '../../components/Skeleton';
 import { Stack } from '../../components/Stack';
 import { sizes } from '../../theme/tokens';
 import { CHART_HEIGHT } from './Bars';
 import { EarnedCard } from './EarnedCard';
-import { useGetEarningsQuery } from './earningsApi';
 import { MonthCard } from './MonthCard';
 import { PayoutButton } from './PayoutButton';
 import { PayoutState } from './PayoutState';
 
-export function Overview(): ReactElement {
-  const reasonFor = useReason();
-  const { data: earnings, error, isFetching, refetch } = useGetEarningsQuery();
+interface Props {
+  /** Missing while it loads. */
+  earnings?: Earnings;
+  onPayoutRequested(): void;
+}
 
-  if (error && !earnings) {
-    return <ErrorState reason={reasonFor(error)} retrying={isFetching} onRetry={refetch} />;
-  }
+export function Overview({ earnings, onPayoutRequested }: Props): ReactElement {
   if (!earnings) return <OverviewSkeleton />;
   return (
     <Stack gap="md">
       <EarnedCard earnings={earnings}>
-        <PayoutButton earnings={earnings} onRequested={refetch} />
+        <PayoutButton earnings={earnings} onRequested={onPayoutRequested} />
       </EarnedCard>
       {earnings.latestPayout && <PayoutState payout={earnings.latestPayout} />}
       {earnings.days.some(({ credits }) => credits > 0) && <MonthCard earnings={earnings} />}

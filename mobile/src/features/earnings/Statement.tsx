@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsOnline } from '../../api/useIsOnline';
 import { useReason } from '../../api/useReason';
 import { EmptyState } from '../../components/EmptyState';
+import { ErrorState } from '../../components/ErrorState';
 import { Notice } from '../../components/Notice';
 import { rowEstimate } from '../../components/rowEstimate';
 import { RowsSkeleton } from '../../components/RowsSkeleton';
@@ -15,7 +16,7 @@ import { SectionTitle } from '../../components/SectionTitle';
 import { Stack } from '../../components/Stack';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { sizes, spacing } from '../../theme/tokens';
-import { useListTransactionsInfiniteQuery } from './earningsApi';
+import { useGetEarningsQuery, useListTransactionsInfiniteQuery } from './earningsApi';
 import { Overview } from './Overview';
 import { TransactionRow } from './TransactionRow';
 
@@ -26,8 +27,14 @@ export function Statement(): ReactElement {
   const reasonFor = useReason();
   const isOnline = useIsOnline();
   const insets = useSafeAreaInsets();
+  const earnings = useGetEarningsQuery();
   const list = useListTransactionsInfiniteQuery();
   const lines = list.data?.pages.flatMap(({ items }) => items);
+
+  function retry(): void {
+    void earnings.refetch();
+    void list.refetch();
+  }
 
   function renderEnd(): ReactElement | null {
     if (list.isError && isOnline) {
@@ -54,6 +61,15 @@ export function Statement(): ReactElement {
     );
   }
 
+  if (earnings.error && !earnings.data) {
+    return (
+      <ErrorState
+        reason={reasonFor(earnings.error)}
+        retrying={earnings.isFetching}
+        onRetry={retry}
+      />
+    );
+  }
   return (
     <LegendList
       data={lines ?? []}
@@ -69,7 +85,7 @@ export function Statement(): ReactElement {
       onEndReached={() => list.hasNextPage && list.fetchNextPage()}
       ListHeaderComponent={
         <Stack gap="md" style={styles.row}>
-          <Overview />
+          <Overview earnings={earnings.data} onPayoutRequested={earnings.refetch} />
           {lines?.length ? <SectionTitle title={t('earnings.transactions')} /> : null}
         </Stack>
       }

@@ -3,6 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useFormError } from '../../api/useFormError';
 import { useToday } from '../../api/useToday';
 import { Chip } from '../../components/Chip';
 import { FieldBox } from '../../components/FieldBox';
@@ -16,6 +17,7 @@ import type { ItemFields } from './itemFields';
 /** Null is no end date, and empty is one that is still to be chosen. */
 export function EndDateField({ control }: { control: Control<ItemFields> }): ReactElement {
   const { t } = useTranslation();
+  const wordsFor = useFormError();
   const { DatePicker } = useDevice();
   const today = useToday();
   const {
@@ -32,7 +34,7 @@ export function EndDateField({ control }: { control: Control<ItemFields> }): Rea
     );
   }
   return (
-    <FieldFrame label={label} hint={t('studio.end.hint')} error={error?.message}>
+    <FieldFrame label={label} hint={t('studio.end.hint')} error={wordsFor(error)}>
       <Row gap="sm">
         <Stack grow>
           <FieldBox invalid={Boolean(error)}>

@@ -2,13 +2,14 @@ import type { KnowledgeItem } from '@meanwhile/contract';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useFormError } from '../../api/useFormError';
 import { useFormRefusal } from '../../api/useFormRefusal';
 import { useZodForm } from '../../api/useZodForm';
 import { Button } from '../../components/Button';
 import { DiscardSheet } from '../../components/DiscardSheet';
 import { FieldFrame } from '../../components/FieldFrame';
 import { FormField } from '../../components/FormField';
-import { Notice } from '../../components/Notice';
+import { FormNotice } from '../../components/FormNotice';
 import { Row } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
 import { Stack } from '../../components/Stack';
@@ -50,6 +51,7 @@ export function ItemSheet({
   onClose,
 }: Props): ReactElement {
   const { t } = useTranslation();
+  const wordsFor = useFormError();
   const [isAsking, setIsAsking] = useState(false);
   const form = useZodForm(itemFields, {
     defaultValues: {
@@ -64,6 +66,7 @@ export function ItemSheet({
   const showRefusal = useFormRefusal(form);
   const { field: audience } = useController({ control, name: 'audience' });
   const { isDirty, isSubmitting, errors } = form.formState;
+  const refusal = wordsFor(errors.root);
   const save = form.handleSubmit((fields) => onSave(fields).then(onClose, showRefusal));
   const progress = isSubmitting && whileSaving;
 
@@ -71,7 +74,7 @@ export function ItemSheet({
 
   const actions = (
     <>
-      {errors.root?.message ? <Notice tone="danger" message={errors.root.message} /> : null}
+      <FormNotice refusal={refusal} />
       <Row gap="sm">
         {otherAction}
         <Button grow label={t(`studio.${kind}.save`)} loading={isSubmitting} onPress={save} />

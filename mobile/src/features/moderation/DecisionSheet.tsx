@@ -29,7 +29,7 @@ export function DecisionSheet({ item, action, onClose }: Props): ReactElement {
       title={t(`moderation.actions.${action}.title`, { name })}
       message={t(`moderation.actions.${action}.message`)}
       fieldLabel={t(isBan ? 'moderation.banReason' : 'moderation.note')}
-      whenEmpty={isBan ? t('moderation.banReasonMissing') : undefined}
+      whenEmpty={isBan ? 'moderation.banReasonMissing' : undefined}
       confirmLabel={t(`moderation.actions.${action}.label`)}
       danger={action !== 'dismiss'}
       onConfirm={confirm}

@@ -1,9 +1,10 @@
-import { useOptimistic, useState, useTransition, type ReactElement } from 'react';
+import { useOptimistic, useTransition, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useReason } from '../../api/useReason';
+import { reasonOf } from '../../api/useReason';
 import { useAppDispatch } from '../../app/hooks';
 import { FieldFrame } from '../../components/FieldFrame';
 import { ToggleCard } from '../../components/ToggleCard';
+import { useWording } from '../../i18n/useWording';
 import { updateMe } from '../session/sessionThunks';
 import { useIsAdult } from '../session/useIsAdult';
 import { useMe } from '../session/useMe';
@@ -12,19 +13,18 @@ import { useMe } from '../session/useMe';
 export function AdultToggle(): ReactElement | null {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const reasonFor = useReason();
   const me = useMe();
   const isAdult = useIsAdult();
   const [isOn, showAs] = useOptimistic(me.isAdultConfirmed);
   const [isSaving, startSaving] = useTransition();
-  const [reason, setReason] = useState<string>();
+  const [reason, setReason] = useWording();
 
   function save(isAdultConfirmed: boolean): void {
     if (isSaving) return;
     setReason(undefined);
     startSaving(async () => {
       showAs(isAdultConfirmed);
-      await dispatch(updateMe({ isAdultConfirmed })).catch((error) => setReason(reasonFor(error)));
+      await dispatch(updateMe({ isAdultConfirmed })).catch((error) => setReason(reasonOf(error)));
     });
   }
 

@@ -2,6 +2,7 @@ import { ageOn, limits } from '@meanwhile/contract';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { formError, useFormError } from '../../api/useFormError';
 import { useToday } from '../../api/useToday';
 import { Button } from '../../components/Button';
 import { FieldBox } from '../../components/FieldBox';
@@ -17,6 +18,7 @@ interface Props {
 
 export function BirthDateForm({ onOldEnough, onTooYoung }: Props): ReactElement {
   const { t } = useTranslation();
+  const wordsFor = useFormError();
   const { DatePicker } = useDevice();
   const today = useToday();
   const form = useSignUpForm();
@@ -26,14 +28,14 @@ export function BirthDateForm({ onOldEnough, onTooYoung }: Props): ReactElement 
   async function submit(): Promise<void> {
     const age = ageOn(today, field.value);
     if (!(await form.trigger('birthDate'))) return;
-    if (age < 0) form.setError('birthDate', { message: t('refusals.birth_date_invalid') });
+    if (age < 0) form.setError('birthDate', formError('refusals.birth_date_invalid'));
     else if (age < limits.minimumAge) onTooYoung();
     else onOldEnough();
   }
 
   return (
     <>
-      <FieldFrame label={label} error={fieldState.error?.message}>
+      <FieldFrame label={label} error={wordsFor(fieldState.error)}>
         <FieldBox invalid={fieldState.invalid}>
           <DatePicker
             label={label}

@@ -2,6 +2,7 @@ import { limits, routes } from '@meanwhile/contract';
 import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useFormError } from '../../api/useFormError';
 import { useFormRefusal } from '../../api/useFormRefusal';
 import { useZodForm } from '../../api/useZodForm';
 import { useAppDispatch } from '../../app/hooks';
@@ -21,6 +22,7 @@ interface Props {
 
 export function CodeForm({ address, onNewAddress, onChangeAddress }: Props): ReactElement {
   const { t } = useTranslation();
+  const wordsFor = useFormError();
   const dispatch = useAppDispatch();
   const form = useZodForm(schema, { defaultValues: { code: '' }, reValidateMode: 'onSubmit' });
   const showRefusal = useFormRefusal(form, 'code');
@@ -41,7 +43,7 @@ export function CodeForm({ address, onNewAddress, onChangeAddress }: Props): Rea
             label={t('onboarding.code.label')}
             length={limits.codeLength}
             value={field.value}
-            error={fieldState.error?.message}
+            error={wordsFor(fieldState.error)}
             autoFocus
             onChangeText={(code) => {
               form.clearErrors();

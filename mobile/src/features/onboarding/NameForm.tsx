@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { toFailure } from '../../api/failure';
+import { useFormError } from '../../api/useFormError';
 import { useFormRefusal } from '../../api/useFormRefusal';
 import { useAppDispatch } from '../../app/hooks';
 import { Button } from '../../components/Button';
@@ -22,9 +23,11 @@ interface Props extends ProvenAddress {
 
 export function NameForm({ address, signUpToken, ...exits }: Props): ReactElement {
   const { t } = useTranslation();
+  const wordsFor = useFormError();
   const dispatch = useAppDispatch();
   const form = useSignUpForm();
   const { errors, isSubmitting } = useFormState({ control: form.control });
+  const refusal = wordsFor(errors.root);
   const showRefusal = useFormRefusal(form);
 
   async function recover(error: unknown): Promise<void> {
@@ -66,7 +69,7 @@ export function NameForm({ address, signUpToken, ...exits }: Props): ReactElemen
         enterKeyHint="done"
         onSubmitEditing={isSubmitting ? undefined : submit}
       />
-      {errors.root?.message ? <Notice tone="danger" message={errors.root.message} /> : null}
+      {refusal ? <Notice tone="danger" message={refusal} /> : null}
       <Button label={t('onboarding.name.create')} loading={isSubmitting} onPress={submit} />
     </>
   );

@@ -7,15 +7,15 @@ import { failedWith } from '../../api/failure';
 import { useReason } from '../../api/useReason';
 import { Notice } from '../../components/Notice';
 import { SheetRow } from '../../components/SheetRow';
-import { Skeleton } from '../../components/Skeleton';
-import { sizes } from '../../theme/tokens';
+import { SummarySkeleton } from '../../components/SummarySkeleton';
+import type { Wording } from '../../i18n/useWording';
 import { CloseFriendRow } from './CloseFriendRow';
 import { peopleApi } from './peopleApi';
 import { useFollow } from './useFollow';
 
 interface Props {
   userId: string;
-  onFailure(reason: string): void;
+  onFailure(reason: Wording): void;
 }
 
 /** Follow and close friend, as rows of a sheet. */
@@ -33,10 +33,7 @@ export function RelationRows({ userId: id, onFailure }: Props): ReactElement | n
         action={{ label: t('common.tryAgain'), onPress: refetch }}
       />
     ) : (
-      <>
-        <Skeleton height={sizes.sheetRow} radius="row" />
-        <Skeleton height={sizes.sheetRow} radius="row" />
-      </>
+      <SummarySkeleton rows={2} />
     );
   }
 

@@ -1,10 +1,11 @@
 import type { FullProfile } from '@meanwhile/contract';
 import Link from 'lucide-react-native/icons/link';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
 import { SheetRow } from '../../components/SheetRow';
+import { useWording } from '../../i18n/useWording';
 import { BlockRow } from '../people/BlockRow';
 import { CloseFriendRow } from '../people/CloseFriendRow';
 import type { Block } from '../people/useBlockPerson';
@@ -19,7 +20,7 @@ interface Props {
 
 export function ProfileMenu({ profile, block, onClose }: Props): ReactElement {
   const { t } = useTranslation();
-  const [failure, setFailure] = useState<string>();
+  const [failure, setFailure] = useWording();
   const copyLink = useCopyProfileLink(profile.id);
   return (
     <Sheet visible title={profile.displayName} onClose={onClose}>

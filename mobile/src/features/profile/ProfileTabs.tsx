@@ -53,6 +53,7 @@ export function ProfileTabs({
 
   return (
     <HighlightIds value={entries.map(({ id }) => id)}>
+      <OfflineNotice style={styles.notice} />
       <EntryList
         ref={list}
         query={query}
@@ -65,7 +66,6 @@ export function ProfileTabs({
         bottomInset={bottomInset}
         header={
           <Stack gutter gap="md" style={styles.header}>
-            <OfflineNotice />
             {isOwn ? <OwnHeader profile={profile} /> : <VisitorHeader profile={profile} />}
 
             <Segmented<ProfileTab>
@@ -81,4 +81,7 @@ export function ProfileTabs({
   );
 }
 
-const useStyles = makeStyles(({ spacing }) => ({ header: { paddingBottom: spacing.md } }));
+const useStyles = makeStyles(({ spacing }) => ({
+  notice: { marginHorizontal: spacing.gutter, marginBottom: spacing.sm },
+  header: { paddingBottom: spacing.md },
+}));

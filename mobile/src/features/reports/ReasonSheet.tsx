@@ -1,12 +1,14 @@
 import { limits, newReport } from '@meanwhile/contract';
+import type { ParseKeys } from 'i18next';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formError, useFormError } from '../../api/useFormError';
 import { useFormRefusal } from '../../api/useFormRefusal';
 import { useZodForm } from '../../api/useZodForm';
 import { Button } from '../../components/Button';
 import { DiscardSheet } from '../../components/DiscardSheet';
 import { FormField } from '../../components/FormField';
-import { Notice } from '../../components/Notice';
+import { FormNotice } from '../../components/FormNotice';
 import { Sheet } from '../../components/Sheet';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
@@ -18,7 +20,7 @@ interface Props {
   message: string;
   fieldLabel: string;
   /** Makes the words required: the error for leaving them out. */
-  whenEmpty?: string;
+  whenEmpty?: ParseKeys;
   confirmLabel: string;
   danger?: boolean;
   /** A rejection is shown in the sheet, which keeps the words. */
@@ -40,14 +42,16 @@ export function ReasonSheet({
   children,
 }: Props): ReactElement {
   const { t } = useTranslation();
+  const wordsFor = useFormError();
   const form = useZodForm(schema, { defaultValues: { reason: '' } });
   const showRefusal = useFormRefusal(form);
   const [isLeaving, setLeaving] = useState(false);
   const { errors, isDirty, isSubmitting } = form.formState;
+  const refusal = wordsFor(errors.root);
 
   const submit = form.handleSubmit(async ({ reason }) => {
     if (whenEmpty && !reason.trim()) {
-      form.setError('reason', { message: whenEmpty }, { shouldFocus: true });
+      form.setError('reason', formError(whenEmpty), { shouldFocus: true });
     } else {
       await onConfirm(reason).catch(showRefusal);
     }
@@ -66,7 +70,7 @@ export function ReasonSheet({
       onClose={leave}
       footer={
         <>
-          {errors.root?.message ? <Notice tone="danger" message={errors.root.message} /> : null}
+          <FormNotice refusal={refusal} offline={t('common.offlineSend')} />
           <Button
             label={confirmLabel}
             variant={danger ? 'danger' : 'primary'}

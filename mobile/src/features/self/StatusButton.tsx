@@ -24,7 +24,7 @@ export function StatusButton({ state }: Pick<Agent, 'state'>): ReactElement | nu
     const { error } = await update({ state: isActive ? 'paused' : 'active' });
     if (!error) return;
     toast.error(
-      isActive ? stillRunning(error) : t('self.status.notResumed', { reason: reasonFor(error) }),
+      isActive ? stillRunning(error)(t) : t('self.status.notResumed', { reason: reasonFor(error) }),
     );
   }
 

@@ -1,14 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../api/useIsOnline';
-import { useReason } from '../../api/useReason';
+import { reasonOf } from '../../api/useReason';
+import type { Wording } from '../../i18n/useWording';
 
 /** Returns the words for a failed attempt to stop the Digital Self. */
-export function useStillRunning(): (error: unknown) => string {
-  const { t } = useTranslation();
-  const reasonFor = useReason();
+export function useStillRunning(): (error: unknown) => Wording {
   const isOnline = useIsOnline();
-  return (error) =>
+  return (error) => (t) =>
     isOnline
-      ? t('self.status.notStopped', { reason: reasonFor(error) })
+      ? t('self.status.notStopped', { reason: reasonOf(error)(t) })
       : t('self.status.stillRunning');
 }

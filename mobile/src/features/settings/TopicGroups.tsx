@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useReason } from '../../api/useReason';
 import { ErrorState } from '../../components/ErrorState';
-import { Skeleton } from '../../components/Skeleton';
-import { sizes } from '../../theme/tokens';
+import { SummarySkeleton } from '../../components/SummarySkeleton';
 import { Group } from './Group';
 import { settingsApi } from './settingsApi';
 import { TopicToggle } from './TopicToggle';
@@ -25,12 +24,12 @@ export function TopicGroups(): ReactElement {
     <>
       {groups.map(({ name, topics }) => (
         <Group key={name} title={t(`settings.notifications.groups.${name}`)}>
-          {topics.map((topic) =>
-            data ? (
+          {data ? (
+            topics.map((topic) => (
               <TopicToggle key={topic} topic={topic} isOn={!data.muted.includes(topic)} />
-            ) : (
-              <Skeleton key={topic} height={sizes.touch} radius="row" />
-            ),
+            ))
+          ) : (
+            <SummarySkeleton rows={topics.length} />
           )}
         </Group>
       ))}

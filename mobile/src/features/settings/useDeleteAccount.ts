@@ -2,9 +2,10 @@ import { accountFields } from '@meanwhile/contract';
 import { useState, useTransition } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../api/useIsOnline';
-import { useReason } from '../../api/useReason';
+import { reasonOf } from '../../api/useReason';
 import { useAppDispatch } from '../../app/hooks';
 import { useToast } from '../../components/useToast';
+import { useWording } from '../../i18n/useWording';
 import { deleteAccount } from '../session/sessionThunks';
 
 interface Deletion {
@@ -18,10 +19,9 @@ export function useDeleteAccount(handle: string): Deletion {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const toast = useToast();
-  const reasonFor = useReason();
   const isOnline = useIsOnline();
   const [typed, setTyped] = useState('');
-  const [reason, setReason] = useState<string>();
+  const [reason, setReason] = useWording();
   const [isDeleting, startDeleting] = useTransition();
   return {
     field: { value: typed, error: reason, onChangeText: setTyped },
@@ -32,7 +32,7 @@ export function useDeleteAccount(handle: string): Deletion {
       startDeleting(() =>
         dispatch(deleteAccount(typed)).then(
           () => toast.show(t('settings.deletion.done')),
-          (error) => setReason(reasonFor(error)),
+          (error) => setReason(reasonOf(error)),
         ),
       );
     },

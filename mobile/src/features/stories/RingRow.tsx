@@ -6,6 +6,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import { useIsOnline } from '../../api/useIsOnline';
 import { Row } from '../../components/Row';
 import { Skeleton } from '../../components/Skeleton';
+import { Text } from '../../components/Text';
 import { MINUTE_MS } from '../../i18n/dates';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useIsInView } from '../../navigation/useIsInView';
@@ -70,6 +71,26 @@ export function RingRow(): ReactElement {
     );
   }
 
+  const adder = (
+    <StoryRing
+      icon={Plus}
+      person={mine ? undefined : me}
+      label={t('stories.row.add')}
+      caption={t(mine ? 'stories.row.addShort' : 'stories.row.yours')}
+      onPress={() => navigation.navigate('NewStory')}
+    />
+  );
+
+  if (query.currentData && !query.error && !found.length) {
+    return (
+      <Row gap="lg" role="group" aria-label={t('stories.row.label')} style={styles.row}>
+        {adder}
+        <Text variant="small" tone="muted" style={styles.hint}>
+          {t('stories.row.empty')}
+        </Text>
+      </Row>
+    );
+  }
   return (
     <FlatList
       horizontal
@@ -80,26 +101,20 @@ export function RingRow(): ReactElement {
       keyExtractor={({ author }) => author.id}
       renderItem={({ item }) => draw(item)}
       onEndReached={() => query.hasNextPage && query.fetchNextPage()}
-      ListHeaderComponent={
-        <StoryRing
-          icon={Plus}
-          person={mine ? undefined : me}
-          label={t('stories.row.add')}
-          caption={t(mine ? 'stories.row.addShort' : 'stories.row.yours')}
-          onPress={() => navigation.navigate('NewStory')}
-        />
-      }
+      ListHeaderComponent={adder}
       ListFooterComponent={footer()}
-      contentContainerStyle={styles.row}
+      contentContainerStyle={[styles.row, styles.rings]}
     />
   );
 }
 
 const styles = StyleSheet.create({
   row: {
-    gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.xs,
     paddingBottom: spacing.md,
   },
+  rings: { gap: spacing.sm },
+  // Level with the ring, above its caption.
+  hint: { flex: 1, paddingBottom: spacing.lg },
 });

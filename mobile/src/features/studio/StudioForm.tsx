@@ -2,12 +2,11 @@ import type { AgentChanges } from '@meanwhile/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { OfflineNotice } from '../../api/OfflineNotice';
 import { Button } from '../../components/Button';
 import { DiscardSheet } from '../../components/DiscardSheet';
+import { FormNotice } from '../../components/FormNotice';
 import { FormScreen } from '../../components/FormScreen';
 import { Header } from '../../components/Header';
-import { Notice } from '../../components/Notice';
 import { useToast } from '../../components/useToast';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useDiscardGuard } from '../../navigation/useDiscardGuard';
@@ -41,11 +40,7 @@ export function StudioForm<Values extends FieldValues, Changes extends AgentChan
       header={<Header title={title} onBack={navigation.goBack} />}
       footer={
         <>
-          {failure ? (
-            <Notice tone="danger" message={failure} />
-          ) : (
-            <OfflineNotice message={t('studio.offline')} />
-          )}
+          <FormNotice refusal={failure} />
           <Button label={t('common.save')} loading={isSaving} onPress={save} />
         </>
       }

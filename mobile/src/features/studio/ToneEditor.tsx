@@ -4,6 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { get, useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useFormError } from '../../api/useFormError';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { Stack } from '../../components/Stack';
@@ -18,6 +19,7 @@ interface Props {
 
 export function ToneEditor({ control }: Props): ReactElement {
   const { t } = useTranslation();
+  const wordsFor = useFormError();
   const styles = useStyles();
   const {
     field: { ref, value: samples, onChange },
@@ -49,10 +51,9 @@ export function ToneEditor({ control }: Props): ReactElement {
               hideLabel={isPrompted}
               placeholder={t('studio.tone.placeholder')}
               value={text}
-              error={
-                get(errors, `toneSamples.${index}.message`) ??
-                (index === firstBlank ? error?.message : undefined)
-              }
+              error={wordsFor(
+                get(errors, `toneSamples.${index}`) ?? (index === firstBlank ? error : undefined),
+              )}
               onChangeText={(typed) => write(slot, typed)}
               trailing={
                 samples.length > limits.toneSamples.min && (

@@ -4,6 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useFormError } from '../../api/useFormError';
 import { Chip } from '../../components/Chip';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
@@ -19,6 +20,7 @@ interface Props {
 
 export function TopicsEditor({ form: { control, handleSubmit } }: Props): ReactElement {
   const { t } = useTranslation();
+  const wordsFor = useFormError();
   const styles = useStyles();
   const { field: topics, fieldState: topicsState } = useController({
     control,
@@ -39,7 +41,7 @@ export function TopicsEditor({ form: { control, handleSubmit } }: Props): ReactE
         label={t('studio.topics.field')}
         placeholder={t('studio.topics.placeholder')}
         value={typed.value}
-        error={(typedState.error ?? topicsState.error)?.message}
+        error={wordsFor(typedState.error ?? topicsState.error)}
         submitBehavior="submit"
         onChangeText={typed.onChange}
         onSubmitEditing={() => addTyped()}

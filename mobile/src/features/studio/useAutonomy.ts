@@ -30,7 +30,9 @@ export function useAutonomy(agent: Agent): Autonomy {
     if (!error) return;
     const wasToStop = agent.state === 'active' && changes.autoDm === false;
     toast.error(
-      wasToStop ? stillRunning(error) : t('studio.autonomy.notSaved', { reason: reasonFor(error) }),
+      wasToStop
+        ? stillRunning(error)(t)
+        : t('studio.autonomy.notSaved', { reason: reasonFor(error) }),
     );
   }
 

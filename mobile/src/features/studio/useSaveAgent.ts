@@ -1,5 +1,6 @@
 import type { AgentChanges } from '@meanwhile/contract';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { useFormError } from '../../api/useFormError';
 import { useFormRefusal } from '../../api/useFormRefusal';
 import { useUpdateMyAgentMutation } from '../self/agentApi';
 
@@ -22,10 +23,11 @@ export function useSaveAgent<Values extends FieldValues, Changes extends AgentCh
 ): Saving {
   const [update] = useUpdateMyAgentMutation();
   const showRefusal = useFormRefusal<Values>(form);
+  const wordsFor = useFormError();
   const { isSubmitting, errors } = useFormState({ control: form.control });
   return {
     save: form.handleSubmit((changes) => update(changes).unwrap().then(onSaved, showRefusal)),
     isSaving: isSubmitting,
-    failure: errors.root?.message,
+    failure: wordsFor(errors.root),
   };
 }

@@ -37,7 +37,9 @@ export function BalanceCard({ icon, label, credits, children }: Props): ReactEle
             {label}
           </Text>
           {credits === undefined ? (
-            <Skeleton width="60%" height={typography.title.lineHeight} />
+            <Stack role="progressbar" aria-label={t('common.loading')}>
+              <Skeleton width="60%" height={typography.title.lineHeight} />
+            </Stack>
           ) : (
             <Text variant="title">{t('wallet.credits', { count: credits })}</Text>
           )}

@@ -17,6 +17,8 @@ export const common = {
   loadFailed: 'This didn’t load',
   tryAgain: 'Try again',
   offline: 'You’re offline. We’ll catch up when you’re back.',
+  offlineSave: 'You’re offline. Connect to save your changes.',
+  offlineSend: 'You’re offline. Connect to send this.',
   step: 'Step {{step}} of {{total}}',
   counter: '{{length, number}} / {{limit, number}}',
   countOverflow: '{{limit}}+',

@@ -8,6 +8,7 @@ export const people = {
   handle: '@{{handle}}',
   followsYou: 'They follow you',
   message: 'Message {{name}}',
+  searchOffline: 'You’re offline. Connect to search.',
   noMatchTitle: 'Nobody found',
   noMatch: 'No name or handle matches “{{query}}”. Check the spelling.',
   nobodyTitle: 'Nobody to suggest yet',

@@ -70,7 +70,6 @@ export const profile = {
     bioPlaceholder: 'What should people know about you?',
     bioHint: 'Anyone can read this.',
     removePhoto: 'Remove photo',
-    offline: 'You’re offline. Connect to save your changes.',
     saved: 'Profile saved',
   },
 };

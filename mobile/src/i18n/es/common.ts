@@ -19,6 +19,8 @@ export const common: Texts['common'] = {
   loadFailed: 'No se pudo cargar',
   tryAgain: 'Reintentar',
   offline: 'Sin conexión. Nos pondremos al día cuando vuelva.',
+  offlineSave: 'Sin conexión. Conéctate para guardar los cambios.',
+  offlineSend: 'Sin conexión. Conéctate para enviarlo.',
   step: 'Paso {{step}} de {{total}}',
   counter: '{{length, number}} / {{limit, number}}',
   countOverflow: '{{limit}}+',

@@ -10,6 +10,7 @@ export const people: Texts['people'] = {
   handle: '@{{handle}}',
   followsYou: 'Te sigue',
   message: 'Escribir a {{name}}',
+  searchOffline: 'Sin conexión. Conéctate para buscar.',
   noMatchTitle: 'No encontramos a nadie',
   noMatch: 'Ningún nombre o usuario coincide con “{{query}}”. Revisa cómo se escribe.',
   nobodyTitle: 'Aún no hay sugerencias',

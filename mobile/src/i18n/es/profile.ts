@@ -71,7 +71,6 @@ export const profile: Texts['profile'] = {
     bioPlaceholder: '¿Qué deberían saber de ti?',
     bioHint: 'Cualquiera puede leerla.',
     removePhoto: 'Quitar foto',
-    offline: 'Sin conexión. Conéctate para guardar los cambios.',
     saved: 'Perfil guardado',
   },
 };

@@ -3,7 +3,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import FileText from 'lucide-react-native/icons/file-text';
 import Images from 'lucide-react-native/icons/images';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/Notice';
 import { Sheet } from '../../../components/Sheet';
@@ -11,6 +11,7 @@ import { SheetRow } from '../../../components/SheetRow';
 import { useDevice } from '../../../device/DeviceContext';
 import type { PickedMedia } from '../../../device/files';
 import { formatFileSize } from '../../../i18n/fileSize';
+import { useWording } from '../../../i18n/useWording';
 import { PermissionHelp } from '../../permissions/PermissionHelp';
 import type { PermissionGate } from '../../permissions/usePermission';
 import type { MessageContent } from '../state/chatThunks';
@@ -33,12 +34,12 @@ const toAttachment = ({ kind, ...file }: PickedMedia): Attachment => ({ kind, fi
 export function AttachSheet({ gates, onSend, onLocate, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const { mediaPicker, documentPicker } = useDevice();
-  const [failure, setFailure] = useState<string>();
+  const [failure, setFailure] = useWording();
   const bounds = { most: MOST_AT_ONCE, size: formatFileSize(limits.uploadBytes, t) };
 
   async function fromLibrary(): Promise<void> {
     const picked = await mediaPicker.pickMedia({ limit: MOST_AT_ONCE, kinds: ['image', 'video'] });
-    if (picked.some(isTooLarge)) setFailure(t('chat.attach.tooLarge', bounds));
+    if (picked.some(isTooLarge)) setFailure((t) => t('chat.attach.tooLarge', bounds));
     else if (picked.length) onSend(picked.map(toAttachment));
   }
 
@@ -57,7 +58,7 @@ export function AttachSheet({ gates, onSend, onLocate, onClose }: Props): ReactE
     try {
       if (!gate || (await gate.ask())) await choose();
     } catch {
-      setFailure(t('chat.attach.failed'));
+      setFailure((t) => t('chat.attach.failed'));
     }
   }
 

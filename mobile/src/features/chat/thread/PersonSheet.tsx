@@ -1,12 +1,13 @@
 import type { Conversation } from '@meanwhile/contract';
 import Ban from 'lucide-react-native/icons/ban';
 import Hand from 'lucide-react-native/icons/hand';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MarkIcon } from '../../../components/MarkIcon';
 import { Notice } from '../../../components/Notice';
 import { Sheet } from '../../../components/Sheet';
 import { SheetRow } from '../../../components/SheetRow';
+import { useWording } from '../../../i18n/useWording';
 import { BlockRow } from '../../people/BlockRow';
 import { RelationRows } from '../../people/RelationRows';
 import { useBlockPerson } from '../../people/useBlockPerson';
@@ -21,7 +22,7 @@ interface Props {
 export function PersonSheet({ conversation, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const { id, blockedByYou, peer, takenOver } = conversation;
-  const [failure, setFailure] = useState<string>();
+  const [failure, setFailure] = useWording();
   const { takeOver, handBack, isPending } = useTakeover(id, setFailure);
   const block = useBlockPerson(peer.id);
   const problem = block.failure ?? failure;

@@ -3,6 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
+import { OfflineNotice } from '../../../api/OfflineNotice';
 import { Button } from '../../../components/Button';
 import { Chip } from '../../../components/Chip';
 import { Row } from '../../../components/Row';
@@ -43,6 +44,7 @@ export function HideFromSheet({ initial, onDone, onClose }: Props): ReactElement
     <Sheet visible title={t('compose.hideFrom')} footer={footer} onClose={onClose}>
       <Stack gap="sm" style={{ minHeight: height / 2 }}>
         <SearchField {...field} label={t('people.search')} placeholder={t('people.searchHint')} />
+        <OfflineNotice message={t('people.searchOffline')} />
         <Row wrap gap="xs" style={{ minHeight: sizes.touch, alignContent: 'center' }}>
           {!chosen.length && (
             <Text variant="small" tone="muted">

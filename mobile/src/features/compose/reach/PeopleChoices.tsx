@@ -40,7 +40,7 @@ export function PeopleChoices({ query, chosen, limit, onToggle }: Props): ReactE
         onRetry={list.refetch}
       />
     ) : (
-      <RowsSkeleton rows={3} />
+      <RowsSkeleton rows={3} gutter={false} />
     );
   }
   if (!people.length) {

@@ -1,9 +1,9 @@
 import { edits, newPost, type NewPost, type Post } from '@meanwhile/contract';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { v4 as uuid } from 'uuid';
 import { failedWith } from '../../../api/failure';
-import { useReason } from '../../../api/useReason';
+import { reasonOf } from '../../../api/useReason';
+import { useWording } from '../../../i18n/useWording';
 import { isAsSent } from '../../compose/usePublish';
 import { postsApi } from '../../posts/postsApi';
 import { toMomentFields, type Draft } from './draft';
@@ -21,12 +21,10 @@ function lookOf(moment: Post | NewPost): string {
 }
 
 export function usePostMoment(onPosted: (moment: Post) => void): Posting {
-  const { t } = useTranslation();
-  const reasonFor = useReason();
   const [createPost, { isError: isRetry }] = postsApi.useCreatePostMutation();
   const [clientId, setClientId] = useState(() => uuid());
   const [isPosting, setPosting] = useState(false);
-  const [problem, setProblem] = useState<string>();
+  const [problem, setProblem] = useWording();
 
   async function post(clip: Clip, draft: Draft): Promise<void> {
     setProblem(undefined);
@@ -40,13 +38,13 @@ export function usePostMoment(onPosted: (moment: Post) => void): Posting {
       const moment = await createPost(body).unwrap();
       if (isRetry && !(isAsSent(moment, body) && lookOf(moment) === lookOf(body))) {
         setClientId(uuid());
-        setProblem(t('compose.postedEarlier'));
+        setProblem((t) => t('compose.postedEarlier'));
       } else onPosted(moment);
     } catch (error) {
       const isClipAtFault =
         isNotVideo(error) || failedWith(error, 'clip_too_short', 'clip_too_long');
       if (isClipAtFault) clip.refuse(error);
-      else setProblem(t('momentCreator.kept', { reason: reasonFor(error) }));
+      else setProblem((t) => t('momentCreator.kept', { reason: reasonOf(error)(t) }));
     }
     setPosting(false);
   }

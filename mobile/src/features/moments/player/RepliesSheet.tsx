@@ -48,7 +48,7 @@ export function RepliesSheet({ postId, onClose }: Props): ReactElement {
   function whileEmpty(): ReactElement {
     const { currentData, error, isFetching, refetch } = query;
     if (currentData) return <EmptyState icon={MessageCircle} message={t('posts.replies.empty')} />;
-    if (!error) return <RowsSkeleton rows={2} />;
+    if (!error) return <RowsSkeleton rows={2} gutter={false} />;
     return <ErrorState reason={reasonFor(error)} retrying={isFetching} onRetry={refetch} />;
   }
 

@@ -1,20 +1,20 @@
-import { useState, useTransition, type ReactElement } from 'react';
+import { useTransition, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useReason } from '../../../api/useReason';
+import { reasonOf } from '../../../api/useReason';
 import { useAppDispatch } from '../../../app/hooks';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
+import { useWording } from '../../../i18n/useWording';
 import { updateMe } from '../../session/sessionThunks';
 
 export function ConfirmAgeSheet({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const reasonFor = useReason();
   const [isSaving, startSaving] = useTransition();
-  const [reason, setReason] = useState<string>();
+  const [reason, setReason] = useWording();
 
   const confirm = (): Promise<void> =>
     dispatch(updateMe({ isAdultConfirmed: true })).then(onClose, (error: unknown) =>
-      setReason(reasonFor(error)),
+      setReason(reasonOf(error)),
     );
 
   return (

@@ -7,6 +7,7 @@ import {
   type ReactElement,
   type Ref,
 } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useIsOnline } from '../../../api/useIsOnline';
 import { useReason } from '../../../api/useReason';
@@ -56,6 +57,7 @@ export function EntryList({
   empty,
   bottomInset,
 }: Props): ReactElement {
+  const { i18n } = useTranslation();
   const { PullToRefresh } = useDevice();
   const reasonFor = useReason();
   const toast = useToast();
@@ -92,7 +94,7 @@ export function EntryList({
     scrollToEnd: () => requestAnimationFrame(() => void list.current?.scrollToEnd()),
   }));
 
-  function footer(): ReactElement | undefined {
+  function ending(): ReactElement | undefined {
     if (error && (isOnline || !currentData))
       return <ErrorState reason={reasonFor(error)} retrying={isFetching} onRetry={query.refetch} />;
     return !currentData || query.isFetchingNextPage ? skeleton : empty;
@@ -105,6 +107,7 @@ export function EntryList({
           <LegendList
             ref={list}
             data={entries}
+            extraData={i18n.language}
             keyExtractor={({ id }) => id}
             renderItem={({ item }) => <View style={styles.row}>{renderEntry(item)}</View>}
             estimatedItemSize={rowEstimate(SHORTEST_ROW)}
@@ -115,9 +118,14 @@ export function EntryList({
             onEndReached={() => hasNextPage && query.fetchNextPage()}
             onEndReachedThreshold={1}
             ListHeaderComponent={header}
-            ListFooterComponent={footer()}
+            ListEmptyComponent={ending()}
+            ListFooterComponent={entries.length ? ending() : undefined}
             style={styles.list}
-            contentContainerStyle={{ minHeight, paddingBottom: bottomInset }}
+            contentContainerStyle={[
+              !entries.length && styles.roomy,
+              minHeight !== undefined && { minHeight },
+              { paddingBottom: bottomInset },
+            ]}
           />
         )}
       </PullToRefresh>
@@ -127,5 +135,7 @@ export function EntryList({
 
 const styles = StyleSheet.create({
   list: { flex: 1 },
+  // Lets an empty or error state stand in the middle.
+  roomy: { display: 'flex', flexDirection: 'column', flexGrow: 1 },
   row: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
 });

@@ -4,12 +4,13 @@ import Hand from 'lucide-react-native/icons/hand';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Trash from 'lucide-react-native/icons/trash';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useReason } from '../../../api/useReason';
+import { reasonOf } from '../../../api/useReason';
 import { Notice } from '../../../components/Notice';
 import { Sheet } from '../../../components/Sheet';
 import { SheetRow } from '../../../components/SheetRow';
+import { useWording } from '../../../i18n/useWording';
 import { useTakeover } from '../../chat/useTakeover';
 import { useDismissNeedsYouMutation } from '../activityApi';
 import type { ThreadEntry } from './threadEntry';
@@ -25,8 +26,7 @@ interface Props {
 export function EntryMenu({ entry, onTeach, onDelete, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const openThread = useOpenThread(entry);
-  const reasonFor = useReason();
-  const [failure, setFailure] = useState<string>();
+  const [failure, setFailure] = useWording();
   const takeover = useTakeover(entry.threadId, setFailure, entry.trigger);
   const [dismissNeedsYou, dismissal] = useDismissNeedsYouMutation();
   const handover = entry.takenOver ? 'handBack' : 'takeOver';
@@ -44,7 +44,7 @@ export function EntryMenu({ entry, onTeach, onDelete, onClose }: Props): ReactEl
 
   async function dismiss(): Promise<void> {
     const { error } = await dismissNeedsYou(entry.id);
-    if (error) setFailure(reasonFor(error));
+    if (error) setFailure(reasonOf(error));
     else onClose();
   }
 

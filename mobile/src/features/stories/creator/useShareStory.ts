@@ -1,12 +1,12 @@
 import { newPost } from '@meanwhile/contract';
 import { useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { v4 as uuid } from 'uuid';
 import { mayPass } from '../../../api/failure';
-import { useReason } from '../../../api/useReason';
+import { reasonOf } from '../../../api/useReason';
 import { useAppDispatch } from '../../../app/hooks';
 import { useDevice } from '../../../device/DeviceContext';
 import type { PickedMedia } from '../../../device/files';
+import { useWording } from '../../../i18n/useWording';
 import { toPostFields, type Reach } from '../../compose/reach/reach';
 import { isAsSent } from '../../compose/usePublish';
 import { uploadWithPoster } from '../../media/heldFile';
@@ -27,13 +27,11 @@ export interface Sharing {
 
 /** Trying again neither uploads nor posts a second time. Leaving the screen stops the upload. */
 export function useShareStory(onShared: () => void): Sharing {
-  const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const reasonFor = useReason();
   const { mediaPicker } = useDevice();
   const [createPost] = postsApi.useCreatePostMutation();
   const [progress, setProgress] = useState<number>();
-  const [problem, setProblem] = useState<string>();
+  const [problem, setProblem] = useWording();
   const earlier = useRef<{ clientId?: string; file?: PickedMedia; uploadId?: string }>({});
   const uploading = useRef<AbortController>(undefined);
 
@@ -64,7 +62,7 @@ export function useShareStory(onShared: () => void): Sharing {
     const isSame = story.isHighlight === body.isHighlight && isAsSent(story, body);
     if (!before.clientId || isSame) return onShared();
     earlier.current = {};
-    setProblem(t('compose.postedEarlier'));
+    setProblem((t) => t('compose.postedEarlier'));
   }
 
   return {
@@ -77,7 +75,7 @@ export function useShareStory(onShared: () => void): Sharing {
       setProgress(0);
       await send(file, details).catch((error: unknown) => {
         if (!mayPass(error)) earlier.current = {};
-        setProblem(t('stories.creator.failed', { reason: reasonFor(error) }));
+        setProblem((t) => t('stories.creator.failed', { reason: reasonOf(error)(t) }));
       });
       setProgress(undefined);
     },

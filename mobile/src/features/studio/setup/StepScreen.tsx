@@ -1,12 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { OfflineNotice } from '../../../api/OfflineNotice';
 import type { Action } from '../../../components/Button';
 import { Button } from '../../../components/Button';
+import { FormNotice } from '../../../components/FormNotice';
 import { FormScreen } from '../../../components/FormScreen';
 import { GlowingMark } from '../../../components/GlowingMark';
 import { Header } from '../../../components/Header';
-import { Notice } from '../../../components/Notice';
 import { Stack } from '../../../components/Stack';
 import { StepProgress } from '../../../components/StepProgress';
 import { Text } from '../../../components/Text';
@@ -47,11 +46,7 @@ export function StepScreen({ step, action, otherAction, failure, children }: Pro
       }
       footer={
         <>
-          {failure ? (
-            <Notice tone="danger" message={failure} />
-          ) : (
-            <OfflineNotice message={t('studio.offline')} />
-          )}
+          <FormNotice refusal={failure} />
           {otherAction && <Button {...otherAction} variant="secondary" />}
           <Button {...action} />
         </>
