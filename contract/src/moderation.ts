@@ -111,7 +111,7 @@ export const moderationRoutes = {
     method: 'POST',
     path: '/moderation/cases/:id/decision',
     summary:
-      'For moderators: closes a case. A ban or a suspension removes the reported post or message too. A banned person is told the `reason`.',
+      'For moderators: closes a case. A ban or a suspension removes the reported post or message too. After either, the person is told the `reason`.',
     params: byId,
     body: z.object({ action: caseAction, reason }),
   },

@@ -67,6 +67,16 @@ test('a gift to a Digital Self is one line in its Agent Chat, which asks nothing
   expect(await fan.call('getWallet')).toMatchObject({ credits: 145 });
 });
 
+test('a gift that starts an Agent Chat follows the greeting that its sender saw', async () => {
+  const agent = await owner.setAgent({ greeter: true });
+  const { text } = await fan.call('greet', on(owner));
+  await give(fan, agent);
+  expect(await fan.events('message:new')).toMatchObject([
+    { byAgent: true, body: text },
+    { kind: 'gift' },
+  ]);
+});
+
 test('the notification opens the gift, for its two people only, until a block', async () => {
   const gift = await give(fan, subject);
   expect(await readAll(owner, 'listNotifications')).toMatchObject([

@@ -10,7 +10,10 @@ function isUnexpired(alias: string, now: TimeRef): Sql {
   return sql`(${post}.expires_at IS NULL OR ${post}.is_highlight OR ${post}.expires_at > ${now})`;
 }
 
-/** Every rule of one row but its age restriction and its expiry. */
+/**
+ * Every rule of one row but its age restriction and its expiry.
+ * `replyCountRepository.ts` must know of each way in which a reply can be hidden.
+ */
 function reaches(viewer: UserRef, alias: string): Sql {
   const post = raw(alias);
   const author = sql`${post}.author_id`;

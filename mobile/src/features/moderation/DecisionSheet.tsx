@@ -16,7 +16,7 @@ export function DecisionSheet({ item, action, onClose }: Props): ReactElement {
   const toast = useToast();
   const [decide] = moderationApi.useDecideCaseMutation();
   const name = item.author.displayName;
-  const isBan = action === 'ban';
+  const isToldWhy = action === 'ban' || action === 'suspend_agent';
 
   async function confirm(reason: string): Promise<void> {
     await decide({ id: item.id, action, reason }).unwrap();
@@ -28,8 +28,8 @@ export function DecisionSheet({ item, action, onClose }: Props): ReactElement {
     <ReasonSheet
       title={t(`moderation.actions.${action}.title`, { name })}
       message={t(`moderation.actions.${action}.message`)}
-      fieldLabel={t(isBan ? 'moderation.banReason' : 'moderation.note')}
-      whenEmpty={isBan ? 'moderation.banReasonMissing' : undefined}
+      fieldLabel={t(isToldWhy ? 'moderation.toldReason' : 'moderation.note')}
+      whenEmpty={isToldWhy ? 'moderation.toldReasonMissing' : undefined}
       confirmLabel={t(`moderation.actions.${action}.label`)}
       danger={action !== 'dismiss'}
       onConfirm={confirm}

@@ -26,8 +26,8 @@ export const moderation = {
   quote: '“{{words}}”',
   decidedBy: 'By {{name}} · {{ago}}',
   note: 'Note for the record (optional)',
-  banReason: 'The reason they will see',
-  banReasonMissing: 'Tell them why.',
+  toldReason: 'The reason they will see',
+  toldReasonMissing: 'Tell them why.',
   appealSuspension: 'Appeal this suspension',
   actions: {
     dismiss: {

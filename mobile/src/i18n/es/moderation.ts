@@ -28,8 +28,8 @@ export const moderation: Texts['moderation'] = {
   quote: '«{{words}}»',
   decidedBy: 'Por {{name}} · {{ago}}',
   note: 'Nota para el registro (opcional)',
-  banReason: 'El motivo que verá',
-  banReasonMissing: 'Explícale el motivo.',
+  toldReason: 'El motivo que verá',
+  toldReasonMissing: 'Explícale el motivo.',
   appealSuspension: 'Apelar la suspensión',
   actions: {
     dismiss: {
