@@ -24,6 +24,7 @@ interface Props<Item> {
   rows: Item[];
   renderRow(item: Item): ReactElement;
   empty: ReactElement;
+  skeleton?: ReactElement;
   bottomInset: number;
 }
 
@@ -33,6 +34,7 @@ export function PagedRows<Item extends { id: string }>({
   rows,
   renderRow,
   empty,
+  skeleton = <RowsSkeleton />,
   bottomInset,
 }: Props<Item>): ReactElement {
   const { t, i18n } = useTranslation();
@@ -50,7 +52,7 @@ export function PagedRows<Item extends { id: string }>({
         {hasFailed && (
           <ErrorState reason={reasonFor(error)} retrying={isFetching} onRetry={refetch} />
         )}
-        {!hasFailed && (currentData ? empty : <RowsSkeleton />)}
+        {!hasFailed && (currentData ? empty : skeleton)}
       </ScrollView>
     );
   }

@@ -3,7 +3,9 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '../theme/makeStyles';
+import { sizes, spacing } from '../theme/tokens';
 import { Icon } from './Icon';
 import { Row } from './Row';
 import { Text } from './Text';
@@ -18,9 +20,15 @@ export interface ToastProps {
 }
 
 /** Floats above the keyboard and the tab bar or composer, and lets touches through. */
-export function Toast({ message, tone }: ToastProps): ReactElement {
+export function Toast({
+  message,
+  tone,
+  dockHeight,
+}: ToastProps & { dockHeight: number }): ReactElement {
   const styles = useStyles();
-  const bottom = useTabBarInset();
+  // Clears a form's second button too.
+  const aboveTabBar = useTabBarInset() + sizes.button;
+  const bottom = Math.max(aboveTabBar, useSafeAreaInsets().bottom + dockHeight);
   const { height: keyboardShift } = useReanimatedKeyboardAnimation();
   const arrival = useArrival();
   const riseIn = useAnimatedStyle(() => ({
@@ -37,14 +45,13 @@ export function Toast({ message, tone }: ToastProps): ReactElement {
   );
 }
 
-const useStyles = makeStyles(({ colors, floatingShadow, radius, sizes, spacing }) => ({
+const useStyles = makeStyles(({ colors, floatingShadow, radius }) => ({
   lane: {
     position: 'absolute',
     left: spacing.md,
     right: spacing.md,
     alignItems: 'center',
-    // Clears a second row of buttons too, such as Take over in a chat.
-    paddingBottom: sizes.button + spacing.xs,
+    paddingBottom: spacing.xs,
     pointerEvents: 'none',
   },
   toast: {

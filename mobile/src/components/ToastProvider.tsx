@@ -7,10 +7,12 @@ const SHOWN_FOR_MS = { accent: 3000, danger: 6000 };
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<ToastProps | null>(null);
+  const [dockHeight, setDockHeight] = useState(0);
   const toaster = useMemo<Toaster>(
     () => ({
       show: (message) => setToast({ message, tone: 'accent' }),
       error: (message) => setToast({ message, tone: 'danger' }),
+      stayAbove: setDockHeight,
     }),
     [],
   );
@@ -25,7 +27,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   return (
     <ToasterContext value={toaster}>
       {children}
-      {toast && <Toast key={toast.message} {...toast} />}
+      {toast && <Toast key={toast.message} {...toast} dockHeight={dockHeight} />}
     </ToasterContext>
   );
 }

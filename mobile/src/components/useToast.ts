@@ -5,6 +5,8 @@ export interface Toaster {
   show(message: string): void;
   /** Says why something failed, where no field can show it. */
   error(message: string): void;
+  /** Keeps toasts clear of this much of the screen, counted up from the home bar. */
+  stayAbove(height: number): void;
 }
 
 export const ToasterContext = createContext<Toaster | null>(null);

@@ -6,10 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { OfflineNotice } from '../../api/OfflineNotice';
 import { useIsOnline } from '../../api/useIsOnline';
 import { useAppSelector } from '../../app/hooks';
+import { Dock } from '../../components/Dock';
 import { Notice } from '../../components/Notice';
-import { Stack } from '../../components/Stack';
 import { outbox } from '../chat/state/outbox';
-import { dockPadding } from '../chat/thread/dockPadding';
 import { useWallet } from '../wallet/useWallet';
 import { agentChats } from './agentChats';
 import { AgentComposer } from './AgentComposer';
@@ -36,7 +35,7 @@ export function AgentDock({ agent, onCheckAgain }: Props): ReactElement {
   const isGated = price > Math.min(agreed, wallet?.credits ?? Infinity);
 
   return (
-    <Stack gap="sm" style={dockPadding}>
+    <Dock>
       <BreakReminder />
       <OfflineNotice message={t(price ? 'agentChat.offlinePaid' : 'agentChat.offline')} />
       {isOnline && !isAvailable && (
@@ -52,6 +51,6 @@ export function AgentDock({ agent, onCheckAgain }: Props): ReactElement {
       )}
       {isOpen && isGated && <PriceGate agent={agent} agreed={agreed} />}
       <AgentComposer agent={agent} isHeld={!isOpen || isGated} />
-    </Stack>
+    </Dock>
   );
 }

@@ -39,17 +39,14 @@ export function Hub(): ReactElement {
         <OfflineNotice message={t('hub.offline')} />
       </Stack>
       <CategoryChips value={category} onChange={setCategory} />
-      {list.currentData || list.error ? (
-        <PagedRows
-          list={list}
-          rows={agents}
-          renderRow={(agent) => <AgentCard agent={agent} />}
-          empty={<NoAgents query={query} category={category} onShowAll={showAll} />}
-          bottomInset={bottomInset}
-        />
-      ) : (
-        <HubSkeleton />
-      )}
+      <PagedRows
+        list={list}
+        rows={agents}
+        renderRow={(agent) => <AgentCard agent={agent} />}
+        empty={<NoAgents query={query} category={category} onShowAll={showAll} />}
+        skeleton={<HubSkeleton />}
+        bottomInset={bottomInset}
+      />
     </Stack>
   );
 }

@@ -1,6 +1,7 @@
 import type { KnowledgeItem } from '@meanwhile/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { SearchField } from '../../components/SearchField';
 import { Stack } from '../../components/Stack';
 import { useSearch } from '../../components/useSearch';
@@ -21,7 +22,7 @@ export function KnowledgeEditor(): ReactElement {
   const hasFew = usage !== undefined && usage.items < FEW_ITEMS && !field.value;
 
   return (
-    <Stack gap="md">
+    <Stack gap="md" style={styles.editor}>
       <AddKnowledge withIdeas={hasFew} />
       {usage && usage.items > 0 && <UsageMeter usage={usage} />}
       {usage && !hasFew && <SearchField {...field} placeholder={t('studio.knowledge.search')} />}
@@ -30,3 +31,5 @@ export function KnowledgeEditor(): ReactElement {
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ editor: { flexGrow: 1 } });

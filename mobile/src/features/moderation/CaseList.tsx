@@ -3,8 +3,10 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CardsSkeleton } from '../../components/CardsSkeleton';
 import { EmptyState } from '../../components/EmptyState';
 import { PagedRows } from '../../components/PagedRows';
+import { Stack } from '../../components/Stack';
 import { useWatching } from '../posts/replies/useWatching';
 import { CaseCard } from './CaseCard';
 import { DecisionSheet } from './DecisionSheet';
@@ -30,6 +32,11 @@ export function CaseList(): ReactElement {
             message={t('moderation.noCases')}
             action={{ label: t('moderation.checkAgain'), onPress: list.refetch }}
           />
+        }
+        skeleton={
+          <Stack gutter>
+            <CardsSkeleton count={3} />
+          </Stack>
         }
         bottomInset={bottom}
       />

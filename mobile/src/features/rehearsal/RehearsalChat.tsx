@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { OfflineNotice } from '../../api/OfflineNotice';
 import { useAppDispatch, useAppSelector } from '../../app/hooks';
+import { Dock } from '../../components/Dock';
 import { EmptyState } from '../../components/EmptyState';
 import { MarkIcon } from '../../components/MarkIcon';
 import { Notice } from '../../components/Notice';
@@ -77,7 +78,7 @@ export function RehearsalChat({ as }: { as: Audience }): ReactElement {
           </Stack>
         )}
       </ScrollView>
-      <Stack gap="sm" style={styles.dock}>
+      <Dock>
         {failure ? (
           <Notice
             tone="danger"
@@ -93,7 +94,7 @@ export function RehearsalChat({ as }: { as: Audience }): ReactElement {
           onWrite={(text) => dispatch(drafts.actions.changed({ conversationId, text }))}
           onSend={ask}
         />
-      </Stack>
+      </Dock>
       {taught !== undefined && (
         <TeachSheet
           question={taught}
@@ -109,5 +110,4 @@ export function RehearsalChat({ as }: { as: Audience }): ReactElement {
 const useStyles = makeStyles(({ spacing }) => ({
   transcript: { flexGrow: 1, justifyContent: 'flex-end', gap: spacing.md, padding: spacing.md },
   dots: { paddingVertical: spacing.lg },
-  dock: { paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
 }));

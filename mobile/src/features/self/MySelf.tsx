@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OfflineNotice } from '../../api/OfflineNotice';
 import { useReason } from '../../api/useReason';
+import { CardsSkeleton } from '../../components/CardsSkeleton';
 import { ErrorState } from '../../components/ErrorState';
 import { Stack } from '../../components/Stack';
 import { ActivityFeed } from './activity/ActivityFeed';
-import { ActivitySkeleton } from './activity/ActivitySkeleton';
 import { useGetMyAgentQuery } from './agentApi';
 import { SelfStatusCard } from './SelfStatusCard';
 import { StatusSkeleton } from './StatusSkeleton';
@@ -21,7 +21,7 @@ export function MySelf(): ReactElement {
     return (
       <Stack gutter gap="sm">
         <StatusSkeleton />
-        <ActivitySkeleton count={2} />
+        <CardsSkeleton count={2} />
       </Stack>
     );
   }

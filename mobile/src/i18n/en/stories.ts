@@ -7,7 +7,7 @@ export const stories = {
     unseen: '{{name}}’s story, new',
     seen: '{{name}}’s story, seen',
     retry: 'Load stories again',
-    empty: 'Share a story for 24 hours. Those of people you follow show up here.',
+    empty: 'Stories from people you follow show up here for 24 hours.',
   },
   viewer: {
     progress: 'Story {{place}} of {{total}}',

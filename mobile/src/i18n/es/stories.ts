@@ -9,7 +9,7 @@ export const stories: Texts['stories'] = {
     unseen: 'Historia de {{name}}, nueva',
     seen: 'Historia de {{name}}, vista',
     retry: 'Volver a cargar las historias',
-    empty: 'Comparte una historia durante 24 horas. Aquí verás las de quienes sigues.',
+    empty: 'Las historias de quienes sigues aparecen aquí durante 24 horas.',
   },
   viewer: {
     progress: 'Historia {{place}} de {{total}}',

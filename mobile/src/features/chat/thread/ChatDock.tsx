@@ -1,14 +1,13 @@
 import type { Conversation } from '@meanwhile/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Dock } from '../../../components/Dock';
 import { Row } from '../../../components/Row';
-import { Stack } from '../../../components/Stack';
 import { Tag } from '../../../components/Tag';
 import { Text } from '../../../components/Text';
 import { BlockedBar } from './BlockedBar';
 import { Composer } from './Composer';
 import { CountdownCard } from './CountdownCard';
-import { dockPadding } from './dockPadding';
 import { TakeoverBar } from './TakeoverBar';
 
 /** Under the messages: where the Digital Self stands in this thread, then the composer. */
@@ -16,7 +15,7 @@ export function ChatDock({ conversation }: { conversation: Conversation }): Reac
   const { t } = useTranslation();
   const { id, blockedByYou, needsYou, replyDueAt, takenOver } = conversation;
   return (
-    <Stack gap="sm" style={dockPadding}>
+    <Dock>
       {blockedByYou ? (
         <BlockedBar conversation={conversation} />
       ) : (
@@ -34,6 +33,6 @@ export function ChatDock({ conversation }: { conversation: Conversation }): Reac
           <Composer conversationId={id} />
         </>
       )}
-    </Stack>
+    </Dock>
   );
 }

@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useIsOnline } from '../../../api/useIsOnline';
 import { useReason } from '../../../api/useReason';
+import { emptyListContent } from '../../../components/emptyListContent';
 import { ErrorState } from '../../../components/ErrorState';
 import { rowEstimate } from '../../../components/rowEstimate';
 import { useToast } from '../../../components/useToast';
@@ -122,7 +123,7 @@ export function EntryList({
             ListFooterComponent={entries.length ? ending() : undefined}
             style={styles.list}
             contentContainerStyle={[
-              !entries.length && styles.roomy,
+              !entries.length && emptyListContent,
               minHeight !== undefined && { minHeight },
               { paddingBottom: bottomInset },
             ]}
@@ -135,7 +136,5 @@ export function EntryList({
 
 const styles = StyleSheet.create({
   list: { flex: 1 },
-  // Lets an empty or error state stand in the middle.
-  roomy: { display: 'flex', flexDirection: 'column', flexGrow: 1 },
   row: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
 });

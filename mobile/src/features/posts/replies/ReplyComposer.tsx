@@ -5,6 +5,7 @@ import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { OfflineNotice } from '../../../api/OfflineNotice';
+import { Dock } from '../../../components/Dock';
 import { IconButton } from '../../../components/IconButton';
 import { Input } from '../../../components/Input';
 import { Notice } from '../../../components/Notice';
@@ -30,7 +31,7 @@ export function ReplyComposer({ ref, postId, onSent }: Props): ReactElement {
     onSent,
   );
   return (
-    <Stack gap="sm" style={styles.dock}>
+    <Dock>
       <OfflineNotice message={t('posts.replies.offline')} />
       {problem ? <Notice tone="danger" message={problem} /> : null}
       <Stack style={styles.composer}>
@@ -67,12 +68,11 @@ export function ReplyComposer({ ref, postId, onSent }: Props): ReactElement {
           />
         </Row>
       </Stack>
-    </Stack>
+    </Dock>
   );
 }
 
 const useStyles = makeStyles(({ colors, floatingShadow, radius, sizes, spacing }) => ({
-  dock: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
   composer: {
     padding: spacing.xs + spacing.xxs,
     paddingLeft: spacing.lg + spacing.xs,

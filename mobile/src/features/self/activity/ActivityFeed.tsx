@@ -4,6 +4,8 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../../api/useIsOnline';
 import { useReason } from '../../../api/useReason';
+import { CardsSkeleton } from '../../../components/CardsSkeleton';
+import { emptyListContent } from '../../../components/emptyListContent';
 import { ErrorState } from '../../../components/ErrorState';
 import { Notice } from '../../../components/Notice';
 import { rowEstimate } from '../../../components/rowEstimate';
@@ -13,7 +15,6 @@ import { useTabBarInset } from '../../../components/useTabBarInset';
 import { makeStyles } from '../../../theme/makeStyles';
 import { useGetAwaySummaryQuery, useListActivityInfiniteQuery } from '../activityApi';
 import { SuspensionNotice } from '../SuspensionNotice';
-import { ActivitySkeleton } from './ActivitySkeleton';
 import { AwayTitle } from './AwayTitle';
 import { DeleteReplySheet } from './DeleteReplySheet';
 import { EntryCard } from './EntryCard';
@@ -80,12 +81,12 @@ export function ActivityFeed({ agent }: { agent: Agent }): ReactElement {
 
   function renderEnd(): ReactElement | null {
     if (!activity.data) {
-      if (!activity.error) return <ActivitySkeleton count={3} />;
+      if (!activity.error) return <CardsSkeleton count={3} />;
       return (
         <ErrorState reason={reasonFor(error)} retrying={activity.isFetching} onRetry={retry} />
       );
     }
-    if (activity.isFetchingNextPage) return <ActivitySkeleton count={1} />;
+    if (activity.isFetchingNextPage) return <CardsSkeleton count={1} />;
     if (error && isOnline) {
       return (
         <Notice
@@ -97,6 +98,12 @@ export function ActivityFeed({ agent }: { agent: Agent }): ReactElement {
     }
     return rows.length ? null : <NoActivity isDraft={agent.state === 'draft'} />;
   }
+
+  const ending = (
+    <Stack gutter style={[styles.ending, { paddingBottom }]}>
+      {renderEnd()}
+    </Stack>
+  );
 
   return (
     <>
@@ -119,11 +126,9 @@ export function ActivityFeed({ agent }: { agent: Agent }): ReactElement {
             </Stack>
           ) : undefined
         }
-        ListFooterComponent={
-          <Stack gutter style={{ paddingBottom }}>
-            {renderEnd()}
-          </Stack>
-        }
+        ListEmptyComponent={ending}
+        ListFooterComponent={rows.length ? ending : undefined}
+        contentContainerStyle={rows.length ? undefined : emptyListContent}
         style={styles.list}
       />
       {sheet?.name === 'menu' && (
@@ -149,5 +154,6 @@ export function ActivityFeed({ agent }: { agent: Agent }): ReactElement {
 
 const useStyles = makeStyles(({ spacing }) => ({
   list: { flex: 1, marginTop: spacing.sm },
+  ending: { flexGrow: 1 },
   row: { paddingBottom: spacing.sm },
 }));

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../../components/Card';
-import { Row } from '../../../components/Row';
-import { Skeleton } from '../../../components/Skeleton';
-import { Stack } from '../../../components/Stack';
-import { sizes } from '../../../theme/tokens';
+import { Card } from './Card';
+import { Row } from './Row';
+import { Skeleton } from './Skeleton';
+import { Stack } from './Stack';
+import { sizes } from '../theme/tokens';
 
-export function ActivitySkeleton({ count }: { count: number }): ReactElement {
+/** Stands in for cards that quote someone. */
+export function CardsSkeleton({ count }: { count: number }): ReactElement {
   const { t } = useTranslation();
   return (
     <Stack gap="sm" role="progressbar" aria-label={t('common.loading')}>
