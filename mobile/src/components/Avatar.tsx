@@ -1,5 +1,5 @@
 import UserRound from 'lucide-react-native/icons/user-round';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { Image, StyleSheet, Text, View } from 'react-native';
 import { makeStyles } from '../theme/makeStyles';
 import type { AvatarSize } from '../theme/tokens';
@@ -19,7 +19,7 @@ interface Props {
 }
 
 /** Hidden from screen readers, since the name is always written beside it. */
-export function Avatar({ name, url, size = 'md', ring }: Props): ReactElement {
+export const Avatar = memo(function Avatar({ name, url, size = 'md', ring }: Props): ReactElement {
   const styles = useStyles();
   const { colors, sizes } = useTheme();
   const [failedUrl, setFailedUrl] = useState<string>();
@@ -46,7 +46,7 @@ export function Avatar({ name, url, size = 'md', ring }: Props): ReactElement {
       </View>
     </View>
   );
-}
+});
 
 const useStyles = makeStyles(({ colors, fonts, radius, spacing }) => ({
   ring: {

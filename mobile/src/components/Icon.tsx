@@ -1,4 +1,4 @@
-import type { ComponentType, ReactElement } from 'react';
+import { memo, type ComponentType, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { IconSize } from '../theme/tokens';
 import { toneColors, type Tone } from '../theme/tones';
@@ -20,7 +20,11 @@ interface Props {
 }
 
 /** Decoration only: the control or the text beside it carries the meaning. */
-export function Icon({ icon: Shape, size = 'md', tone = 'default' }: Props): ReactElement {
+export const Icon = memo(function Icon({
+  icon: Shape,
+  size = 'md',
+  tone = 'default',
+}: Props): ReactElement {
   const { colors, sizes } = useTheme();
   return (
     <View aria-hidden>
@@ -31,4 +35,4 @@ export function Icon({ icon: Shape, size = 'md', tone = 'default' }: Props): Rea
       />
     </View>
   );
-}
+});

@@ -72,7 +72,7 @@ export function PagedRows<Item extends { id: string }>({
         extraData={i18n.language}
         keyExtractor={(item) => item.id}
         renderItem={({ item }) => <View style={styles.row}>{renderRow(item)}</View>}
-        estimatedItemSize={rowEstimate(sizes.conversationRow + spacing.sm)}
+        estimatedItemSize={rowEstimate(rows.length, sizes.conversationRow + spacing.sm)}
         recycleItems={false}
         onEndReached={() => hasNextPage && list.fetchNextPage()}
         ListFooterComponent={list.isFetchingNextPage ? <RowsSkeleton rows={1} /> : null}

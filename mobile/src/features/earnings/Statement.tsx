@@ -79,7 +79,7 @@ export function Statement(): ReactElement {
           <TransactionRow line={item} />
         </View>
       )}
-      estimatedItemSize={rowEstimate(sizes.conversationRow)}
+      estimatedItemSize={rowEstimate(lines?.length ?? 0, sizes.conversationRow)}
       recycleItems={false}
       maintainVisibleContentPosition={false}
       onEndReached={() => list.hasNextPage && list.fetchNextPage()}

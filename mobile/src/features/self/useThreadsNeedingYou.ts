@@ -1,5 +1,7 @@
 import { useGetAwaySummaryQuery } from './activityApi';
 
 export function useThreadsNeedingYou(): number {
-  return useGetAwaySummaryQuery().data?.threadsNeedingYou ?? 0;
+  return useGetAwaySummaryQuery(undefined, {
+    selectFromResult: ({ data }) => ({ count: data?.threadsNeedingYou ?? 0 }),
+  }).count;
 }

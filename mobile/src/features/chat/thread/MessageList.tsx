@@ -50,7 +50,7 @@ export function MessageList({
         data={timeline}
         keyExtractor={(entry) => entry.rowKey}
         renderItem={({ item }) => <MessageRow {...item} peerName={peerName} actions={actions} />}
-        estimatedItemSize={rowEstimate(SHORTEST_ROW)}
+        estimatedItemSize={rowEstimate(timeline.length, SHORTEST_ROW)}
         recycleItems={false}
         alignItemsAtEnd
         initialScrollAtEnd

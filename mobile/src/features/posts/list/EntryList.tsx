@@ -22,6 +22,7 @@ import { InViewContext } from './InViewContext';
 import type { ListQuery } from './useEntries';
 
 const SHORTEST_ROW = 120;
+const USUAL_ROW = 320;
 const viewability = { itemVisiblePercentThreshold: 55, minimumViewTime: 250 };
 
 export interface ListHandle {
@@ -111,7 +112,7 @@ export function EntryList({
             extraData={i18n.language}
             keyExtractor={({ id }) => id}
             renderItem={({ item }) => <View style={styles.row}>{renderEntry(item)}</View>}
-            estimatedItemSize={rowEstimate(SHORTEST_ROW)}
+            estimatedItemSize={rowEstimate(entries.length, SHORTEST_ROW, USUAL_ROW)}
             recycleItems={false}
             refreshControl={refreshControl}
             viewabilityConfig={viewability}

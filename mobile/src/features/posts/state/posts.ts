@@ -1,5 +1,6 @@
 import type { Post, ReactionKind } from '@meanwhile/contract';
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import { accountWiped } from '../../session/sessionSlice';
 import { withReaction } from './withReaction';
 
@@ -48,9 +49,12 @@ export const posts = createSlice({
   initialState,
   reducers: {
     read(state, { payload }: PayloadAction<Reading>) {
-      for (const post of payload.posts) {
-        if ((state.changedIn[post.id] ?? 0) > payload.askedIn) continue;
-        const known = state.byId[post.id];
+      const { byId } = current(state);
+      for (const fresh of payload.posts) {
+        if ((state.changedIn[fresh.id] ?? 0) > payload.askedIn) continue;
+        const known = byId[fresh.id];
+        // A post that has not changed stays the same object, so its card is not drawn again.
+        const post = copyWithStructuralSharing(known?.post, fresh);
         state.byId[post.id] = { ...known, post, onTopAt: payload.onTopAt ?? known?.onTopAt ?? 0 };
       }
     },

@@ -28,6 +28,7 @@ import { hasThread, type ThreadEntry } from './threadEntry';
 import { useMarkSeenOnLeaving } from './useMarkSeenOnLeaving';
 
 const SHORTEST_ROW = 52;
+const USUAL_ROW = 200;
 
 type OpenSheet =
   { name: 'menu' | 'teach'; entry: ThreadEntry } | { name: 'delete'; entry: AgentAction };
@@ -116,7 +117,7 @@ export function ActivityFeed({ agent }: { agent: Agent }): ReactElement {
             {renderRow(item)}
           </Stack>
         )}
-        estimatedItemSize={rowEstimate(SHORTEST_ROW)}
+        estimatedItemSize={rowEstimate(rows.length, SHORTEST_ROW, USUAL_ROW)}
         recycleItems={false}
         onEndReached={() => activity.hasNextPage && activity.fetchNextPage()}
         ListHeaderComponent={
