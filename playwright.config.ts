@@ -26,7 +26,10 @@ export default defineConfig({
         '--use-fake-ui-for-media-stream',
         '--allow-loopback-in-peer-connection',
         // Chromium would draw an unseen address bar for each phone, at over a second each.
-        '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup,PreloadTopChromeWebUI,InitialWebUI,MediaRouter,Translate',
+        '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup,PreloadTopChromeWebUI,InitialWebUI,MediaRouter,Translate,OptimizationHints,PaintHolding,SpareRendererForSitePerProcess',
+        // A handset's phones share one process and its bytecode. None lives long enough to repay optimising.
+        '--process-per-site',
+        '--js-flags=--no-flush-bytecode --no-turbofan --min-semi-space-size=32 --max-semi-space-size=64',
       ],
     },
     actionTimeout: 20_000,

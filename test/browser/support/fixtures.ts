@@ -6,6 +6,8 @@ import {
   type Page,
 } from '@playwright/test';
 import { createTestDatabase } from '../../support/database';
+import { watchConsole } from './console';
+import { Handset, newProfile } from './handsets';
 import { launchApp, pageStorage, phoneStorage, type Phone, type TabName } from './phone';
 import { addSafeArea } from './shoot';
 import { serveSite } from './site';
@@ -16,29 +18,18 @@ export { expect, type Phone, type World };
 
 interface Fixtures {
   world: World;
-  /** A page in a browser profile of its own. Anything wrong in its console fails the test. */
+  /** Anything wrong in this page's console fails the test. */
+  watchedPage(context: BrowserContext): Promise<Page>;
+  /** A page in a new browser profile. */
   openPage(options?: BrowserContextOptions): Promise<Page>;
   /** The app, signed in as a seeded handle or as `await world.signUp()`, or else signed out. */
   openPhone(who?: Someone, tab?: TabName): Promise<Phone>;
 }
 
-const refusedOrOffline =
-  /^Failed to load resource: .*(status of (4\d\d|502)|ERR_INTERNET_DISCONNECTED)/;
+/* eslint-disable no-empty-pattern -- Playwright reads a fixture's needs from its first pattern. */
+export const test = base.extend<Fixtures, { spareHandsets: Handset[] }>({
+  spareHandsets: [({}, use) => use([]), { scope: 'worker' }],
 
-function watchConsole(context: BrowserContext, serverUrl: string, problems: string[]): void {
-  context.on('weberror', (failure) =>
-    problems.push(failure.error().stack || failure.error().message),
-  );
-  context.on('console', (line) => {
-    if (!['error', 'warning'].includes(line.type())) return;
-    const { url } = line.location();
-    const isExpected = url.startsWith(serverUrl) && refusedOrOffline.test(line.text());
-    if (!isExpected) problems.push(`${line.text()} (${url})`);
-  });
-}
-
-export const test = base.extend<Fixtures>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
   async world({}, use) {
     const database = await createTestDatabase(process.env.BROWSER_RUN_DATABASE);
     try {
@@ -50,28 +41,43 @@ export const test = base.extend<Fixtures>({
     }
   },
 
-  async openPage({ browser, world }, use) {
-    const contexts: BrowserContext[] = [];
-    const problems: string[] = [];
-    await use(async (options) => {
-      const context = await browser.newContext({
-        baseURL: world.site.pageUrl,
-        storageState: pageStorage(world),
-        ...options,
-      });
-      contexts.push(context);
-      watchConsole(context, world.site.url, problems);
+  async watchedPage({ world }, use) {
+    const watches: (() => string[])[] = [];
+    await use((context) => {
+      watches.push(watchConsole(context, world.site.url));
       return context.newPage();
     });
-    await Promise.all(contexts.map((context) => context.close()));
+    const problems = watches.flatMap((stop) => stop());
     expect(problems, 'errors and warnings in the console').toEqual([]);
   },
 
-  async openPhone({ openPage, world }, use, { project }) {
+  async openPage({ browser, watchedPage, world }, use) {
+    const contexts: BrowserContext[] = [];
+    await use(async (options) => {
+      const usual = { baseURL: world.site.pageUrl, storageState: pageStorage(world) };
+      const context = await newProfile(browser, { ...usual, ...options });
+      contexts.push(context);
+      return watchedPage(context);
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+  },
+
+  async openPhone({ browser, spareHandsets, timezoneId, watchedPage, world }, use, { project }) {
+    // A profile keeps the time zone that it was made with.
+    const spares = timezoneId ? [] : spareHandsets;
+    const inUse: Handset[] = [];
     await use(async (who, tab = 'Messages') => {
-      const page = await openPage({ storageState: await phoneStorage(world, who, who && tab) });
+      const handset = spares.pop() ?? (await Handset.create(browser, world.site.pageUrl));
+      inUse.push(handset);
+      await handset.restore(await phoneStorage(world, who, who && tab));
+      const page = await watchedPage(handset.context);
       if (project.name === 'screens') await addSafeArea(page);
       return launchApp(page);
     });
+    for (const handset of inUse) {
+      await handset.quitApp();
+      if (!timezoneId && (await handset.hasTrueClock())) spares.push(handset);
+      else await handset.context.close();
+    }
   },
 });

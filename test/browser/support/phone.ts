@@ -32,6 +32,8 @@ const heldPushes = [name, 'owner', 'visitor'].map((phone) => ({
   value: 'true',
 }));
 
+export type PageStorage = ReturnType<typeof pageStorage>;
+
 export function pageStorage({ site }: World, entries: typeof heldPushes = []) {
   return {
     cookies: [],

@@ -1,17 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
 import { cp, rm } from 'node:fs/promises';
-import type { AddressInfo } from 'node:net';
 import path from 'node:path';
 import { createLogger } from '@meanwhile/backend/src/config/logger';
-import { loopback } from '@meanwhile/dev/server/loopback';
-import { serverAddress } from '@meanwhile/dev/server/serverAddress';
 import { startDevServer } from '@meanwhile/dev/server/startDevServer';
-import express from 'express';
+import { servePages, type PageServer } from './pageServer';
 
 export type Site = Awaited<ReturnType<typeof serveSite>>;
 
-/** The built page and a dev server, each on a free port. */
+// The page keeps its address from test to test, so that Chromium can keep its compiled code.
+let servingPages: Promise<PageServer> | undefined;
+
+/** The built page and a dev server, each on a free port. A process has one site at a time. */
 export async function serveSite(databaseUrl: string, { isCopy = false } = {}) {
   const folder = String(process.env.BROWSER_RUN_FOLDER);
   // A test that moves the clock erases the files of expired stories, so each gets its own copy.
@@ -19,28 +18,22 @@ export async function serveSite(databaseUrl: string, { isCopy = false } = {}) {
   const mediaFolder = isCopy ? path.join(folder, randomUUID()) : seededMedia;
   if (isCopy) await cp(seededMedia, mediaFolder, { recursive: true });
 
-  const app = express();
-  const pages = app.listen(0, loopback).unref();
-  await once(pages, 'listening');
-  const pagePort = (pages.address() as AddressInfo).port;
-
-  const starting = startDevServer({
+  const pages = await (servingPages ??= servePages(path.join(folder, 'page')));
+  const { url, ctx, stop } = await startDevServer({
     port: 0,
-    pagePort,
+    pagePort: pages.port,
     databaseUrl,
     hasRateLimits: false,
     mediaFolder,
     log: createLogger('error'),
   });
-  app.use(serverAddress(starting), express.static(path.join(folder, 'page')));
-  const { url, ctx, stop } = await starting;
+  pages.pointAt(url);
 
   return {
     url,
     ctx,
-    pageUrl: `http://${loopback}:${pagePort}`,
+    pageUrl: pages.url,
     async stop() {
-      pages.close().closeAllConnections();
       await stop();
       if (isCopy) await rm(mediaFolder, { recursive: true });
     },
