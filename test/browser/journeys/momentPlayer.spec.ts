@@ -59,6 +59,13 @@ test('Moments turn one at a time, and only the one in view plays', async ({ worl
   await button(phone, 'Turn sound off').click();
   await expect.poll(players).toEqual({ alive: 3, playing: 1 });
 
+  const caller = await world.signUp();
+  await caller.call('follow', { params: { id: viewer.id } });
+  await caller.emit('call:invite', { calleeId: viewer.id, mode: 'voice' });
+  await expect.poll(players, 'under a call').toEqual({ alive: 0, playing: 0 });
+  await button(phone, 'Decline').click();
+  await expect.poll(players).toEqual({ alive: 3, playing: 1 });
+
   for (const name of ['Like', 'Repost', 'Save'] as const) await reaction(moment, name).check();
   await button(moment, /^Follow /).click();
   await button(moment, /^Reply/).click();

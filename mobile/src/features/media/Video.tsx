@@ -1,6 +1,7 @@
 import { useMemo, type ReactElement, type Ref } from 'react';
 import { StyleSheet } from 'react-native';
 import Player, { ViewType, type ReactVideoProps, type VideoRef } from 'react-native-video';
+import { useYielding } from './useYielding';
 
 type Playback =
   | 'paused'
@@ -23,9 +24,11 @@ interface Props extends Pick<ReactVideoProps, Playback> {
 /** Fills its parent, has no controls, and plays unless `paused`. */
 export function Video({ url, posterUrl, fit = 'contain', ...playback }: Props): ReactElement {
   const source = useMemo(() => ({ uri: url }), [url]);
+  const yielding = useYielding();
   return (
     <Player
       {...playback}
+      {...yielding}
       source={source}
       poster={posterUrl ? { source: { uri: posterUrl }, resizeMode: fit } : undefined}
       resizeMode={fit}

@@ -2,6 +2,7 @@ import type { MusicTrackId } from '@meanwhile/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Player from 'react-native-video';
+import { useYielding } from '../../media/useYielding';
 import { trackSources } from './trackSources';
 
 interface Props {
@@ -11,6 +12,7 @@ interface Props {
 
 /** Loops a track that ships with the app, and draws nothing. */
 export function Soundtrack({ trackId, isPlaying }: Props): ReactElement {
+  const yielding = useYielding();
   return (
     <View aria-hidden style={styles.unseen}>
       <Player
@@ -21,6 +23,7 @@ export function Soundtrack({ trackId, isPlaying }: Props): ReactElement {
         ignoreSilentSwitch="ignore"
         // Android would otherwise pause the clip that the music goes with.
         disableFocus
+        {...yielding}
       />
     </View>
   );
