@@ -57,6 +57,18 @@ test('the count of posts is of those that the viewer is shown', async () => {
   }
 });
 
+test('a repost is counted only for those who may see its author', async () => {
+  const [maya, author, viewer] = await signUp(3);
+  const { id } = await author.call('createPost', {
+    body: { clientId: randomUUID(), text: 'Mugs' },
+  });
+  await maya.call('react', { params: { id, kind: 'repost' } });
+  expect((await act(viewer, 'getProfile', maya)).counts.posts).toBe(1);
+
+  await act(author, 'block', viewer);
+  expect((await act(viewer, 'getProfile', maya)).counts.posts).toBe(0);
+});
+
 test('counts match the lists after any follows, unfollows and blocks at once', async () => {
   const people = await signUp(4);
   const someone = fc.nat(people.length - 1);

@@ -13,7 +13,9 @@ function postCount(viewer: Viewer): Sql {
     SELECT FROM (
       SELECT post_id FROM shares WHERE sharer_id = person.id
       ORDER BY created_at DESC LIMIT ${sharesRead}) latest
-    WHERE (SELECT ${visibleOrBlurredTo(viewer, 'post')}
+    WHERE (
+      SELECT CASE WHEN post.author_id = person.id THEN ${visibleOrBlurredTo(viewer, 'post', sql`person.id`)}
+        ELSE ${visibleOrBlurredTo(viewer, 'post')} END
       FROM posts post WHERE post.id = latest.post_id)
     LIMIT ${limits.countedPosts + 1}) counted)`;
 }

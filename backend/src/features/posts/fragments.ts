@@ -14,9 +14,9 @@ function isUnexpired(alias: string, now: TimeRef): Sql {
  * Every rule of one row but its age restriction and its expiry.
  * `replyCountRepository.ts` must know of each way in which a reply can be hidden.
  */
-function reaches(viewer: UserRef, alias: string): Sql {
+function reaches(viewer: UserRef, alias: string, knownAuthor?: Sql): Sql {
   const post = raw(alias);
-  const author = sql`${post}.author_id`;
+  const author = knownAuthor ?? sql`${post}.author_id`;
   return sql`(
     ${post}.deleted_at IS NULL
     AND (SELECT poster.status = 'active' FROM users poster WHERE poster.id = ${author})
@@ -63,9 +63,17 @@ export interface Viewer {
   now: Date;
 }
 
-/** As `visibleTo`, and also what an adult gets blurred until they confirm their age. */
-export function visibleOrBlurredTo({ id, isAdult, now }: Viewer, alias: string): Sql {
+/**
+ * As `visibleTo`, and also what an adult gets blurred until they confirm their age. With a
+ * `knownAuthor`, a statement checks the rules about that person once, not for each of their posts.
+ */
+export function visibleOrBlurredTo(
+  { id, isAdult, now }: Viewer,
+  alias: string,
+  knownAuthor?: Sql,
+): Sql {
   return sql`(
-    ${isUnexpired(alias, now)} AND ${reaches(id, alias)} AND (${isAdult} OR ${suitsAgeOf(id, alias)})
+    ${isUnexpired(alias, now)} AND ${reaches(id, alias, knownAuthor)}
+    AND (${isAdult} OR ${suitsAgeOf(id, alias)})
     AND ${allAboveVisible(id, alias, now)})`;
 }
