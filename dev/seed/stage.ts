@@ -72,6 +72,7 @@ export class Stage {
       const openings = new Map([[job.kind, job.concurrency(ctx)]]);
       for (const timer of await claimDueTimers(db, openings, this.now)) {
         const again = await job.run(ctx, timer, new AbortController().signal);
+        if (again === 'finished') continue;
         if (again) throw new Error(`A ${job.kind} job of the seed did not finish.`);
         await finishTimer(db, timer);
       }
