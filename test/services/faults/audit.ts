@@ -14,7 +14,7 @@ const membersOf = ({ visitor, friend, owner }: Visit) => [visitor, friend, owner
 const idsOf = (messages: Message[] = []) => messages.map(({ id }) => id);
 const textsBy = ({ person }: Member, messages: Message[]) =>
   messages
-    .filter(({ senderId }) => senderId === person.id)
+    .filter(({ senderId, kind }) => senderId === person.id && kind !== 'gift')
     .map(({ media, body }) => media?.name ?? body);
 
 async function allMessages({ person }: Member, { id }: { id: string }) {
@@ -76,9 +76,10 @@ async function expectEachPaymentOnce(load: Load, visit: Visit) {
   expect(textsBy(visitor, chat).sort()).toEqual(questions.toSorted());
   expect(textsBy(owner, chat), 'paid replies').toHaveLength(questions.length);
 
-  const spent = load.gifts
-    .filter((gift) => gift.visit === visit)
-    .reduce((sum, { credits }) => sum + credits, questions.length * price);
+  const gifts = load.gifts.filter((gift) => gift.visit === visit);
+  expect(chat.filter(({ kind }) => kind === 'gift')).toHaveLength(gifts.length);
+
+  const spent = gifts.reduce((sum, { credits }) => sum + credits, questions.length * price);
   expect((await visitor.person.call('getWallet')).credits).toBe(startingCredits - spent);
   expect((await owner.person.call('getWallet')).earnedCredits).toBe(earningsOf(spent));
 }
