@@ -7,10 +7,16 @@ import { Stack } from './Stack';
 import { sizes } from '../theme/tokens';
 
 /** Stands in for cards that quote someone. */
-export function CardsSkeleton({ count }: { count: number }): ReactElement {
+export function CardsSkeleton({
+  count,
+  gutter,
+}: {
+  count: number;
+  gutter?: boolean;
+}): ReactElement {
   const { t } = useTranslation();
   return (
-    <Stack gap="sm" role="progressbar" aria-label={t('common.loading')}>
+    <Stack gap="sm" gutter={gutter} role="progressbar" aria-label={t('common.loading')}>
       {Array.from({ length: count }, (_, place) => (
         <Card key={place} gap="md">
           <Row gap="md">

@@ -1,6 +1,8 @@
 import { expect, test } from '../support/fixtures';
+import { publish } from '../support/flow';
 import { birthDateAtAge, newAddress, onboarding } from '../support/onboarding';
 import { launchApp, phoneStorage } from '../support/phone';
+import { showLanguage } from '../support/shoot';
 
 test('someone joins and chats on a Spanish phone, moves to English, and signs out into Spanish', async ({
   world,
@@ -21,6 +23,9 @@ test('someone joins and chats on a Spanish phone, moves to English, and signs ou
   await field('Usuario').fill('maya');
   await button('Crear cuenta').click();
   await expect(alert).toHaveText('Alguien ya tiene ese usuario.');
+  await showLanguage(phone, 'en');
+  await expect(alert).toContainText('handle');
+  await showLanguage(phone, 'es');
   await field('Usuario').fill('noor_malik');
   const signedUp = phone.waitForResponse((answer) => answer.url().endsWith('/sign-up'));
   await button('Crear cuenta').click();
@@ -37,6 +42,13 @@ test('someone joins and chats on a Spanish phone, moves to English, and signs ou
   await phone.getByRole('textbox', { name: 'Mensaje' }).fill('¿Hay clase el sábado?');
   await button('Enviar').click();
   await expect(phone.getByLabel(/^Tú, .*enviado: ¿Hay clase/)).toBeVisible();
+  await button('Atrás').click();
+
+  await phone.openLink(`meanwhile://posts/${(await publish(maya, 'Kiln day!')).id}`);
+  await expect(heading('Respuestas')).toBeVisible();
+  await showLanguage(phone, 'en');
+  await expect(heading('Replies')).toBeVisible();
+  await showLanguage(phone, 'es');
   await button('Atrás').click();
 
   await tab('Perfil').click();

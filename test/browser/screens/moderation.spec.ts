@@ -11,8 +11,10 @@ import {
   scam,
   sendReport,
 } from '../support/moderation';
+import { nameOperator } from '../support/settings';
 
 test('a report, the Moderation Queue and a ban', async ({ world, openPhone }) => {
+  nameOperator(world);
   const dex = await world.signUp({ handle: 'dex', displayName: 'Dex Harlow' });
   await publish(dex, scam);
   const [reporter, staff, offender] = await Promise.all([
@@ -38,6 +40,7 @@ test('a report, the Moderation Queue and a ban', async ({ world, openPhone }) =>
   await shoot(staff, 'moderation-queue-ban');
   await confirm(staff, 'Ban Dex Harlow?', 'Ban');
   await expect(offender.getByText(banReason)).toBeVisible();
+  await expect(offender.getByText('help@example.com')).toBeVisible();
   await shoot(offender, 'banned');
 
   await staff.getByRole('radio', { name: 'Decisions' }).click();

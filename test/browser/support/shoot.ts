@@ -15,7 +15,7 @@ export async function addSafeArea(page: Page): Promise<void> {
   await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 40, bottom: 16 } });
 }
 
-const showLanguage = (phone: Page, tag: string) =>
+export const showLanguage = (phone: Page, tag: string) =>
   phone.evaluate((shown) => window.showLanguage(shown), tag);
 
 async function showScheme(phone: Page, colorScheme: (typeof colorSchemes)[number]): Promise<void> {

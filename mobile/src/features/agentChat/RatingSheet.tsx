@@ -7,8 +7,8 @@ import { useReason } from '../../api/useReason';
 import { useAppDispatch } from '../../app/hooks';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { FormNotice } from '../../components/FormNotice';
 import { IconButton } from '../../components/IconButton';
-import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
@@ -69,7 +69,7 @@ export function RatingSheet({
           ))}
         </Row>
       </Card>
-      {error ? <Notice tone="danger" message={reasonFor(error)} /> : null}
+      <FormNotice refusal={error && reasonFor(error)} offline={t('common.offlineSend')} />
     </Sheet>
   );
 }

@@ -6,7 +6,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CardsSkeleton } from '../../components/CardsSkeleton';
 import { EmptyState } from '../../components/EmptyState';
 import { PagedRows } from '../../components/PagedRows';
-import { Stack } from '../../components/Stack';
 import { useWatching } from '../posts/replies/useWatching';
 import { CaseCard } from './CaseCard';
 import { DecisionSheet } from './DecisionSheet';
@@ -33,11 +32,7 @@ export function CaseList(): ReactElement {
             action={{ label: t('moderation.checkAgain'), onPress: list.refetch }}
           />
         }
-        skeleton={
-          <Stack gutter>
-            <CardsSkeleton count={3} />
-          </Stack>
-        }
+        skeleton={<CardsSkeleton gutter count={3} />}
         bottomInset={bottom}
       />
       {asked && <DecisionSheet {...asked} onClose={() => setAsked(undefined)} />}

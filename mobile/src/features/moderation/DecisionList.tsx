@@ -3,6 +3,7 @@ import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CardsSkeleton } from '../../components/CardsSkeleton';
 import { EmptyState } from '../../components/EmptyState';
 import { PagedRows } from '../../components/PagedRows';
 import { DecisionCard } from './DecisionCard';
@@ -30,6 +31,7 @@ export function DecisionList({ onOpenCases }: { onOpenCases(): void }): ReactEle
             action={{ label: t('moderation.seeCases'), onPress: onOpenCases }}
           />
         }
+        skeleton={<CardsSkeleton gutter count={3} />}
         bottomInset={bottom}
       />
       {undoing && <RestoreSheet decision={undoing} onClose={() => setUndoing(undefined)} />}

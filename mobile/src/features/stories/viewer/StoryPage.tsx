@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Keyboard, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
+import { OfflineNotice } from '../../../api/OfflineNotice';
 import { Notice } from '../../../components/Notice';
 import { Stack } from '../../../components/Stack';
 import { useDevice } from '../../../device/DeviceContext';
@@ -103,6 +104,7 @@ export function StoryPage({
               onMenu={() => setMenuOpen(true)}
               onClose={() => onMove('close')}
             />
+            <OfflineNotice />
           </Gradient>
           <Stack grow gutter justify="center" style={styles.middle}>
             {story.isBlurred && <RestrictedCover />}
