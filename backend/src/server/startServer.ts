@@ -1,5 +1,4 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { setTimeout as pause } from 'node:timers/promises';
 import { limits } from '@meanwhile/contract';
@@ -14,6 +13,7 @@ import { joinCluster } from './cluster';
 import type { Context, Dependencies } from './context';
 import { jobs } from './features';
 import { mountRoutes } from './http';
+import { createHttpServer } from './httpServer';
 import { createLiveEvents } from './liveEvents';
 import { logRequests } from './requestLog';
 import { acceptSockets } from './sockets';
@@ -40,7 +40,7 @@ export async function startServer(
 ): Promise<RunningServer> {
   const { settings, log } = dependencies;
   const app = express();
-  const http = createServer(timeouts, app);
+  const http = createHttpServer(app, timeouts);
   const io = new Server(http, { serveClient: false, maxHttpBufferSize: limits.requestBytes });
 
   await migrate(settings.databaseUrl, log);
