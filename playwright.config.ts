@@ -6,6 +6,20 @@ import { findChromium } from './test/browser/support/chromium';
 // Workers inherit this, so runs that share the folder keep out of each other's way.
 const run = (process.env.BROWSER_RUN ??= String(process.pid));
 
+const launchWith = (...camera: string[]) => ({
+  executablePath: findChromium(),
+  args: [
+    ...camera,
+    '--use-fake-ui-for-media-stream',
+    '--allow-loopback-in-peer-connection',
+    // Chromium would draw an unseen address bar for each phone, at over a second each.
+    '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup,PreloadTopChromeWebUI,InitialWebUI,MediaRouter,Translate,OptimizationHints,PaintHolding,SpareRendererForSitePerProcess',
+    // A handset's phones share one process and its bytecode. None lives long enough to repay optimising.
+    '--process-per-site',
+    '--js-flags=--no-flush-bytecode --no-turbofan --min-semi-space-size=32 --max-semi-space-size=64',
+  ],
+});
+
 export default defineConfig({
   tsconfig: 'test/browser/tsconfig.json',
   globalSetup: './test/browser/support/prepareRun.ts',
@@ -18,20 +32,7 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 20_000 },
   use: {
-    launchOptions: {
-      executablePath: findChromium(),
-      args: [
-        '--use-fake-device-for-media-stream',
-        `--use-file-for-fake-video-capture=${cameraFile(run)}`,
-        '--use-fake-ui-for-media-stream',
-        '--allow-loopback-in-peer-connection',
-        // Chromium would draw an unseen address bar for each phone, at over a second each.
-        '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup,PreloadTopChromeWebUI,InitialWebUI,MediaRouter,Translate,OptimizationHints,PaintHolding,SpareRendererForSitePerProcess',
-        // A handset's phones share one process and its bytecode. None lives long enough to repay optimising.
-        '--process-per-site',
-        '--js-flags=--no-flush-bytecode --no-turbofan --min-semi-space-size=32 --max-semi-space-size=64',
-      ],
-    },
+    launchOptions: launchWith('--use-fake-device-for-media-stream=fps=10'),
     actionTimeout: 20_000,
     viewport: { width: 390, height: 844 },
     colorScheme: 'dark',
@@ -48,6 +49,10 @@ export default defineConfig({
       use: {
         viewport: { width: Number(process.env.SCREENS_WIDTH || 390), height: 844 },
         deviceScaleFactor: 2,
+        launchOptions: launchWith(
+          '--use-fake-device-for-media-stream',
+          `--use-file-for-fake-video-capture=${cameraFile(run)}`,
+        ),
       },
     },
   ],

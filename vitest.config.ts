@@ -26,6 +26,7 @@ export default defineConfig({
           // Each file has its own server and database, so a worker loads the modules only once.
           isolate: false,
           testTimeout: 60_000,
+          execArgv: ['--max-semi-space-size=64'],
           hookTimeout: 60_000,
           expect: { poll: { timeout: 20_000, interval: 10 } },
         },
