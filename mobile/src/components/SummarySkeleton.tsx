@@ -6,11 +6,11 @@ import { Row } from './Row';
 import { Skeleton } from './Skeleton';
 import { Stack } from './Stack';
 
-/** Stands in for rows that start with a `RowSummary`. */
+/** Stands in for rows that start with a `RowSummary`. It takes focus, so a keyboard can scroll. */
 export function SummarySkeleton({ rows }: { rows: number }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Stack role="progressbar" aria-label={t('common.loading')} gap="sm">
+    <Stack role="progressbar" aria-label={t('common.loading')} tabIndex={0} gap="sm">
       {Array.from({ length: rows }, (_, index) => (
         <Row key={index} gap="md" style={styles.row}>
           <Skeleton width={sizes.touch} height={sizes.touch} />

@@ -16,6 +16,7 @@ interface Props {
   style?: StyleProp<ViewStyle>;
   /** Keep the identity of these two: a new function loads the picture again. */
   onLoad?(): void;
+  /** For a parent that shows the failure itself. */
   onError?(): void;
 }
 
@@ -62,7 +63,7 @@ export function Photo({
           style={StyleSheet.absoluteFill}
         />
       ) : null}
-      {failure && <IconDisc icon={ImageOff} tone="muted" />}
+      {failure && !onError && <IconDisc icon={ImageOff} tone="muted" />}
     </Stack>
   );
 }

@@ -158,5 +158,11 @@ const useStyles = makeStyles(({ colors, radius, spacing }) => ({
   cleared: { opacity: 0 },
   top: { gap: spacing.sm, padding: spacing.md, paddingBottom: spacing.xxl },
   middle: { pointerEvents: 'box-none' },
-  spinner: { alignSelf: 'center', pointerEvents: 'none' },
+  spinner: {
+    alignSelf: 'center',
+    padding: spacing.md,
+    borderRadius: radius.pill,
+    backgroundColor: colors.scrim,
+    pointerEvents: 'none',
+  },
 }));
