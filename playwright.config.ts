@@ -6,16 +6,23 @@ import { findChromium } from './test/browser/support/chromium';
 // Workers inherit this, so runs that share the folder keep out of each other's way.
 const run = (process.env.BROWSER_RUN ??= String(process.pid));
 
+const unwanted = [
+  // Chromium would draw an unseen address bar for each page, at over a second each.
+  'WebUIOmniboxPopup,WebUIOmniboxAimPopup,PreloadTopChromeWebUI,InitialWebUI',
+  // With these, each load parses the app again, and starts a process or a compositor.
+  'ScriptStreaming,BackgroundResourceFetch,SpareRendererForSitePerProcess,RenderDocument',
+  // This list replaces Playwright's own.
+  'MediaRouter,Translate,OptimizationHints,PaintHolding',
+];
+
 const launchWith = (...camera: string[]) => ({
   executablePath: findChromium(),
   args: [
     ...camera,
     '--use-fake-ui-for-media-stream',
     '--allow-loopback-in-peer-connection',
-    // Chromium would draw an unseen address bar for each phone, at over a second each.
-    '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup,PreloadTopChromeWebUI,InitialWebUI,MediaRouter,Translate,OptimizationHints,PaintHolding,SpareRendererForSitePerProcess',
-    // A handset's phones share one process and its bytecode. None lives long enough to repay optimising.
-    '--process-per-site',
+    `--disable-features=${unwanted.join()}`,
+    // A handset keeps its bytecode from phone to phone. None lives long enough to repay optimising.
     '--js-flags=--no-flush-bytecode --no-turbofan --min-semi-space-size=32 --max-semi-space-size=64',
   ],
 });

@@ -13,54 +13,49 @@ import {
 import { expect, test } from '../support/fixtures';
 import { openTab } from '../support/phone';
 
-test('typing shows, and a message is read only while its chat is open', async ({
-  world,
-  openPhone,
-}) => {
+test('two people chat, fall out and make up', async ({ world, openPhone }) => {
   const asked = await robinAsksMaya(world);
   const [maya, robin] = await Promise.all([openPhone('maya'), openPhone(asked.robin)]);
-  await openChat(robin, 'Maya Rao');
-  await expect(bubble(robin, `sent: ${question}`)).toBeVisible();
-  await openChat(maya, 'Robin Ellis');
-  await expect(bubble(robin, `read: ${question}`)).toBeVisible();
 
-  await composer(maya).fill('It is');
-  await expect(robin.getByLabel('Maya Rao is typing')).toBeVisible();
-  await button(maya, 'Send').click();
-  await expect(bubble(robin, /^Maya Rao, .*: It is$/)).toBeVisible();
-  await expect(robin.getByLabel('Maya Rao is typing')).toBeHidden();
+  await test.step('typing shows, and a message is read only while its chat is open', async () => {
+    await openChat(robin, 'Maya Rao');
+    await expect(bubble(robin, `sent: ${question}`)).toBeVisible();
+    await openChat(maya, 'Robin Ellis');
+    await expect(bubble(robin, `read: ${question}`)).toBeVisible();
 
-  await button(maya, 'Back').click();
-  await write(robin, 'Anything else?');
-  await expect(row(maya, 'Robin Ellis')).toHaveAccessibleName(/1 unread/);
-  await expect(bubble(robin, 'sent: Anything else?')).toBeVisible();
-});
+    await composer(maya).fill('It is');
+    await expect(robin.getByLabel('Maya Rao is typing')).toBeVisible();
+    await button(maya, 'Send').click();
+    await expect(bubble(robin, /^Maya Rao, .*: It is$/)).toBeVisible();
+    await expect(robin.getByLabel('Maya Rao is typing')).toBeHidden();
 
-test('a block replaces the composer, and a refused message can be retried or deleted', async ({
-  world,
-  openPhone,
-}) => {
-  const asked = await robinAsksMaya(world);
-  const [maya, robin] = await Promise.all([openPhone('maya'), openPhone(asked.robin)]);
-  await Promise.all([openChat(robin, 'Maya Rao'), openChat(maya, 'Robin Ellis')]);
-  await button(maya, 'About Robin Ellis').click();
-  await button(maya, 'Block').click();
-  await maya.getByLabel('Block Robin Ellis?').getByRole('button', { name: 'Block' }).click();
-  await expect(maya.getByText('You blocked Robin Ellis')).toBeVisible();
-  await expect(composer(maya)).toBeHidden();
+    await button(maya, 'Back').click();
+    await write(robin, 'Anything else?');
+    await expect(row(maya, 'Robin Ellis')).toHaveAccessibleName(/1 unread/);
+    await expect(bubble(robin, 'sent: Anything else?')).toBeVisible();
+  });
 
-  await write(robin, 'Hello?');
-  await write(robin, 'Are you there?');
-  await expect(robin.getByText('Not sent. You can’t reach this person.')).toHaveCount(2);
-  await bubble(robin, 'not sent: Hello?')
-    .locator('..')
-    .getByRole('button', { name: 'Delete' })
-    .click();
-  await button(maya, 'Unblock').click();
-  await expect(composer(maya)).toBeVisible();
-  await button(robin, 'Try again').click();
-  await expect(bubble(maya, ': Are you there?')).toBeVisible();
-  await expect(bubble(maya, ': Hello?')).toBeHidden();
+  await test.step('a block replaces the composer, and a refused message can be retried or deleted', async () => {
+    await openChat(maya, 'Robin Ellis');
+    await button(maya, 'About Robin Ellis').click();
+    await button(maya, 'Block').click();
+    await maya.getByLabel('Block Robin Ellis?').getByRole('button', { name: 'Block' }).click();
+    await expect(maya.getByText('You blocked Robin Ellis')).toBeVisible();
+    await expect(composer(maya)).toBeHidden();
+
+    await write(robin, 'Hello?');
+    await write(robin, 'Are you there?');
+    await expect(robin.getByText('Not sent. You can’t reach this person.')).toHaveCount(2);
+    await bubble(robin, 'not sent: Hello?')
+      .locator('..')
+      .getByRole('button', { name: 'Delete' })
+      .click();
+    await button(maya, 'Unblock').click();
+    await expect(composer(maya)).toBeVisible();
+    await button(robin, 'Try again').click();
+    await expect(bubble(maya, ': Are you there?')).toBeVisible();
+    await expect(bubble(maya, ': Hello?')).toBeHidden();
+  });
 });
 
 test('messages written offline survive a reload, and go once and in order', async ({
@@ -94,19 +89,38 @@ test('messages written offline survive a reload, and go once and in order', asyn
   ]);
 });
 
-test('reconnecting catches up on messages and deletions', async ({ world, openPhone }) => {
+test('a chat loses nothing to a dropped connection or a restart', async ({ world, openPhone }) => {
   const { robin, thread } = await robinAsksMaya(world);
   const { id } = await robin.send(thread, 'Wrong chat');
   const maya = await openPhone('maya');
-  await openChat(maya, 'Robin Ellis');
-  await expect(bubble(maya, ': Wrong chat')).toBeVisible();
 
-  await maya.goOffline();
-  await robin.call('deleteMessage', { params: { id } });
-  await robin.send(thread, 'Sorry about that');
-  await maya.goOnline();
-  await expect(bubble(maya, ': Sorry about that')).toBeVisible();
-  await expect(bubble(maya, ': Wrong chat')).toBeHidden();
+  await test.step('reconnecting catches up on messages and deletions', async () => {
+    await openChat(maya, 'Robin Ellis');
+    await expect(bubble(maya, ': Wrong chat')).toBeVisible();
+
+    await maya.goOffline();
+    await robin.call('deleteMessage', { params: { id } });
+    await robin.send(thread, 'Sorry about that');
+    await maya.goOnline();
+    await expect(bubble(maya, ': Sorry about that')).toBeVisible();
+    await expect(bubble(maya, ': Wrong chat')).toBeHidden();
+  });
+
+  await test.step('a draft is kept, and one over the limit says so and is not cut', async () => {
+    await button(maya, 'Back').click();
+    const draft = 'a'.repeat(limits.messageLength + 2);
+    await openChat(maya, 'Omar Haddad');
+    await composer(maya).fill(draft);
+    await expect(maya.getByText('2 characters over the limit of 4,000')).toBeVisible();
+    await expect(button(maya, 'Send')).toBeDisabled();
+
+    await button(maya, 'Back').click();
+    await maya.reload();
+    await openTab(maya, 'Messages');
+    await expect(row(maya, 'Omar Haddad')).toContainText('Draft');
+    await openChat(maya, 'Omar Haddad');
+    await expect(composer(maya)).toHaveValue(draft);
+  });
 });
 
 test('a slow answer undoes no event that overtook it', async ({ world, openPhone }) => {
@@ -155,20 +169,4 @@ test('older history loads above without moving what is on screen', async ({ worl
   )();
   await expect(bubble(maya, ': Line 20.')).toBeVisible();
   await expect.poll(top).toBeCloseTo(before, -1);
-});
-
-test('a draft is kept, and one over the limit says so and is not cut', async ({ openPhone }) => {
-  const maya = await openPhone('maya');
-  const draft = 'a'.repeat(limits.messageLength + 2);
-  await openChat(maya, 'Omar Haddad');
-  await composer(maya).fill(draft);
-  await expect(maya.getByText('2 characters over the limit of 4,000')).toBeVisible();
-  await expect(button(maya, 'Send')).toBeDisabled();
-
-  await button(maya, 'Back').click();
-  await maya.reload();
-  await openTab(maya, 'Messages');
-  await expect(row(maya, 'Omar Haddad')).toContainText('Draft');
-  await openChat(maya, 'Omar Haddad');
-  await expect(composer(maya)).toHaveValue(draft);
 });

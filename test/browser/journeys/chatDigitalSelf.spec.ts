@@ -57,47 +57,42 @@ test('acceptance check 7: a paused Digital Self does not reply, even once resume
   expect((await robin.messages(thread)).map(({ byAgent }) => byAgent)).toEqual([false, false]);
 });
 
-test('a takeover lasts through messages and a reload, until the thread is handed back', async ({
-  world,
-  openPhone,
-}) => {
+test('an owner takes a thread over', async ({ world, openPhone }) => {
   const { robin, thread } = await robinAsksMaya(world);
   const maya = await openPhone('maya');
   await openChat(maya, 'Robin Ellis');
-  await button(maya, 'Take over').click();
-  await expect(maya.getByText('You’ve taken over')).toBeVisible();
-  await expect(countdown(maya)).toBeHidden();
 
-  await write(maya, 'It’s me now');
-  await expect(bubble(maya, 'sent: It’s me now')).toBeVisible();
-  await robin.send(thread, 'Oh, hello!');
-  await world.skip(timings.replyWaitMs);
-  await maya.reload();
-  await openTab(maya, 'Messages');
-  await expect(row(maya, 'Robin Ellis')).toContainText(/Taken over.*Oh, hello!/);
+  await test.step('offline, Take over says that the Digital Self is still running', async () => {
+    await maya.goOffline();
+    await button(maya, 'Take over').click();
+    await expect(
+      maya.getByRole('alert').getByText('your Digital Self is still running'),
+    ).toBeVisible();
+    await expect(countdown(maya)).toBeVisible();
+    await expect(button(maya, 'Hand back')).toBeHidden();
+  });
 
-  await openChat(maya, 'Robin Ellis');
-  await button(maya, 'Hand back').click();
-  await expect(maya.getByText('You’ve taken over')).toBeHidden();
-  await robin.send(thread, question);
-  await expect(countdown(maya)).toBeVisible();
-  await expect(bubble(maya, /^Your Digital Self, /)).toBeHidden();
-});
+  await test.step('a takeover lasts through messages and a reload, until the thread is handed back', async () => {
+    await maya.goOnline();
+    await button(maya, 'Take over').click();
+    await expect(maya.getByText('You’ve taken over')).toBeVisible();
+    await expect(countdown(maya)).toBeHidden();
 
-test('offline, Take over says that the Digital Self is still running', async ({
-  world,
-  openPhone,
-}) => {
-  await robinAsksMaya(world);
-  const maya = await openPhone('maya');
-  await openChat(maya, 'Robin Ellis');
-  await maya.goOffline();
-  await button(maya, 'Take over').click();
-  await expect(
-    maya.getByRole('alert').getByText('your Digital Self is still running'),
-  ).toBeVisible();
-  await expect(countdown(maya)).toBeVisible();
-  await expect(button(maya, 'Hand back')).toBeHidden();
+    await write(maya, 'It’s me now');
+    await expect(bubble(maya, 'sent: It’s me now')).toBeVisible();
+    await robin.send(thread, 'Oh, hello!');
+    await world.skip(timings.replyWaitMs);
+    await maya.reload();
+    await openTab(maya, 'Messages');
+    await expect(row(maya, 'Robin Ellis')).toContainText(/Taken over.*Oh, hello!/);
+
+    await openChat(maya, 'Robin Ellis');
+    await button(maya, 'Hand back').click();
+    await expect(maya.getByText('You’ve taken over')).toBeHidden();
+    await robin.send(thread, question);
+    await expect(countdown(maya)).toBeVisible();
+    await expect(bubble(maya, /^Your Digital Self, /)).toBeHidden();
+  });
 });
 
 test('Reply now answers at once, and deleting the reply removes it for both', async ({

@@ -8,8 +8,6 @@ import { birthDateAtAge, newAddress, onboarding, portrait } from '../support/onb
 const newUserRows = (world: World) =>
   world.site.ctx.db.rows(sql`SELECT * FROM users WHERE address = ${newAddress}`);
 
-test.use({ timezoneId: 'Pacific/Auckland' });
-
 test('acceptance check 1: age 12 is refused, and no user row exists', async ({
   openPhone,
   world,
@@ -32,88 +30,88 @@ test('acceptance check 1: age 12 is refused, and no user row exists', async ({
   expect(await newUserRows(world)).toEqual([]);
 });
 
-test('an adult signs up with a photo and arrives in Agent Setup', async ({ openPhone, world }) => {
+test.describe('far from UTC', () => {
+  test.use({ timezoneId: 'Pacific/Auckland' });
+
+  test('an adult signs up with a photo and arrives in Agent Setup', async ({
+    openPhone,
+    world,
+  }) => {
+    const phone = await openPhone();
+    const app = onboarding(phone, world);
+
+    await app.giveAddress('  Noor@Example.com ');
+    await app.giveCode();
+    await app.giveBirthDate('1996-02-29');
+    await app.giveName(' @Noor_M');
+    await app.choosePhoto(Buffer.from('not a picture'));
+    await expect(app.alert).toHaveText('We couldn’t read that file as a photo.');
+    await app.choosePhoto(await portrait());
+    await expect(phone.locator('img')).not.toHaveJSProperty('naturalWidth', 0);
+    await app.adultToggle.click();
+    await app.button('Continue').click();
+    await app.button('Skip').click();
+
+    await expect(phone.getByRole('tab', { name: 'Messages' })).toBeVisible();
+    await expect
+      .poll(() => newUserRows(world))
+      .toMatchObject([
+        {
+          handle: 'noor_m',
+          displayName: 'Noor Malik',
+          birthDate: '1996-02-29',
+          avatarKey: expect.any(String),
+          isAdultConfirmed: true,
+          language: 'en-GB',
+          timeZone: 'Pacific/Auckland',
+        },
+      ]);
+  });
+});
+
+test('a teenager gets each step wrong at first', async ({ world, openPhone }) => {
   const phone = await openPhone();
   const app = onboarding(phone, world);
 
-  await app.giveAddress('  Noor@Example.com ');
-  await app.giveCode();
-  await app.giveBirthDate('1996-02-29');
-  await app.giveName(' @Noor_M');
-  await app.choosePhoto(Buffer.from('not a picture'));
-  await expect(app.alert).toHaveText('We couldn’t read that file as a photo.');
-  await app.choosePhoto(await portrait());
-  await expect(phone.locator('img')).not.toHaveJSProperty('naturalWidth', 0);
-  await app.adultToggle.click();
-  await app.button('Continue').click();
-  await app.button('Skip').click();
+  await test.step('each refusal stands beside its field, and what was typed stays', async () => {
+    async function expectRefusal(label: string, typed: string, reason: string) {
+      await expect(app.alert).toContainText(reason);
+      await expect(app.field(label)).toHaveValue(typed);
+    }
 
-  await expect(phone.getByRole('tab', { name: 'Messages' })).toBeVisible();
-  await expect
-    .poll(() => newUserRows(world))
-    .toMatchObject([
-      {
-        handle: 'noor_m',
-        displayName: 'Noor Malik',
-        birthDate: '1996-02-29',
-        avatarKey: expect.any(String),
-        isAdultConfirmed: true,
-        language: 'en-GB',
-        timeZone: 'Pacific/Auckland',
-      },
-    ]);
-});
+    await app.giveAddress('noor@');
+    await expectRefusal('Email or phone', 'noor@', 'Enter an email address');
+    await app.giveAddress(newAddress);
 
-test('a 15-year-old gets no adult toggle, and a denied camera is explained', async ({
-  openPhone,
-  world,
-}) => {
-  const phone = await openPhone();
-  const app = onboarding(phone, world);
-  await app.startAtAge(15);
-  await app.giveName();
-  await expect(app.heading('Add a photo')).toBeVisible();
-  await expect(app.adultToggle).toBeHidden();
+    await expectRefusal('Sign-in code', await app.giveWrongCode(), 'That code isn’t right');
+    await app.giveCode();
 
-  await phone.deny('camera');
-  await app.button('Take photo').click();
-  await expect(app.button('Open settings')).toBeVisible();
-  await app.button('Not now').click();
-  await expect(app.button('Take photo')).toBeDisabled();
-  await expect(app.button('Choose photo')).toBeEnabled();
+    await app.giveBirthDate('1796-05-04');
+    await app.giveName('Maya');
+    await expectRefusal('Date of birth', '1796-05-04', 'Enter your real date of birth');
+    await app.giveBirthDate(birthDateAtAge(15));
 
-  await phone.allow('camera');
-  await app.button('Settings').click();
-  await expect(app.button('Take photo')).toBeEnabled();
-});
+    await app.button('Create account').click();
+    await expectRefusal('Handle', 'Maya', 'Someone already has that handle');
+    await expect(app.field('Handle')).toHaveAttribute('aria-invalid', 'true');
+    await app.giveName();
+    await expect(app.heading('Add a photo')).toBeVisible();
+  });
 
-test('each refusal stands beside its field, and what was typed stays', async ({
-  openPhone,
-  world,
-}) => {
-  const app = onboarding(await openPhone(), world);
-  async function expectRefusal(label: string, typed: string, reason: string) {
-    await expect(app.alert).toContainText(reason);
-    await expect(app.field(label)).toHaveValue(typed);
-  }
+  await test.step('a 15-year-old gets no adult toggle, and a denied camera is explained', async () => {
+    await expect(app.adultToggle).toBeHidden();
 
-  await app.giveAddress('noor@');
-  await expectRefusal('Email or phone', 'noor@', 'Enter an email address');
-  await app.giveAddress(newAddress);
+    await phone.deny('camera');
+    await app.button('Take photo').click();
+    await expect(app.button('Open settings')).toBeVisible();
+    await app.button('Not now').click();
+    await expect(app.button('Take photo')).toBeDisabled();
+    await expect(app.button('Choose photo')).toBeEnabled();
 
-  await expectRefusal('Sign-in code', await app.giveWrongCode(), 'That code isn’t right');
-  await app.giveCode();
-
-  await app.giveBirthDate('1796-05-04');
-  await app.giveName('Maya');
-  await expectRefusal('Date of birth', '1796-05-04', 'Enter your real date of birth');
-  await app.giveBirthDate(birthDateAtAge(30));
-
-  await app.button('Create account').click();
-  await expectRefusal('Handle', 'Maya', 'Someone already has that handle');
-  await expect(app.field('Handle')).toHaveAttribute('aria-invalid', 'true');
-  await app.giveName();
-  await expect(app.heading('Add a photo')).toBeVisible();
+    await phone.allow('camera');
+    await app.button('Settings').click();
+    await expect(app.button('Take photo')).toBeEnabled();
+  });
 });
 
 test('a code or a sign-up token that runs out costs only a new code', async ({

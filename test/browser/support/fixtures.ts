@@ -1,13 +1,7 @@
-import {
-  test as base,
-  expect,
-  type BrowserContext,
-  type BrowserContextOptions,
-  type Page,
-} from '@playwright/test';
+import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
 import { createTestDatabase } from '../../support/database';
 import { watchConsole } from './console';
-import { Handset, newProfile } from './handsets';
+import { Handset, newPage } from './handsets';
 import { launchApp, pageStorage, phoneStorage, type Phone, type TabName } from './phone';
 import { addSafeArea } from './shoot';
 import { serveSite } from './site';
@@ -19,7 +13,7 @@ export { expect, type Phone, type World };
 interface Fixtures {
   world: World;
   /** Anything wrong in this page's console fails the test. */
-  watchedPage(context: BrowserContext): Promise<Page>;
+  watch(page: Page): void;
   /** A page in a new browser profile. */
   openPage(options?: BrowserContextOptions): Promise<Page>;
   /** The app, signed in as a seeded handle or as `await world.signUp()`, or else signed out. */
@@ -41,43 +35,40 @@ export const test = base.extend<Fixtures, { spareHandsets: Handset[] }>({
     }
   },
 
-  async watchedPage({ world }, use) {
+  async watch({ world }, use) {
     const watches: (() => string[])[] = [];
-    await use((context) => {
-      watches.push(watchConsole(context, world.site.url));
-      return context.newPage();
-    });
+    await use((page) => watches.push(watchConsole(page.context(), world.site.url)));
     const problems = watches.flatMap((stop) => stop());
     expect(problems, 'errors and warnings in the console').toEqual([]);
   },
 
-  async openPage({ browser, watchedPage, world }, use) {
-    const contexts: BrowserContext[] = [];
+  async openPage({ browser, watch, world }, use) {
+    const pages: Page[] = [];
     await use(async (options) => {
       const usual = { baseURL: world.site.pageUrl, storageState: pageStorage(world) };
-      const context = await newProfile(browser, { ...usual, ...options });
-      contexts.push(context);
-      return watchedPage(context);
+      const page = await newPage(browser, { ...usual, ...options });
+      pages.push(page);
+      watch(page);
+      return page;
     });
-    await Promise.all(contexts.map((context) => context.close()));
+    await Promise.all(pages.map((page) => page.close()));
   },
 
-  async openPhone({ browser, spareHandsets, timezoneId, watchedPage, world }, use, { project }) {
+  async openPhone({ browser, spareHandsets, timezoneId, watch, world }, use, { project }) {
     // A profile keeps the time zone that it was made with.
-    const spares = timezoneId ? [] : spareHandsets;
+    const spares = timezoneId ? undefined : spareHandsets;
     const inUse: Handset[] = [];
     await use(async (who, tab = 'Messages') => {
-      const handset = spares.pop() ?? (await Handset.create(browser, world.site.pageUrl));
+      const handset = spares?.pop() ?? (await Handset.create(browser, world.site.pageUrl));
       inUse.push(handset);
+      watch(handset.page);
       await handset.restore(await phoneStorage(world, who, who && tab));
-      const page = await watchedPage(handset.context);
-      if (project.name === 'screens') await addSafeArea(page);
-      return launchApp(page);
+      if (project.name === 'screens') await addSafeArea(handset.page);
+      return launchApp(handset.page);
     });
     for (const handset of inUse) {
-      await handset.quitApp();
-      if (!timezoneId && (await handset.hasTrueClock())) spares.push(handset);
-      else await handset.context.close();
+      if (spares && (await handset.reset())) spares.push(handset);
+      else await handset.page.close();
     }
   },
 });

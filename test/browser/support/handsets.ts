@@ -1,4 +1,4 @@
-import type { Browser, BrowserContext, BrowserContextOptions, Page } from '@playwright/test';
+import type { Browser, BrowserContextOptions, Page } from '@playwright/test';
 import type { PageStorage } from './phone';
 
 /**
@@ -14,29 +14,28 @@ function skipDevToolsRecords(): void {
   });
 }
 
-export async function newProfile(browser: Browser, options: BrowserContextOptions) {
-  const context = await browser.newContext(options);
-  await context.addInitScript(skipDevToolsRecords);
-  return context;
+/** In a browser profile of its own, which closes with it. */
+export async function newPage(browser: Browser, options: BrowserContextOptions): Promise<Page> {
+  const page = await browser.newPage(options);
+  await page.addInitScript(skipDevToolsRecords);
+  return page;
 }
 
-/** A browser profile that is wiped for each phone. Its blank page keeps the compiled app alive. */
+/** A page that is wiped and used for one phone after another, so the app is compiled only once. */
 export class Handset {
   private constructor(
-    readonly context: BrowserContext,
-    private readonly blank: Page,
+    readonly page: Page,
+    private readonly screen = page.viewportSize(),
   ) {}
 
   static async create(browser: Browser, baseURL: string): Promise<Handset> {
-    const context = await newProfile(browser, { baseURL });
-    const blank = await context.newPage();
-    await blank.goto('/blank');
-    return new Handset(context, blank);
+    const page = await newPage(browser, { baseURL });
+    await page.goto('/blank');
+    return new Handset(page);
   }
 
   async restore({ origins }: PageStorage): Promise<void> {
-    await this.context.clearPermissions();
-    await this.blank.evaluate(
+    await this.page.evaluate(
       async (entries) => {
         for (const name of await caches.keys()) await caches.delete(name);
         localStorage.clear();
@@ -46,13 +45,15 @@ export class Handset {
     );
   }
 
-  async quitApp(): Promise<void> {
-    const pages = this.context.pages().filter((page) => page !== this.blank);
-    await Promise.all(pages.map((page) => page.close()));
-  }
-
-  /** Playwright cannot take back a clock that a test has set. */
-  hasTrueClock(): Promise<boolean> {
-    return this.blank.evaluate(() => String(Date).includes('[native code]'));
+  /** Quits the app, and undoes what the test did to the page. False if that cannot be undone. */
+  async reset(): Promise<boolean> {
+    const { page, screen } = this;
+    await page.goto('/blank');
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
+    page.removeAllListeners('dialog');
+    await page.context().clearPermissions();
+    if (screen) await page.setViewportSize(screen);
+    const hasTrueClock = () => String(Date).includes('[native code]');
+    return page.evaluate(hasTrueClock);
   }
 }
