@@ -25,7 +25,7 @@ export function DatePicker(props: DatePickerProps): ReactElement {
         ...pickerOptions(value ?? today, props),
         mode: 'date',
         startOnYearSelection: !value && !props.earliest,
-        onValueChange: (_event, instant) => onChange(toCalendarDate(instant)),
+        onValueChange: (_event, instant) => onChange(toCalendarDate(instant, props)),
       });
     } else {
       setSheetOpen(true);

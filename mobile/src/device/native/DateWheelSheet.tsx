@@ -6,7 +6,7 @@ import { Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
 import { useTheme } from '../../theme/useTheme';
 import type { DatePickerProps } from '../views';
-import { pickerOptions, toCalendarDate } from './pickerDates';
+import { pickerOptions, toCalendarDate, within } from './pickerDates';
 
 interface Props extends DatePickerProps {
   onClose(): void;
@@ -23,7 +23,7 @@ export function DateWheelSheet({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const { colors, scheme } = useTheme();
-  const [draft, setDraft] = useState(value ?? today);
+  const [draft, setDraft] = useState(within(range, value ?? today));
 
   function confirm(): void {
     onChange(draft);
@@ -43,7 +43,7 @@ export function DateWheelSheet({
         display="spinner"
         themeVariant={scheme}
         textColor={colors.text}
-        onValueChange={(_event, instant) => setDraft(toCalendarDate(instant))}
+        onValueChange={(_event, instant) => setDraft(toCalendarDate(instant, range))}
         style={styles.wheels}
       />
     </Sheet>

@@ -22,7 +22,9 @@ export const keptFiles: KeptFiles = {
     return Object.fromEntries(names.map((name) => [name, toUri(pathOf(name))]));
   },
 
-  async remove(name) {
-    if (await fs.exists(pathOf(name))) await fs.unlink(pathOf(name));
-  },
+  // Android fails on a file that is not there, as when two sweeps remove the same one.
+  remove: (name) =>
+    fs.unlink(pathOf(name)).catch(async (error: unknown) => {
+      if (await fs.exists(pathOf(name))) throw error;
+    }),
 };

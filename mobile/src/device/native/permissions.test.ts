@@ -20,6 +20,7 @@ vi.mock('react-native-permissions', () => ({
 
 beforeEach(() => {
   vi.resetAllMocks();
+  vi.mocked(checkMultiple).mockResolvedValue({ any: 'denied' });
   phone.system = 'ios';
 });
 
@@ -54,4 +55,11 @@ it('makes do with an approximate location on Android', async () => {
   vi.mocked(requestMultiple).mockResolvedValue({ fine: 'blocked', coarse: 'granted' });
   expect(await permissions.request('location')).toBe(true);
   expect(requestMultiple).toHaveBeenCalledWith(['fine', 'coarse']);
+});
+
+it('does not ask again once it has an approximate location', async () => {
+  phone.system = 'android';
+  vi.mocked(checkMultiple).mockResolvedValue({ fine: 'denied', coarse: 'granted' });
+  expect(await permissions.request('location')).toBe(true);
+  expect(requestMultiple).not.toHaveBeenCalled();
 });

@@ -33,7 +33,9 @@ async function isAllowed(
 }
 
 export const permissions: Permissions = {
-  request: (permission) => isAllowed(permission, requestMultiple),
+  // The library asks for whatever is still missing: after an approximate location, the precise one.
+  request: async (permission) =>
+    (await permissions.isGranted(permission)) || isAllowed(permission, requestMultiple),
   isGranted: (permission) => isAllowed(permission, checkMultiple),
   openSettings: () => openSettings('application'),
 };

@@ -26,16 +26,26 @@ describe.each([
     const keepsTheDay = fc.property(dates, (date) => {
       const { value, timeZoneName } = pickerOptions(date, { latest: '2030-12-31' });
       expect(value.toLocaleDateString('sv', { timeZone: timeZoneName })).toBe(date);
-      expect(toCalendarDate(value)).toBe(date);
+      expect(toCalendarDate(value, {})).toBe(date);
     });
     fc.assert(keepsTheDay, { seed: 29, examples });
   });
 
   it.each(['00:00', '23:59'])('reads the day from a picker that answers at %s', (time) => {
-    expect(toCalendarDate(new Date(`2008-02-29T${time}Z`))).toBe('2008-02-29');
+    expect(toCalendarDate(new Date(`2008-02-29T${time}Z`), {})).toBe('2008-02-29');
   });
 
   it('spells out 29 February', () => {
     expect(spellOutDate('2008-02-29', 'en-GB')).toBe('29 February 2008');
   });
+});
+
+it.each([
+  ['2030-06-11', '2030-06-12'],
+  ['2030-06-15', '2030-06-15'],
+  ['2030-06-21', '2030-06-20'],
+])('for %s, opens on and answers with the nearest day in its range', (date, nearest) => {
+  const range = { earliest: '2030-06-12', latest: '2030-06-20' };
+  expect(pickerOptions(date, range).value.toISOString()).toContain(nearest);
+  expect(toCalendarDate(new Date(date), range)).toBe(nearest);
 });

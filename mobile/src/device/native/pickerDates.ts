@@ -6,12 +6,26 @@ import type { DatePickerProps } from '../views';
  */
 const pickerTimeZone = 'UTC';
 
+type Range = Pick<DatePickerProps, 'earliest' | 'latest'>;
+
+function boundsOf({ earliest = '1900-01-01', latest = '2099-12-31' }: Range): Required<Range> {
+  return { earliest, latest };
+}
+
 function toPickerInstant(date: string): Date {
   return new Date(`${date}T12:00:00Z`);
 }
 
-export function toCalendarDate(instant: Date): string {
-  return instant.toISOString().slice(0, 'YYYY-MM-DD'.length);
+/** The nearest date in the range. iOS turns its wheels to that one, and reports no change. */
+export function within(range: Range, date: string): string {
+  const { earliest, latest } = boundsOf(range);
+  if (date < earliest) return earliest;
+  return date > latest ? latest : date;
+}
+
+/** Android reads the bounds in the phone's own zone, so it may offer a day beyond them. */
+export function toCalendarDate(instant: Date, range: Range): string {
+  return within(range, instant.toISOString().slice(0, 'YYYY-MM-DD'.length));
 }
 
 export function spellOutDate(date: string, language: string): string {
@@ -30,12 +44,10 @@ interface PickerOptions {
   timeZoneName: string;
 }
 
-export function pickerOptions(
-  date: string,
-  { earliest = '1900-01-01', latest = '2099-12-31' }: Pick<DatePickerProps, 'earliest' | 'latest'>,
-): PickerOptions {
+export function pickerOptions(date: string, range: Range): PickerOptions {
+  const { earliest, latest } = boundsOf(range);
   return {
-    value: toPickerInstant(date),
+    value: toPickerInstant(within(range, date)),
     minimumDate: toPickerInstant(earliest),
     maximumDate: toPickerInstant(latest),
     timeZoneName: pickerTimeZone,
