@@ -5,6 +5,7 @@ import { expect, onTestFinished, test, vi } from 'vitest';
 import { promptOf } from '../../support/scriptedModel';
 import { useServer } from '../../support/server';
 import { newThread, theWait, threadBetween, type Thread } from '../../support/thread';
+import { newChat } from '../hub/steps';
 
 const app = useServer();
 
@@ -99,4 +100,31 @@ test('a reply that cannot be stored fails none that came due with it', async () 
   app.model.answer();
   await app.advance(theWait);
   expect(await replyCounts(threads)).toEqual([1, 1, 1]);
+});
+
+test('paid replies that start over are each told, and earned or refunded, once', async () => {
+  const chats = await Promise.all([newChat(app), newChat(app), newChat(app)]);
+  app.model.hang();
+  app.model.answer((request) => (promptOf(request).includes('Q2') ? { reply: '' } : {}));
+  const asked = chats.map(({ ask }, number) => ask({ body: `Where is order Q${number}?` }));
+  await expect.poll(() => app.model.hanging.size).toBe(3);
+
+  // Wallets are locked last, so the shared transaction fails with its replies already written.
+  await app.ctx.db.transaction(async (tx) => {
+    await tx.run(sql`SELECT FROM wallets WHERE user_id = ${chats[1].owner.id} FOR UPDATE`);
+    app.model.release();
+    await expect(asked[2]).rejects.toMatchObject({ code: 'model_unavailable' });
+    await asked[0];
+  });
+  await asked[1];
+
+  const outcomes = chats.map(async ({ visitor, money }) => ({
+    told: (await visitor.events('message:new')).filter(({ byAgent }) => byAgent).length,
+    money: await money(),
+  }));
+  expect(await Promise.all(outcomes)).toEqual([
+    { told: 1, money: [45, 3] },
+    { told: 1, money: [45, 3] },
+    { told: 0, money: [50, 0] },
+  ]);
 });
