@@ -1,3 +1,4 @@
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Play from 'lucide-react-native/icons/play';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import X from 'lucide-react-native/icons/x';
@@ -45,7 +46,9 @@ export function AttachmentTile({ attachment, name }: Props): ReactElement {
             tone="accent"
             size={sizes.icon.xl}
             value={progress}
-          />
+          >
+            <Icon icon={ArrowUp} size="sm" />
+          </ProgressRing>
         </View>
       )}
       {failure && (

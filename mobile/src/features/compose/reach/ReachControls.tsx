@@ -21,6 +21,8 @@ export function ReachControls({ value, onChange }: Props): ReactElement {
       <AudienceRow value={value} onChange={onChange} />
       {isAdult && (
         <ToggleCard
+          compact
+          tone="accent"
           icon={ShieldAlert}
           title={t('compose.ageRestricted')}
           subtitle={t('compose.ageRestrictedHint')}

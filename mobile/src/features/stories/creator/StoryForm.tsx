@@ -80,6 +80,8 @@ export function StoryForm({
             onChange={(reach) => onChange({ ...details, reach })}
           />
           <ToggleCard
+            compact
+            tone="accent"
             icon={Sparkles}
             title={t('stories.menu.keep')}
             subtitle={t('stories.menu.keepHint')}
