@@ -1,5 +1,6 @@
 import { limits } from '@meanwhile/contract';
-import { useState } from 'react';
+import { useRef, useState, type Ref } from 'react';
+import type { TextInput } from 'react-native';
 import { useDebounce } from 'use-debounce';
 
 const PAUSE_MS = 250;
@@ -7,11 +8,25 @@ const PAUSE_MS = 250;
 interface Search {
   /** Follows the field once typing pauses. */
   query: string;
-  field: { value: string; maxLength: number; onChangeText(text: string): void };
+  field: {
+    ref: Ref<TextInput>;
+    value: string;
+    maxLength: number;
+    onChangeText(text: string): void;
+  };
+  /** Empties the field and puts the cursor in it. */
+  restart(): void;
 }
 
 export function useSearch(): Search {
+  const ref = useRef<TextInput>(null);
   const [value, onChangeText] = useState('');
   const [query] = useDebounce(value.trim(), PAUSE_MS);
-  return { query, field: { value, onChangeText, maxLength: limits.searchLength } };
+
+  function restart(): void {
+    onChangeText('');
+    ref.current?.focus();
+  }
+
+  return { query, restart, field: { ref, value, onChangeText, maxLength: limits.searchLength } };
 }
