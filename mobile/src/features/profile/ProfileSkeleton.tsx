@@ -1,28 +1,36 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../components/Card';
+import { StyleSheet } from 'react-native';
 import { Row } from '../../components/Row';
 import { Skeleton } from '../../components/Skeleton';
 import { Stack } from '../../components/Stack';
-import { sizes } from '../../theme/tokens';
+import { sizes, typography } from '../../theme/tokens';
+import { ProfileFrame } from './ProfileFrame';
 
 export function ProfileSkeleton(): ReactElement {
   const { t } = useTranslation();
   return (
     <Stack role="progressbar" aria-label={t('common.loading')} gap="md" gutter>
-      <Card gap="lg">
-        <Skeleton height={sizes.cover} radius="row" />
-        <Row gap="lg">
-          <Skeleton width={sizes.avatar.xl} height={sizes.avatar.xl} />
-          <Stack grow gap="md">
-            <Skeleton width="70%" />
-            <Skeleton width="40%" />
-          </Stack>
-        </Row>
+      <ProfileFrame
+        cover={<Skeleton height={sizes.cover} style={styles.cover} />}
+        avatar={<Skeleton width={sizes.avatar.xl} height={sizes.avatar.xl} />}
+      >
+        <Stack gap="sm">
+          <Skeleton width="50%" height={typography.heading.lineHeight} />
+          <Skeleton width="30%" />
+        </Stack>
+        <Skeleton />
+        <Skeleton width="70%" />
         <Skeleton height={sizes.header} radius="row" />
-        <Skeleton height={sizes.touch} />
-      </Card>
+        <Row gap="sm">
+          <Skeleton height={sizes.touch} style={styles.action} />
+          <Skeleton height={sizes.touch} style={styles.action} />
+        </Row>
+      </ProfileFrame>
       <Skeleton height={sizes.conversationRow} radius="card" />
+      <Skeleton height={sizes.touch} />
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ cover: { borderRadius: 0 }, action: { flex: 1 } });

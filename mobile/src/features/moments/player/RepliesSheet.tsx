@@ -9,11 +9,11 @@ import { useAppDispatch } from '../../../app/hooks';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { ErrorState } from '../../../components/ErrorState';
-import { RowsSkeleton } from '../../../components/RowsSkeleton';
 import { Sheet } from '../../../components/Sheet';
 import { spacing } from '../../../theme/tokens';
 import { useEntries } from '../../posts/list/useEntries';
 import { postsApi } from '../../posts/postsApi';
+import { RepliesSkeleton } from '../../posts/replies/RepliesSkeleton';
 import { ReplyComposer } from '../../posts/replies/ReplyComposer';
 import { ReplyThread } from '../../posts/replies/ReplyThread';
 import { changeReply } from '../../posts/replies/useReplyDraft';
@@ -48,7 +48,7 @@ export function RepliesSheet({ postId, onClose }: Props): ReactElement {
   function whileEmpty(): ReactElement {
     const { currentData, error, isFetching, refetch } = query;
     if (currentData) return <EmptyState icon={MessageCircle} message={t('posts.replies.empty')} />;
-    if (!error) return <RowsSkeleton rows={2} gutter={false} />;
+    if (!error) return <RepliesSkeleton gutter={false} />;
     return <ErrorState reason={reasonFor(error)} retrying={isFetching} onRetry={refetch} />;
   }
 

@@ -8,7 +8,6 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useAppDispatch } from '../../../app/hooks';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
-import { RowsSkeleton } from '../../../components/RowsSkeleton';
 import { SectionTitle } from '../../../components/SectionTitle';
 import { Stack } from '../../../components/Stack';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
@@ -18,6 +17,7 @@ import { EntryList, type ListHandle } from '../list/EntryList';
 import { useEntries } from '../list/useEntries';
 import { postsApi } from '../postsApi';
 import type { Entry } from '../state/readPosts';
+import { RepliesSkeleton } from './RepliesSkeleton';
 import { ReplyComposer } from './ReplyComposer';
 import { ReplyThread } from './ReplyThread';
 import { changeReply } from './useReplyDraft';
@@ -69,7 +69,7 @@ export function Discussion({ post: { id, replyToId } }: { post: Post }): ReactEl
         query={query}
         entries={entries}
         renderEntry={renderEntry}
-        skeleton={<RowsSkeleton rows={2} />}
+        skeleton={<RepliesSkeleton />}
         empty={
           replies.length ? undefined : (
             <EmptyState icon={MessageCircle} message={t('posts.replies.empty')} />
