@@ -43,6 +43,12 @@ test.each([
   expect(await owner.events('gift:received')).toEqual([gift]);
 });
 
+test('a gift opens no chat with a Digital Self that is closed to chat', async () => {
+  await give(fan, await owner.setAgent({ openToChat: false }));
+  expect((await owner.call('listConversations')).items).toEqual([]);
+  await expectCakes(1);
+});
+
 test('a gift to a Digital Self is one line in its Agent Chat, which asks nothing', async () => {
   const agent = await owner.setAgent({ pricePerMessageCredits: 5 });
   const chatId = async () => (await fan.call('getAgent', on(agent))).conversationId;
