@@ -7,6 +7,7 @@ import {
   type RouteName,
 } from '@meanwhile/contract';
 import { deepStrictEqual } from 'node:assert';
+import { request } from 'undici';
 
 export interface Input {
   params?: Record<string, string>;
@@ -25,10 +26,13 @@ export class Caller {
     public accessToken?: string,
   ) {}
 
+  private get credentials(): Record<string, string> {
+    return this.accessToken ? { authorization: `Bearer ${this.accessToken}` } : {};
+  }
+
   /** For what the contract would not let a caller send. */
   fetch(path: string, init: RequestInit = {}): Promise<Response> {
-    const headers = new Headers(init.headers);
-    if (this.accessToken) headers.set('authorization', `Bearer ${this.accessToken}`);
+    const headers = { ...init.headers, ...this.credentials };
     return fetch(new URL(path, this.url), { ...init, headers });
   }
 
@@ -43,14 +47,17 @@ export class Caller {
     for (const [key, value] of Object.entries(query)) {
       if (value !== undefined && value !== null) search.set(key, String(value));
     }
-    const content =
-      body instanceof FormData
-        ? { body }
-        : { body: JSON.stringify(body), headers: { 'content-type': 'application/json' } };
+    const isForm = body instanceof FormData;
 
-    const response = await this.fetch(`${pathTo(name, params)}?${search}`, { method, ...content });
-    const received = response.status === 204 ? undefined : await response.json();
-    if (!response.ok) throw refused(response.status, received.error);
+    // The tests make tens of thousands of calls, and `fetch` costs as much as answering one.
+    const response = await request(new URL(`${pathTo(name, params)}?${search}`, this.url), {
+      method,
+      body: isForm ? body : JSON.stringify(body),
+      headers: { ...this.credentials, ...(!isForm && { 'content-type': 'application/json' }) },
+    });
+    const text = await response.body.text();
+    const received = response.statusCode === 204 ? undefined : JSON.parse(text);
+    if (response.statusCode >= 300) throw refused(response.statusCode, received.error);
     deepStrictEqual(received, answer?.parse(received));
     return received;
   }
