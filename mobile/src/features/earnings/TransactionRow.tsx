@@ -16,6 +16,7 @@ import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { formatAgo, MINUTE_MS } from '../../i18n/dates';
 import type { Tone } from '../../theme/tones';
+import { useIsNarrow } from '../../theme/useIsNarrow';
 import { describeTransaction } from './describeTransaction';
 
 const looks: Record<TransactionKind | 'reversal', { icon: Glyph; tone?: Tone }> = {
@@ -30,13 +31,17 @@ const looks: Record<TransactionKind | 'reversal', { icon: Glyph; tone?: Tone }> 
 
 export function TransactionRow({ line }: { line: WalletTransaction }): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const when = formatAgo(line.createdAt, useNow(MINUTE_MS));
   const { title, note, amount } = describeTransaction(line, t);
   const isSpending = !line.isReversal && (line.kind === 'gift_sent' || line.kind === 'agent_fee');
   return (
     <Card compact accessible>
-      <Row gap="md">
-        <IconDisc {...looks[line.isReversal ? 'reversal' : line.kind]} />
+      <Row gap={isNarrow ? 'sm' : 'md'}>
+        <IconDisc
+          {...looks[line.isReversal ? 'reversal' : line.kind]}
+          size={isNarrow ? 'sm' : 'md'}
+        />
         <Stack grow gap="xxs">
           <Row gap="sm" align="baseline">
             <Stack grow>

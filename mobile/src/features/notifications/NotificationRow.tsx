@@ -82,7 +82,7 @@ export function NotificationRow({ group, isNew, onPress }: Props): ReactElement 
       aria-label={quote ? t('notifications.quotingLabel', { label, quote }) : label}
       onPress={onPress}
     >
-      <Row gap="md">
+      <Row gap="md" align="flex-start">
         <Faces front={actor} behind={second} />
         <Stack grow gap="xs">
           <Text variant="small" tone="muted" align="left" style={styles.sentence}>
@@ -93,14 +93,16 @@ export function NotificationRow({ group, isNew, onPress }: Props): ReactElement 
               {quote}
             </Text>
           ) : null}
-          <Row gap="sm" wrap>
+          <Row gap="xs" justify="space-between" wrap>
             <Tag {...looks[group.kind]} label={kind} />
-            <Text variant="caption" tone="muted">
-              {time}
-            </Text>
+            <Row gap="sm">
+              <Text variant="caption" tone="muted">
+                {time}
+              </Text>
+              {isNew && <View style={styles.dot} />}
+            </Row>
           </Row>
         </Stack>
-        {isNew && <View style={styles.dot} />}
       </Row>
     </Card>
   );
@@ -112,7 +114,6 @@ const useStyles = makeStyles(({ colors, radius, spacing }) => ({
   dot: {
     width: spacing.sm,
     height: spacing.sm,
-    marginRight: spacing.xs,
     borderRadius: radius.pill,
     backgroundColor: colors.accentText,
   },
