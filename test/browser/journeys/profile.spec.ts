@@ -51,7 +51,7 @@ test('a visitor finds someone, is greeted, follows, talks, and blocks', async ({
     .getByRole('dialog', { name: 'Block Maya Rao?' })
     .getByRole('button', { name: 'Block' })
     .click();
-  await expect(heading(phone, 'Profile not found')).toBeVisible();
+  await expect(heading(phone, 'Profile blocked')).toBeVisible();
   await button(phone, 'Back').click();
   await expect(button(phone, 'About Maya Rao')).toBeVisible();
   await button(phone, 'Unblock').click();

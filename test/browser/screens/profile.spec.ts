@@ -24,8 +24,8 @@ test('profiles', async ({ world, openPhone }) => {
   await shoot(phone, 'profile-menu');
   await sheetRow(phone, 'Block').click();
   await button(phone, 'Block').last().click();
-  await expect(heading(phone, 'Profile not found')).toBeVisible();
-  await shoot(phone, 'profile-not-found');
+  await expect(heading(phone, 'Profile blocked')).toBeVisible();
+  await shoot(phone, 'profile-blocked');
 });
 
 test('a newcomer’s profile, and finding people', async ({ world, openPhone }) => {

@@ -13,7 +13,7 @@ export function MissingProfile({ block }: { block?: Block }): ReactElement {
     <EmptyState
       icon={UserRoundX}
       tone={block?.failure ? 'danger' : 'accent'}
-      title={t('profile.notFoundTitle')}
+      title={t(block ? 'profile.blockedTitle' : 'profile.notFoundTitle')}
       message={block?.failure ?? t(block ? 'profile.blocked' : 'profile.notFound')}
       action={
         block

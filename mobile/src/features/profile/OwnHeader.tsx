@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useIsNarrow } from '../../theme/useIsNarrow';
 import { useMe } from '../session/useMe';
 import { ProfileCard } from './ProfileCard';
 import { StudioCard } from './StudioCard';
@@ -17,6 +18,7 @@ import { useCopyProfileLink } from './useCopyProfileLink';
 export function OwnHeader({ profile }: { profile: FullProfile }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const isNarrow = useIsNarrow();
   const me = useMe();
   const copyLink = useCopyProfileLink(me.id);
   return (
@@ -42,7 +44,7 @@ export function OwnHeader({ profile }: { profile: FullProfile }): ReactElement {
         <Button
           grow
           compact
-          icon={Pencil}
+          icon={isNarrow ? undefined : Pencil}
           label={t('profile.edit.title')}
           onPress={() => navigation.navigate('EditProfile')}
         />
@@ -50,7 +52,7 @@ export function OwnHeader({ profile }: { profile: FullProfile }): ReactElement {
           grow
           compact
           variant="secondary"
-          icon={Bookmark}
+          icon={isNarrow ? undefined : Bookmark}
           label={t('profile.saved')}
           onPress={() => navigation.navigate('Saved')}
         />

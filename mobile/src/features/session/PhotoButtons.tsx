@@ -9,6 +9,7 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { Row } from '../../components/Row';
 import { Stack } from '../../components/Stack';
 import { useDevice } from '../../device/DeviceContext';
+import { useIsNarrow } from '../../theme/useIsNarrow';
 import { PermissionHelp } from '../permissions/PermissionHelp';
 import { usePermission } from '../permissions/usePermission';
 import type { AvatarUpload } from './useAvatarUpload';
@@ -16,6 +17,7 @@ import type { AvatarUpload } from './useAvatarUpload';
 export function PhotoButtons({ upload }: { upload: AvatarUpload }): ReactElement {
   const { t } = useTranslation();
   const { mediaPicker } = useDevice();
+  const isNarrow = useIsNarrow();
   const photos = usePermission('photos');
   const camera = usePermission('camera');
   const { progress, reason } = upload;
@@ -26,7 +28,7 @@ export function PhotoButtons({ upload }: { upload: AvatarUpload }): ReactElement
       <Row gap="sm" wrap>
         <Button
           label={t('onboarding.account.choosePhoto')}
-          icon={ImageIcon}
+          icon={isNarrow ? undefined : ImageIcon}
           variant="secondary"
           compact
           disabled={isUploading || photos.isDenied}
@@ -35,7 +37,7 @@ export function PhotoButtons({ upload }: { upload: AvatarUpload }): ReactElement
         />
         <Button
           label={t('onboarding.account.takePhoto')}
-          icon={Camera}
+          icon={isNarrow ? undefined : Camera}
           variant="secondary"
           compact
           disabled={isUploading || camera.isDenied}

@@ -6,6 +6,7 @@ export const profile = {
   options: 'Profile options',
   notFoundTitle: 'Profile not found',
   notFound: 'This profile doesn’t exist, or isn’t available to you.',
+  blockedTitle: 'Profile blocked',
   blocked: 'You blocked this person, so neither of you can see the other.',
   goBack: 'Go back',
   followsYou: 'Follows you',

@@ -7,6 +7,7 @@ export const profile: Texts['profile'] = {
   options: 'Opciones del perfil',
   notFoundTitle: 'Perfil no encontrado',
   notFound: 'Este perfil no existe o no está disponible para ti.',
+  blockedTitle: 'Perfil bloqueado',
   blocked: 'Bloqueaste a esta persona, así que no pueden verse.',
   goBack: 'Volver',
   followsYou: 'Te sigue',
@@ -63,7 +64,7 @@ export const profile: Texts['profile'] = {
   self: {
     talk: 'Habla con mi Yo Digital',
     talkHint: 'Responde mientras no estoy',
-    studio: 'Enséñale y ajústalo en el Estudio',
+    studio: 'Ajústalo en el Estudio',
   },
   edit: {
     title: 'Editar perfil',
