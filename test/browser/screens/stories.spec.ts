@@ -1,7 +1,10 @@
 import { button } from '../support/chat';
 import { expect, shoot, test } from '../support/fixtures';
 import { openTab } from '../support/phone';
+import { heading } from '../support/profile';
 import { highlights, keepSwitch, rings, shareStory } from '../support/stories';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
 
 test('stories', async ({ openPhone }) => {
   const phone = await openPhone('maya', 'Flow');
@@ -42,4 +45,15 @@ test('stories', async ({ openPhone }) => {
   await shoot(phone, 'story-own');
   await button(phone, 'Story options').click();
   await shoot(phone, 'story-menu');
+});
+
+test('an expired story', async ({ world, openPhone }) => {
+  const { items } = await (await world.person('maya')).call('listStories');
+  const phone = await openPhone('maya', 'Flow');
+  await expect(rings(phone, 'new').first()).toBeVisible();
+  await phone.goOffline();
+  await phone.clock.setSystemTime(Date.now() + DAY_MS);
+  await phone.openLink(`meanwhile://posts/${items.find((story) => !story.isHighlight)?.id}`);
+  await expect(heading(phone, 'This story is gone')).toBeVisible();
+  await shoot(phone, 'story-expired');
 });
