@@ -94,7 +94,7 @@ export function Player({ ref, ids, query, startId, isFeed, onBack }: Props): Rea
             )}
           />
         )}
-        <PlayerHeader onBack={onBack} />
+        <PlayerHeader hasMoments={ids.length > 0} onBack={onBack} />
       </View>
     </OnDark>
   );

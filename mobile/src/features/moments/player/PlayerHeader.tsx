@@ -14,7 +14,12 @@ import { makeStyles } from '../../../theme/makeStyles';
 import { useIsNarrow } from '../../../theme/useIsNarrow';
 import { usePlayerInsets } from './usePlayerInsets';
 
-export function PlayerHeader({ onBack }: { onBack?(): void }): ReactElement {
+interface Props {
+  hasMoments: boolean;
+  onBack?(): void;
+}
+
+export function PlayerHeader({ hasMoments, onBack }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const dispatch = useAppDispatch();
@@ -24,14 +29,16 @@ export function PlayerHeader({ onBack }: { onBack?(): void }): ReactElement {
   const isMuted = useAppSelector(selectAreMomentsMuted);
   const actions = (
     <>
-      <IconButton
-        icon={isMuted ? VolumeX : Volume2}
-        variant="ghost"
-        tone="default"
-        label={t(isMuted ? 'moments.unmute' : 'moments.mute')}
-        onPress={() => dispatch(momentsMuted(!isMuted))}
-        style={styles.mute}
-      />
+      {hasMoments && (
+        <IconButton
+          icon={isMuted ? VolumeX : Volume2}
+          variant="ghost"
+          tone="default"
+          label={t(isMuted ? 'moments.unmute' : 'moments.mute')}
+          onPress={() => dispatch(momentsMuted(!isMuted))}
+          style={styles.mute}
+        />
+      )}
       <IconButton
         icon={Plus}
         variant="primary"
