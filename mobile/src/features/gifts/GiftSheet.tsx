@@ -18,6 +18,7 @@ import { Row } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { spacing } from '../../theme/tokens';
 import { BalancePill } from '../wallet/BalancePill';
 import { TopUpSheet } from '../wallet/TopUpSheet';
 import { GiftChoices } from './GiftChoices';
@@ -84,7 +85,7 @@ function Shop({ target, recipient, onClose }: Omit<Props, 'visible'>): ReactElem
         </>
       }
     >
-      <Row gap="md">
+      <Row gap="md" style={{ paddingBottom: spacing.xs }}>
         <Avatar name={recipient.displayName} url={recipient.avatarUrl} />
         <Stack grow>
           <Text variant="label" numberOfLines={1}>

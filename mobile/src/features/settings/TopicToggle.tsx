@@ -8,12 +8,15 @@ import Reply from 'lucide-react-native/icons/reply';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useReason } from '../../api/useReason';
 import type { Glyph } from '../../components/Icon';
 import { MarkIcon } from '../../components/MarkIcon';
+import { Row } from '../../components/Row';
 import { RowSummary } from '../../components/RowSummary';
 import { Toggle } from '../../components/Toggle';
 import { useToast } from '../../components/useToast';
+import { sizes, spacing } from '../../theme/tokens';
 import { settingsApi } from './settingsApi';
 
 const icons: Record<PushTopic, Glyph> = {
@@ -46,12 +49,18 @@ export function TopicToggle({ topic, isOn }: { topic: PushTopic; isOn: boolean }
       value={isLoading && originalArgs ? originalArgs.isOn : isOn}
       onValueChange={save}
     >
-      <RowSummary
-        icon={icons[topic]}
-        tone={topic === 'needsYou' ? 'self' : 'accent'}
-        title={title}
-        subtitle={t(`settings.notifications.topics.${topic}.hint`)}
-      />
+      <Row grow style={styles.row}>
+        <RowSummary
+          icon={icons[topic]}
+          tone={topic === 'needsYou' ? 'self' : 'accent'}
+          title={title}
+          subtitle={t(`settings.notifications.topics.${topic}.hint`)}
+        />
+      </Row>
     </Toggle>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { minHeight: sizes.sheetRow, paddingVertical: spacing.xs },
+});

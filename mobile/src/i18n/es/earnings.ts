@@ -18,7 +18,7 @@ export const earnings: Texts['earnings'] = {
   payout: {
     progress: 'Progreso hacia un retiro',
     toGo: 'Por reunir: {{left, number}}. Puedes retirar desde {{minimum, number}} créditos.',
-    reached: 'Ya tienes los {{minimum, number}} que pide un retiro.',
+    reached: 'Llegaste al mínimo de {{minimum, number}} créditos.',
     unpayable:
       'No se puede retirar lo que vino de compras de prueba o reembolsadas: {{amount, number}}.',
     request: 'Solicitar un retiro',
@@ -69,6 +69,6 @@ export const earnings: Texts['earnings'] = {
     title: 'Aún no hay ganancias',
     message:
       'Ganas el {{percent}}% de cada regalo que recibes y de cada mensaje de pago a tu Yo Digital.',
-    action: 'Comparte un post',
+    action: 'Escribir un post',
   },
 };

@@ -19,7 +19,7 @@ export const gifts: Texts['gifts'] = {
     choice: '{{name}}, {{cost, number}} créditos',
     cost: '{{cost, number}}',
     to: 'Para {{name}}',
-    share: 'Gana el {{percent}}%',
+    share: 'Recibe el {{percent}}%',
     choose: 'Elige un regalo',
     send: 'Enviar por {{cost, number}} créditos',
     gone: 'Esto ya no puede recibir regalos. No te cobramos nada.',

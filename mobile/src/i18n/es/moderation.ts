@@ -3,7 +3,7 @@ import type { Texts } from '../en';
 export const moderation: Texts['moderation'] = {
   title: 'Cola de moderación',
   tabs: { cases: 'Denuncias', decisions: 'Decisiones' },
-  offline: 'No tienes conexión. La necesitas para decidir.',
+  offline: 'Sin conexión. Conéctate para decidir.',
   noCasesTitle: 'Nada que revisar',
   noCases: 'Las denuncias aparecen aquí, empezando por la más antigua.',
   checkAgain: 'Volver a comprobar',
@@ -25,7 +25,7 @@ export const moderation: Texts['moderation'] = {
   excerpt_zero: 'Lo que se denunció',
   excerpt_one: 'Se denunció con {{count}} adjunto',
   excerpt_other: 'Se denunció con {{count}} adjuntos',
-  quote: '«{{words}}»',
+  quote: '“{{words}}”',
   decidedBy: 'Por {{name}} · {{ago}}',
   note: 'Nota para el registro (opcional)',
   toldReason: 'El motivo que verá',

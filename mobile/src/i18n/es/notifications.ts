@@ -69,5 +69,5 @@ export const notifications: Texts['notifications'] = {
   emptyTitle: 'Estás al día',
   empty:
     'Aquí verás los me gusta, respuestas, regalos, seguidores, llamadas perdidas y chats que te necesitan.',
-  offline: 'Sin conexión. Verás las notificaciones nuevas cuando vuelva.',
+  offline: 'Sin conexión. Verás las nuevas cuando vuelva.',
 };

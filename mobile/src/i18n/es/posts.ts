@@ -8,7 +8,7 @@ export const posts: Texts['posts'] = {
     forYou: 'Para ti',
     search: 'Buscar personas',
     compose: 'Nuevo post',
-    offline: 'Sin conexión. Estos posts son de antes.',
+    offline: 'Sin conexión. Estos son los últimos posts cargados.',
     empty: {
       following: {
         title: 'Aquí va tu gente',

@@ -9,7 +9,7 @@ export const stories: Texts['stories'] = {
     unseen: 'Historia de {{name}}, nueva',
     seen: 'Historia de {{name}}, vista',
     retry: 'Volver a cargar las historias',
-    empty: 'Las historias de quienes sigues aparecen aquí durante 24 horas.',
+    empty: 'Aquí verás por 24 horas las historias de quienes sigues.',
   },
   viewer: {
     progress: 'Historia {{place}} de {{total}}',
