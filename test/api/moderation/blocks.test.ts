@@ -1,14 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import { selectIsConnected } from '@meanwhile/mobile/src/api/connectionSlice';
+import { chatApi } from '@meanwhile/mobile/src/features/chat/state/chatApi';
+import { hubApi } from '@meanwhile/mobile/src/features/hub/hubApi';
+import { peopleApi } from '@meanwhile/mobile/src/features/people/peopleApi';
 import { postsApi } from '@meanwhile/mobile/src/features/posts/postsApi';
 import { selectPost } from '@meanwhile/mobile/src/features/posts/state/posts';
+import { reportsApi } from '@meanwhile/mobile/src/features/reports/reportsApi';
 import { expect, test } from 'vitest';
 import { eventually } from '../../client/client';
 import { useServer } from '../../support/server';
 import { theWait } from '../../support/thread';
 import { endings, ring } from '../calls/steps';
 import { leave } from '../deletion/steps';
-import { ask } from '../hub/steps';
+import { ask, newChat } from '../hub/steps';
 import { phoneOf } from '../offline/phones';
 import { moment, on, post, react, reply } from '../posts/steps';
 import { readsShowing } from './steps';
@@ -154,3 +158,59 @@ test.each([...directions, ['a deleted account’s follower', ({ other }) => leav
     expect(await viewer.events('person:gone')).toEqual([{ userId: other.id }]);
   },
 );
+
+/** An open app whose Messages hold one chat, which is unread. */
+async function phoneWithUnreadChat() {
+  const [viewer, other] = await Promise.all([app.signUp(), app.owner()]);
+  await other.send(await other.open(viewer), 'Are you there?');
+  const phone = await phoneOf(app, viewer);
+  await eventually(() => selectIsConnected(phone.state())).toBe(true);
+  const messagesTab = () => ({
+    rows: chatApi.endpoints.listConversationIds.select('')(phone.state()).data.pages[0].items
+      .length,
+    badge: phone.badge(),
+  });
+  expect(messagesTab()).toEqual({ rows: 1, badge: 1 });
+  return { viewer, other, phone, messagesTab };
+}
+
+test.each(directions)(
+  '%s loses the other’s chat, its badge and their Hub card from an open app',
+  async (_, block) => {
+    const { viewer, other, phone, messagesTab } = await phoneWithUnreadChat();
+    const search = { q: other.user.handle };
+    const isInHub = () =>
+      hubApi.endpoints.searchAgents
+        .select(search)(phone.state())
+        .data.pages[0].items.some(({ ownerId }) => ownerId === other.id);
+    await phone.dispatch(hubApi.endpoints.searchAgents.initiate(search));
+    expect(isInHub()).toBe(true);
+
+    await block({ viewer, other });
+    await eventually(messagesTab).toEqual({ rows: 0, badge: 0 });
+    expect(isInHub()).toBe(false);
+  },
+);
+
+test('the badge counts an unread chat again after unblocking', async () => {
+  const { other, phone, messagesTab } = await phoneWithUnreadChat();
+  const setBlocked = (isBlocked: boolean) =>
+    phone.dispatch(peopleApi.endpoints.setBlocked.initiate({ id: other.id, isBlocked }));
+
+  await setBlocked(true);
+  await eventually(messagesTab).toEqual({ rows: 0, badge: 0 });
+  await setBlocked(false);
+  await eventually(messagesTab).toEqual({ rows: 1, badge: 1 });
+});
+
+test('reporting a Digital Self takes its unread chat out of the badge', async () => {
+  const { visitor, owner, agent } = await newChat(app);
+  await ask(visitor, agent);
+  const phone = await phoneOf(app, visitor);
+  await eventually(() => selectIsConnected(phone.state())).toBe(true);
+  expect(phone.badge()).toBe(1);
+
+  const subject = { kind: 'agent', id: agent.id, author: owner.user } as const;
+  await phone.dispatch(reportsApi.endpoints.report.initiate({ subject, category: 'spam' }));
+  await eventually(phone.badge).toBe(0);
+});

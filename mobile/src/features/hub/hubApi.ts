@@ -37,3 +37,14 @@ export const hubApi = api.injectEndpoints({
 export function reloadAgent(id: string): AppThunk<unknown> {
   return hubApi.endpoints.getAgent.initiate(id, { subscribe: false, forceRefetch: true });
 }
+
+export function unlistAgentOf(ownerId: string): AppThunk {
+  const { selectCachedArgsForQuery, updateQueryData } = hubApi.util;
+  const unlist = ({ pages }: { pages: Page<HubAgent>[] }): void => {
+    for (const page of pages) page.items = page.items.filter(({ owner }) => owner.id !== ownerId);
+  };
+  return (dispatch, getState) => {
+    for (const search of selectCachedArgsForQuery(getState(), 'searchAgents'))
+      dispatch(updateQueryData('searchAgents', search, unlist));
+  };
+}

@@ -2,7 +2,9 @@ import type { NewReport } from '@meanwhile/contract';
 import { api, fromRoute } from '../../api/api';
 import { serverEvent } from '../../api/serverEvents';
 import type { AppThunk, Listen } from '../../app/storeTypes';
-import { chatApi } from '../chat/state/chatApi';
+import { chatApi, selectConversationIdsWith } from '../chat/state/chatApi';
+import { unreadOutdated } from '../chat/state/unreadApi';
+import { unlistAgentOf } from '../hub/hubApi';
 import { peopleApi, reloadProfile } from '../people/peopleApi';
 import { posts } from '../posts/state/posts';
 import { targetOf, type Subject } from './subject';
@@ -48,6 +50,7 @@ export function reportListeners(listen: Listen): void {
         if (subject.kind === 'user') dispatch(posts.actions.authorRemoved(subject.id));
         dispatch(invalidateTags(['People']));
         dispatch(relistConversations());
+        dispatch(unreadOutdated);
       }
       dispatch(invalidateTags([...previews]));
       await extra.flush();
@@ -60,6 +63,7 @@ export function reportListeners(listen: Listen): void {
       const { id, isBlocked } = meta.arg.originalArgs;
       if (isBlocked) dispatch(posts.actions.authorRemoved(id));
       dispatch(relistConversations());
+      dispatch(unreadOutdated);
       dispatch(invalidateTags([...previews]));
       await extra.flush();
     },
@@ -70,6 +74,9 @@ export function reportListeners(listen: Listen): void {
     actionCreator: serverEvent('person:gone'),
     async effect({ payload: { userId } }, { dispatch, extra, getState }) {
       dispatch(posts.actions.authorRemoved(userId));
+      dispatch(unlistAgentOf(userId));
+      if (selectConversationIdsWith(getState(), userId).length) dispatch(relistConversations());
+      dispatch(unreadOutdated);
       const { data: profile } = peopleApi.endpoints.getProfile.select(userId)(getState());
       if (profile) dispatch(reloadProfile(userId));
       await extra.flush();

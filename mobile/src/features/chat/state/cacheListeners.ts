@@ -11,10 +11,10 @@ import {
   patchCache,
   refetch,
 } from './cache';
-import { chatApi, selectConversation, selectHistory } from './chatApi';
+import { chatApi, selectConversation, selectConversationIdsWith, selectHistory } from './chatApi';
 import { withMessage, withoutMessage, withReadMark } from './conversationChanges';
 import { leavesGap } from './history';
-import { unreadApi } from './unreadApi';
+import { unreadOutdated } from './unreadApi';
 
 const RECOUNT_AFTER_MS = 150;
 
@@ -72,10 +72,8 @@ export function cacheListeners(listen: Listen): void {
     matcher: peopleApi.endpoints.setBlocked.matchFulfilled,
     effect({ meta }, { dispatch, getState }) {
       const { id: personId, isBlocked } = meta.arg.originalArgs;
-      for (const id of chatApi.util.selectCachedArgsForQuery(getState(), 'getConversation')) {
-        if (selectConversation(getState(), id)?.peer.id === personId)
-          dispatch(conversationChanged({ id, blockedByYou: isBlocked }));
-      }
+      for (const id of selectConversationIdsWith(getState(), personId))
+        dispatch(conversationChanged({ id, blockedByYou: isBlocked }));
     },
   });
 
@@ -98,7 +96,7 @@ export function cacheListeners(listen: Listen): void {
       unsubscribe();
       await delay(RECOUNT_AFTER_MS);
       subscribe();
-      dispatch(unreadApi.util.invalidateTags(['Unread']));
+      dispatch(unreadOutdated);
     },
   });
 

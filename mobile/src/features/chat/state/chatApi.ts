@@ -77,6 +77,12 @@ export function selectConversation(state: RootState, id: string): Conversation |
   return chatApi.endpoints.getConversation.select(id)(state).data;
 }
 
+export function selectConversationIdsWith(state: RootState, personId: string): string[] {
+  return chatApi.util
+    .selectCachedArgsForQuery(state, 'getConversation')
+    .filter((id) => selectConversation(state, id)?.peer.id === personId);
+}
+
 export function selectHistory(state: RootState, id: string): History | undefined {
   return chatApi.endpoints.getHistory.select(id)(state).data;
 }

@@ -1,7 +1,7 @@
 import type { AppThunk } from '../../../app/storeTypes';
 import { changeConversation } from './cache';
 import { selectConversation } from './chatApi';
-import { unreadApi } from './unreadApi';
+import { unreadApi, unreadOutdated } from './unreadApi';
 
 /** `readSeq` is left to the server's event, which then also brings the exact count. */
 export function showAsRead(id: string, seq: number): AppThunk {
@@ -21,6 +21,6 @@ export function sendReadMark(conversationId: string, seq: number): AppThunk<Prom
   return async (dispatch, _getState, { realtime }) => {
     await realtime.request('message:read', { conversationId, seq });
     // No event follows if another phone had read as far already.
-    dispatch(unreadApi.util.invalidateTags(['Unread']));
+    dispatch(unreadOutdated);
   };
 }

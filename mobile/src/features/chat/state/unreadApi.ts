@@ -9,3 +9,5 @@ export const unreadApi = api.enhanceEndpoints({ addTagTypes: ['Unread'] }).injec
     }),
   }),
 });
+
+export const unreadOutdated = unreadApi.util.invalidateTags(['Unread']);
