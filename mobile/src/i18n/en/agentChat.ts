@@ -35,7 +35,7 @@ export const agentChat = {
   },
   missing: {
     title: 'This agent isn’t available',
-    message: 'Its owner may have closed it to chat.',
+    message: 'It’s closed to chat, or hidden from you.',
   },
   file: { attach: 'Attach a file', remove: 'Remove {{name}}' },
   dictation: {

@@ -36,7 +36,7 @@ export const agentChat: Texts['agentChat'] = {
   },
   missing: {
     title: 'Este agente no está disponible',
-    message: 'Puede que ya no esté abierto al chat.',
+    message: 'Ya no está abierto al chat, o está oculto para ti.',
   },
   file: { attach: 'Adjuntar un archivo', remove: 'Quitar {{name}}' },
   dictation: {
