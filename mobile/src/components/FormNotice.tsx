@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OfflineNotice } from '../api/OfflineNotice';
+import { useIsOnline } from '../api/useIsOnline';
 import { Notice } from './Notice';
 
 interface Props {
@@ -9,9 +10,10 @@ interface Props {
   offline?: string;
 }
 
-/** Sits above a form's button, and says why it did not go through, or will not. */
+/** Sits above a form's `OnlineButton`, and says why it did not go through, or will not. */
 export function FormNotice({ refusal, offline }: Props): ReactElement {
   const { t } = useTranslation();
-  if (refusal) return <Notice tone="danger" message={refusal} />;
+  const isOnline = useIsOnline();
+  if (refusal && isOnline) return <Notice tone="danger" message={refusal} />;
   return <OfflineNotice message={offline ?? t('common.offlineSave')} />;
 }

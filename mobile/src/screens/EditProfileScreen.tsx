@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { OnlineButton } from '../api/OnlineButton';
 import { useFormError } from '../api/useFormError';
 import { useFormRefusal } from '../api/useFormRefusal';
 import { useAppDispatch } from '../app/hooks';
-import { Button } from '../components/Button';
 import { DiscardSheet } from '../components/DiscardSheet';
 import { FormNotice } from '../components/FormNotice';
 import { FormScreen } from '../components/FormScreen';
@@ -43,7 +43,7 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
       footer={
         <>
           <FormNotice refusal={refusal} />
-          <Button label={t('common.save')} loading={isSubmitting} onPress={save} />
+          <OnlineButton label={t('common.save')} loading={isSubmitting} onPress={save} />
         </>
       }
     >

@@ -7,7 +7,7 @@ test('an owner edits the persona, the tone and a note', async ({ world, openPhon
   const phone = await openPhone(owner);
   await openStudio(phone);
 
-  await test.step('typed text survives a refusal, a failure and a stray Back', async () => {
+  await test.step('typed text survives a refusal, being offline and a stray Back', async () => {
     await button(phone, /^Name and persona/).click();
     await field(phone, 'Name').fill(' ');
     await field(phone, 'Persona (optional)').fill('A patient teacher.');
@@ -18,8 +18,8 @@ test('an owner edits the persona, the tone and a note', async ({ world, openPhon
     await button(phone, 'Back').click();
     await button(phone, 'Keep editing').click();
     await phone.goOffline();
-    await button(phone, 'Save').click();
-    await expect(phone.getByRole('alert')).toBeVisible();
+    await expect(phone.getByText('Connect to save')).toBeVisible();
+    await expect(button(phone, 'Save')).toBeDisabled();
 
     await phone.goOnline();
     await button(phone, 'Save').click();

@@ -138,8 +138,8 @@ test('a report keeps its words while offline, and covers a story, a Digital Self
   await button(phone, 'Story options').click();
   await fillReport(phone, 'story', 'Something else', 'That is my photo.');
   await phone.goOffline();
-  await button(phone, 'Send report').click();
-  await expect(phone.getByRole('dialog').getByRole('alert')).toBeVisible();
+  await expect(phone.getByRole('dialog').getByText('You’re offline')).toBeVisible();
+  await expect(button(phone, 'Send report')).toBeDisabled();
   await button(phone, 'Cancel').click();
   await button(phone, 'Keep editing').click();
   await expect(phone.getByRole('dialog').getByRole('textbox')).toHaveValue('That is my photo.');

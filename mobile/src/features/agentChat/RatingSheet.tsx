@@ -3,14 +3,15 @@ import Star from 'lucide-react-native/icons/star';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
+import { OnlineButton } from '../../api/OnlineButton';
 import { useReason } from '../../api/useReason';
 import { useAppDispatch } from '../../app/hooks';
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { FormNotice } from '../../components/FormNotice';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
+import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { FilledStar } from '../hub/FilledStar';
 import { hubApi, reloadAgent } from '../hub/hubApi';
@@ -44,32 +45,36 @@ export function RatingSheet({
       title={t('agentChat.rating.title', { name: agent.name })}
       onClose={onClose}
       footer={
-        <Button
-          label={t('agentChat.rating.save')}
-          disabled={!stars}
-          loading={isLoading}
-          onPress={save}
-        />
+        <>
+          <FormNotice refusal={error && reasonFor(error)} offline={t('common.offlineSend')} />
+          <OnlineButton
+            label={t('agentChat.rating.save')}
+            disabled={!stars}
+            loading={isLoading}
+            onPress={save}
+          />
+        </>
       }
     >
-      <Text tone="muted">{t('agentChat.rating.hint')}</Text>
-      <Card>
-        <Row role="radiogroup" aria-label={t('agentChat.rating.open')} justify="space-between">
-          {choices.map((count) => (
-            <IconButton
-              key={count}
-              role="radio"
-              aria-checked={count === stars}
-              icon={count <= stars ? FilledStar : Star}
-              iconSize="lg"
-              tone={count <= stars ? 'warning' : 'muted'}
-              label={t('agentChat.rating.stars', { count })}
-              onPress={() => setStars(count)}
-            />
-          ))}
-        </Row>
-      </Card>
-      <FormNotice refusal={error && reasonFor(error)} offline={t('common.offlineSend')} />
+      <Stack gap="lg">
+        <Text tone="muted">{t('agentChat.rating.hint')}</Text>
+        <Card>
+          <Row role="radiogroup" aria-label={t('agentChat.rating.open')} justify="space-between">
+            {choices.map((count) => (
+              <IconButton
+                key={count}
+                role="radio"
+                aria-checked={count === stars}
+                icon={count <= stars ? FilledStar : Star}
+                iconSize="lg"
+                tone={count <= stars ? 'warning' : 'muted'}
+                label={t('agentChat.rating.stars', { count })}
+                onPress={() => setStars(count)}
+              />
+            ))}
+          </Row>
+        </Card>
+      </Stack>
     </Sheet>
   );
 }

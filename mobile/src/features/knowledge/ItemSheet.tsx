@@ -2,6 +2,7 @@ import type { KnowledgeItem } from '@meanwhile/contract';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { OnlineButton } from '../../api/OnlineButton';
 import { useFormError } from '../../api/useFormError';
 import { useFormRefusal } from '../../api/useFormRefusal';
 import { useZodForm } from '../../api/useZodForm';
@@ -77,7 +78,7 @@ export function ItemSheet({
       <FormNotice refusal={refusal} />
       <Row gap="sm">
         {otherAction}
-        <Button grow label={t(`studio.${kind}.save`)} loading={isSubmitting} onPress={save} />
+        <OnlineButton grow label={t(`studio.${kind}.save`)} loading={isSubmitting} onPress={save} />
       </Row>
     </>
   );

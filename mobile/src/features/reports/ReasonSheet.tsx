@@ -2,6 +2,7 @@ import { limits, newReport } from '@meanwhile/contract';
 import type { ParseKeys } from 'i18next';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { OnlineButton } from '../../api/OnlineButton';
 import { formError, useFormError } from '../../api/useFormError';
 import { useFormRefusal } from '../../api/useFormRefusal';
 import { useZodForm } from '../../api/useZodForm';
@@ -71,7 +72,7 @@ export function ReasonSheet({
       footer={
         <>
           <FormNotice refusal={refusal} offline={t('common.offlineSend')} />
-          <Button
+          <OnlineButton
             label={confirmLabel}
             variant={danger ? 'danger' : 'primary'}
             loading={isSubmitting}

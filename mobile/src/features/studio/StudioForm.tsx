@@ -2,7 +2,7 @@ import type { AgentChanges } from '@meanwhile/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
+import { OnlineButton } from '../../api/OnlineButton';
 import { DiscardSheet } from '../../components/DiscardSheet';
 import { FormNotice } from '../../components/FormNotice';
 import { FormScreen } from '../../components/FormScreen';
@@ -41,7 +41,7 @@ export function StudioForm<Values extends FieldValues, Changes extends AgentChan
       footer={
         <>
           <FormNotice refusal={failure} />
-          <Button label={t('common.save')} loading={isSaving} onPress={save} />
+          <OnlineButton label={t('common.save')} loading={isSaving} onPress={save} />
         </>
       }
     >

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { OnlineButton } from '../../../api/OnlineButton';
 import type { Action } from '../../../components/Button';
 import { Button } from '../../../components/Button';
 import { FormNotice } from '../../../components/FormNotice';
@@ -48,11 +49,11 @@ export function StepScreen({ step, action, otherAction, failure, children }: Pro
         <>
           <FormNotice refusal={failure} />
           {otherAction && <Button {...otherAction} variant="secondary" />}
-          <Button {...action} />
+          <OnlineButton {...action} />
         </>
       }
     >
-      <GlowingMark size={MARK_SIZE} />
+      <StepMark />
       <Stack gap="xs">
         <Text role="heading" variant="title" align="center">
           {t(`studio.setup.${step}.title`)}
@@ -64,6 +65,10 @@ export function StepScreen({ step, action, otherAction, failure, children }: Pro
       {children}
     </FormScreen>
   );
+}
+
+export function StepMark(): ReactElement {
+  return <GlowingMark size={MARK_SIZE} />;
 }
 
 const useStyles = makeStyles(({ spacing }) => ({
