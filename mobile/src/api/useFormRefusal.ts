@@ -4,7 +4,7 @@ import { reasonKey, serverWords } from './useReason';
 
 /**
  * Returns a function that shows a failure beside the field that the server named. Any other goes
- * beside `fallback`, or else to `formState.errors.root`.
+ * beside `fallback` if the server answered, or else to `formState.errors.root`.
  */
 export function useFormRefusal<Values extends FieldValues>(
   form: Pick<UseFormReturn<Values>, 'getValues' | 'setError'>,
@@ -12,9 +12,10 @@ export function useFormRefusal<Values extends FieldValues>(
 ): (error: unknown) => void {
   return (error) => {
     const failure = toFailure(error);
-    const { field } = failure;
+    const { code, field } = failure;
     const isOnForm = field !== undefined && get(form.getValues(), field) !== undefined;
-    const place = isOnForm ? (field as FieldPath<Values>) : (fallback ?? 'root');
+    const suspect = code === 'unreachable' ? undefined : fallback;
+    const place = isOnForm ? (field as FieldPath<Values>) : (suspect ?? 'root');
     const message = serverWords(failure) ?? reasonKey(failure);
     form.setError(place, { type: 'server', message }, { shouldFocus: true });
   };

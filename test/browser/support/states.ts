@@ -38,7 +38,7 @@ export async function tap(phone: Phone, ...names: Name[]): Promise<void> {
 }
 
 /** Answers as a failing proxy would, once `until` settles. Returns a function that ends the fault. */
-async function breakServer(phone: Phone, requests: RegExp, until?: Promise<void>) {
+export async function breakServer(phone: Phone, requests: RegExp, until?: Promise<void>) {
   let isBroken = true;
   await phone.route(
     ({ origin }) => !phone.url().startsWith(origin),
@@ -98,6 +98,7 @@ export async function shootForms(phone: Phone, forms: Form[]): Promise<void> {
     await control(phone, submit).last().click();
     await expect.soft(phone.getByRole('alert'), `${name} shows why it failed`).toBeInViewport();
     await expect(input).toHaveValue(text);
+    await expect.soft(input, `${name} blames no field`).not.toHaveAttribute('aria-invalid', 'true');
     await shoot(phone, `${name}-error`);
     mend();
   }

@@ -6,6 +6,7 @@ import { useZodForm } from '../../api/useZodForm';
 import { useAppDispatch } from '../../app/hooks';
 import { Button } from '../../components/Button';
 import { FormField } from '../../components/FormField';
+import { FormFailure } from './FormFailure';
 import { requestCode } from './onboardingThunks';
 
 export function AddressForm({ onSent }: { onSent(address: string): void }): ReactElement {
@@ -13,7 +14,7 @@ export function AddressForm({ onSent }: { onSent(address: string): void }): Reac
   const dispatch = useAppDispatch();
   const form = useZodForm(routes.requestCode.body, { defaultValues: { address: '' } });
   const showRefusal = useFormRefusal(form, 'address');
-  const { isSubmitting } = form.formState;
+  const { errors, isSubmitting } = form.formState;
 
   const submit = form.handleSubmit(({ address }) =>
     dispatch(requestCode(address)).then(() => onSent(address), showRefusal),
@@ -34,6 +35,7 @@ export function AddressForm({ onSent }: { onSent(address: string): void }): Reac
         enterKeyHint="send"
         onSubmitEditing={isSubmitting ? undefined : submit}
       />
+      <FormFailure error={errors.root} />
       <Button label={t('onboarding.address.send')} loading={isSubmitting} onPress={submit} />
     </>
   );

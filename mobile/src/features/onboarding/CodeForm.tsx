@@ -9,6 +9,7 @@ import { useAppDispatch } from '../../app/hooks';
 import { Button } from '../../components/Button';
 import { CodeBoxes } from '../../components/CodeBoxes';
 import { Stack } from '../../components/Stack';
+import { FormFailure } from './FormFailure';
 import { submitCode } from './onboardingThunks';
 import { ResendButton } from './ResendButton';
 
@@ -53,6 +54,7 @@ export function CodeForm({ address, onNewAddress, onChangeAddress }: Props): Rea
           />
         )}
       />
+      <FormFailure error={form.formState.errors.root} />
       <Button label={t('common.continue')} loading={form.formState.isSubmitting} onPress={submit} />
       <Stack>
         <ResendButton address={address} onSent={() => form.reset()} onFailed={showRefusal} />

@@ -4,13 +4,12 @@ import type { ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { toFailure } from '../../api/failure';
-import { useFormError } from '../../api/useFormError';
 import { useFormRefusal } from '../../api/useFormRefusal';
 import { useAppDispatch } from '../../app/hooks';
 import { Button } from '../../components/Button';
 import { FormField } from '../../components/FormField';
-import { Notice } from '../../components/Notice';
 import type { ProvenAddress } from '../../navigation/routes';
+import { FormFailure } from './FormFailure';
 import { requestCode, signUp } from './onboardingThunks';
 import { useSignUpForm } from './SignUpForm';
 
@@ -23,11 +22,9 @@ interface Props extends ProvenAddress {
 
 export function NameForm({ address, signUpToken, ...exits }: Props): ReactElement {
   const { t } = useTranslation();
-  const wordsFor = useFormError();
   const dispatch = useAppDispatch();
   const form = useSignUpForm();
   const { errors, isSubmitting } = useFormState({ control: form.control });
-  const refusal = wordsFor(errors.root);
   const showRefusal = useFormRefusal(form);
 
   async function recover(error: unknown): Promise<void> {
@@ -69,7 +66,7 @@ export function NameForm({ address, signUpToken, ...exits }: Props): ReactElemen
         enterKeyHint="done"
         onSubmitEditing={isSubmitting ? undefined : submit}
       />
-      {refusal ? <Notice tone="danger" message={refusal} /> : null}
+      <FormFailure error={errors.root} />
       <Button label={t('onboarding.name.create')} loading={isSubmitting} onPress={submit} />
     </>
   );
