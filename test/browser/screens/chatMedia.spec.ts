@@ -1,6 +1,7 @@
 import { attach, clip, photo, priceList, sheetRow } from '../support/attachments';
 import { bubble, button, openChat } from '../support/chat';
 import { expect, shoot, test } from '../support/fixtures';
+import { breakServer } from '../support/states';
 
 test('chat with attachments', async ({ world, openPhone }) => {
   const newcomer = await world.signUp();
@@ -25,7 +26,13 @@ test('chat with attachments', async ({ world, openPhone }) => {
   await openChat(robin, 'Theo Marsh');
   await expect(bubble(robin, ': File')).toBeVisible();
   await shoot(robin, 'chat-media');
+  const mend = await breakServer(robin, /\/media\//);
   await bubble(robin, ': Photo').click();
+  await expect(button(robin, 'Try again')).toBeVisible();
+  await shoot(robin, 'chat-viewer-error');
+  mend();
+  await button(robin, 'Try again').click();
+  await expect(button(robin, 'Zoom in')).toBeVisible();
   await shoot(robin, 'chat-viewer');
 
   await attach(theo, 'Photos and videos', await clip());

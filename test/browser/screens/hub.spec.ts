@@ -12,6 +12,7 @@ import {
 import { moderator } from '../support/moderation';
 import { button, openStudio, selfTab } from '../support/self';
 import { nameOperator } from '../support/settings';
+import { breakServer, shootOffline } from '../support/states';
 
 test('the Hub and Agent Chat', async ({ world, openPhone }) => {
   const phone = await openPhone(await payingVisitor(world));
@@ -39,6 +40,11 @@ test('the Hub and Agent Chat', async ({ world, openPhone }) => {
   await button(phone, 'Rate this agent').click();
   await choice(phone, '4 stars').click();
   await shoot(phone, 'agent-chat-rating');
+  await shootOffline(phone, 'agent-chat-rating');
+  await breakServer(phone, /\/rating$/);
+  await button(phone, 'Save rating').click();
+  await expect(phone.getByRole('dialog').getByRole('alert')).toBeInViewport();
+  await shoot(phone, 'agent-chat-rating-error');
 
   const kofi = await openPhone('kofi');
   await expect(row(kofi, 'Robin Ellis')).toBeVisible();

@@ -1,5 +1,14 @@
 import { expect, shoot, test } from '../support/fixtures';
 import { birthDateAtAge, newAddress, onboarding, portrait } from '../support/onboarding';
+import { phoneStorage } from '../support/phone';
+
+test('launch, while the account is fetched', async ({ openPage, world }) => {
+  const page = await openPage({ storageState: await phoneStorage(world, 'maya') });
+  await page.route('**/auth/refresh', () => {});
+  await page.goto('/phone.html?phone=test');
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await shoot(page, 'launch');
+});
 
 test('onboarding: address, code and birth date', async ({ openPhone, world }) => {
   const phone = await openPhone();
