@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { makeStyles } from '../theme/makeStyles';
 import { toneFills } from '../theme/tones';
+import { useIsNarrow } from '../theme/useIsNarrow';
 import { useTheme } from '../theme/useTheme';
 import { Button, type Action } from './Button';
 import { Icon, type Glyph } from './Icon';
@@ -28,6 +29,7 @@ interface Props {
 export function Notice({ message, tone = 'info', icon, action, style }: Props): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const isNarrow = useIsNarrow();
   const { tint, glyph, role } = looks[tone];
   return (
     <Row
@@ -37,16 +39,19 @@ export function Notice({ message, tone = 'info', icon, action, style }: Props): 
       style={[styles.notice, { backgroundColor: colors[toneFills[tint]] }, style]}
     >
       <Icon icon={icon ?? glyph} tone={tint} />
-      <Text variant="small" style={styles.message}>
-        {message}
-      </Text>
-      {action && <Button {...action} variant="ghost" compact style={styles.action} />}
+      {/* On a narrow phone, the action goes under a message that needs the whole width. */}
+      <Row grow wrap={isNarrow} justify="flex-end">
+        <Text variant="small" style={styles.message}>
+          {message}
+        </Text>
+        {action && <Button {...action} variant="ghost" compact style={styles.action} />}
+      </Row>
     </Row>
   );
 }
 
 const useStyles = makeStyles(({ radius, spacing }) => ({
-  notice: { paddingHorizontal: spacing.lg, borderRadius: radius.row },
-  message: { flex: 1, paddingVertical: spacing.md },
-  action: { marginHorizontal: -spacing.md },
+  notice: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md, borderRadius: radius.row },
+  message: { flexGrow: 1 },
+  action: { marginRight: -spacing.md, marginVertical: -spacing.sm },
 }));

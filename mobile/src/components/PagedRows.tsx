@@ -9,6 +9,7 @@ import { ErrorState } from './ErrorState';
 import { Notice } from './Notice';
 import { rowEstimate } from './rowEstimate';
 import { RowsSkeleton } from './RowsSkeleton';
+import { SectionTitle } from './SectionTitle';
 
 interface Props<Item> {
   /** What an infinite query's hook returns. */
@@ -21,6 +22,8 @@ interface Props<Item> {
     fetchNextPage(): unknown;
     refetch(): unknown;
   };
+  /** Heads the rows and their skeleton. The empty and error states have titles of their own. */
+  title?: string;
   rows: Item[];
   renderRow(item: Item): ReactElement;
   empty: ReactElement;
@@ -31,6 +34,7 @@ interface Props<Item> {
 /** The rows of a paged list, with its loading, empty and error states. */
 export function PagedRows<Item extends { id: string }>({
   list,
+  title,
   rows,
   renderRow,
   empty,
@@ -42,6 +46,11 @@ export function PagedRows<Item extends { id: string }>({
   const isOnline = useIsOnline();
   const { currentData, error, hasNextPage, isFetching, refetch } = list;
   const hasFailed = Boolean(error) && !currentData;
+  const heading = title ? (
+    <View style={styles.title}>
+      <SectionTitle title={title} />
+    </View>
+  ) : null;
 
   if (hasFailed || !rows.length) {
     return (
@@ -52,6 +61,7 @@ export function PagedRows<Item extends { id: string }>({
         {hasFailed && (
           <ErrorState reason={reasonFor(error)} retrying={isFetching} onRetry={refetch} />
         )}
+        {!hasFailed && !currentData && heading}
         {!hasFailed && (currentData ? empty : skeleton)}
       </ScrollView>
     );
@@ -67,6 +77,7 @@ export function PagedRows<Item extends { id: string }>({
           style={styles.row}
         />
       ) : null}
+      {heading}
       <LegendList
         data={rows}
         extraData={i18n.language}
@@ -92,5 +103,6 @@ function renderScroller(props: ScrollViewProps): ReactElement<ScrollViewProps> {
 const styles = StyleSheet.create({
   list: { flex: 1 },
   state: { flexGrow: 1 },
+  title: { marginHorizontal: spacing.gutter, marginBottom: spacing.md },
   row: { marginHorizontal: spacing.gutter, marginBottom: spacing.sm },
 });

@@ -13,6 +13,10 @@ const daysBetween = (moment: Moment, now: Moment): number =>
 const format = (moment: Moment, pattern: string): string =>
   dayjs(moment).locale(i18n.language).format(pattern);
 
+/** Spanish writes weekdays in lower case, but these stand as labels beside "Hoy" and "Ayer". */
+const weekday = (moment: Moment, pattern: 'ddd' | 'dddd'): string =>
+  format(moment, pattern).replace(/^./, (initial) => initial.toUpperCase());
+
 /** The same for every moment of one local day. */
 export function dayOf(moment: Moment): string {
   return dayjs(moment).format('YYYY-MM-DD');
@@ -34,14 +38,14 @@ export function formatDay(moment: Moment, now: Moment): string {
   const days = daysBetween(moment, now);
   if (days <= 0) return i18n.t('dates.today');
   if (days === 1) return i18n.t('dates.yesterday');
-  return days < 7 ? format(moment, 'dddd') : formatDate(moment, now);
+  return days < 7 ? weekday(moment, 'dddd') : formatDate(moment, now);
 }
 
 /** For the corner of a row: "9:40", "Yesterday", "Mon", "3 Mar" */
 export function formatStamp(moment: Moment, now: Moment): string {
   const days = daysBetween(moment, now);
   if (days <= 0) return formatTime(moment);
-  return days > 1 && days < 7 ? format(moment, 'ddd') : formatDay(moment, now);
+  return days > 1 && days < 7 ? weekday(moment, 'ddd') : formatDay(moment, now);
 }
 
 /** "Just now", "12 min ago", "3 h ago", then the day. */

@@ -45,7 +45,7 @@ test('dates follow a change of language', async ({ onTestFinished }) => {
   await i18n.changeLanguage('es');
 
   expect(formatAgo('2027-01-14T09:28:00', now)).toBe('hace 12 min');
-  expect(formatDay('2027-01-11T12:00:00', now)).toBe('lunes');
-  expect(formatStamp('2027-01-11T12:00:00', now)).toBe('lun.');
+  expect(formatDay('2027-01-11T12:00:00', now)).toBe('Lunes');
+  expect(formatStamp('2027-01-11T12:00:00', now)).toBe('Lun.');
   expect(formatDay('2026-12-31T12:00:00', now)).toBe('31 dic 2026');
 });

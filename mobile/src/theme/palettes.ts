@@ -29,6 +29,8 @@ const dark = {
   danger: '#FB7185',
   dangerFill: '#341E35',
   hangUp: '#D92D4E',
+  /** Fills a rating's star, whose outline carries the contrast. */
+  star: '#FFC46B',
 
   border: 'rgba(123, 134, 255, 0.18)',
   faintBorder: 'rgba(123, 134, 255, 0.1)',
@@ -71,6 +73,7 @@ const light: Palette = {
   danger: '#C62847',
   dangerFill: '#FDE8EC',
   hangUp: dark.hangUp,
+  star: dark.star,
 
   border: 'rgba(70, 80, 207, 0.16)',
   faintBorder: 'rgba(70, 80, 207, 0.1)',

@@ -7,6 +7,7 @@ import { useReason } from '../../api/useReason';
 import { Button } from '../../components/Button';
 import { useToast } from '../../components/useToast';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useIsNarrow } from '../../theme/useIsNarrow';
 import { useUpdateMyAgentMutation } from './agentApi';
 import { useStillRunning } from './useStillRunning';
 
@@ -18,7 +19,9 @@ export function StatusButton({ state }: Pick<Agent, 'state'>): ReactElement | nu
   const reasonFor = useReason();
   const stillRunning = useStillRunning();
   const [update, { isLoading }] = useUpdateMyAgentMutation();
+  const isNarrow = useIsNarrow();
   const isActive = state === 'active';
+  const icon = isActive ? Pause : Play;
 
   async function toggle(): Promise<void> {
     const { error } = await update({ state: isActive ? 'paused' : 'active' });
@@ -42,7 +45,7 @@ export function StatusButton({ state }: Pick<Agent, 'state'>): ReactElement | nu
     <Button
       compact
       label={t(isActive ? 'self.status.pause' : 'self.status.resume')}
-      icon={isActive ? Pause : Play}
+      icon={isNarrow ? undefined : icon}
       variant={isActive ? 'secondary' : 'primary'}
       loading={isLoading}
       onPress={toggle}

@@ -32,7 +32,9 @@ export function PriceEditor({ control }: { control: ListingControl }): ReactElem
               icon={TrendingUp}
               tone="accent"
               title={t('studio.listing.earns', { count: (price * earnedPercent) / 100 })}
-              subtitle={t('studio.listing.share', { percent: earnedPercent })}
+              subtitle={t(price ? 'studio.listing.share' : 'studio.listing.shareIfPaid', {
+                percent: earnedPercent,
+              })}
             />
           </Row>
         </Card>

@@ -10,8 +10,21 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useGetMyAgentQuery } from '../self/agentApi';
 import { StatusSkeleton } from '../self/StatusSkeleton';
 
+interface Props {
+  skeleton?: ReactElement;
+  children(agent: Agent): ReactElement;
+}
+
+const studioSkeleton = (
+  <Stack gap="sm">
+    <StatusSkeleton />
+    <StatusSkeleton compact />
+    <StatusSkeleton compact />
+  </Stack>
+);
+
 /** Stands in for a screen until there is a Digital Self to fill it with. */
-export function WithAgent({ children }: { children(agent: Agent): ReactElement }): ReactElement {
+export function WithAgent({ skeleton = studioSkeleton, children }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const reasonFor = useReason();
@@ -24,10 +37,8 @@ export function WithAgent({ children }: { children(agent: Agent): ReactElement }
       {error ? (
         <ErrorState reason={reasonFor(error)} retrying={isFetching} onRetry={refetch} />
       ) : (
-        <Stack gutter gap="sm" role="progressbar" aria-label={t('common.loading')}>
-          <StatusSkeleton />
-          <StatusSkeleton compact />
-          <StatusSkeleton compact />
+        <Stack gutter role="progressbar" aria-label={t('common.loading')}>
+          {skeleton}
         </Stack>
       )}
     </Screen>

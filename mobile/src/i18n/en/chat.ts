@@ -8,6 +8,7 @@ export const chat = {
     search: 'Search conversations',
     emptyTitle: 'No conversations yet',
     empty: 'Find someone you know and say hello.',
+    noMatchTitle: 'Nothing matches',
     noMatch: 'None of your conversations is with “{{query}}”.',
     findPeople: 'Find people',
     repliesIn: 'Replies in {{time}}',

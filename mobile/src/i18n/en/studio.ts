@@ -21,6 +21,7 @@ export const studio = {
     earns_one: 'You earn {{count}} credit a reply',
     earns_other: 'You earn {{count, number}} credits a reply',
     share: 'You keep {{percent}}%. Fractions add up.',
+    shareIfPaid: 'Set a price, and you keep {{percent}}% of it.',
   },
   audience: { public: 'Everyone', followers: 'Followers', close_friends: 'Close friends' },
   setup: {

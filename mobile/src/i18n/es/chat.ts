@@ -10,6 +10,7 @@ export const chat: Texts['chat'] = {
     search: 'Buscar conversaciones',
     emptyTitle: 'Aún no hay conversaciones',
     empty: 'Busca a alguien que conozcas y saluda.',
+    noMatchTitle: 'Nada coincide',
     noMatch: 'No tienes conversaciones con “{{query}}”.',
     findPeople: 'Buscar personas',
     repliesIn: 'Responde en {{time}}',
@@ -139,7 +140,7 @@ export const chat: Texts['chat'] = {
     title: 'Ahora sigues tú',
     explanation: 'Tu Yo Digital no responde aquí',
   },
-  needsYou: 'Tu Yo Digital te dejó este a ti',
+  needsYou: 'Tu Yo Digital te lo dejó a ti',
   offline:
     'Sin conexión. Lo que escribas se enviará cuando vuelva. Para llamar necesitas conexión.',
   blocked: 'Bloqueaste a {{name}}. Nadie puede escribir aquí.',

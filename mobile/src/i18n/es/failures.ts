@@ -1,7 +1,7 @@
 import type { Texts } from '../en';
 
 export const failures: Texts['failures'] = {
-  unreachable: 'No podemos conectar con Meanwhile. Revisa tu conexión e inténtalo de nuevo.',
+  unreachable: 'No podemos conectar con Meanwhile. Revisa tu conexión.',
   fileNotKept: 'El archivo ya no está en este teléfono o no hay espacio para guardarlo.',
   unexpected: 'No funcionó. Inténtalo de nuevo.',
   crashTitle: 'Algo salió mal',

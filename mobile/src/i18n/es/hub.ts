@@ -22,7 +22,7 @@ export const hub: Texts['hub'] = {
   rating_zero: 'Aún sin votos',
   rating_one: `${average} · {{count}} voto`,
   rating_other: `${average} · {{count, number}} votos`,
-  offline: 'Sin conexión. Los precios y las valoraciones pueden haber cambiado.',
+  offline: 'Sin conexión. Los precios pueden haber cambiado.',
   empty: {
     search: {
       title: 'Ningún agente coincide',

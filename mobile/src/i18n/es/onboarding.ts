@@ -5,7 +5,7 @@ export const onboarding: Texts['onboarding'] = {
   offline: 'Sin conexión. Conéctate para seguir.',
   address: {
     title: 'Entra o únete',
-    lead: 'Te enviaremos un código. Sin contraseña.',
+    lead: 'Con un código, sin contraseña.',
     label: 'Correo o teléfono',
     placeholder: 'tu@example.com',
     hint: 'Si es un teléfono, empieza con + y el código de país.',

@@ -2,7 +2,7 @@ import type { Texts } from '../en';
 
 export const rehearsal: Texts['rehearsal'] = {
   title: 'Pruébalo',
-  subtitle: 'Un ensayo privado. No se envía nada.',
+  subtitle: 'Un ensayo: no se envía nada',
   tryFirst: 'Probarlo antes',
   private: 'Solo tú ves esto',
   writeAs: 'Escribir como',
@@ -28,8 +28,8 @@ export const rehearsal: Texts['rehearsal'] = {
   },
   notAnswered: 'En un chat real esta persona no recibe respuesta: solo responde a {{audience}}.',
   writing: 'Tu Yo Digital está escribiendo',
-  needsYou: 'Este te lo dejaría a ti',
+  needsYou: 'Esto te lo dejaría a ti',
   silent: 'Esto lo dejaría sin responder.',
   askAgain: 'Repetir pregunta',
-  offline: 'Sin conexión. Podrá ensayar cuando vuelva.',
+  offline: 'Sin conexión. Podrás ensayar cuando vuelva.',
 };

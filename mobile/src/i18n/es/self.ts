@@ -19,7 +19,7 @@ export const self: Texts['self'] = {
     },
     detail: {
       active: 'Responde a los 2 minutos',
-      quiet: 'No responde mensajes',
+      quiet: 'No responde chats',
       paused: 'No responde',
       draft: 'Listo en 3 minutos',
       suspended: 'Detenido por moderación',

@@ -23,6 +23,7 @@ export const studio: Texts['studio'] = {
     earns_one: 'Ganas {{count}} crédito por respuesta',
     earns_other: 'Ganas {{count, number}} créditos por respuesta',
     share: 'Te quedas el {{percent}}%. Las fracciones se suman.',
+    shareIfPaid: 'Si cobras, te quedas el {{percent}}%.',
   },
   audience: { public: 'Todos', followers: 'Seguidores', close_friends: 'Mejores amigos' },
   setup: {

@@ -25,7 +25,11 @@ export function ConversationList({ query, onFindPeople }: Props): ReactElement {
     shallowEqual,
   );
   const nothing = query
-    ? { icon: SearchX, message: t('chat.list.noMatch', { query }) }
+    ? {
+        icon: SearchX,
+        title: t('chat.list.noMatchTitle'),
+        message: t('chat.list.noMatch', { query }),
+      }
     : { icon: MessageCircle, title: t('chat.list.emptyTitle'), message: t('chat.list.empty') };
 
   return (

@@ -37,5 +37,6 @@ const useStyles = makeStyles(({ sizes, spacing }) => ({
     alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
   },
 }));
