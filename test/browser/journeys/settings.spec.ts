@@ -60,10 +60,12 @@ test('someone chooses their alerts, close friends, blocks and language', async (
   await button(phone, 'Unblock Kofi Mensah').click();
   await button(phone, 'Unblock').click();
   await expect(shown(phone, 'You haven’t blocked anyone')).toBeVisible();
-  await goBack(phone);
+  await button(phone, 'Return to Settings').click();
 
   await row(phone, 'Close friends').click();
   await expect(shown(phone, 'No close friends yet')).toBeVisible();
+  await button(phone, 'Find a friend').click();
+  await expect(phone.getByRole('searchbox')).toBeFocused();
   await phone.getByRole('searchbox').fill('kofi');
   await button(phone, 'Add Kofi Mensah').click();
   await expect(button(phone, 'Remove Kofi Mensah')).toBeVisible();

@@ -2,22 +2,19 @@ import type { FollowList } from '@meanwhile/contract';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EmptyState } from '../../components/EmptyState';
-import { PagedRows } from '../../components/PagedRows';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { peopleApi } from './peopleApi';
+import { PeopleList } from './PeopleList';
 import { PersonRow } from './PersonRow';
 
 export function FollowRows({ id, kind }: { id: string; kind: FollowList }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { bottom } = useSafeAreaInsets();
   const list = peopleApi.useListFollowsInfiniteQuery({ id, kind });
   return (
-    <PagedRows
+    <PeopleList
       list={list}
-      rows={list.currentData?.pages.flatMap((page) => page.items) ?? []}
       renderRow={(profile) => <PersonRow profile={profile} />}
       empty={
         <EmptyState
@@ -27,7 +24,6 @@ export function FollowRows({ id, kind }: { id: string; kind: FollowList }): Reac
           action={{ label: t('people.find'), onPress: () => navigation.navigate('PeopleSearch') }}
         />
       }
-      bottomInset={bottom}
     />
   );
 }

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OfflineNotice } from '../../api/OfflineNotice';
 import { SearchField } from '../../components/SearchField';
-import { SectionTitle } from '../../components/SectionTitle';
 import { Stack } from '../../components/Stack';
 import { useSearch } from '../../components/useSearch';
 import { PersonRow } from './PersonRow';
@@ -16,21 +15,22 @@ interface Props {
 
 export function PeopleSearch({ onMessage }: Props): ReactElement {
   const { t } = useTranslation();
-  const { query, field } = useSearch();
+  const { query, field, restart } = useSearch();
   return (
     <Stack grow gap="md">
       <Stack gutter gap="sm">
         <SearchField {...field} label={t('people.search')} placeholder={t('people.searchHint')} />
         <OfflineNotice />
-        {!query && <SectionTitle title={t('people.suggested')} />}
       </Stack>
       {query || onMessage ? (
         <SearchResults
+          title={query ? undefined : t('people.suggested')}
           query={query}
           renderRow={(profile) => <PersonRow profile={profile} onMessage={onMessage} />}
+          onSearch={restart}
         />
       ) : (
-        <Suggestions />
+        <Suggestions onSearch={restart} />
       )}
     </Stack>
   );

@@ -1,34 +1,24 @@
 import type { Profile } from '@meanwhile/contract';
-import UserSearch from 'lucide-react-native/icons/user-search';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { EmptyState } from '../../components/EmptyState';
-import { PagedRows } from '../../components/PagedRows';
+import { NobodyFound } from './NobodyFound';
 import { peopleApi } from './peopleApi';
+import { PeopleList } from './PeopleList';
 
 interface Props {
+  title?: string;
   query: string;
   renderRow(profile: Profile): ReactElement;
+  onSearch(): void;
 }
 
-export function SearchResults({ query, renderRow }: Props): ReactElement {
-  const { t } = useTranslation();
-  const { bottom } = useSafeAreaInsets();
+export function SearchResults({ title, query, renderRow, onSearch }: Props): ReactElement {
   const list = peopleApi.useSearchPeopleInfiniteQuery(query);
   return (
-    <PagedRows
+    <PeopleList
       list={list}
-      rows={list.data?.pages.flatMap((page) => page.items) ?? []}
+      title={title}
       renderRow={renderRow}
-      empty={
-        <EmptyState
-          icon={UserSearch}
-          title={t(query ? 'people.noMatchTitle' : 'people.nobodyTitle')}
-          message={t(query ? 'people.noMatch' : 'people.nobody', { query })}
-        />
-      }
-      bottomInset={bottom}
+      empty={<NobodyFound query={query} onSearch={onSearch} />}
     />
   );
 }

@@ -1,16 +1,13 @@
 import type { Suggestion } from '@meanwhile/contract';
-import UserSearch from 'lucide-react-native/icons/user-search';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { EmptyState } from '../../components/EmptyState';
-import { PagedRows } from '../../components/PagedRows';
+import { NobodyFound } from './NobodyFound';
 import { peopleApi } from './peopleApi';
+import { PeopleList } from './PeopleList';
 import { PersonRow } from './PersonRow';
 
-export function Suggestions(): ReactElement {
+export function Suggestions({ onSearch }: { onSearch(): void }): ReactElement {
   const { t } = useTranslation();
-  const { bottom } = useSafeAreaInsets();
   const list = peopleApi.useSuggestPeopleInfiniteQuery();
 
   function reasonFor({ followsYou, sharedFollows: count }: Suggestion): string | undefined {
@@ -19,18 +16,11 @@ export function Suggestions(): ReactElement {
   }
 
   return (
-    <PagedRows
+    <PeopleList
       list={list}
-      rows={list.data?.pages.flatMap((page) => page.items) ?? []}
+      title={t('people.suggested')}
       renderRow={(person) => <PersonRow profile={person} note={reasonFor(person)} />}
-      empty={
-        <EmptyState
-          icon={UserSearch}
-          title={t('people.nobodyTitle')}
-          message={t('people.nobody')}
-        />
-      }
-      bottomInset={bottom}
+      empty={<NobodyFound onSearch={onSearch} />}
     />
   );
 }

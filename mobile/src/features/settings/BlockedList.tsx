@@ -2,36 +2,35 @@ import type { Person } from '@meanwhile/contract';
 import Ban from 'lucide-react-native/icons/ban';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { EmptyState } from '../../components/EmptyState';
-import { PagedRows } from '../../components/PagedRows';
 import { Row } from '../../components/Row';
 import { Stack } from '../../components/Stack';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useIsNarrow } from '../../theme/useIsNarrow';
 import { peopleApi } from '../people/peopleApi';
+import { PeopleList } from '../people/PeopleList';
 import { PersonSummary } from '../people/PersonSummary';
 import { useBlockPerson } from '../people/useBlockPerson';
 
 export function BlockedList(): ReactElement {
   const { t } = useTranslation();
-  const { bottom } = useSafeAreaInsets();
+  const navigation = useAppNavigation();
   const list = peopleApi.useListBlockedInfiniteQuery();
   return (
-    <PagedRows
+    <PeopleList
       list={list}
-      rows={list.data?.pages.flatMap((page) => page.items) ?? []}
       renderRow={(person) => <BlockedRow person={person} />}
       empty={
         <EmptyState
           icon={Ban}
           title={t('settings.blocked.emptyTitle')}
           message={t('settings.blocked.empty')}
+          action={{ label: t('settings.blocked.leave'), onPress: navigation.goBack }}
         />
       }
-      bottomInset={bottom}
     />
   );
 }

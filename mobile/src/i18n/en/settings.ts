@@ -21,6 +21,7 @@ export const settings = {
     effect: 'You’ll be able to see and message each other again. Follows don’t come back.',
     emptyTitle: 'You haven’t blocked anyone',
     empty: 'You can block someone from their profile, a chat or a post.',
+    leave: 'Return to Settings',
   },
   closeFriends: {
     title: 'Close friends',
@@ -32,7 +33,7 @@ export const settings = {
     remove: 'Remove',
     removeName: 'Remove {{name}}',
     emptyTitle: 'No close friends yet',
-    empty: 'Search by name or handle to add the first.',
+    empty: 'Add the people you trust with what you don’t share with everyone.',
   },
   notifications: {
     title: 'Notifications',
@@ -120,7 +121,7 @@ export const settings = {
   },
   deletion: {
     title: 'Delete account',
-    lead: 'You’re signed out everywhere at once. This can’t be undone.',
+    lead: 'You’ll be signed out everywhere. This can’t be undone.',
     content: {
       title: 'Your content is erased',
       text: 'Your profile, posts and messages are hidden now, and erased within 30 days.',

@@ -15,6 +15,8 @@ export const people: Texts['people'] = {
   noMatch: 'Ningún nombre o usuario coincide con “{{query}}”. Revisa cómo se escribe.',
   nobodyTitle: 'Aún no hay sugerencias',
   nobody: 'Busca a alguien por su nombre o usuario.',
+  startSearch: 'Buscar a alguien',
+  searchAgain: 'Buscar de nuevo',
   follow: 'Seguir',
   following: 'Siguiendo',
   unfollow: 'Dejar de seguir',

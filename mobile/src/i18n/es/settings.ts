@@ -2,7 +2,7 @@ import type { Texts } from '../en';
 
 export const settings: Texts['settings'] = {
   title: 'Ajustes',
-  offline: 'No tienes conexión. Casi todos los cambios tendrán que esperar.',
+  offline: 'Sin conexión. Casi todos los cambios tendrán que esperar.',
   groups: {
     preferences: 'Preferencias',
     privacy: 'Privacidad y seguridad',
@@ -23,18 +23,19 @@ export const settings: Texts['settings'] = {
     effect: 'Podrá volver a verte y escribirte, y tú también. Los seguimientos no se recuperan.',
     emptyTitle: 'No has bloqueado a nadie',
     empty: 'Puedes bloquear a alguien desde su perfil, un chat o un post.',
+    leave: 'Volver a Ajustes',
   },
   closeFriends: {
     title: 'Mejores amigos',
     hint: 'Solo tú ves esta lista',
-    lead: 'Ven lo que compartes con mejores amigos. No avisamos a nadie cuando lo añades o lo quitas.',
+    lead: 'Ven lo que compartes con mejores amigos. No avisamos a quien añades o quitas.',
     search: 'Busca a quién añadir',
     add: 'Añadir',
     addName: 'Añadir a {{name}}',
     remove: 'Quitar',
     removeName: 'Quitar a {{name}}',
-    emptyTitle: 'Aún no tienes mejores amigos',
-    empty: 'Busca por nombre o usuario para añadir a alguien.',
+    emptyTitle: 'Tu lista está vacía',
+    empty: 'Añade a quienes confías lo que no compartes con todo el mundo.',
   },
   notifications: {
     title: 'Notificaciones',
@@ -49,11 +50,11 @@ export const settings: Texts['settings'] = {
       messages: { title: 'Mensajes', hint: 'Alguien te escribe' },
       needsYou: { title: 'Te necesita', hint: 'Tu Yo Digital pide ayuda' },
       missedCalls: { title: 'Llamadas perdidas', hint: 'De voz y de video' },
-      replies: { title: 'Respuestas', hint: 'A lo que publicas o respondes' },
+      replies: { title: 'Respuestas', hint: 'A lo que escribes' },
       reactions: { title: 'Me gusta y compartidos', hint: 'De lo que publicas' },
-      follows: { title: 'Nuevos seguidores', hint: 'Alguien empieza a seguirte' },
+      follows: { title: 'Nuevos seguidores', hint: 'Alguien te sigue' },
       gifts: { title: 'Regalos', hint: 'Alguien te envía uno' },
-      payouts: { title: 'Retiros', hint: 'Se envía o se devuelve uno' },
+      payouts: { title: 'Retiros', hint: 'Enviados o devueltos' },
     },
   },
   language: {
@@ -129,7 +130,7 @@ export const settings: Texts['settings'] = {
   },
   deletion: {
     title: 'Eliminar cuenta',
-    lead: 'Tu sesión se cierra al instante en todas partes. No se puede deshacer.',
+    lead: 'Tu sesión se cerrará en todas partes. No se puede deshacer.',
     content: {
       title: 'Tu contenido se borra',
       text: 'Tu perfil, tus posts y tus mensajes se ocultan ahora y se borran en un plazo de 30 días.',
@@ -147,7 +148,7 @@ export const settings: Texts['settings'] = {
     },
     label: 'Escribe {{handle}} para confirmar',
     confirm: 'Eliminar mi cuenta',
-    offline: 'No tienes conexión. Conéctate para eliminar tu cuenta.',
+    offline: 'Sin conexión. Conéctate para eliminar tu cuenta.',
     done: 'Tu cuenta se ha eliminado',
   },
 };

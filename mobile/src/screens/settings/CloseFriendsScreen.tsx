@@ -14,7 +14,7 @@ import type { ScreenProps } from '../../navigation/routes';
 
 export function CloseFriendsScreen({ navigation }: ScreenProps<'CloseFriends'>): ReactElement {
   const { t } = useTranslation();
-  const { query, field } = useSearch();
+  const { query, field, restart } = useSearch();
   return (
     <Screen bleedBottom>
       <Header title={t('settings.closeFriends.title')} onBack={navigation.goBack} />
@@ -30,9 +30,10 @@ export function CloseFriendsScreen({ navigation }: ScreenProps<'CloseFriends'>):
           <SearchResults
             query={query}
             renderRow={(profile) => <FriendChoice profile={profile} />}
+            onSearch={restart}
           />
         ) : (
-          <CloseFriendList />
+          <CloseFriendList onSearch={restart} />
         )}
       </Stack>
     </Screen>
