@@ -1,7 +1,6 @@
 import { accountFields } from '@meanwhile/contract';
 import { useState, useTransition } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useIsOnline } from '../../api/useIsOnline';
 import { reasonOf } from '../../api/useReason';
 import { useAppDispatch } from '../../app/hooks';
 import { useToast } from '../../components/useToast';
@@ -9,7 +8,8 @@ import { useWording } from '../../i18n/useWording';
 import { deleteAccount } from '../session/sessionThunks';
 
 interface Deletion {
-  field: { value: string; error?: string; onChangeText(text: string): void };
+  field: { value: string; onChangeText(text: string): void };
+  refusal?: string;
   isReady: boolean;
   isDeleting: boolean;
   confirm(): void;
@@ -19,13 +19,13 @@ export function useDeleteAccount(handle: string): Deletion {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const toast = useToast();
-  const isOnline = useIsOnline();
   const [typed, setTyped] = useState('');
   const [reason, setReason] = useWording();
   const [isDeleting, startDeleting] = useTransition();
   return {
-    field: { value: typed, error: reason, onChangeText: setTyped },
-    isReady: isOnline && accountFields.handle.safeParse(typed).data === handle,
+    field: { value: typed, onChangeText: setTyped },
+    refusal: reason,
+    isReady: accountFields.handle.safeParse(typed).data === handle,
     isDeleting,
     confirm() {
       setReason(undefined);

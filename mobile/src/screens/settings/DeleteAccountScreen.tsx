@@ -1,8 +1,8 @@
 import AtSign from 'lucide-react-native/icons/at-sign';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { OfflineNotice } from '../../api/OfflineNotice';
-import { Button } from '../../components/Button';
+import { OnlineButton } from '../../api/OnlineButton';
+import { FormNotice } from '../../components/FormNotice';
 import { FormScreen } from '../../components/FormScreen';
 import { Header } from '../../components/Header';
 import { Text } from '../../components/Text';
@@ -15,21 +15,23 @@ import type { ScreenProps } from '../../navigation/routes';
 export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>): ReactElement {
   const { t } = useTranslation();
   const { handle } = useMe();
-  const { field, isReady, isDeleting, confirm } = useDeleteAccount(handle);
+  const { field, refusal, isReady, isDeleting, confirm } = useDeleteAccount(handle);
   return (
     <FormScreen
       header={<Header title={t('settings.deletion.title')} onBack={navigation.goBack} />}
       footer={
-        <Button
-          variant="danger"
-          label={t('settings.deletion.confirm')}
-          disabled={!isReady}
-          loading={isDeleting}
-          onPress={confirm}
-        />
+        <>
+          <FormNotice refusal={refusal} offline={t('settings.deletion.offline')} />
+          <OnlineButton
+            variant="danger"
+            label={t('settings.deletion.confirm')}
+            disabled={!isReady}
+            loading={isDeleting}
+            onPress={confirm}
+          />
+        </>
       }
     >
-      <OfflineNotice message={t('settings.deletion.offline')} />
       <Text variant="small" tone="muted">
         {t('settings.deletion.lead')}
       </Text>
