@@ -11,6 +11,7 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { ChatPattern } from '../chat/thread/ChatPattern';
 import { ChatPlaceholder } from '../chat/thread/ChatPlaceholder';
 import { hubApi } from '../hub/hubApi';
+import { AgentChatSkeleton } from './AgentChatSkeleton';
 import { AgentDock } from './AgentDock';
 import { AgentHeader } from './AgentHeader';
 import { AgentTranscript } from './AgentTranscript';
@@ -28,16 +29,15 @@ export function AgentChat({ agentId }: { agentId: string }): ReactElement {
     return (
       <Screen>
         <Header divider title={t('agentChat.title')} onBack={navigation.goBack} />
-        {isMissing ? (
+        {isMissing && (
           <EmptyState
             icon={MarkIcon}
             title={t('agentChat.missing.title')}
             message={t('agentChat.missing.message')}
             action={{ label: t('profile.goBack'), onPress: navigation.goBack }}
           />
-        ) : (
-          <ChatPlaceholder request={request} />
         )}
+        {!isMissing && (error ? <ChatPlaceholder request={request} /> : <AgentChatSkeleton />)}
       </Screen>
     );
   }

@@ -20,7 +20,7 @@ export const hub = {
   rating_zero: 'No ratings yet',
   rating_one: `${average} · {{count}} rating`,
   rating_other: `${average} · {{count, number}} ratings`,
-  offline: 'You’re offline. Prices and ratings may have changed.',
+  offline: 'You’re offline. Prices may have changed.',
   empty: {
     search: {
       title: 'No agents match',

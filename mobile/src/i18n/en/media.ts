@@ -7,7 +7,10 @@ export const media = {
   elapsed: '{{position}} / {{duration}}',
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
-  failed: { image: 'This photo didn’t load.', video: 'This video couldn’t be played.' },
+  failed: {
+    image: 'Check your connection to see this photo.',
+    video: 'This video couldn’t be played.',
+  },
   kilobytes: '{{amount, number}} KB',
   megabytes: '{{amount, number}} MB',
 };

@@ -29,5 +29,5 @@ export const rehearsal = {
   needsYou: 'It would leave this one to you',
   silent: 'It would leave this unanswered.',
   askAgain: 'Ask again',
-  offline: 'You’re offline. It can’t rehearse until you’re back.',
+  offline: 'You’re offline. Connect to try it.',
 };

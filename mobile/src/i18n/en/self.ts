@@ -35,7 +35,7 @@ export const self = {
     notStopped: 'Your Digital Self is still running. {{reason}}',
     notResumed: 'Your Digital Self is still paused. {{reason}}',
   },
-  offline: 'You’re offline. Newer activity shows when you’re back.',
+  offline: 'You’re offline. Connect to see newer activity.',
   away: {
     title: 'While you were away',
     answered_one: '{{count}} answered',
@@ -107,11 +107,11 @@ export const self = {
   },
   entry: {
     open: { dm: 'Open conversation', comment: 'Open post', hub_chat: 'Open Agent Chat' },
-    takeOverHint: 'Keep your Digital Self out of this thread',
+    takeOverHint: 'Keep your Digital Self out of this conversation',
     teach: 'Teach',
     teachHint: 'Give it the right answer for next time',
     taught: 'You taught it the answer',
-    dismiss: 'Dismiss Needs you',
+    dismiss: 'Dismiss “Needs you”',
     dismissHint: 'Clear the flag without writing back',
   },
   deletion: {

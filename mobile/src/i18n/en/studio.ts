@@ -1,7 +1,7 @@
 export const studio = {
   title: 'Agent Studio',
   saved: 'Saved',
-  offline: 'You’re offline. Changes can’t be saved until you’re back.',
+  offline: 'You’re offline. Connect to make changes.',
   sections: {
     character: 'How it speaks and what it knows',
     autonomy: 'What it may do',
@@ -53,7 +53,7 @@ export const studio = {
   },
   tone: {
     title: 'Tone',
-    lead: 'It picks up your style from these replies. Keep at least three.',
+    lead: 'It picks up your style from these sample replies, so keep at least three.',
     count_one: '{{count}} sample reply',
     count_other: '{{count}} sample replies',
     sample: 'Sample reply {{number}}',

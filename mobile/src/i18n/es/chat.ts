@@ -141,7 +141,7 @@ export const chat: Texts['chat'] = {
     explanation: 'Tu Yo Digital no responde aquí',
   },
   needsYou: 'Tu Yo Digital te lo dejó a ti',
-  offline:
-    'Sin conexión. Lo que escribas se enviará cuando vuelva. Para llamar necesitas conexión.',
+  offline: 'Sin conexión. Lo que escribas se enviará cuando vuelva.',
+  offlineCalls: 'Sin conexión no puedes llamar. Lo que escribas se enviará luego.',
   blocked: 'Bloqueaste a {{name}}. Nadie puede escribir aquí.',
 };

@@ -9,7 +9,10 @@ export const media: Texts['media'] = {
   elapsed: '{{position}} / {{duration}}',
   zoomIn: 'Acercar',
   zoomOut: 'Alejar',
-  failed: { image: 'Esta foto no se cargó.', video: 'No se pudo reproducir este video.' },
+  failed: {
+    image: 'Revisa tu conexión para ver la foto.',
+    video: 'No se pudo reproducir este video.',
+  },
   kilobytes: '{{amount, number}} KB',
   megabytes: '{{amount, number}} MB',
 };

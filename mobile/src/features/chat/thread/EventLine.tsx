@@ -40,6 +40,7 @@ export function EventLine({ picture, title, detail, isMine, createdAt }: Props):
 const useStyles = makeStyles(({ colors, radius, sizes, spacing }) => ({
   line: {
     alignSelf: 'flex-start',
+    minWidth: '60%',
     maxWidth: '82%',
     padding: spacing.sm,
     paddingRight: spacing.md,
@@ -49,6 +50,6 @@ const useStyles = makeStyles(({ colors, radius, sizes, spacing }) => ({
     backgroundColor: colors.card,
   },
   mine: { alignSelf: 'flex-end' },
-  words: { flexShrink: 1 },
+  words: { flexGrow: 1, flexShrink: 1 },
   time: { alignSelf: 'flex-end', flexShrink: 0 },
 }));

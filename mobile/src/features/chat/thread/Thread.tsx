@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { OfflineNotice } from '../../../api/OfflineNotice';
 import { Notice } from '../../../components/Notice';
+import { useIsFollowing } from '../../people/useIsFollowing';
 import { ChatDock } from './ChatDock';
 import { ChatPattern } from './ChatPattern';
 import { noticeMargins } from './noticeMargins';
@@ -14,10 +15,14 @@ import { Transcript } from './Transcript';
 export function Thread({ conversation }: { conversation: Conversation }): ReactElement {
   const { t } = useTranslation();
   const { id, kind, peer } = conversation;
+  const hasCallButtons = useIsFollowing(peer.id);
   return (
     <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.fill}>
       <ChatPattern />
-      <OfflineNotice message={t('chat.offline')} style={noticeMargins} />
+      <OfflineNotice
+        message={t(hasCallButtons ? 'chat.offlineCalls' : 'chat.offline')}
+        style={noticeMargins}
+      />
       {kind === 'agent' && (
         <Notice
           icon={Eye}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Skeleton } from '../../../components/Skeleton';
 import { Stack } from '../../../components/Stack';
-import { sizes, typography } from '../../../theme/tokens';
+import { sizes, spacing, typography } from '../../../theme/tokens';
 import { StepMark } from './StepScreen';
 
 const FIELD_HEIGHTS = [sizes.field, sizes.field + 2 * typography.body.lineHeight];
@@ -9,7 +9,7 @@ const FIELD_HEIGHTS = [sizes.field, sizes.field + 2 * typography.body.lineHeight
 /** Stands in for the first step: the mark, a title, a lead and two fields. */
 export function StepSkeleton(): ReactElement {
   return (
-    <Stack gap="xl">
+    <Stack gap="xl" style={{ paddingTop: spacing.gutter }}>
       <StepMark />
       <Stack gap="sm" align="center">
         <Skeleton width="70%" height={typography.title.fontSize} />
