@@ -2,9 +2,10 @@ import type { Post } from '@meanwhile/contract';
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Row } from '../../../components/Row';
 import { Tag } from '../../../components/Tag';
+import { palettes } from '../../../theme/palettes';
 import { spacing } from '../../../theme/tokens';
 import { SilentClip } from '../../posts/card/Slide';
 import { Backdrop } from '../player/Backdrop';
@@ -19,6 +20,7 @@ export function MomentPreview({ post }: { post: Post }): ReactElement {
   return (
     <MomentLink post={post} style={styles.frame}>
       <Backdrop post={post} />
+      <View style={styles.shade} />
       <MomentStage post={post}>
         {clip && <SilentClip key={clip.url} postId={post.id} media={clip} />}
       </MomentStage>
@@ -32,5 +34,7 @@ export function MomentPreview({ post }: { post: Post }): ReactElement {
 
 const styles = StyleSheet.create({
   frame: { width: '100%', aspectRatio: 3 / 4 },
+  // Without it, the blurred sides look like a fault in the clip.
+  shade: { position: 'absolute', inset: 0, backgroundColor: palettes.dark.scrim },
   marks: { position: 'absolute', left: spacing.md, right: spacing.md, bottom: spacing.md },
 });

@@ -74,7 +74,7 @@ export function ActionPill({
         {count ? (
           <Text
             variant={isUpright ? 'tag' : 'label'}
-            tone={tone}
+            tone={isUpright ? 'default' : tone}
             maxFontSizeMultiplier={FIXED_SHAPE_FONT_SCALE}
           >
             {formatCount(count, t)}

@@ -10,6 +10,9 @@ import { TALL_SHAPE } from '../../media/TallFrame';
 import { Video } from '../../media/Video';
 import { fitOf } from '../fitOf';
 
+/** Any wider, and the story's options would be pushed off the screen. */
+const MAX_WIDTH = 144;
+
 interface Props {
   file: PickedMedia;
   onRetake(): void;
@@ -51,6 +54,7 @@ const useStyles = makeStyles(({ colors, radius, sizes, spacing }) => ({
     alignItems: 'center',
     justifyContent: 'flex-end',
     width: '46%',
+    maxWidth: MAX_WIDTH,
     aspectRatio: TALL_SHAPE,
     paddingBottom: spacing.sm,
     overflow: 'hidden',
