@@ -1,10 +1,11 @@
 import type { Earnings } from '@meanwhile/contract';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { Skeleton } from '../../components/Skeleton';
 import { Stack } from '../../components/Stack';
-import { sizes } from '../../theme/tokens';
+import { BalanceCard } from '../wallet/BalanceCard';
 import { CHART_HEIGHT } from './Bars';
 import { EarnedCard } from './EarnedCard';
 import { MonthCard } from './MonthCard';
@@ -33,14 +34,16 @@ export function Overview({ earnings, onPayoutRequested }: Props): ReactElement {
 function OverviewSkeleton(): ReactElement {
   const { t } = useTranslation();
   return (
-    <Stack role="progressbar" aria-label={t('common.loading')} gap="md">
-      {[sizes.button, CHART_HEIGHT].map((height) => (
-        <Card key={height} gap="md">
-          <Skeleton width="40%" />
-          <Skeleton height={height} radius="sm" />
-          <Skeleton width="70%" />
-        </Card>
-      ))}
+    <Stack gap="md">
+      <BalanceCard icon={TrendingUp} label={t('earnings.balance')}>
+        <Skeleton />
+        <Skeleton width="70%" />
+      </BalanceCard>
+      <Card gap="md">
+        <Skeleton width="40%" />
+        <Skeleton height={CHART_HEIGHT} radius="sm" />
+        <Skeleton width="70%" />
+      </Card>
     </Stack>
   );
 }

@@ -16,7 +16,7 @@ export const earnings = {
   payout: {
     progress: 'Progress toward a payout',
     toGo: '{{left, number}} to go. Payouts start at {{minimum, number}} credits.',
-    reached: 'You’ve reached the {{minimum, number}} that a payout needs.',
+    reached: 'You’ve reached the minimum of {{minimum, number}} credits.',
     unpayable: '{{amount, number}} came from test or refunded purchases and can’t be paid out.',
     request: 'Request a payout',
     question: 'Request a payout?',

@@ -9,7 +9,7 @@ export const posts = {
     offline: 'You’re offline. These posts are from earlier.',
     empty: {
       following: {
-        title: 'Your people go here',
+        title: 'Fill your Flow',
         message: 'Follow someone, and their posts show up in this feed.',
         action: 'Find people',
       },

@@ -11,7 +11,7 @@ export const posts: Texts['posts'] = {
     offline: 'Sin conexión. Estos son los últimos posts cargados.',
     empty: {
       following: {
-        title: 'Aquí va tu gente',
+        title: 'Llena tu Flow',
         message: 'Sigue a alguien y verás sus posts aquí.',
         action: 'Buscar personas',
       },
