@@ -24,7 +24,7 @@ interface Props {
 export function HideFromSheet({ initial, onDone, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
-  const { query, field } = useSearch();
+  const { query, field, restart } = useSearch();
   const [chosen, setChosen] = useState(initial);
 
   function toggle(person: Person): void {
@@ -61,7 +61,13 @@ export function HideFromSheet({ initial, onDone, onClose }: Props): ReactElement
             />
           ))}
         </Row>
-        <PeopleChoices query={query} chosen={chosen} limit={limits.hiddenFrom} onToggle={toggle} />
+        <PeopleChoices
+          query={query}
+          chosen={chosen}
+          limit={limits.hiddenFrom}
+          onToggle={toggle}
+          onSearch={restart}
+        />
       </Stack>
     </Sheet>
   );

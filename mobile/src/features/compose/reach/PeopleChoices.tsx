@@ -1,13 +1,11 @@
 import type { Person } from '@meanwhile/contract';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import UserSearch from 'lucide-react-native/icons/user-search';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useReason } from '../../../api/useReason';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { EmptyState } from '../../../components/EmptyState';
 import { ErrorState } from '../../../components/ErrorState';
 import { Icon } from '../../../components/Icon';
 import { Notice } from '../../../components/Notice';
@@ -15,6 +13,7 @@ import { Row } from '../../../components/Row';
 import { RowsSkeleton } from '../../../components/RowsSkeleton';
 import { Stack } from '../../../components/Stack';
 import { Tappable } from '../../../components/Tappable';
+import { NobodyFound } from '../../people/NobodyFound';
 import { peopleApi } from '../../people/peopleApi';
 import { PersonSummary } from '../../people/PersonSummary';
 
@@ -23,9 +22,10 @@ interface Props {
   chosen: Person[];
   limit: number;
   onToggle(person: Person): void;
+  onSearch(): void;
 }
 
-export function PeopleChoices({ query, chosen, limit, onToggle }: Props): ReactElement {
+export function PeopleChoices({ query, chosen, limit, onToggle, onSearch }: Props): ReactElement {
   const { t } = useTranslation();
   const reasonFor = useReason();
   const list = peopleApi.useSearchPeopleInfiniteQuery(query);
@@ -43,14 +43,7 @@ export function PeopleChoices({ query, chosen, limit, onToggle }: Props): ReactE
       <RowsSkeleton rows={3} gutter={false} />
     );
   }
-  if (!people.length) {
-    return (
-      <EmptyState
-        icon={UserSearch}
-        message={t(query ? 'people.noMatch' : 'people.nobody', { query })}
-      />
-    );
-  }
+  if (!people.length) return <NobodyFound query={query} onSearch={onSearch} />;
 
   return (
     <>
