@@ -5,7 +5,8 @@ import { useAppSelector } from '../../../app/hooks';
 import { Row } from '../../../components/Row';
 import { Stack } from '../../../components/Stack';
 import { useDevice } from '../../../device/DeviceContext';
-import { spacing } from '../../../theme/tokens';
+import { sizes, spacing } from '../../../theme/tokens';
+import { useIsNarrow } from '../../../theme/useIsNarrow';
 import { useTheme } from '../../../theme/useTheme';
 import { HiddenPost } from '../../posts/card/HiddenPost';
 import { RestrictedCover } from '../../posts/card/RestrictedCover';
@@ -18,6 +19,8 @@ import { Rail } from './Rail';
 import { usePlayerInsets } from './usePlayerInsets';
 
 const HEADER_SCRIM = 120;
+// On the smallest phones a clip's own words begin just under the header.
+const SHORT_HEADER_SCRIM = sizes.header + spacing.lg;
 const CAPTION_SCRIM = 240;
 
 interface Props {
@@ -37,6 +40,7 @@ export const MomentPage = memo(function MomentPage({
   const { colors } = useTheme();
   const { Gradient } = useDevice();
   const insets = usePlayerInsets();
+  const isNarrow = useIsNarrow();
   const post = usePost(postId);
   const isHidden = useAppSelector((state) => isInFeed && selectIsHidden(state, postId));
   if (!post) return null;
@@ -48,6 +52,9 @@ export const MomentPage = memo(function MomentPage({
     );
   }
 
+  const headerScrim = isNarrow
+    ? { height: SHORT_HEADER_SCRIM, colors: [colors.background, colors.scrim, colors.clear] }
+    : { height: HEADER_SCRIM, colors: [colors.background, colors.clear] };
   return (
     <Stack grow role="article" aria-label={t('moments.by', { name: post.author.displayName })}>
       <Backdrop post={post} />
@@ -55,8 +62,8 @@ export const MomentPage = memo(function MomentPage({
         <Playback post={post} {...playback} />
       </View>
       <Gradient
-        colors={[colors.background, colors.clear]}
-        style={[styles.scrim, styles.top, { height: insets.top + HEADER_SCRIM }]}
+        colors={headerScrim.colors}
+        style={[styles.scrim, styles.top, { height: insets.top + headerScrim.height }]}
       />
       <Row
         gap="md"

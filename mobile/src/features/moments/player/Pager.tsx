@@ -82,12 +82,11 @@ const useStyles = makeStyles(({ colors, radius, sizes, spacing }) => ({
   steps: {
     position: 'absolute',
     marginTop: sizes.header,
-    flexDirection: 'row',
     gap: spacing.sm,
     borderRadius: radius.pill,
     backgroundColor: colors.scrim,
   },
-  atRight: { right: spacing.gutter },
-  // The smallest phones are short too, and their rail reaches up to the header.
+  atRight: { right: spacing.gutter, flexDirection: 'row' },
+  // The smallest phones are short too: the rail reaches the header, and a row would cover the clip.
   atLeft: { left: spacing.gutter },
 }));

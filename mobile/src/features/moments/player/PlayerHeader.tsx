@@ -52,7 +52,7 @@ export function PlayerHeader({ hasMoments, onBack }: Props): ReactElement {
       <Header title={t('tabs.moments')} onBack={onBack} actions={actions} />
       <OfflineNotice
         message={t('moments.offline')}
-        style={[styles.notice, isNarrow && styles.underSteps]}
+        style={[styles.notice, isNarrow && styles.besideSteps]}
       />
     </View>
   );
@@ -62,5 +62,5 @@ const useStyles = makeStyles(({ colors, sizes, spacing }) => ({
   header: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
   mute: { backgroundColor: colors.scrim },
   notice: { width: '52%', marginLeft: spacing.gutter },
-  underSteps: { marginTop: sizes.touch + spacing.sm },
+  besideSteps: { marginLeft: spacing.gutter + sizes.touch + spacing.lg },
 }));
