@@ -45,5 +45,7 @@ test('a report, the Moderation Queue and a ban', async ({ world, openPhone }) =>
 
   await staff.getByRole('radio', { name: 'Decisions' }).click();
   await expect(card(staff, banReason)).toBeVisible();
+  // A toast keeps the language that it was raised in.
+  await expect(staff.getByRole('status').getByText('Banned', { exact: true })).toBeHidden();
   await shoot(staff, 'moderation-queue-decisions');
 });
