@@ -1,3 +1,5 @@
+import { useTranslation } from 'react-i18next';
+import { failedWith } from '../../api/failure';
 import { useReason } from '../../api/useReason';
 import { useAppDispatch } from '../../app/hooks';
 import { useToast } from '../../components/useToast';
@@ -7,6 +9,7 @@ import { chatApi, keepConversations } from './state/chatApi';
 export function useOpenChat(
   onOpened: (conversationId: string) => void,
 ): (userId: string) => Promise<void> {
+  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const toast = useToast();
   const reasonFor = useReason();
@@ -15,6 +18,7 @@ export function useOpenChat(
   return async (userId) => {
     if (isLoading) return;
     const { data, error } = await open(userId);
+    if (failedWith(error, 'not_found')) return toast.error(t('chat.gone.account'));
     if (!data) return toast.error(reasonFor(error));
     dispatch(keepConversations([data]));
     onOpened(data.id);

@@ -39,6 +39,10 @@ export const chat = {
   },
   delivery: { pending: 'pending', refused: 'not sent', sent: 'sent', read: 'read' },
   notSent: 'Not sent. {{reason}}',
+  gone: {
+    conversation: 'This conversation no longer exists. The account may have been deleted.',
+    account: 'This account no longer exists, or isn’t available to you.',
+  },
   sentAt: '{{day}}, {{time}}',
   menu: {
     title: 'Message options',

@@ -41,6 +41,10 @@ export const chat: Texts['chat'] = {
   },
   delivery: { pending: 'pendiente', refused: 'no enviado', sent: 'enviado', read: 'leído' },
   notSent: 'No se envió. {{reason}}',
+  gone: {
+    conversation: 'Esta conversación ya no existe. Puede que la cuenta se haya eliminado.',
+    account: 'Esta cuenta ya no existe o no está disponible para ti.',
+  },
   sentAt: '{{day}}, {{time}}',
   menu: {
     title: 'Opciones del mensaje',

@@ -19,13 +19,16 @@ export function RefusalLine({ clientId, refusal }: Props): ReactElement {
   const reasonFor = useReason();
   const question = useAppSelector((state) => outbox.selectors.one(state, clientId)?.question);
   const isRefunded = question && refusal.code === 'model_unavailable';
+  // With a field, it is the attachment that is missing.
+  const isGone = !question && refusal.code === 'not_found' && !refusal.field;
+  const reason = isGone ? t('chat.gone.conversation') : reasonFor(refusal);
   return (
     <FailureLine
       isMine
       message={
         isRefunded
           ? t('agentChat.refunded', { count: question.price })
-          : t('chat.notSent', { reason: reasonFor(refusal) })
+          : t('chat.notSent', { reason })
       }
       giveUp={{
         variant: 'danger',
