@@ -1,6 +1,7 @@
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import { Component, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ErrorState } from '../components/ErrorState';
+import { EmptyState } from '../components/EmptyState';
 import { Screen } from '../components/Screen';
 
 interface State {
@@ -20,14 +21,17 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, State> {
   }
 }
 
+/** Shows outside the store, which `ErrorState` needs. */
 function Crash({ onRetry }: { onRetry(): void }): ReactElement {
   const { t } = useTranslation();
   return (
     <Screen>
-      <ErrorState
+      <EmptyState
+        icon={CloudAlert}
+        tone="danger"
         title={t('failures.crashTitle')}
-        reason={t('failures.crashMessage')}
-        onRetry={onRetry}
+        message={t('failures.crashMessage')}
+        action={{ label: t('common.tryAgain'), onPress: onRetry }}
       />
     </Screen>
   );

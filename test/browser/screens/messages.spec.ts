@@ -26,7 +26,7 @@ test('messages', async ({ world, openPhone }) => {
   await shoot(maya, 'messages-offline');
 
   await maya.getByRole('searchbox').fill('Zed');
-  await expect(maya.getByText('This didn’t load')).toBeVisible();
+  await expect(maya.getByRole('heading', { name: 'You’re offline' })).toBeVisible();
   await shoot(maya, 'messages-error');
   await maya.goOnline();
   await expect(button(maya, 'Find people')).toBeVisible();
@@ -53,4 +53,16 @@ test('new conversation', async ({ openPhone }) => {
   await theo.getByRole('searchbox', { name: 'Search people' }).fill('Zed');
   await expect(theo.getByText('Nobody found')).toBeVisible();
   await shoot(theo, 'new-conversation-no-match');
+});
+
+test('writing to a deleted account', async ({ world, openPhone }) => {
+  const leaver = await world.signUp({ displayName: 'Robin Vale' });
+  await world.send('theo', leaver, 'Are you coming on Saturday?');
+  const theo = await openPhone('theo');
+  await openChat(theo, 'Robin Vale');
+  await composer(theo).fill('I saved you a seat.');
+  await leaver.call('deleteMe', { body: { handle: leaver.user.handle } });
+  await button(theo, 'Send').click();
+  await expect(theo.getByText('Not sent. This conversation no longer exists.')).toBeVisible();
+  await shoot(theo, 'chat-deleted-account');
 });

@@ -33,7 +33,7 @@ test('notifications before the first, and a push', async ({ world, openPhone }) 
   await openNotifications(phone);
   await shoot(phone, 'notifications-loading');
   await phone.goOffline();
-  await expect(phone.getByText('This didn’t load')).toBeVisible();
+  await expect(phone.getByRole('heading', { name: 'You’re offline' })).toBeVisible();
   await shoot(phone, 'notifications-error');
   await phone.unrouteAll();
   await phone.goOnline();

@@ -39,7 +39,7 @@ test('a newcomer’s profile, and finding people', async ({ world, openPhone }) 
   await openOwnProfile(phone);
   await shoot(phone, 'profile-loading');
   await phone.goOffline();
-  await expect(heading(phone, 'This didn’t load')).toBeVisible();
+  await expect(heading(phone, 'You’re offline')).toBeVisible();
   await shoot(phone, 'profile-error');
   await phone.unrouteAll();
   await phone.goOnline();

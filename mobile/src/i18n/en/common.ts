@@ -16,6 +16,7 @@ export const common = {
   loading: 'Loading',
   loadFailed: 'This didn’t load',
   tryAgain: 'Try again',
+  offlineTitle: 'You’re offline',
   offline: 'You’re offline. We’ll catch up when you’re back.',
   offlineSave: 'You’re offline. Connect to save your changes.',
   offlineSend: 'You’re offline. Connect to send this.',

@@ -18,6 +18,7 @@ export const common: Texts['common'] = {
   loading: 'Cargando',
   loadFailed: 'No se pudo cargar',
   tryAgain: 'Reintentar',
+  offlineTitle: 'Sin conexión',
   offline: 'Sin conexión. Nos pondremos al día cuando vuelva.',
   offlineSave: 'Sin conexión. Conéctate para guardar los cambios.',
   offlineSend: 'Sin conexión. Conéctate para enviarlo.',
