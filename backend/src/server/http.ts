@@ -22,6 +22,7 @@ import { mountHealth } from './health';
 import { identify } from './identify';
 import { networkOf } from './network';
 import { toRefusal } from './toRefusal';
+import { trafficOf } from './traffic';
 
 type AnyHandler = (ctx: Context, call: object) => Promise<unknown>;
 
@@ -57,15 +58,21 @@ function admit(ctx: Context, name: RouteName): RequestHandler {
 
 function serve(ctx: Context, route: Route, handler: AnyHandler): RequestHandler {
   return async (request, response) => {
-    const answer = await handler(ctx, {
-      ...response.locals.caller,
-      request,
-      params: readParams(route, request),
-      query: route.query && parseOrRefuse(route.query, request.query),
-      body: route.body && parseOrRefuse(route.body, request.body),
-    });
-    if (route.answer) response.json(answer);
-    else response.status(204).end();
+    // The work goes on even if the caller hangs up, so a stopping server waits for it too.
+    trafficOf(ctx).begin();
+    try {
+      const answer = await handler(ctx, {
+        ...response.locals.caller,
+        request,
+        params: readParams(route, request),
+        query: route.query && parseOrRefuse(route.query, request.query),
+        body: route.body && parseOrRefuse(route.body, request.body),
+      });
+      if (route.answer) response.json(answer);
+      else response.status(204).end();
+    } finally {
+      trafficOf(ctx).end();
+    }
   };
 }
 

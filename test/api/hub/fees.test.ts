@@ -100,6 +100,25 @@ test('a server that stops refunds those who are waiting on it', async () => {
   expect(await money()).toEqual([50, 0]);
 });
 
+test('a server that stops also finishes with a visitor who has hung up', async () => {
+  const { visitor, agent, money, conversation } = await newChat(app);
+  const hangUp = new AbortController();
+  app.model.hang();
+  const asking = visitor.fetch(`/agents/${agent.id}/chat`, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json' },
+    body: JSON.stringify({ clientId: randomUUID(), body: 'Are you open?', price: 5 }),
+    signal: hangUp.signal,
+  });
+  await expect.poll(() => app.model.hanging.size).toBe(1);
+  hangUp.abort();
+  await expect(asking).rejects.toThrow('aborted');
+
+  await app.restart();
+  expect(await money()).toEqual([50, 0]);
+  expect(await visitor.messages(await conversation())).toEqual([]);
+});
+
 test('the next server refunds a reply that was cut off with no request left to see to it', async () => {
   const { visitor, details, money, conversation } = await newChat(app);
   app.model.hang();
