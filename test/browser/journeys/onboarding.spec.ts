@@ -130,6 +130,8 @@ test('a code or a sign-up token that runs out costs only a new code', async ({
   await phone.clock.setSystemTime(Date.now() + anHour);
   await app.button('Send a new code').click();
   await expect(app.field('Sign-in code')).toBeEmpty();
+  await phone.clock.setSystemTime(Date.now() - anHour);
+  await expect(app.button('Send a new code'), 'after the clock is set back').toBeVisible();
   await app.giveCode();
   await app.giveBirthDate('1996-02-29');
 

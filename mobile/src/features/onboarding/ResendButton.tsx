@@ -25,7 +25,8 @@ export function ResendButton({ address, onSent, onFailed }: Props): ReactElement
   const now = useNow(1000);
   const [sentAt, setSentAt] = useState(now);
   const [isSending, startSending] = useTransition();
-  const seconds = Math.round((sentAt + WAIT_MS - now) / 1000);
+  // A clock that is set back must not lengthen the wait.
+  const seconds = Math.round((WAIT_MS - Math.abs(now - sentAt)) / 1000);
 
   async function resend(): Promise<void> {
     await dispatch(requestCode(address));
