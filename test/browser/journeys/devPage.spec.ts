@@ -11,8 +11,9 @@ async function openDesk(page: Page) {
     await frame.contentFrame().getByRole('tab', { name: 'Messages', selected: true }).waitFor();
   return {
     page,
-    owner: page.frameLocator('[title="Owner’s phone"]'),
-    visitor: page.frameLocator('[title="Visitor’s phone"]'),
+    // Push banners repeat the app's words, and lie outside its root.
+    owner: page.frameLocator('[title="Owner’s phone"]').locator('#root'),
+    visitor: page.frameLocator('[title="Visitor’s phone"]').locator('#root'),
     visitorControls: page.getByRole('region', { name: 'Visitor’s phone' }),
   };
 }
@@ -39,7 +40,7 @@ test('a developer tries the app on a laptop', async ({ openPage, world }) => {
     await visitor.getByRole('button', { name: 'Back', exact: true }).click();
     const offlineSwitch = visitorControls.getByRole('button', { name: 'Go offline' });
     const reachesServer = () =>
-      visitor.locator('body').evaluate((_body, url) => {
+      visitor.evaluate((_app, url) => {
         const request = new XMLHttpRequest();
         request.open('GET', `${url}/health`);
         request.send();

@@ -53,7 +53,8 @@ export class Handset {
     page.removeAllListeners('dialog');
     await page.context().clearPermissions();
     if (screen) await page.setViewportSize(screen);
-    const hasTrueClock = () => String(Date).includes('[native code]');
-    return page.evaluate(hasTrueClock);
+    // Playwright cannot take back a clock that a test has set.
+    const pageTime = await page.evaluate(() => Date.now());
+    return Math.abs(pageTime - Date.now()) < 1000;
   }
 }
