@@ -7,11 +7,6 @@ const app = useServer();
 
 const blocks = ({ viewer, other }) => viewer.call('block', on(other));
 
-async function blocksMany(scene) {
-  const strangers = await Promise.all(Array.from({ length: 5 }, () => app.signUp()));
-  for (const other of [scene.other, ...strangers]) await blocks({ ...scene, other });
-}
-
 async function bans({ author, other }) {
   await report(author, 'user', other);
   await (await newModerator(app)).decide(other, 'ban');
@@ -19,7 +14,6 @@ async function bans({ author, other }) {
 
 const ways = {
   'the viewer blocks their author': { hide: blocks },
-  'the viewer blocks more people than the thread has replies': { hide: blocksMany },
   'their author blocks the viewer': {
     hide: ({ viewer, other }) => other.call('block', on(viewer)),
   },
@@ -41,9 +35,10 @@ const ways = {
   'they are age-restricted': { reach: () => ({ ageRestricted: true }) },
 };
 
-test.each(Object.keys(ways))(
-  'replies and the answers under them are not counted when %s',
-  async (way) => {
+// With more blocks than replies, the count starts from the thread instead.
+test.each(Object.keys(ways).flatMap((way) => [0, 6].map((strangers) => [way, strangers])))(
+  'replies and the answers under them are not counted when %s, with %i other blocks',
+  async (way, strangers) => {
     const { hide, reach } = ways[way];
     const [author, other, viewer] = await Promise.all([
       app.signUp(),
@@ -55,6 +50,8 @@ test.each(Object.keys(ways))(
       author.call('follow', on(other)),
       confirmAge(author),
     ]);
+    for (let count = 0; count < strangers; count++)
+      await blocks({ viewer, other: await app.signUp() });
     const subject = await post(author);
     const open = await reply(author, subject);
     const theirs = [

@@ -1,7 +1,8 @@
 // A post's counter holds all its replies. These find the few that a viewer may not see, so that
 // the visibility rule runs on those alone and not on a whole thread.
 import { raw, sql, type Queries, type Sql } from '../../db/database';
-import type { UserRef } from '../people/fragments';
+import { hasReported } from '../moderation/fragments';
+import { eitherBlocks, type UserRef } from '../people/fragments';
 import { visibleOrBlurredTo, type Viewer } from './fragments';
 
 /** Call it for a reply with an audience, a hide-from list or an age restriction of its own. */
@@ -52,12 +53,17 @@ export function countHiddenReplies(
   postIds: string[],
 ): Promise<{ id: string; hidden: number }[]> {
   const post = sql`post`;
+  const author = sql`said.author_id`;
+  const doubtedWhere = (isInThread: Sql): Sql => sql`ARRAY(
+    SELECT author_id FROM posts said WHERE ${isInThread}
+      AND (${eitherBlocks(viewer.id, author)} OR ${hasReported(viewer.id, sql`said.id`, author)})
+    UNION ${screenedUnder(post)})`;
   // It starts from the shorter list: the thread, or those whom the viewer avoids.
   const doubtedAuthors = sql`CASE
     WHEN (${avoidedBy(viewer.id)} LIMIT 1 OFFSET post.reply_count) IS NULL
       THEN ARRAY(${avoidedBy(viewer.id)} UNION ${screenedUnder(post)})
-    WHEN post.root_id IS NULL THEN ARRAY(SELECT DISTINCT author_id FROM posts WHERE root_id = post.id)
-    ELSE ARRAY(SELECT DISTINCT author_id FROM posts WHERE reply_to_id = post.id) END`;
+    WHEN post.root_id IS NULL THEN ${doubtedWhere(sql`said.root_id = post.id`)}
+    ELSE ${doubtedWhere(sql`said.reply_to_id = post.id`)} END`;
   return db.rows(sql`
     SELECT post.id, (
       WITH doubted AS (
