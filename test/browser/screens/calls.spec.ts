@@ -7,7 +7,7 @@ import {
   startVideoCall,
 } from '../support/calls';
 import { button, openChat } from '../support/chat';
-import { shoot, test } from '../support/fixtures';
+import { expect, shoot, test } from '../support/fixtures';
 
 test('a video call', async ({ world, openPhone }) => {
   const { caller, callee } = await startVideoCall(world, openPhone);
@@ -53,6 +53,7 @@ test('calling someone', async ({ world, openPhone }) => {
   await robin.call('unfollow', { params: { id: maya.id } });
   await callAgain();
   await shootAt('Call failed', 'failed');
+  await expect(button(phone, 'Call again')).toBeHidden();
 
   await maya.call('follow', { params: { id: robin.id } });
   await maya.emit('call:invite', { calleeId: robin.id, mode: 'video' });

@@ -64,5 +64,6 @@ test('writing to a deleted account', async ({ world, openPhone }) => {
   await leaver.call('deleteMe', { body: { handle: leaver.user.handle } });
   await button(theo, 'Send').click();
   await expect(theo.getByText('Not sent. This conversation no longer exists.')).toBeVisible();
+  await expect(button(theo, 'Try again')).toBeHidden();
   await shoot(theo, 'chat-deleted-account');
 });

@@ -55,6 +55,10 @@ export function isOver({ phase }: CallView): boolean {
   return outcomes.some((outcome) => outcome === phase);
 }
 
+const lastingRefusals: Failure['code'][] = ['follow_to_call', 'blocked', 'not_found'];
+
 export function offersAnotherTry(view: CallView): boolean {
+  const { failure } = view;
+  if (typeof failure === 'object' && lastingRefusals.includes(failure.code)) return false;
   return view.isCaller && isOver(view) && view.phase !== 'ended';
 }

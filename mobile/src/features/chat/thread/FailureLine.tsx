@@ -11,10 +11,11 @@ interface Props {
   message: string;
   isMine: boolean;
   giveUp: Action & { variant: ButtonVariant };
-  onRetry(): void;
+  /** Left out where trying again cannot help. */
+  onRetry?(): void;
 }
 
-/** Under a bubble: what went wrong with it, and the two ways on. */
+/** Under a bubble: what went wrong with it, and the ways on. */
 export function FailureLine({ message, isMine, giveUp, onRetry }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -25,7 +26,9 @@ export function FailureLine({ message, isMine, giveUp, onRetry }: Props): ReactE
       </Text>
       <Row gap="sm">
         <Button compact {...giveUp} />
-        <Button compact variant="secondary" label={t('common.tryAgain')} onPress={onRetry} />
+        {onRetry && (
+          <Button compact variant="secondary" label={t('common.tryAgain')} onPress={onRetry} />
+        )}
       </Row>
     </Stack>
   );

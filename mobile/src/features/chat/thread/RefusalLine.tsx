@@ -22,6 +22,12 @@ export function RefusalLine({ clientId, refusal }: Props): ReactElement {
   // With a field, it is the attachment that is missing.
   const isGone = !question && refusal.code === 'not_found' && !refusal.field;
   const reason = isGone ? t('chat.gone.conversation') : reasonFor(refusal);
+
+  function retry(): void {
+    if (question) dispatch(askAgain(clientId));
+    else dispatch(outbox.actions.retried(clientId));
+  }
+
   return (
     <FailureLine
       isMine
@@ -35,9 +41,7 @@ export function RefusalLine({ clientId, refusal }: Props): ReactElement {
         label: t('common.delete'),
         onPress: () => dispatch(cancelMessage(clientId)),
       }}
-      onRetry={() =>
-        question ? dispatch(askAgain(clientId)) : dispatch(outbox.actions.retried(clientId))
-      }
+      onRetry={isGone ? undefined : retry}
     />
   );
 }
