@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card } from './Card';
 import { Row } from './Row';
 import { Skeleton } from './Skeleton';
-import { Stack } from './Stack';
+import { SkeletonList } from './SkeletonList';
 import { sizes } from '../theme/tokens';
 
 /** Stands in for cards that quote someone. */
@@ -14,19 +13,16 @@ export function CardsSkeleton({
   count: number;
   gutter?: boolean;
 }): ReactElement {
-  const { t } = useTranslation();
   return (
-    <Stack gap="sm" gutter={gutter} role="progressbar" aria-label={t('common.loading')}>
-      {Array.from({ length: count }, (_, place) => (
-        <Card key={place} gap="md">
-          <Row gap="md">
-            <Skeleton width={sizes.avatar.sm} height={sizes.avatar.sm} />
-            <Skeleton width="40%" />
-          </Row>
-          <Skeleton width="75%" />
-          <Skeleton height={sizes.field} radius="row" />
-        </Card>
-      ))}
-    </Stack>
+    <SkeletonList count={count} gutter={gutter}>
+      <Card gap="md">
+        <Row gap="md">
+          <Skeleton width={sizes.avatar.sm} height={sizes.avatar.sm} />
+          <Skeleton width="40%" />
+        </Row>
+        <Skeleton width="75%" />
+        <Skeleton height={sizes.field} radius="row" />
+      </Card>
+    </SkeletonList>
   );
 }
