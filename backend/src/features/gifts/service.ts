@@ -25,16 +25,19 @@ function present(ctx: Context, gift: StoredGift): Gift {
 }
 
 /** Refuses what the sender cannot see, which covers a block. */
-async function ownerOfTarget(
+async function requireTarget(
   ctx: Context,
   tx: Transaction,
   senderId: string,
   { targetKind, targetId }: NewGift,
-): Promise<string> {
-  if (targetKind === 'agent') return (await getAgentDetails(ctx, senderId, targetId, tx)).owner.id;
+): Promise<{ ownerId: string; hasChat?: boolean }> {
+  if (targetKind === 'agent') {
+    const agent = await getAgentDetails(ctx, senderId, targetId, tx);
+    return { ownerId: agent.owner.id, hasChat: agent.isAvailable || agent.conversationId !== null };
+  }
   const post = await lockPost(tx, senderId, targetId, ctx.clock.now());
   if (!post?.isVisible || post.type !== targetKind) throw new Refusal('not_found');
-  return post.authorId;
+  return { ownerId: post.authorId };
 }
 
 export async function listGiftTypes(ctx: Context): Promise<Page<GiftType>> {
@@ -52,7 +55,7 @@ export function sendGift(ctx: Context, senderId: string, wanted: NewGift): Promi
     const earlier = await findEarlierTry(tx, senderId, wanted.clientId);
     if (earlier) return present(ctx, earlier);
 
-    const ownerId = await ownerOfTarget(ctx, tx, senderId, wanted);
+    const { ownerId, hasChat } = await requireTarget(ctx, tx, senderId, wanted);
     if (ownerId === senderId) throw new Refusal('not_yourself');
     const stored = await insertGift(tx, { ...wanted, senderId, ownerId }, ctx.clock.now());
     if (!stored) throw new Refusal('not_found', { field: 'giftTypeId' });
@@ -60,8 +63,9 @@ export function sendGift(ctx: Context, senderId: string, wanted: NewGift): Promi
     const gift = present(ctx, stored);
     const { id, giftTypeId, targetKind } = gift;
     const credits = gift.giftType.costCredits;
+    if (targetKind !== 'agent') await countGift(tx, gift.targetId);
     // A conversation is locked before any wallet.
-    await (targetKind === 'agent' ? showGiftInChat(ctx, tx, gift) : countGift(tx, gift.targetId));
+    if (hasChat) await showGiftInChat(ctx, tx, gift);
     await pay(ctx, tx, {
       id,
       payerId: senderId,

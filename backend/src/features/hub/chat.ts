@@ -65,8 +65,6 @@ async function enterChat(
 /** The line starts no reply, and raises no push beside that of the gift's notification. */
 export async function showGiftInChat(ctx: Context, tx: Transaction, gift: Gift): Promise<void> {
   const { targetId: agentId, ownerId, senderId, giftType } = gift;
-  const { isAvailable, conversationId } = await getAgentDetails(ctx, senderId, agentId, tx);
-  if (!isAvailable && !conversationId) return;
   await appendMessage(ctx, tx, {
     clientId: randomUUID(),
     conversationId: await enterChat(ctx, tx, { agentId, ownerId }, senderId),
